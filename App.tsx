@@ -1,0 +1,29 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from './src/components/common/Toasts';
+import { queryClient } from './src/hooks/useDbQuery';
+import { Root } from './src/navigation/Root';
+import { loadSettings } from './src/stores/settings';
+import { FONT_FILES, useIsDark } from './src/theme';
+
+export function App(): ReactElement | null {
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [hasSettings, setHasSettings] = useState(false);
+  const isDark = useIsDark();
+  useEffect(() => void loadSettings().then(() => setHasSettings(true)), []);
+
+  if (!hasSettings || !(hasFonts || fontError)) return null;
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <Root />
+        <Toasts />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import { expect, type Page } from '@playwright/test';
+import type { Settings } from '../../src/stores/settings';
+
+/** Opens the preview as a rider who has been through onboarding. */
+export async function openApp(page: Page, settings: Partial<Settings> = {}) {
+  // Against a development server, an edit would reload the page in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.addInitScript(
+    (state) =>
+      localStorage.getItem('settings') ?? localStorage.setItem('settings', JSON.stringify({ state, version: 1 })),
+    { isOnboarded: true, ...settings },
+  );
+  await page.goto('/');
+  await expect(page.getByTestId('tab-home')).toBeVisible({ timeout: 90_000 });
+}
+
+export async function openTab(page: Page, tab: 'home' | 'history' | 'boards' | 'settings') {
+  await page.getByTestId(`tab-${tab}`).click();
+}

@@ -1,0 +1,15 @@
+const preset = require('jest-expo/jest-preset');
+
+const ES_MODULES = 'supercluster|kdbush|d3-[a-z-]+|internmap|';
+
+// Tests that need React Native are named *.test.tsx. The rest run under Vitest.
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['<rootDir>/tests/support/jestSetup.js'],
+  testTimeout: 120_000,
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}`),
+  ),
+};

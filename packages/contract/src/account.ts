@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { profileFieldsSchema } from './profile';
+
+export const emailSchema = z.string().trim().toLowerCase().max(254, 'emailInvalid').pipe(z.email('emailInvalid'));
+export const passwordSchema = z.string().min(8, 'passwordLength').max(200, 'passwordLength');
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'required').max(200, 'passwordLength'),
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const signUpSchema = z.object({ email: emailSchema, password: passwordSchema, profile: profileFieldsSchema });
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  recoveryCode: z.string().trim().min(1, 'required').max(100, 'required'),
+  password: passwordSchema,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const accountSchema = z.object({ id: z.uuid(), email: z.string(), profile: profileFieldsSchema });
+export type Account = z.infer<typeof accountSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** Sign-up and reset each issue a recovery code, which is shown once and works once. */
+export const signedInWithCodeSchema = signedInSchema.extend({ recoveryCode: z.string() });
+export type SignedInWithCode = z.infer<typeof signedInWithCodeSchema>;

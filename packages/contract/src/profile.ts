@@ -1,0 +1,38 @@
+import countries from 'i18n-iso-countries/langs/en.json';
+import { z } from 'zod';
+
+// Each message is a code, which the app translates.
+
+export const MIN_BIRTH_YEAR = 1900;
+
+/** English names by ISO 3166-1 alpha-2 code. */
+export const COUNTRY_NAMES: Record<string, string> = Object.fromEntries(
+  Object.entries(countries.countries).map(([code, names]) => [code, Array.isArray(names) ? names[0] : names]),
+);
+
+/** One line of a rider's own text, in any script. Its length is counted in code points. */
+export function lineOfText(minLength: number, maxLength: number, lengthCode: string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize()
+    .refine((text) => [...text].length >= minLength && [...text].length <= maxLength, lengthCode)
+    .refine((text) => !/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u.test(text), 'controlCharacters');
+}
+
+export const displayNameSchema = lineOfText(2, 24, 'displayNameLength');
+export const birthYearSchema = z
+  .int('birthYearRange')
+  .refine((year) => year >= MIN_BIRTH_YEAR && year <= new Date().getFullYear(), 'birthYearRange');
+export const countrySchema = z.string().refine((code) => Object.keys(COUNTRY_NAMES).includes(code), 'countryUnknown');
+export const unitsSchema = z.enum(['metric', 'imperial']);
+export type Units = z.infer<typeof unitsSchema>;
+
+export const profileFieldsSchema = z.object({
+  displayName: displayNameSchema,
+  birthYear: birthYearSchema.nullable(),
+  country: countrySchema.nullable(),
+  units: unitsSchema,
+  publicOnBoards: z.boolean(),
+});
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;

@@ -1,0 +1,44 @@
+import type { Account, PasswordReset, SignedIn, SignedInWithCode, SignIn, SignUp } from './account';
+import type { BestTrack, BestTracks, BestTracksQuery, BoardPage, BoardQuery } from './boards';
+import type { ProfileFields } from './profile';
+import type { LatLon, Resort, ResortSummary } from './resort';
+import type { RunChanges, RunUpload, UploadResult } from './run';
+
+/** Every call that the app makes, with its route under `/api/v1`. A call that returns nothing answers 204. */
+export interface RidersApi {
+  /** POST /auth/sign-up, public */
+  signUp(request: SignUp): Promise<SignedInWithCode>;
+  /** POST /auth/sign-in, public */
+  signIn(request: SignIn): Promise<SignedIn>;
+  /** POST /auth/reset, public */
+  resetPassword(request: PasswordReset): Promise<SignedInWithCode>;
+  /** POST /auth/sign-out */
+  signOut(): Promise<void>;
+  /** GET /profile */
+  getAccount(): Promise<Account>;
+  /** PUT /profile */
+  putProfile(profile: ProfileFields): Promise<Account>;
+  /** DELETE /account */
+  deleteAccount(): Promise<void>;
+
+  /** POST /runs. Safe to repeat. */
+  uploadRun(run: RunUpload): Promise<UploadResult>;
+  /** PATCH /runs/:id */
+  renameRun(runId: string, name: string | null): Promise<void>;
+  /** DELETE /runs/:id. Safe to repeat, and to send before the upload. */
+  deleteRun(runId: string): Promise<void>;
+  /** GET /runs?cursor= */
+  getRunChanges(cursor: number): Promise<RunChanges>;
+
+  /** GET /resorts?lat=&lon=, public */
+  resolveResort(position: LatLon): Promise<Resort | null>;
+  /** GET /resorts/search?q= */
+  searchResorts(text: string): Promise<ResortSummary[]>;
+
+  /** GET /leaderboard */
+  getBoard(query: BoardQuery): Promise<BoardPage>;
+  /** GET /resorts/:resortId/best-tracks */
+  getBestTracks(resortId: string, query: BestTracksQuery): Promise<BestTracks>;
+  /** GET /resorts/:resortId/best-tracks/:profileId */
+  getRiderBestTrack(resortId: string, profileId: string, query: BestTracksQuery): Promise<BestTrack | null>;
+}

@@ -1,0 +1,97 @@
+import { NO_G_RANK_REASONS, type RunDetail } from '@ski/engine';
+import { z } from 'zod';
+import { lineOfText } from './profile';
+import { latSchema, lonSchema, resortSummarySchema } from './resort';
+
+const timeSchema = z.number().min(0).max(8.64e15);
+const countSchema = z.int32().nonnegative();
+
+export const dayKeySchema = z.iso.date();
+export const MAX_RUN_NAME_LENGTH = 60;
+export const runNameSchema = lineOfText(0, MAX_RUN_NAME_LENGTH, 'runNameLength');
+
+export const runDetailSchema = z.object({
+  points: z.array(
+    z.object({
+      t: timeSchema,
+      lat: latSchema,
+      lon: lonSchema,
+      altM: z.number(),
+      hAccM: z.number().nullable(),
+      speedMs: z.number().nullable(),
+    }),
+  ),
+  turns: z.array(
+    z.object({
+      index: countSchema,
+      startT: timeSchema,
+      endT: timeSchema,
+      direction: z.enum(['left', 'right']),
+      peakLatG: z.number(),
+      durationMs: z.number(),
+      angleDeg: z.number().nullable(),
+      score: z.number(),
+    }),
+  ),
+  bestWindowTrace: z
+    .object({ startT: timeSchema, stepMs: z.number().positive(), latG: z.array(z.number()) })
+    .nullable(),
+  quality: z.object({
+    motionRateHz: z.number().nullable(),
+    motionGapCount: countSchema,
+    motionGapMs: z.number(),
+    skippedTurns: z.object({ tooLong: countSchema, tooShort: countSchema, tooGentle: countSchema }),
+    noGRankReason: z.enum(NO_G_RANK_REASONS).nullable(),
+    altitudeSource: z.enum(['barometer', 'gps']),
+    fixGapMs: z.number(),
+    mocked: z.boolean(),
+  }),
+}) satisfies z.ZodType<RunDetail>;
+
+/** A run as it is uploaded, and as a new phone gets it back. Raw motion stays on the phone. */
+export const runUploadSchema = runDetailSchema.extend({
+  id: z.uuid(),
+  sessionId: z.uuid(),
+  name: runNameSchema.nullable(),
+  dayKey: dayKeySchema,
+  algorithmVersion: z.int32().positive(),
+  startedAt: timeSchema,
+  endedAt: timeSchema,
+  distanceM: z.number(),
+  verticalM: z.number(),
+  maxSpeedMs: z.number(),
+  turnCount: countSchema,
+  gRank: z.number().nullable(),
+  bestWindowStartTurn: countSchema.nullable(),
+  polyline: z.string(),
+});
+export type RunUpload = z.infer<typeof runUploadSchema>;
+
+export const REJECTION_REASONS = [
+  'scoreMismatch',
+  'figuresMismatch',
+  'impossible',
+  'inFuture',
+  'overlapsRun',
+  'mockedLocation',
+] as const;
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
+
+export const uploadResultSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('accepted'), resort: resortSummarySchema.nullable() }),
+  z.object({ status: z.literal('rejected'), reason: z.enum(REJECTION_REASONS), detail: z.string() }),
+  /** The rider has already deleted this run, and a deletion beats a late upload. */
+  z.object({ status: z.literal('deleted') }),
+]);
+export type UploadResult = z.infer<typeof uploadResultSchema>;
+
+export const runRenameSchema = z.object({ name: runNameSchema.nullable() });
+
+/** One page of what happened to a rider's runs after a cursor, oldest first. The first cursor is 0. */
+export const runChangesSchema = z.object({
+  runs: z.array(z.object({ run: runUploadSchema, resort: resortSummarySchema.nullable() })),
+  deletedRunIds: z.array(z.uuid()),
+  cursor: z.int(),
+  hasMore: z.boolean(),
+});
+export type RunChanges = z.infer<typeof runChangesSchema>;

@@ -1,0 +1,2 @@
+export * from './gRank';
+export * from './turnScore';

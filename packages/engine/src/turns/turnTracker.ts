@@ -1,0 +1,31 @@
+import type { LateralTrace, MotionQuality, TrackPoint, Turn } from '../results';
+import type { MotionBatch } from '../samples';
+
+/** The whole run's filtered signals at even steps, for plots. Left is positive. */
+export interface TurnSignals extends LateralTrace {
+  headingRateDegS: number[];
+}
+
+export interface RunTurns {
+  turns: Turn[];
+  gRank: number | null;
+  bestWindowStartTurn: number | null;
+  bestWindowTrace: LateralTrace | null;
+  quality: MotionQuality;
+  signals: TurnSignals[];
+}
+
+/** Holds recent motion, and finds the turns of a run once its extent is known. */
+export interface TurnTracker {
+  addMotion(batch: MotionBatch): void;
+  /** A run that began at `startT` is open: works through its motion so far, so that finishing it is quick. */
+  follow(startT: number): void;
+  /** `points` may be empty, where a clip has no fixes. */
+  finishRun(startT: number, endT: number, points: readonly TrackPoint[]): RunTurns;
+  /** No run will begin before `t`. */
+  forgetBefore(t: number): void;
+}
+
+export function createTurnTracker(): TurnTracker {
+  throw new Error('createTurnTracker is being written');
+}

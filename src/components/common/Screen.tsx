@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, themedStyles } from '../../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's first screen has a large title and no way back. */
+  isTabRoot?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** False where the content scrolls by itself or fills the screen. It then gets no gutter. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen inside the tabs: its header, clear of the status bar, over content that stays above the keyboard. */
+export function Screen({ title, subtitle, isTabRoot, actions, scrolls = true, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.header, isTabRoot && styles.rootHeader, { marginTop: top }]}>
+        {!isTabRoot && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
+        <View style={styles.fill}>
+          <Text variant={isTabRoot ? 'display' : 'heading'} role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="inkSoft" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {scrolls ? (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  rootHeader: { paddingLeft: SPACE.gutter, paddingTop: SPACE.md },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xxxl,
+  },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../../theme';
+import { Text } from './Text';
+
+export interface Stat {
+  label: string;
+  value: string;
+  unit?: string;
+  testID?: string;
+}
+
+interface StatGridProps {
+  stats: Stat[];
+  columns?: number;
+}
+
+/** Heavy figures over small captions. Large system text gets two columns. */
+export function StatGrid({ stats, columns = 3 }: StatGridProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const width = `${100 / (fontScale > 1.25 ? Math.min(columns, 2) : columns)}%` as const;
+  return (
+    <View style={styles.grid}>
+      {stats.map(({ label, value, unit, testID }) => (
+        <View
+          key={label}
+          style={[styles.cell, { width }]}
+          accessible
+          aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+        >
+          <Text variant="figure" testID={testID}>
+            {value}
+            {unit ? <Text variant="caption" tone="inkSoft">{` ${unit}`}</Text> : null}
+          </Text>
+          <Text variant="caption" tone="inkSoft">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.lg },
+  cell: { gap: 2, paddingRight: SPACE.xs },
+});

@@ -1,0 +1,15 @@
+import { resortAt, type LatLon, type Resort, type ResortSummary } from '@ski/contract';
+import { isNotNull } from 'drizzle-orm';
+import type { Db } from './database';
+import { resorts } from './schema';
+
+/** Keeps what the server said of a resort. A summary leaves a stored boundary as it is. */
+export async function rememberResort(db: Db, resort: Resort | ResortSummary): Promise<void> {
+  await db.insert(resorts).values(resort).onConflictDoUpdate({ target: resorts.id, set: resort });
+}
+
+/** The resort at a position, among those whose boundary the phone has been given. */
+export async function findKnownResort(db: Db, position: LatLon): Promise<Resort | null> {
+  const bounded = await db.select().from(resorts).where(isNotNull(resorts.boundary));
+  return resortAt(bounded as Resort[], position);
+}

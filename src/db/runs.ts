@@ -1,0 +1,48 @@
+import { dayKeyAt, encodePolyline } from '@ski/contract';
+import type { RunDetail, ScoredRun } from '@ski/engine';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { Db } from './database';
+import { resorts, runDetails, runs, type Run } from './schema';
+
+/** Every query for a screen has this condition: a deleted run only waits for the server to hear of it. */
+export const isKept: SQL = eq(runs.deleted, false);
+
+export type NewRun = ScoredRun &
+  Pick<Run, 'id' | 'sessionId'> &
+  Partial<Pick<Run, 'name' | 'dayKey' | 'resortId' | 'accountId' | 'syncState'>>;
+
+export type RunWithDetail = Run & RunDetail & { polyline: string; resortName: string | null };
+
+/** Stores a run. Its day is the local date at its start, unless the run already has one. */
+export async function insertRun(db: Db, run: NewRun): Promise<void> {
+  const { points, turns, bestWindowTrace, quality, dayKey = dayKeyAt(run.startedAt), ...figures } = run;
+  await db.insert(runs).values({ ...figures, dayKey, updatedAt: Date.now() });
+  await db
+    .insert(runDetails)
+    .values({ runId: run.id, polyline: encodePolyline(points), points, turns, bestWindowTrace, quality });
+}
+
+export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDetail | null> {
+  const { runId: _runId, ...detailColumns } = getTableColumns(runDetails);
+  const [run] = await db
+    .select({ ...getTableColumns(runs), ...detailColumns, resortName: resorts.name })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .leftJoin(resorts, eq(resorts.id, runs.resortId))
+    .where(and(eq(runs.id, runId), isKept));
+  return run ?? null;
+}
+
+/** An empty name restores the default one. */
+export async function renameRun(db: Db, runId: string, name: string): Promise<void> {
+  await db
+    .update(runs)
+    .set({ name: name || null, renamePending: true, updatedAt: Date.now() })
+    .where(eq(runs.id, runId));
+}
+
+/** Hides a run at once. It is purged now if it was never sent, and otherwise once the server knows. */
+export async function deleteRun(db: Db, runId: string): Promise<void> {
+  await db.delete(runs).where(and(eq(runs.id, runId), eq(runs.syncState, 'local')));
+  await db.update(runs).set({ deleted: true, updatedAt: Date.now() }).where(eq(runs.id, runId));
+}

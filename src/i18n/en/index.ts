@@ -1,0 +1,13 @@
+import account from './account.json';
+import boards from './boards.json';
+import cards from './cards.json';
+import common from './common.json';
+import day from './day.json';
+import history from './history.json';
+import onboarding from './onboarding.json';
+import preview from './preview.json';
+import record from './record.json';
+import run from './run.json';
+import settings from './settings.json';
+
+export const en = { account, boards, cards, common, day, history, onboarding, preview, record, run, settings };

@@ -1,0 +1,32 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useSettings } from '../stores/settings';
+import { useIsDark, usePalette } from '../theme';
+import { navigationRef } from './navigationRef';
+import { Tabs } from './Tabs';
+
+export function Root(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isOnboarded = useSettings((settings) => settings.isOnboarded);
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: useIsDark(),
+    colors: {
+      primary: palette.brandInk,
+      background: palette.page,
+      card: palette.page,
+      text: palette.ink,
+      border: palette.outline,
+      notification: palette.brand,
+    },
+  };
+  if (!isOnboarded) return <OnboardingScreen />;
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Tabs />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { BestTracksScreen } from '../screens/boards/BestTracksScreen';
+import { TopRidersScreen } from '../screens/boards/TopRidersScreen';
+import { CardBuilderScreen } from '../screens/cards/CardBuilderScreen';
+import { DaySummaryScreen } from '../screens/day/DaySummaryScreen';
+import { CompareSeasonsScreen } from '../screens/history/CompareSeasonsScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { ProgressScreen } from '../screens/history/ProgressScreen';
+import { HomeScreen } from '../screens/record/HomeScreen';
+import { CompareRunsScreen } from '../screens/run/CompareRunsScreen';
+import { RunDetailScreen } from '../screens/run/RunDetailScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): ReactElement {
+  return (
+    <Stack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="DaySummary" component={DaySummaryScreen} />
+      <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+      <Stack.Screen name="CompareRuns" component={CompareRunsScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
+      <Stack.Screen name="CompareSeasons" component={CompareSeasonsScreen} />
+      <Stack.Screen name="CardBuilder" component={CardBuilderScreen} />
+      <Stack.Screen name="TopRiders" component={TopRidersScreen} />
+      <Stack.Screen name="BestTracks" component={BestTracksScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common';
+import { haptics } from '../device/haptics';
+import { FONT, usePalette } from '../theme';
+import type { TabRoutes } from './routes';
+import { TabStack } from './TabStack';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 60;
+const TABS = [
+  { name: 'HomeTab', firstScreen: 'Home', label: 'home', icon: 'snow' },
+  { name: 'HistoryTab', firstScreen: 'History', label: 'history', icon: 'calendar' },
+  { name: 'BoardsTab', firstScreen: 'TopRiders', label: 'boards', icon: 'trophy' },
+  { name: 'SettingsTab', firstScreen: 'Settings', label: 'settings', icon: 'person-circle' },
+] as const;
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenListeners={{ tabPress: haptics.tick }}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarActiveTintColor: palette.ink,
+        tabBarInactiveTintColor: palette.inkSoft,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: FONT.bold, fontSize: 11, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: palette.page },
+      }}
+    >
+      {TABS.map(({ name, firstScreen, label, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`common.tabs.${label}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${label}`),
+            tabBarButtonTestID: `tab-${label}`,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'ink' : 'inkSoft'} />
+            ),
+          }}
+        >
+          {() => <TabStack firstScreen={firstScreen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import type { BestTracksQuery } from '@ski/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Every tab has its own stack, and any of these can be opened in any of them. */
+export type StackRoutes = {
+  Home: undefined;
+  DaySummary: { dayKey: string };
+  RunDetail: { runId: string };
+  /** Without `otherRunId`, the run is compared with the personal best. */
+  CompareRuns: { runId: string; otherRunId?: string };
+  History: undefined;
+  Progress: { seasonKey: string };
+  CompareSeasons: { seasonKey: string };
+  CardBuilder: { kind: 'run' | 'day' | 'season'; dayKey: string; runId?: string };
+  TopRiders: undefined;
+  BestTracks: BestTracksQuery & { resortId: string; profileId?: string };
+  Settings: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+};
+
+export type TabRoutes = Record<
+  'HomeTab' | 'HistoryTab' | 'BoardsTab' | 'SettingsTab',
+  NavigatorScreenParams<StackRoutes> | undefined
+>;
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes, TabRoutes {}
+  }
+}

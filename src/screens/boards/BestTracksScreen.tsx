@@ -1,0 +1,3 @@
+export function BestTracksScreen(): null {
+  return null;
+}

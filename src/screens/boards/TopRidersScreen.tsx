@@ -1,0 +1,3 @@
+export function TopRidersScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CardBuilderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DaySummaryScreen(): null {
+  return null;
+}

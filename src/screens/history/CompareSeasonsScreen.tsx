@@ -1,0 +1,3 @@
+export function CompareSeasonsScreen(): null {
+  return null;
+}

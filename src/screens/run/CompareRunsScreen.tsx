@@ -1,0 +1,3 @@
+export function CompareRunsScreen(): null {
+  return null;
+}

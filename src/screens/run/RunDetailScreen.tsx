@@ -1,0 +1,3 @@
+export function RunDetailScreen(): null {
+  return null;
+}
