@@ -1,17 +1,23 @@
 import { dayKeyAt, encodePolyline } from '@ski/contract';
 import type { RunDetail, ScoredRun } from '@ski/engine';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { resorts, runDetails, runs, type Run } from './schema';
 
 /** Every query for a screen has this condition: a deleted run only waits for the server to hear of it. */
 export const isKept: SQL = eq(runs.deleted, false);
 
+/** Selects a run's place among its day's kept runs, from 1. In raw SQL, since Drizzle drops table names without a join. */
+export const numberInDay: SQL<number> = sql<number>`(
+  select count(*) from runs as earlier
+  where earlier.day_key = runs.day_key and earlier.started_at <= runs.started_at and not earlier.deleted
+)`;
+
 export type NewRun = ScoredRun &
   Pick<Run, 'id' | 'sessionId'> &
   Partial<Pick<Run, 'name' | 'dayKey' | 'resortId' | 'accountId' | 'syncState'>>;
 
-export type RunWithDetail = Run & RunDetail & { polyline: string; resortName: string | null };
+export type RunWithDetail = Run & RunDetail & { polyline: string; numberInDay: number; resortName: string | null };
 
 /** Stores a run. Its day is the local date at its start, unless the run already has one. */
 export async function insertRun(db: Db, run: NewRun): Promise<void> {
@@ -25,7 +31,7 @@ export async function insertRun(db: Db, run: NewRun): Promise<void> {
 export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDetail | null> {
   const { runId: _runId, ...detailColumns } = getTableColumns(runDetails);
   const [run] = await db
-    .select({ ...getTableColumns(runs), ...detailColumns, resortName: resorts.name })
+    .select({ ...getTableColumns(runs), ...detailColumns, numberInDay, resortName: resorts.name })
     .from(runs)
     .innerJoin(runDetails, eq(runDetails.runId, runs.id))
     .leftJoin(resorts, eq(resorts.id, runs.resortId))

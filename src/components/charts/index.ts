@@ -1,0 +1,4 @@
+export * from './Axes';
+export * from './Chart';
+export * from './Legend';
+export * from './plot';

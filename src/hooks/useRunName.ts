@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+export interface NamedRun {
+  name: string | null;
+  numberInDay: number;
+}
+
+/** What a run is called: the rider's name for it, or else its place in its day. */
+export function useRunName(): (run: NamedRun) => string {
+  const { t } = useTranslation();
+  return ({ name, numberInDay }) => name ?? t('common.defaultRunName', { number: numberInDay });
+}
