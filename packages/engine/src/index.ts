@@ -1,5 +1,10 @@
+export * from './analyzeRide';
 export * from './results';
 export * from './rideEngine';
 export * from './samples';
+export * from './sampleSlices';
 export * from './score';
+export { haversineM } from './track/geo';
+export { measureTrack } from './track/measureTrack';
+export { pointsBetween, positionAt, speedAtMs, splitAtGaps } from './track/trackPoints';
 export type { TurnSignals } from './turns/turnTracker';
