@@ -2,6 +2,7 @@ export * from './Button';
 export * from './Card';
 export * from './Icon';
 export * from './Loaded';
+export * from './PickerField';
 export * from './Screen';
 export * from './Segmented';
 export * from './Sheet';

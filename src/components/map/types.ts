@@ -1,0 +1,37 @@
+import type { LatLon } from '@ski/contract';
+import type { Camera, Size } from './camera';
+
+export interface MapLine {
+  /** What `onLinePress` reports. The stretches of one route share it. */
+  id: string;
+  coordinates: readonly LatLon[];
+  color: string;
+  width?: number;
+  /** For a stretch that was not measured. */
+  isDashed?: boolean;
+}
+
+export interface MapMarker {
+  id: string;
+  position: LatLon;
+  kind: 'start' | 'end' | 'selection' | 'badge';
+  /** A badge's few characters: a score, a count or a run's number. */
+  text?: string;
+  /** A badge's fill, under dark text. */
+  color?: string;
+  /** Spoken. Only a marker that has one can be tapped. */
+  label?: string;
+}
+
+/** What draws a `RouteMap`: map tiles, or plain SVG. */
+export interface SurfaceProps {
+  camera: Camera;
+  size: Size;
+  lines: readonly MapLine[];
+  markers: readonly MapMarker[];
+  label: string;
+  isInteractive: boolean;
+  onCameraChange: (camera: Camera) => void;
+  onTap: (position: LatLon) => void;
+  onMarkerPress?: (id: string) => void;
+}
