@@ -8,8 +8,11 @@ export async function rememberResort(db: Db, resort: Resort | ResortSummary): Pr
   await db.insert(resorts).values(resort).onConflictDoUpdate({ target: resorts.id, set: resort });
 }
 
+export async function listBoundedResorts(db: Db): Promise<Resort[]> {
+  return (await db.select().from(resorts).where(isNotNull(resorts.boundary))) as Resort[];
+}
+
 /** The resort at a position, among those whose boundary the phone has been given. */
 export async function findKnownResort(db: Db, position: LatLon): Promise<Resort | null> {
-  const bounded = await db.select().from(resorts).where(isNotNull(resorts.boundary));
-  return resortAt(bounded as Resort[], position);
+  return resortAt(await listBoundedResorts(db), position);
 }

@@ -1,4 +1,4 @@
-import type { Boundary, RejectionReason } from '@ski/contract';
+import type { Boundary, ProfileFields, RejectionReason } from '@ski/contract';
 import type { LateralTrace, MissedDescent, RunQuality, TrackPoint, Turn } from '@ski/engine';
 import { customType, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -101,6 +101,19 @@ export const resorts = sqliteTable('resorts', {
   boundary: text('boundary', { mode: 'json' }).$type<Boundary>(),
 });
 
+/** The accounts that have signed in on this phone. All but one, at most, are signed out. */
+export const accounts = sqliteTable('accounts', {
+  id: text('id').primaryKey(),
+  email: text('email').notNull(),
+  /** `expired`: the server refused the token. New runs still belong to the account. */
+  state: text('state', { enum: ['signedIn', 'expired', 'signedOut'] }).notNull(),
+  /** How far the server's list of changed runs has been applied. */
+  runCursor: integer('run_cursor').notNull().default(0),
+  /** The profile fields that the rider changed here, and that the server has yet to hear of. */
+  profileEdits: text('profile_edits', { mode: 'json' }).$type<Partial<ProfileFields>>().notNull().default({}),
+});
+
+export type StoredAccount = typeof accounts.$inferSelect;
 export type Session = typeof sessions.$inferSelect;
 export type Run = typeof runs.$inferSelect;
 export type SyncState = Run['syncState'];

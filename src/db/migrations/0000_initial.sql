@@ -1,3 +1,11 @@
+CREATE TABLE `accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`state` text NOT NULL,
+	`run_cursor` integer DEFAULT 0 NOT NULL,
+	`profile_edits` text DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `resorts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,0 +1,93 @@
+import { errorBodySchema } from '@ski/contract';
+import type { ZodType } from 'zod';
+import { ApiError } from './ridersApiError';
+
+const TIMEOUT_MS = 30_000;
+const NO_CONTENT = 204;
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  token: string | null;
+  query?: Record<string, string | number | undefined>;
+  body?: unknown;
+}
+
+interface Answer {
+  status: number;
+  json: unknown;
+}
+
+export interface ApiClient {
+  /** Resolves only with an answer that fits `schema`. */
+  ask<T>(request: ApiRequest, schema: ZodType<T>): Promise<T>;
+  /** Resolves only on a 204, since a captive portal answers 200 to anything. */
+  tell(request: ApiRequest): Promise<void>;
+}
+
+function pathWithQuery({ path, query = {} }: ApiRequest): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]]));
+  return pairs.length > 0 ? `${path}?${new URLSearchParams(pairs)}` : path;
+}
+
+function failureOf({ status, json }: Answer): ApiError {
+  const refusal = errorBodySchema.safeParse(json).data?.error;
+  return refusal
+    ? new ApiError(refusal.code, refusal.message)
+    : new ApiError('unexpectedAnswer', `An answer with status ${status} is not one of the server's.`);
+}
+
+/** The app's one HTTP client. Every failure is an `ApiError`. */
+export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
+  const root = `${baseUrl.replace(/\/+$/, '')}/api/v1`;
+  const readsInFlight = new Map<string, Promise<Answer>>();
+
+  async function exchange(request: ApiRequest): Promise<Answer> {
+    const { method, token, body } = request;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const response = await send(root + pathWithQuery(request), {
+        method,
+        headers: {
+          ...(token !== null && { authorization: `Bearer ${token}` }),
+          ...(body !== undefined && { 'content-type': 'application/json' }),
+        },
+        body: JSON.stringify(body),
+        signal: timeout.signal,
+      });
+      const json: unknown = await response.json().catch((error: unknown) => {
+        if (timeout.signal.aborted) throw error;
+      });
+      return { status: response.status, json };
+    } catch (error) {
+      throw new ApiError('unreachable', String(error));
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  function answerTo(request: ApiRequest): Promise<Answer> {
+    // A read that began before a write may be out of date, so nothing joins it afterwards.
+    if (request.method !== 'GET') return exchange(request).finally(() => readsInFlight.clear());
+    const key = `${request.token} ${pathWithQuery(request)}`;
+    const answer = readsInFlight.get(key) ?? exchange(request).finally(() => readsInFlight.delete(key));
+    readsInFlight.set(key, answer);
+    return answer;
+  }
+
+  return {
+    async ask(request, schema) {
+      const answer = await answerTo(request);
+      const parsed = schema.safeParse(answer.json);
+      if (answer.status < 300 && parsed.success) return parsed.data;
+      throw failureOf(answer);
+    },
+    async tell(request) {
+      const answer = await answerTo(request);
+      if (answer.status !== NO_CONTENT) throw failureOf(answer);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import {
+  accountSchema,
+  bestTracksSchema,
+  boardPageSchema,
+  resortLookupSchema,
+  resortSearchSchema,
+  riderBestTrackSchema,
+  runChangesSchema,
+  signedInSchema,
+  signedInWithCodeSchema,
+  uploadResultSchema,
+  type RidersApi,
+} from '@ski/contract';
+import type { ZodType } from 'zod';
+import { createApiClient, type ApiRequest, type Fetch } from './ridersApiClient';
+
+/** The API as the holder of one token sees it. Null is enough for the public calls. */
+export type RidersApiFor = (token: string | null) => RidersApi;
+
+function bestTracksPath(resortId: string): string {
+  return `/resorts/${encodeURIComponent(resortId)}/best-tracks`;
+}
+
+export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor {
+  const { ask, tell } = createApiClient(baseUrl, send);
+  return (token) => {
+    const get = <T>(path: string, query: ApiRequest['query'], schema: ZodType<T>): Promise<T> =>
+      ask({ method: 'GET', path, query, token }, schema);
+    const post = <T>(path: string, body: unknown, schema: ZodType<T>): Promise<T> =>
+      ask({ method: 'POST', path, body, token }, schema);
+    return {
+      signUp: (request) => post('/auth/sign-up', request, signedInWithCodeSchema),
+      signIn: (request) => post('/auth/sign-in', request, signedInSchema),
+      resetPassword: (request) => post('/auth/reset', request, signedInWithCodeSchema),
+      signOut: () => tell({ method: 'POST', path: '/auth/sign-out', token }),
+      getAccount: () => get('/profile', {}, accountSchema),
+      putProfile: (body) => ask({ method: 'PUT', path: '/profile', body, token }, accountSchema),
+      deleteAccount: () => tell({ method: 'DELETE', path: '/account', token }),
+
+      uploadRun: (run) => post('/runs', run, uploadResultSchema),
+      renameRun: (runId, name) => tell({ method: 'PATCH', path: `/runs/${runId}`, body: { name }, token }),
+      deleteRun: (runId) => tell({ method: 'DELETE', path: `/runs/${runId}`, token }),
+      getRunChanges: (cursor) => get('/runs', { cursor }, runChangesSchema),
+
+      resolveResort: async ({ lat, lon }) => (await get('/resorts', { lat, lon }, resortLookupSchema)).resort,
+      searchResorts: async (q) => (await get('/resorts/search', { q }, resortSearchSchema)).resorts,
+
+      getBoard: (query) => get('/leaderboard', query, boardPageSchema),
+      getBestTracks: (resortId, query) => get(bestTracksPath(resortId), query, bestTracksSchema),
+      getRiderBestTrack: async (resortId, profileId, query) =>
+        (await get(`${bestTracksPath(resortId)}/${profileId}`, query, riderBestTrackSchema)).track,
+    };
+  };
+}
