@@ -1,5 +1,7 @@
+import { createMotionBuffer } from '../motion/motionBuffer';
 import type { LateralTrace, MotionQuality, TrackPoint, Turn } from '../results';
 import type { MotionBatch } from '../samples';
+import { findRunTurns } from './runTurns';
 
 /** The whole run's filtered signals at even steps, for plots. Left is positive. */
 export interface TurnSignals extends LateralTrace {
@@ -27,5 +29,11 @@ export interface TurnTracker {
 }
 
 export function createTurnTracker(): TurnTracker {
-  throw new Error('createTurnTracker is being written');
+  const buffer = createMotionBuffer();
+  return {
+    addMotion: buffer.add,
+    forgetBefore: buffer.forgetBefore,
+    follow: () => undefined,
+    finishRun: (startT, endT, points) => findRunTurns(buffer.batches(), startT, endT, points),
+  };
 }
