@@ -1,0 +1,80 @@
+import { decodePolyline, type LatLon } from '@ski/contract';
+import { splitAtGaps, type MissedDescent, type TrackPoint } from '@ski/engine';
+import { greatest } from 'd3-array';
+import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Db } from './database';
+import { isKept, numberInDay } from './runs';
+import { resorts, runDetails, runs, sessions, type Run } from './schema';
+import { totalsColumns, type Totals } from './totals';
+
+export interface DayTotals extends Totals {
+  dayKey: string;
+  /** In alphabetical order. Empty when no run was in a known resort. */
+  resortNames: string[];
+}
+
+export interface DayRun extends Run {
+  numberInDay: number;
+  polyline: string;
+  /** The parts of the route that have fixes. */
+  stretches: LatLon[][];
+}
+
+export interface Day {
+  /** Null for a day without a run, which does not count as a day. */
+  totals: DayTotals | null;
+  /** In the order ridden. */
+  runs: DayRun[];
+  /** The first run to reach the day's highest G-Rank. */
+  bestRun: DayRun | null;
+  missedDescents: MissedDescent[];
+}
+
+/** The days that have a run, newest first. Both ends are included. */
+export async function listDays(db: Db, firstDayKey: string, lastDayKey: string): Promise<DayTotals[]> {
+  const resortNames = sql`json_group_array(distinct ${resorts.name}) filter (where ${resorts.name} is not null)`;
+  return db
+    .select({
+      ...totalsColumns,
+      dayKey: runs.dayKey,
+      resortNames: resortNames.mapWith((json: string) => (JSON.parse(json) as string[]).sort()),
+    })
+    .from(runs)
+    .leftJoin(resorts, eq(resorts.id, runs.resortId))
+    .where(and(isKept, between(runs.dayKey, firstDayKey, lastDayKey)))
+    .groupBy(runs.dayKey)
+    .orderBy(desc(runs.dayKey));
+}
+
+async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
+  // A polyline has no times, so the bulky points are read, but only for the few runs that have a gap to show.
+  const pointsAroundGaps = sql<
+    string | null
+  >`case when json_extract(${runDetails.quality}, '$.fixGapMs') > 0 then ${runDetails.points} end`;
+  const rows = await db
+    .select({ ...getTableColumns(runs), numberInDay, polyline: runDetails.polyline, points: pointsAroundGaps })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .where(and(isKept, eq(runs.dayKey, dayKey)))
+    .orderBy(runs.startedAt);
+  return rows.map(({ points, ...run }) => ({
+    ...run,
+    stretches: points ? splitAtGaps(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
+  }));
+}
+
+/** Everything ridden on one day, over all of its sessions. */
+export async function getDay(db: Db, dayKey: string): Promise<Day> {
+  const [totals = null] = await listDays(db, dayKey, dayKey);
+  const dayRuns = await listDayRuns(db, dayKey);
+  const daySessions = await db
+    .select({ missedDescents: sessions.missedDescents })
+    .from(sessions)
+    .where(eq(sessions.dayKey, dayKey));
+  return {
+    totals,
+    runs: dayRuns,
+    bestRun: greatest(dayRuns, (run) => run.gRank ?? undefined) ?? null,
+    missedDescents: daySessions.flatMap((session) => session.missedDescents),
+  };
+}
