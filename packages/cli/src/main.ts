@@ -1,0 +1,29 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { analyzeCommand, type AnalyzeOptions } from './analyzeCommand';
+import { describeFailure } from './failure';
+
+// A reader that has seen enough, such as `head`, closes the pipe. That is no fault.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code === 'EPIPE') process.exit();
+  console.error(`standard output: ${describeFailure(error)}`);
+  process.exit(1);
+});
+
+const program = new Command('ski-run-tracker')
+  .description('Finds the runs in a ski or snowboard recording, and scores their turns.')
+  .version(version);
+
+program
+  .command('analyze')
+  .description('List the runs in ride logs (CSV) or GPX files.')
+  .argument('<file...>', 'ride logs or GPX files')
+  .option('--json', 'print one line of JSON for each file, with every turn')
+  .option('--single-run', 'take each file as one run, without looking for lifts and rests')
+  .option('--plot <file.svg>', "draw each run's signals, turns and best 8 turns")
+  .action(async (files: string[], options: AnalyzeOptions) => {
+    if (!(await analyzeCommand(files, options))) process.exitCode = 1;
+  });
+
+await program.parseAsync();

@@ -1,0 +1,64 @@
+import type { EngineOutput, MissedDescent, ScoredRun } from '@ski/engine';
+import { group, max, sum } from 'd3-array';
+import {
+  MISSED_RULES,
+  NO_G_RANK,
+  NO_G_RANK_CAUSES,
+  counted,
+  formatBestWindow,
+  formatClock,
+  formatDate,
+  formatDuration,
+  formatGRank,
+} from './wording';
+
+const HEADINGS = ['Run', 'Start', 'Time', 'Distance', 'Vertical', 'Max speed', 'Turns', 'G-Rank', 'Best 8'];
+const KMH_PER_MS = 3.6;
+
+/** The figures of one run, or the sums and bests of several. */
+function figures(runs: ScoredRun[]): string[] {
+  return [
+    formatDuration(sum(runs, (run) => run.endedAt - run.startedAt)),
+    `${(sum(runs, (run) => run.distanceM) / 1000).toFixed(2)} km`,
+    `${sum(runs, (run) => run.verticalM).toFixed(0)} m`,
+    `${((max(runs, (run) => run.maxSpeedMs) ?? 0) * KMH_PER_MS).toFixed(1)} km/h`,
+    String(sum(runs, (run) => run.turnCount)),
+    formatGRank(max(runs, (run) => run.gRank) ?? null),
+  ];
+}
+
+function runTable(runs: ScoredRun[]): string[] {
+  const rows = [
+    HEADINGS,
+    ...runs.map((run, i) => [String(i + 1), formatClock(run.startedAt), ...figures([run]), formatBestWindow(run)]),
+  ];
+  if (runs.length > 1) rows.push(['All', '', ...figures(runs), '']);
+  const widths = HEADINGS.map((_, column) => max(rows, (row) => row[column].length) ?? 0);
+  return rows.map((row) => row.map((cell, column) => cell.padStart(widths[column])).join('  '));
+}
+
+function noGRankNotes(runs: ScoredRun[]): string[] {
+  return [...group(runs, (run) => run.quality.noGRankReason)].flatMap(([reason, alike]) => {
+    if (reason === null) return [];
+    const numbers = `run${alike.length > 1 ? 's' : ''} ${alike.map((run) => runs.indexOf(run) + 1).join(', ')}`;
+    return `${NO_G_RANK} No G-Rank${alike.length < runs.length ? ` for ${numbers}` : ''}: ${NO_G_RANK_CAUSES[reason]}.`;
+  });
+}
+
+function noRunNotes(missedDescents: MissedDescent[]): string[] {
+  if (missedDescents.length === 0) {
+    return ['No descent was found. For part of a descent, or a file without positions, use --single-run.'];
+  }
+  return [...group(missedDescents, (descent) => descent.reason)].map(
+    ([reason, alike]) => `${counted(alike.length, 'descent')} did not count: ${MISSED_RULES[reason]}.`,
+  );
+}
+
+export function tableReport(file: string, { runs, missedDescents }: EngineOutput): string {
+  if (runs.length === 0) return [`${file}: no runs`, ...noRunNotes(missedDescents), ''].join('\n');
+  const dates = [...new Set(runs.map((run) => formatDate(run.startedAt)))].join(', ');
+  const title = `${file}: ${counted(runs.length, 'run')} on ${dates} (times in UTC)`;
+  const notes = noGRankNotes(runs);
+  const lines = [title, '', ...runTable(runs), '', ...(notes.length > 0 ? [...notes, ''] : [])];
+  return lines.map((line) => line.trimEnd()).join('\n');
+}

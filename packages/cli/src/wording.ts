@@ -1,0 +1,41 @@
+import { WINDOW_TURNS, type MissedDescent, type NoGRankReason, type ScoredRun } from '@ski/engine';
+
+export const NO_G_RANK = '—';
+
+export const NO_G_RANK_CAUSES: Record<NoGRankReason, string> = {
+  noMotion: 'no motion data',
+  noGyroscope: 'no gyroscope data',
+  motionGaps: 'gaps in the motion data',
+  tooFewTurns: `fewer than ${WINDOW_TURNS} valid turns`,
+};
+
+export const MISSED_RULES: Record<MissedDescent['reason'], string> = {
+  tooSlow: 'too slow to start a run',
+  tooShort: 'shorter than 30 s',
+  tooLittleVertical: 'less than 30 m of vertical',
+  ride: 'a ride down by lift or road',
+};
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatGRank(gRank: number | null): string {
+  return gRank?.toFixed(1) ?? NO_G_RANK;
+}
+
+/** Turns are counted from 1 for people. */
+export function formatBestWindow({ bestWindowStartTurn: start }: ScoredRun): string {
+  return start === null ? '' : `${start + 1}–${start + WINDOW_TURNS}`;
+}
+
+/** In UTC, since the files do not say where their clocks were. */
+export const formatDate = (t: number): string => new Date(t).toISOString().slice(0, 10);
+export const formatClock = (t: number): string => new Date(t).toISOString().slice(11, 19);
+
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+}

@@ -1,0 +1,46 @@
+import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
+import { COLUMN_NAMES, SLOT } from './columns';
+
+function inTimeOrder<T extends { t: number }>(samples: T[]): T[] {
+  return samples.filter(({ t }) => Number.isFinite(t)).sort((a, b) => a.t - b.t);
+}
+
+function putFix(row: (number | null)[], fix: Fix): void {
+  row[SLOT.lat] = fix.lat;
+  row[SLOT.lon] = fix.lon;
+  row[SLOT.alt_m] = fix.altM;
+  row[SLOT.h_acc_m] = fix.hAccM;
+  row[SLOT.v_acc_m] = fix.vAccM;
+  row[SLOT.speed_ms] = fix.speedMs;
+  row[SLOT.course_deg] = fix.courseDeg;
+  if (fix.mocked) row[SLOT.mocked] = 1;
+}
+
+/** Writes every digit, so that the file scores exactly as the recording did. */
+export function writeRideLog(samples: RideSamples): string {
+  const fixes = inTimeOrder(samples.fixes);
+  const pressure = inTimeOrder(samples.pressure);
+  const motion = inTimeOrder(
+    Array.from({ length: samples.motion.length / MOTION_STRIDE }, (_, index) => ({
+      t: samples.motion[index * MOTION_STRIDE],
+      offset: index * MOTION_STRIDE,
+    })),
+  );
+  const names = fixes.some((fix) => fix.mocked) ? COLUMN_NAMES : COLUMN_NAMES.slice(0, SLOT.mocked);
+  const lines = [names.join(',')];
+  const row: (number | null)[] = names.map(() => null);
+
+  for (let m = 0, f = 0, p = 0; m < motion.length || f < fixes.length || p < pressure.length;) {
+    const t = Math.min(motion[m]?.t ?? Infinity, fixes[f]?.t ?? Infinity, pressure[p]?.t ?? Infinity);
+    row.fill(null);
+    row[SLOT.time_ms] = t;
+    if (motion[m]?.t === t) {
+      const { offset } = motion[m++];
+      for (let slot = SLOT.acc_x; slot < MOTION_STRIDE; slot++) row[slot] = samples.motion[offset + slot];
+    }
+    if (fixes[f]?.t === t) putFix(row, fixes[f++]);
+    if (pressure[p]?.t === t) row[SLOT.pressure_hpa] = pressure[p++].pressureHpa;
+    lines.push(row.map((value) => (Number.isFinite(value) ? value : '')).join(','));
+  }
+  return `${lines.join('\n')}\n`;
+}

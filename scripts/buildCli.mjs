@@ -1,0 +1,3 @@
+import { bundleCli } from './cliBundle.mjs';
+
+await bundleCli();
