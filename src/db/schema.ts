@@ -20,6 +20,13 @@ export const sessions = sqliteTable(
     /** When the current stretch began: the start or the last resume. Null unless recording. */
     resumedAt: integer('resumed_at'),
     pauseReason: text('pause_reason', { enum: ['rider', 'permission'] }),
+    /** When the rider last moved or pressed a button. A session that stays idle ends itself. */
+    activeAt: integer('active_at').notNull().default(0),
+    /** Journalled samples before this are only the lead-in that is kept with the next run. */
+    replayFromT: integer('replay_from_t').notNull().default(0),
+    /** The end of the newest run, even if since deleted, so that a replay cannot find it twice. */
+    lastRunEndedAt: integer('last_run_ended_at').notNull().default(0),
+    hasWarnedOfBattery: integer('has_warned_of_battery', { mode: 'boolean' }).notNull().default(false),
     missedDescents: text('missed_descents', { mode: 'json' }).$type<MissedDescent[]>().notNull().default([]),
   },
   (table) => [index('sessions_by_day').on(table.dayKey)],
@@ -28,7 +35,6 @@ export const sessions = sqliteTable(
 /** Raw samples that are not yet part of a saved run. The recorder rebuilds itself from them. */
 export const sampleJournal = sqliteTable('sample_journal', {
   id: integer('id').primaryKey({ autoIncrement: true }),
-  firstT: integer('first_t').notNull(),
   lastT: integer('last_t').notNull(),
   samples: bytes('samples').notNull(),
 });

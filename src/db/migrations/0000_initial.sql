@@ -60,7 +60,6 @@ CREATE INDEX `runs_by_start` ON `runs` (`started_at`);--> statement-breakpoint
 CREATE INDEX `runs_by_g_rank` ON `runs` (`g_rank`);--> statement-breakpoint
 CREATE TABLE `sample_journal` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
-	`first_t` integer NOT NULL,
 	`last_t` integer NOT NULL,
 	`samples` blob NOT NULL
 );
@@ -76,6 +75,10 @@ CREATE TABLE `sessions` (
 	`recorded_ms` integer DEFAULT 0 NOT NULL,
 	`resumed_at` integer,
 	`pause_reason` text,
+	`active_at` integer DEFAULT 0 NOT NULL,
+	`replay_from_t` integer DEFAULT 0 NOT NULL,
+	`last_run_ended_at` integer DEFAULT 0 NOT NULL,
+	`has_warned_of_battery` integer DEFAULT false NOT NULL,
 	`missed_descents` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
