@@ -1,0 +1,106 @@
+// Lifts and cars.
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { fade, TAU } from './maths';
+import {
+  distanceBetweenM,
+  headingBetweenRad,
+  NORTH_RAD,
+  ROLL_RAD,
+  SITTING,
+  SOUTH_RAD,
+  STANDING,
+  SWAY_MS2,
+  type Path,
+  type Posture,
+} from './path';
+import type { Lift, LiftType } from './script';
+import { STEP_S } from './table';
+
+const LIFTS: Record<LiftType, { speedMs: number; grade: number; posture: Posture }> = {
+  chair: { speedMs: 4, grade: 0.3, posture: SITTING },
+  gondola: { speedMs: 6, grade: 0.35, posture: SITTING },
+  tram: { speedMs: 10, grade: 0.4, posture: STANDING },
+  cableCar: { speedMs: 8, grade: 0.25, posture: STANDING },
+  ropeTow: { speedMs: 1.2, grade: 0.25, posture: STANDING },
+};
+const DEFAULT_LIFT_S = 300;
+const DEFAULT_VALLEY_M = 150;
+const TOWER_SPACING_M = 140;
+/** The cable sags between towers, so its grade varies by this share. */
+const SAG_SHARE = 0.25;
+const SWING_PERIOD_S = 3.6;
+const MOVING_SWING_RAD = 0.015;
+const STOPPED_SWING_RAD = 0.2;
+const SWING_DECAY_S = 40;
+/** A lift slows down this many seconds of travel before its station. */
+const BRAKING_S = 1.2;
+
+function swing(path: Path, amplitudeRad: number): void {
+  const angleRad = amplitudeRad * Math.sin((TAU * path.row * STEP_S) / SWING_PERIOD_S);
+  path.move(ROLL_RAD, angleRad);
+  // A pendulum's seat accelerates along its arc, so that the felt force stays along the hanger.
+  path.move(SWAY_MS2, -STANDARD_GRAVITY_MS2 * angleRad);
+}
+
+export function rideLift(path: Path, lift: Lift): void {
+  const { type = 'chair', to } = lift;
+  const usual = LIFTS[type];
+  const { speedMs = usual.speedMs } = lift;
+  const crossesValley = type === 'cableCar';
+  path.stop();
+
+  const givenM = to ? to.upM - path.upM : (lift.verticalM ?? (crossesValley ? DEFAULT_VALLEY_M : undefined));
+  let lengthM = speedMs * (lift.durationS ?? DEFAULT_LIFT_S);
+  if (to) lengthM = distanceBetweenM(path, to);
+  else if (lift.durationS === undefined && givenM) lengthM = (Math.abs(givenM) * (crossesValley ? 2 : 1)) / usual.grade;
+  const grade = givenM === undefined ? usual.grade : givenM / lengthM;
+  const spans = Math.ceil(lengthM / TOWER_SPACING_M);
+  const gradeAt = (share: number): number =>
+    crossesValley
+      ? -grade * Math.PI * Math.cos(Math.PI * share)
+      : grade * (1 - SAG_SHARE * Math.sin(TAU * spans * share));
+
+  path.face(to ? headingBetweenRad(path, to) : grade < 0 ? SOUTH_RAD : NORTH_RAD);
+  path.posture = usual.posture;
+  const station = { eastM: path.eastM, northM: path.northM, upM: path.upM };
+  const travelTo = (endM: number): void => {
+    for (let doneM = 0; doneM < endM - BRAKING_S * speedMs; doneM = distanceBetweenM(station, path)) {
+      path.step(speedMs, gradeAt(distanceBetweenM(station, path) / lengthM));
+      swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - BRAKING_S * speedMs)) / speedMs);
+    }
+    path.stop();
+  };
+
+  const { stopS } = lift;
+  if (stopS) {
+    travelTo(lengthM / 2);
+    path.during(stopS, (elapsedS) => {
+      path.step(0, 0);
+      swing(path, STOPPED_SWING_RAD * Math.exp(-elapsedS / SWING_DECAY_S) * fade(elapsedS, stopS));
+    });
+  }
+  travelTo(lengthM);
+}
+
+const ROAD = { speedMs: 15, legS: 28, bendS: 7, bendMs2: 1.2 };
+const HAIRPIN = { speedMs: 7, approachS: 4, durationS: 8, sweepRad: 2.9 };
+
+export function drive(path: Path, distanceM: number, verticalM: number): void {
+  path.face(SOUTH_RAD - HAIRPIN.sweepRad / 2);
+  path.posture = SITTING;
+  let leftM = distanceM;
+  const go = (durationS: number, speedMs: number, rateAt: (elapsedS: number) => number): void =>
+    path.during(durationS, (elapsedS) => {
+      if (leftM <= 0) return;
+      path.step(speedMs, -verticalM / distanceM, rateAt(elapsedS));
+      leftM -= path.speedMs * STEP_S;
+    });
+
+  for (let side = 1; leftM > 0; side = -side) {
+    const hairpinRadS = (side * HAIRPIN.sweepRad * Math.PI) / (2 * HAIRPIN.durationS);
+    go(ROAD.legS, ROAD.speedMs, (s) => (ROAD.bendMs2 / ROAD.speedMs) * Math.sin((Math.PI * s) / ROAD.bendS));
+    go(HAIRPIN.approachS, HAIRPIN.speedMs, () => 0);
+    go(HAIRPIN.durationS, HAIRPIN.speedMs, (s) => hairpinRadS * Math.sin((Math.PI * s) / HAIRPIN.durationS));
+  }
+  path.stop();
+}
