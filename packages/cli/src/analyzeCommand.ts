@@ -1,6 +1,8 @@
+import { writeFile } from 'node:fs/promises';
 import { analyzeAsDay, analyzeAsOneRun } from './analyzeSamples';
 import { describeFailure } from './failure';
 import { jsonReport } from './jsonReport';
+import { createFilePlot, plotToSvg, type FilePlot } from './plot/runPlot';
 import { createProgress } from './progress';
 import { streamSamples } from './streamSamples';
 import { tableReport } from './tableReport';
@@ -8,20 +10,33 @@ import { tableReport } from './tableReport';
 export interface AnalyzeOptions {
   json?: boolean;
   singleRun?: boolean;
+  plot?: string;
 }
 
-export async function analyzeCommand(files: string[], options: AnalyzeOptions): Promise<boolean> {
+/** A bad file gets one line and sets the exit status. It does not stop the files after it. */
+async function reportingFailure(file: string, work: () => Promise<void>): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    console.error(`${file}: ${describeFailure(error)}`);
+    process.exitCode = 1;
+  }
+}
+
+export async function analyzeCommand(files: string[], options: AnalyzeOptions): Promise<void> {
   const analyze = options.singleRun ? analyzeAsOneRun : analyzeAsDay;
   const report = options.json ? jsonReport : tableReport;
-  let isAllWell = true;
+  const plotPath = options.plot;
+  const plots: FilePlot[] = [];
+
   for (const file of files) {
-    const progress = createProgress(file, process.stderr);
-    try {
-      console.log(report(file, await analyze(streamSamples(file, progress.update)).finally(progress.clear)));
-    } catch (error) {
-      console.error(`${file}: ${describeFailure(error)}`);
-      isAllWell = false;
-    }
+    await reportingFailure(file, async () => {
+      const progress = createProgress(file, process.stderr);
+      const plot = plotPath ? createFilePlot(file) : null;
+      const found = await analyze(streamSamples(file, progress.update), plot?.addRun).finally(progress.clear);
+      console.log(report(file, found));
+      if (plot) plots.push(plot);
+    });
   }
-  return isAllWell;
+  if (plotPath && plots.length > 0) await reportingFailure(plotPath, () => writeFile(plotPath, plotToSvg(plots)));
 }

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../../package.json';
-import { analyzeCommand, type AnalyzeOptions } from './analyzeCommand';
+import { analyzeCommand } from './analyzeCommand';
 import { describeFailure } from './failure';
 
 // A reader that has seen enough, such as `head`, closes the pipe. That is no fault.
@@ -10,6 +10,12 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   console.error(`standard output: ${describeFailure(error)}`);
   process.exit(1);
 });
+
+/** Otherwise `--plot day1.csv day2.csv` would overwrite a recording. */
+function toPlotPath(path: string): string {
+  if (!/\.svg$/i.test(path)) throw new InvalidArgumentError('The name of the plot must end in .svg.');
+  return path;
+}
 
 const program = new Command('ski-run-tracker')
   .description('Finds the runs in a ski or snowboard recording, and scores their turns.')
@@ -21,9 +27,7 @@ program
   .argument('<file...>', 'ride logs or GPX files')
   .option('--json', 'print one line of JSON for each file, with every turn')
   .option('--single-run', 'take each file as one run, without looking for lifts and rests')
-  .option('--plot <file.svg>', "draw each run's signals, turns and best 8 turns")
-  .action(async (files: string[], options: AnalyzeOptions) => {
-    if (!(await analyzeCommand(files, options))) process.exitCode = 1;
-  });
+  .option('--plot <file.svg>', "draw each run's signals, turns and best 8 turns", toPlotPath)
+  .action(analyzeCommand);
 
 await program.parseAsync();

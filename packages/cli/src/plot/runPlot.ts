@@ -1,0 +1,56 @@
+import { turnSignals, type ScoredRun } from '@ski/engine';
+import { range } from 'd3-array';
+import type { RunListener } from '../analyzeSamples';
+import { NO_G_RANK_CAUSES, counted, formatClock, formatDuration, formatGRank } from '../wording';
+import { STRIP_MS, drawStrip } from './strip';
+import { COLORS, MARGIN, stack, text, toSvg, type Block } from './svg';
+
+const LEGEND =
+  'Left is up. Shaded bands are valid turns, numbered and marked L or R. Time counts from the start of the run.';
+
+export interface FilePlot {
+  addRun: RunListener;
+  draw(): Block;
+}
+
+function heading(content: string, fontSize: number, fill: string = COLORS.ink): Block {
+  const style = { 'font-size': fontSize, 'font-weight': fill === COLORS.ink ? 700 : 400, fill };
+  return { height: fontSize * 2, nodes: [text(content, MARGIN, fontSize * 1.6, style)] };
+}
+
+function runHeadings(run: ScoredRun, runNumber: number): Block[] {
+  const { noGRankReason, skippedTurns, motionRateHz } = run.quality;
+  const cause = noGRankReason === null ? '' : ` (${NO_G_RANK_CAUSES[noGRankReason]})`;
+  const facts = [
+    `${formatClock(run.startedAt)} UTC`,
+    formatDuration(run.endedAt - run.startedAt),
+    counted(run.turnCount, 'turn'),
+  ];
+  if (motionRateHz !== null) {
+    const { tooLong, tooShort, tooGentle } = skippedTurns;
+    facts.push(`not counted: ${tooLong} too long, ${tooShort} too short, ${tooGentle} too gentle`);
+    facts.push(`motion at ${motionRateHz.toFixed(0)} Hz`);
+  }
+  return [
+    heading(`Run ${runNumber}: G-Rank ${formatGRank(run.gRank)}${cause}`, 15),
+    heading(facts.join(' · '), 12, COLORS.inkSoft),
+  ];
+}
+
+/** Draws each run as it is found, so that its samples need not be kept. */
+export function createFilePlot(file: string): FilePlot {
+  const runs: Block[] = [];
+  return {
+    addRun(run, samples) {
+      const signals = turnSignals(samples, run);
+      const stripStarts = signals.length === 0 ? [] : range(run.startedAt, run.endedAt, STRIP_MS);
+      const strips = stripStarts.map((fromT) => drawStrip(run, signals, fromT));
+      runs.push(stack([...runHeadings(run, runs.length + 1), ...strips]));
+    },
+    draw: () => stack([heading(file, 20), heading(runs.length > 0 ? LEGEND : 'No runs.', 12, COLORS.inkSoft), ...runs]),
+  };
+}
+
+export function plotToSvg(plots: FilePlot[]): string {
+  return toSvg(stack([...plots.map((plot) => plot.draw()), { height: MARGIN, nodes: [] }]));
+}

@@ -1,0 +1,114 @@
+import { bestWindowTurns, type ScoredRun, type Turn, type TurnSignals } from '@ski/engine';
+import { range } from 'd3-array';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { line } from 'd3-shape';
+import { formatDuration, formatGRank } from '../wording';
+import { COLORS, MARGIN, PAGE_WIDTH, element, text, type Block, type SvgNode } from './svg';
+
+/** A run is wrapped into strips of this length, so that the shortest turn stays wide enough for its label. */
+export const STRIP_MS = 45_000;
+const TICK_MS = 5000;
+const LEFT = 130;
+const RIGHT = PAGE_WIDTH - MARGIN;
+const TOP = 22;
+const BOTTOM = 280;
+const CENTRED = { 'text-anchor': 'middle' };
+
+type Scale = ScaleLinear<number, number>;
+
+interface Lane {
+  name: string;
+  unit: string;
+  y: Scale;
+  ticks: number[];
+}
+
+function createLane(name: string, unit: string, domain: number[], yRange: number[], ticks: number[]): Lane {
+  return { name, unit, y: scaleLinear(domain, yRange).clamp(true), ticks };
+}
+
+// Fixed scales, so that runs can be compared by eye.
+const LATERAL = createLane('Lateral', 'g', [-1.6, 1.6], [144, 40], [-1, 0, 1]);
+const HEADING = createLane('Heading rate', '°/s', [-180, 180], [228, 148], [-100, 0, 100]);
+const SCORE = createLane('Score', '', [0, 100], [BOTTOM, 246], [0, 100]);
+
+function drawLane({ name, unit, y, ticks }: Lane, endX: number): SvgNode[] {
+  const [bottom, top] = y.range();
+  return [
+    text(name, MARGIN, (top + bottom) / 2 + 4, { fill: COLORS.ink }),
+    ...ticks.flatMap((tick) => [
+      element('line', { x1: LEFT, x2: endX, y1: y(tick), y2: y(tick), stroke: COLORS.grid }),
+      text(tick === 0 ? '0' : `${tick} ${unit}`, LEFT - 6, y(tick) + 4, { 'text-anchor': 'end' }),
+    ]),
+  ];
+}
+
+function drawSignal(signal: TurnSignals, values: number[], x: Scale, y: Scale, stroke: string): SvgNode[] {
+  const [fromT, toT] = x.domain();
+  const points = values
+    .map((value, i): [number, number] => [signal.startT + i * signal.stepMs, value])
+    .filter(([t]) => t >= fromT && t <= toT);
+  const d = line(
+    ([t]) => x(t),
+    ([, value]) => y(value),
+  )
+    .defined(([, value]) => Number.isFinite(value))
+    .digits(1)(points);
+  return d ? [element('path', { d, fill: 'none', stroke, 'stroke-width': 1.4, 'stroke-linejoin': 'round' })] : [];
+}
+
+function drawTurn(turn: Turn, isBest: boolean, x: Scale): SvgNode[] {
+  const span = { x: x(turn.startT) + 0.5, width: Math.max(0, x(turn.endT) - x(turn.startT) - 1) };
+  const barY = SCORE.y(turn.score);
+  const shapes = [
+    element('rect', { ...span, y: TOP, height: BOTTOM - TOP, fill: COLORS[turn.direction] }),
+    element('rect', { ...span, y: barY, height: BOTTOM - barY, fill: isBest ? COLORS.best : COLORS.score }),
+  ];
+  // A turn that is split between two strips is labelled in the one that holds its middle.
+  const [fromT, toT] = x.domain();
+  const middleT = (turn.startT + turn.endT) / 2;
+  if (middleT < fromT || middleT >= toT) return shapes;
+  const middleX = span.x + span.width / 2;
+  const style = { ...CENTRED, 'font-size': 10, fill: COLORS.ink };
+  return [
+    ...shapes,
+    text(`${turn.index + 1}${turn.direction === 'left' ? 'L' : 'R'}`, middleX, TOP + 13, style),
+    text(turn.score.toFixed(0), middleX, barY - 3, style),
+  ];
+}
+
+function drawBestWindow(best: Turn[], gRank: number | null, x: Scale): SvgNode[] {
+  if (best.length === 0) return [];
+  const [startX, endX] = [x(best[0].startT), x(best[best.length - 1].endT)];
+  const frame = { x: startX, y: TOP, width: endX - startX, height: BOTTOM - TOP };
+  const isNearEnd = startX > (LEFT + RIGHT) / 2;
+  return [
+    element('rect', { ...frame, fill: 'none', stroke: COLORS.best, 'stroke-width': 2 }),
+    text(`Best 8: G-Rank ${formatGRank(gRank)}`, isNearEnd ? endX : startX, TOP - 6, {
+      fill: COLORS.bestInk,
+      'font-weight': 700,
+      'text-anchor': isNearEnd ? 'end' : 'start',
+    }),
+  ];
+}
+
+/** The part of a run from `fromT` on: its turns, with the signals over them and the scores below. */
+export function drawStrip(run: ScoredRun, signals: TurnSignals[], fromT: number): Block {
+  const toT = fromT + STRIP_MS;
+  const x = scaleLinear([fromT, toT], [LEFT, RIGHT]).clamp(true);
+  const turns = run.turns.filter((turn) => turn.endT > fromT && turn.startT < toT);
+  const best = bestWindowTurns(run.turns, run.bestWindowStartTurn).filter((turn) => turns.includes(turn));
+  const nodes = [
+    ...turns.flatMap((turn) => drawTurn(turn, best.includes(turn), x)),
+    ...[LATERAL, HEADING, SCORE].flatMap((lane) => drawLane(lane, x(run.endedAt))),
+    ...signals.flatMap((signal) => [
+      ...drawSignal(signal, signal.latG, x, LATERAL.y, COLORS.ink),
+      ...drawSignal(signal, signal.headingRateDegS, x, HEADING.y, COLORS.headingRate),
+    ]),
+    ...drawBestWindow(best, run.gRank, x),
+    ...range(fromT, Math.min(toT, run.endedAt) + 1, TICK_MS).map((t) =>
+      text(formatDuration(t - run.startedAt), x(t), BOTTOM + 15, CENTRED),
+    ),
+  ];
+  return { height: BOTTOM + 28, nodes };
+}
