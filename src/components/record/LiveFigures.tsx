@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { NO_VALUE } from '../../i18n/formats';
+import type { SessionStatus } from '../../recorder/types';
+import { SPACE } from '../../theme';
+import { Card, Icon, StatGrid, Text } from '../common';
+
+/** The elapsed time, under the session's state and over its figures. */
+export function LiveFigures({ session }: { session: SessionStatus }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isPaused = session.state !== 'recording';
+  const tone = isPaused ? 'caution' : 'brandInk';
+  const elapsed = formats.elapsed(session.elapsedMs);
+  const speed = session.speedMs === null ? { value: NO_VALUE } : formats.speed(session.speedMs);
+  return (
+    <Card>
+      <View>
+        <View style={styles.state}>
+          <Icon name={isPaused ? 'pause' : 'ellipse'} size={12} tone={tone} />
+          <Text variant="section" tone={tone} testID="recording-state">
+            {t(`record.state.${isPaused ? 'paused' : 'recording'}`)}
+          </Text>
+        </View>
+        <Text
+          variant="hero"
+          tone={isPaused ? 'inkSoft' : 'ink'}
+          aria-label={t('record.elapsed', { elapsed })}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          testID="elapsed"
+        >
+          {elapsed}
+        </Text>
+      </View>
+      <StatGrid
+        columns={2}
+        stats={[
+          { label: t('common.runs'), value: formats.number(session.runCount), testID: 'live-runs' },
+          { label: t('record.speed'), ...speed, testID: 'live-speed' },
+          { label: t('common.distance'), ...formats.distance(session.distanceM), testID: 'live-distance' },
+          { label: t('common.vertical'), ...formats.vertical(session.verticalM), testID: 'live-vertical' },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ state: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm } });

@@ -1,0 +1,69 @@
+import type { Fix } from '@ski/engine';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { USABLE_H_ACC_M } from '../../recorder/signals';
+import { RADIUS, SPACE, themedStyles, type Palette } from '../../theme';
+import { Icon, Text, type IconName } from '../common';
+
+const GOOD_H_ACC_M = 10;
+const GPS_TONES = { searching: 'inkSoft', unknown: 'good', good: 'good', fair: 'caution', poor: 'bad' } as const;
+
+interface PillProps {
+  icon: IconName;
+  tone: keyof Palette;
+  label: string;
+  testID: string;
+}
+
+function Pill({ icon, tone, label, testID }: PillProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.pill}>
+      <Icon name={icon} size={14} tone={tone} />
+      <Text variant="caption" style={styles.label} testID={testID}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function PillRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+function gpsGrade(fix: Fix | null): keyof typeof GPS_TONES {
+  if (!fix) return 'searching';
+  if (fix.hAccM === null) return 'unknown';
+  return fix.hAccM < GOOD_H_ACC_M ? 'good' : fix.hAccM <= USABLE_H_ACC_M ? 'fair' : 'poor';
+}
+
+export function GpsPill({ fix }: { fix: Fix | null }): ReactElement {
+  const { t } = useTranslation();
+  const grade = gpsGrade(fix);
+  const label = t(`record.gps.${grade}`, { accuracy: useFormats().vertical(fix?.hAccM ?? 0).text });
+  return <Pill icon={fix ? 'navigate' : 'navigate-outline'} tone={GPS_TONES[grade]} label={label} testID="gps" />;
+}
+
+export function MotionPill({ rateHz }: { rateHz: number | null }): ReactElement {
+  const { t } = useTranslation();
+  const label = t(rateHz ? 'record.motion.rate' : rateHz === 0 ? 'record.motion.none' : 'record.motion.waiting', {
+    rate: useFormats().number(rateHz ?? 0),
+  });
+  return <Pill icon="pulse" tone={rateHz ? 'good' : rateHz === 0 ? 'bad' : 'inkSoft'} label={label} testID="motion" />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  pill: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.inset,
+  },
+  label: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,87 @@
+import { dayKeyAt } from '@ski/contract';
+import type { RideSamples } from '@ski/engine';
+import { createSerialQueue } from './serialQueue';
+import { SessionControl } from './sessionControl';
+import { sessionStatus } from './sessionStatus';
+import type { Recorder, RecorderParts } from './types';
+
+const CHECK_EVERY_MS = 10_000;
+
+/** Makes the recorder, which at once listens to the device and takes up any session that the last process left open. */
+export function createRecorder(parts: RecorderParts): Recorder {
+  const { device, database, reportError } = parts;
+  const control = new SessionControl(parts);
+  const listeners = new Set<() => void>();
+  const inTurn = createSerialQueue();
+  let loading: Promise<void> | null = null;
+  let isLoaded = false;
+  let checkedAt = -Infinity;
+
+  function announce(): void {
+    listeners.forEach((listener) => listener());
+  }
+
+  /** Tried again after a failure, so that a second session is never started beside one that could not be read. */
+  function load(): Promise<void> {
+    return (loading ??= control.load().catch((error: unknown) => {
+      loading = null;
+      throw error;
+    }));
+  }
+
+  function command<T>(step: () => Promise<T>, onFailure: T): Promise<T> {
+    return inTurn(async () => {
+      try {
+        await load();
+        return await step();
+      } catch (error) {
+        reportError(error);
+        return onFailure;
+      } finally {
+        isLoaded = true;
+        announce();
+      }
+    });
+  }
+
+  // This never waits for a command, since a command that stops the sensors waits for their last delivery.
+  async function onSamples(delivery: Partial<RideSamples>): Promise<void> {
+    await load();
+    const { session, sampling } = control;
+    const now = Math.floor(device.now());
+    const samples = session?.add(delivery, now);
+    if (!session || !samples) return;
+    if (sampling.signals.add(samples, now)) session.note({ activeAt: now });
+    if (Math.abs(now - checkedAt) >= CHECK_EVERY_MS) {
+      checkedAt = now;
+      void command(() => control.check(), undefined);
+    }
+    if (session.isSaveDue(now)) await control.save(session);
+  }
+
+  const refresh = (): Promise<void> => command(() => control.refresh(), undefined);
+
+  device.setSampleListener({
+    onSamples: (delivery) => onSamples(delivery).catch(reportError),
+    onLocationDenied: () => command(() => control.pause('permission'), undefined),
+  });
+  database.onChange(() => void control.session?.rereadRuns().then(announce, reportError));
+  void refresh();
+
+  return {
+    start: () => command(() => control.start(), 'failed'),
+    pause: () => command(() => control.pause('rider'), undefined),
+    resume: () => command(() => control.resume(), 'failed'),
+    stop: () => command(() => control.stop(), null),
+    refresh,
+    status() {
+      const now = device.now();
+      const session = control.session && sessionStatus(control.session, control.sampling, now);
+      return { isLoaded, dayKey: dayKeyAt(now), session };
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { joinSamples, MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
+
+/** The times of the oldest and newest sample. With no samples, `firstT` is after `lastT`. */
+export function spanOf({ fixes, motion, pressure }: RideSamples): { firstT: number; lastT: number } {
+  const ends = [fixes[0]?.t, fixes[fixes.length - 1]?.t, pressure[0]?.t, pressure[pressure.length - 1]?.t];
+  const times = [...ends, motion[0], motion[motion.length - MOTION_STRIDE]].filter((t) => t !== undefined);
+  return { firstT: Math.min(...times), lastT: Math.max(...times) };
+}
+
+/** Sorted by time, with each instant once. */
+export function inTimeOrder<T extends { t: number }>(samples: readonly T[]): T[] {
+  return [...samples].sort((a, b) => a.t - b.t).filter(({ t }, i, sorted) => i === 0 || t > sorted[i - 1].t);
+}
+
+/** Motion comes from one queue, so a row that is not newer than the last is a repeat. */
+function withoutRepeats(motion: MotionBatch): MotionBatch {
+  let length = 0;
+  for (let row = 0; row < motion.length; row += MOTION_STRIDE) {
+    if (length > 0 && motion[row] <= motion[length - MOTION_STRIDE]) continue;
+    if (length < row) motion.copyWithin(length, row, row + MOTION_STRIDE);
+    length += MOTION_STRIDE;
+  }
+  return motion.subarray(0, length);
+}
+
+/** A copy of several deliveries as one, with each stream in time order and nothing twice. */
+export function mergeSamples(parts: readonly Partial<RideSamples>[]): RideSamples {
+  const { fixes, motion, pressure } = joinSamples(parts);
+  return { fixes: inTimeOrder(fixes), motion: withoutRepeats(motion), pressure: inTimeOrder(pressure) };
+}

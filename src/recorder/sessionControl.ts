@@ -1,0 +1,154 @@
+import { readJournal } from '../db/journal';
+import { getOpenSession, getSessionRuns } from '../db/sessions';
+import { Alerts } from './alerts';
+import { newSession, OpenSession } from './openSession';
+import { Sampling } from './sampling';
+import type { RecorderParts, Refusal } from './types';
+
+/** Longer than any lunch. Climbing on skins counts as moving. */
+const IDLE_MS = 3 * 60 * 60_000;
+/** After a longer death the rider could be anywhere, so it counts as a pause. */
+const MAX_OUTAGE_MS = 2 * 60_000;
+
+/** The steps of a session's life. The caller runs them one at a time, and samples may arrive during any of them. */
+export class SessionControl {
+  session: OpenSession | null = null;
+  readonly sampling: Sampling;
+  private readonly alerts: Alerts;
+
+  constructor(private readonly parts: RecorderParts) {
+    this.sampling = new Sampling(parts);
+    this.alerts = new Alerts(parts);
+  }
+
+  /** Rebuilds what the last process left. It starts and stops no sensor, so deliveries can wait for it. */
+  async load(): Promise<void> {
+    const stored = await this.parts.database.read(async (db) => {
+      const row = await getOpenSession(db);
+      return row && { row, journal: await readJournal(db), savedRuns: await getSessionRuns(db, row) };
+    });
+    if (!stored) return;
+    const session = new OpenSession(stored.row, this.parts);
+    session.savedRuns = stored.savedRuns;
+    if (stored.row.state === 'recording') {
+      const isAllowed = await this.sampling.isAllowed();
+      const now = this.now();
+      session.replay(stored.journal, now);
+      const lastSampleT = session.lastSampleT();
+      if (!isAllowed) {
+        session.pause(lastSampleT, 'permission');
+        await this.alerts.show('permission');
+      } else if (Math.abs(now - lastSampleT) > MAX_OUTAGE_MS) {
+        session.pause(lastSampleT, null);
+        session.resume(now);
+      }
+    }
+    this.session = session;
+  }
+
+  /** Brings the sensors, the notifications and the database in line with the session, at launch and in front. */
+  async refresh(): Promise<void> {
+    await this.check();
+    if (this.isRecording()) await this.sampling.renew();
+    else await this.silence();
+    if (this.session?.isSaveDue(Infinity)) await this.save(this.session);
+  }
+
+  async start(): Promise<Refusal | null> {
+    if (this.session) return null;
+    if (!(await this.sampling.isAllowed())) return 'permission';
+    await this.parts.device.prepareSession();
+    return this.record(
+      new OpenSession(newSession(this.parts.newId(), this.parts.getProfileId(), this.now()), this.parts),
+    );
+  }
+
+  async resume(): Promise<Refusal | null> {
+    if (!this.session || this.isRecording()) return null;
+    return (await this.sampling.isAllowed()) ? this.record(this.session) : 'permission';
+  }
+
+  async pause(reason: 'rider' | 'permission'): Promise<void> {
+    const { session } = this;
+    if (!session || !this.isRecording()) return;
+    await this.silence();
+    const t = reason === 'rider' ? this.now() : session.lastSampleT();
+    session.pause(t, reason);
+    session.note({ activeAt: t });
+    await this.save(session);
+    if (reason === 'permission') await this.alerts.show('permission');
+  }
+
+  async stop(endedAt?: number): Promise<string | null> {
+    const { session } = this;
+    if (!session) return null;
+    await this.silence();
+    endedAt ??= this.now();
+    session.pause(endedAt, 'rider');
+    const isSaved = await session.finish(endedAt);
+    await this.alerts.track('saveFailed', !isSaved);
+    if (!isSaved) return null;
+    this.session = null;
+    await this.alerts.cancel('permission');
+    return session.savedRuns[0]?.dayKey ?? session.row.dayKey;
+  }
+
+  /** The checks that samples drive, since timers do not run in a pocket. */
+  async check(): Promise<void> {
+    const { session, sampling, alerts } = this;
+    if (!session) return;
+    if (this.now() - session.row.activeAt >= IDLE_MS) {
+      const wasRecording = this.isRecording();
+      if ((await this.stop(session.row.activeAt)) && wasRecording) await alerts.show('endedIdle');
+      return;
+    }
+    if (!this.isRecording()) return;
+    if (!(await sampling.isAllowed())) return this.pause('permission');
+    await alerts.postponeStopped(this.now());
+    await alerts.track('noFix', sampling.signals.hasNoFix(this.now()));
+    await sampling.followBattery();
+    if (sampling.isBatteryLow && !session.row.hasWarnedOfBattery) {
+      session.note({ hasWarnedOfBattery: true });
+      await alerts.show('lowBattery');
+    }
+  }
+
+  async save(session: OpenSession): Promise<void> {
+    await session.save();
+    await this.alerts.track('saveFailed', session.hasSaveFailed);
+  }
+
+  private now(): number {
+    return Math.floor(this.parts.device.now());
+  }
+
+  private isRecording(): boolean {
+    return this.session?.row.state === 'recording';
+  }
+
+  /** The stretch opens before the sensors start, which may deliver at once, and is undone if they refuse. */
+  private async record(session: OpenSession): Promise<Refusal | null> {
+    const [sessionBefore, { pauseReason }, now] = [this.session, session.row, this.now()];
+    session.resume(now);
+    this.session = session;
+    session.note({ activeAt: now });
+    const refusal = await this.sampling.start();
+    if (refusal) {
+      session.pause(now, pauseReason);
+      this.session = sessionBefore;
+      await this.sampling.stop();
+      return refusal;
+    }
+    await this.save(session);
+    await this.alerts.cancel('permission');
+    await this.check();
+    return null;
+  }
+
+  /** Stopping delivers what is still buffered, so the stretch is closed only afterwards. */
+  private async silence(): Promise<void> {
+    await this.sampling.stop();
+    await this.alerts.cancelStopped();
+    await this.alerts.track('noFix', false);
+  }
+}

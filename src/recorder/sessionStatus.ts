@@ -1,0 +1,30 @@
+import { sum } from 'd3-array';
+import type { OpenSession } from './openSession';
+import type { Sampling } from './sampling';
+import { WARNINGS, type SessionStatus, type Warning } from './types';
+
+export function sessionStatus(session: OpenSession, { signals, isBatteryLow }: Sampling, now: number): SessionStatus {
+  const live = session.live();
+  const runs = [...session.savedRuns, ...session.unsavedRuns.map(({ run }) => run)];
+  const fix = live && signals.fix(now);
+  const motionRateHz = live && signals.motionRateHz(now);
+  const holds: Record<Warning, boolean> = {
+    saveFailed: session.hasSaveFailed,
+    permission: session.row.pauseReason === 'permission',
+    noFix: live !== null && signals.hasNoFix(now),
+    noMotion: motionRateHz === 0,
+    lowBattery: live !== null && isBatteryLow,
+  };
+  return {
+    state: session.row.state,
+    elapsedMs: session.elapsedMs(now),
+    runCount: runs.length,
+    distanceM: sum(runs, (run) => run.distanceM) + (live?.distanceM ?? 0),
+    verticalM: sum(runs, (run) => run.verticalM) + (live?.verticalM ?? 0),
+    speedMs: fix && (fix.speedMs ?? live?.speedMs ?? null),
+    fix,
+    motionRateHz,
+    lastRun: session.savedRuns[0] ?? null,
+    warnings: WARNINGS.filter((warning) => holds[warning]),
+  };
+}

@@ -1,0 +1,51 @@
+import type { Fix } from '@ski/engine';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Loaded, Text } from '../../components/common';
+import { GpsPill, PillRow } from '../../components/record/Pills';
+import { Ridge } from '../../components/record/Ridge';
+import { StartDisc } from '../../components/record/StartDisc';
+import { TodayCard } from '../../components/record/TodayCard';
+import type { Commands } from '../../components/record/useCommands';
+import type { Day } from '../../db/days';
+import { SPACE } from '../../theme';
+
+export interface HomeViewProps {
+  dayKey: string;
+  today: UseQueryResult<Day>;
+  fix: Fix | null;
+  commands: Commands;
+}
+
+/** Home before Start. */
+export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <PillRow>
+        <GpsPill fix={fix} />
+      </PillRow>
+      <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
+      <View style={styles.stage}>
+        <Ridge />
+        <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
+        <Text variant="caption" tone="inkSoft" centered>
+          {t('record.startHint')}
+        </Text>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  stage: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACE.xxl,
+    marginHorizontal: -SPACE.gutter,
+    padding: SPACE.lg,
+  },
+});

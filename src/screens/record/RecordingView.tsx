@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from '../../components/common';
+import { Controls } from '../../components/record/Controls';
+import { LastRunToast } from '../../components/record/LastRunToast';
+import { LiveFigures } from '../../components/record/LiveFigures';
+import { GpsPill, MotionPill, PillRow } from '../../components/record/Pills';
+import { TodayMap } from '../../components/record/TodayMap';
+import { WarningCard } from '../../components/record/WarningCard';
+import type { SessionStatus } from '../../recorder/types';
+import { SPACE } from '../../theme';
+import type { HomeViewProps } from './ReadyView';
+
+/** Home while a session is open. */
+export function RecordingView(props: HomeViewProps & { session: SessionStatus }): ReactElement {
+  const { session, dayKey, today, fix, commands } = props;
+  const { t } = useTranslation();
+  const isPaused = session.state !== 'recording';
+  const runs = today.data?.runs;
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <PillRow>
+          <GpsPill fix={fix} />
+          {!isPaused && <MotionPill rateHz={session.motionRateHz} />}
+        </PillRow>
+        {session.warnings.map((warning) => (
+          <WarningCard key={warning} warning={warning} />
+        ))}
+        <LiveFigures session={session} />
+        {session.lastRun && <LastRunToast key={session.lastRun.id} run={session.lastRun} />}
+        {runs?.length ? (
+          <TodayMap dayKey={dayKey} runs={runs} />
+        ) : (
+          <Text tone="inkSoft" centered style={styles.hint}>
+            {t(isPaused ? 'record.pausedHint' : 'record.firstRunHint')}
+          </Text>
+        )}
+      </ScrollView>
+      <Controls isPaused={isPaused} commands={commands} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  hint: { marginVertical: 'auto', padding: SPACE.lg },
+});
