@@ -1,3 +1,4 @@
+export * from './analysis';
 export * from './analyzeRide';
 export * from './results';
 export * from './rideEngine';

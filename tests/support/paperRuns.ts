@@ -1,0 +1,68 @@
+import { bestWindow, turnScores, type ScoredRun, type TrackPoint, type Turn } from '@ski/engine';
+
+/** The peak that earns this many of the 60 g-force points. */
+export const gFor = (points: number) => 0.15 + (1.05 * points) / 60;
+
+/** Linked turns, left first, scored by the rules. A list of durations repeats. */
+export function paperTurns(peaksG: number[], durationsMs: number[] = [2000], startT = 0): Turn[] {
+  const measures = peaksG.map((peakLatG, index) => ({ peakLatG, durationMs: durationsMs[index % durationsMs.length] }));
+  let t = startT;
+  return turnScores(measures).map((score, index) => ({
+    ...measures[index],
+    index,
+    startT: t,
+    endT: (t += measures[index].durationMs),
+    direction: index % 2 === 0 ? 'left' : 'right',
+    angleDeg: 70,
+    score,
+  }));
+}
+
+/** A fix a second, due south at 10 m/s and down at 2 m/s. */
+export function paperTrack(seconds: number, startT = 0): TrackPoint[] {
+  return Array.from({ length: seconds + 1 }, (_, second) => ({
+    t: startT + second * 1000,
+    lat: 46 - (second * 10) / 111_195,
+    lon: 7,
+    altM: 2500 - second * 2,
+    hAccM: 5,
+    speedMs: 10,
+  }));
+}
+
+/** A run of these turns down a paper track, each turn half a sine wave. */
+export function paperRun(turns: Turn[], startedAt = turns[0]?.startT ?? 0): ScoredRun {
+  const seconds = Math.max(30, Math.ceil(((turns.at(-1)?.endT ?? startedAt) - startedAt) / 1000));
+  const best = bestWindow(turns.map((turn) => turn.score));
+  const window = best ? turns.slice(best.startTurn, best.startTurn + 8) : [];
+  const latG = window.flatMap(({ durationMs, peakLatG, direction }) =>
+    Array.from(
+      { length: Math.round(durationMs / 100) },
+      (_, step) => (direction === 'left' ? 1 : -1) * peakLatG * Math.sin((Math.PI * step * 100) / durationMs),
+    ),
+  );
+  return {
+    algorithmVersion: 1,
+    startedAt,
+    endedAt: startedAt + seconds * 1000,
+    distanceM: seconds * 10,
+    verticalM: seconds * 2,
+    maxSpeedMs: 10,
+    turnCount: turns.length,
+    gRank: best?.gRank ?? null,
+    bestWindowStartTurn: best?.startTurn ?? null,
+    points: paperTrack(seconds, startedAt),
+    turns,
+    bestWindowTrace: best && { startT: window[0].startT, stepMs: 100, latG: [...latG, 0] },
+    quality: {
+      motionRateHz: 50,
+      motionGapCount: 0,
+      motionGapMs: 0,
+      skippedTurns: { tooLong: 0, tooShort: 0, tooGentle: 0 },
+      noGRankReason: best ? null : 'tooFewTurns',
+      altitudeSource: 'barometer',
+      fixGapMs: 0,
+      mocked: false,
+    },
+  };
+}
