@@ -1,8 +1,7 @@
 import { turnSignals, type ScoredRun } from '@ski/engine';
-import { range } from 'd3-array';
 import type { RunListener } from '../analyzeSamples';
 import { NO_G_RANK_CAUSES, counted, formatClock, formatDuration, formatGRank } from '../wording';
-import { STRIP_MS, drawStrip } from './strip';
+import { drawStrips } from './strip';
 import { COLORS, MARGIN, stack, text, toSvg, type Block } from './svg';
 
 const LEGEND =
@@ -42,9 +41,7 @@ export function createFilePlot(file: string): FilePlot {
   const runs: Block[] = [];
   return {
     addRun(run, samples) {
-      const signals = turnSignals(samples, run);
-      const stripStarts = signals.length === 0 ? [] : range(run.startedAt, run.endedAt, STRIP_MS);
-      const strips = stripStarts.map((fromT) => drawStrip(run, signals, fromT));
+      const strips = drawStrips(run, turnSignals(samples, run));
       runs.push(stack([...runHeadings(run, runs.length + 1), ...strips]));
     },
     draw: () => stack([heading(file, 20), heading(runs.length > 0 ? LEGEND : 'No runs.', 12, COLORS.inkSoft), ...runs]),

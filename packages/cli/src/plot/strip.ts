@@ -1,14 +1,14 @@
 import { bestWindowTurns, type ScoredRun, type Turn, type TurnSignals } from '@ski/engine';
-import { range } from 'd3-array';
+import { max, range } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import { formatDuration, formatGRank } from '../wording';
 import { COLORS, MARGIN, PAGE_WIDTH, element, text, type Block, type SvgNode } from './svg';
 
 /** A run is wrapped into strips of this length, so that the shortest turn stays wide enough for its label. */
-export const STRIP_MS = 45_000;
+const STRIP_MS = 45_000;
 const TICK_MS = 5000;
-const LEFT = 130;
+const LEFT = 144;
 const RIGHT = PAGE_WIDTH - MARGIN;
 const TOP = 22;
 const BOTTOM = 280;
@@ -23,14 +23,14 @@ interface Lane {
   ticks: number[];
 }
 
-function createLane(name: string, unit: string, domain: number[], yRange: number[], ticks: number[]): Lane {
-  return { name, unit, y: scaleLinear(domain, yRange).clamp(true), ticks };
-}
+const SCORE: Lane = { name: 'Score', unit: '', y: scaleLinear([0, 100], [BOTTOM, 246]), ticks: [0] };
 
-// Fixed scales, so that runs can be compared by eye.
-const LATERAL = createLane('Lateral', 'g', [-1.6, 1.6], [144, 40], [-1, 0, 1]);
-const HEADING = createLane('Heading rate', '°/s', [-180, 180], [228, 148], [-100, 0, 100]);
-const SCORE = createLane('Score', '', [0, 100], [BOTTOM, 246], [0, 100]);
+/** Spans at least 1.5 ticks either way, so that a gentle run looks gentle, and more where the run needs it. */
+function signalLane(name: string, unit: string, tick: number, values: number[], yRange: number[]): Lane {
+  const limit = Math.max(1.5 * tick, max(values, Math.abs) ?? 0);
+  const shownTick = tick * Math.max(1, Math.round(limit / tick / 2));
+  return { name, unit, y: scaleLinear([-limit, limit], yRange), ticks: [-shownTick, 0, shownTick] };
+}
 
 function drawLane({ name, unit, y, ticks }: Lane, endX: number): SvgNode[] {
   const [bottom, top] = y.range();
@@ -93,17 +93,17 @@ function drawBestWindow(best: Turn[], gRank: number | null, x: Scale): SvgNode[]
 }
 
 /** The part of a run from `fromT` on: its turns, with the signals over them and the scores below. */
-export function drawStrip(run: ScoredRun, signals: TurnSignals[], fromT: number): Block {
+function drawStrip(run: ScoredRun, signals: TurnSignals[], [lateral, heading]: Lane[], fromT: number): Block {
   const toT = fromT + STRIP_MS;
   const x = scaleLinear([fromT, toT], [LEFT, RIGHT]).clamp(true);
   const turns = run.turns.filter((turn) => turn.endT > fromT && turn.startT < toT);
   const best = bestWindowTurns(run.turns, run.bestWindowStartTurn).filter((turn) => turns.includes(turn));
   const nodes = [
     ...turns.flatMap((turn) => drawTurn(turn, best.includes(turn), x)),
-    ...[LATERAL, HEADING, SCORE].flatMap((lane) => drawLane(lane, x(run.endedAt))),
+    ...[lateral, heading, SCORE].flatMap((lane) => drawLane(lane, x(run.endedAt))),
     ...signals.flatMap((signal) => [
-      ...drawSignal(signal, signal.latG, x, LATERAL.y, COLORS.ink),
-      ...drawSignal(signal, signal.headingRateDegS, x, HEADING.y, COLORS.headingRate),
+      ...drawSignal(signal, signal.latG, x, lateral.y, COLORS.ink),
+      ...drawSignal(signal, signal.headingRateDegS, x, heading.y, COLORS.headingRate),
     ]),
     ...drawBestWindow(best, run.gRank, x),
     ...range(fromT, Math.min(toT, run.endedAt) + 1, TICK_MS).map((t) =>
@@ -111,4 +111,15 @@ export function drawStrip(run: ScoredRun, signals: TurnSignals[], fromT: number)
     ),
   ];
   return { height: BOTTOM + 28, nodes };
+}
+
+export function drawStrips(run: ScoredRun, signals: TurnSignals[]): Block[] {
+  if (signals.length === 0) return [];
+  const latG = signals.flatMap((signal) => signal.latG);
+  const headingRateDegS = signals.flatMap((signal) => signal.headingRateDegS);
+  const lanes = [
+    signalLane('Lateral', 'g', 1, latG, [144, 40]),
+    signalLane('Heading rate', '°/s', 100, headingRateDegS, [228, 148]),
+  ];
+  return range(run.startedAt, run.endedAt, STRIP_MS).map((fromT) => drawStrip(run, signals, lanes, fromT));
 }

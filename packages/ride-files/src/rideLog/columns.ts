@@ -40,3 +40,9 @@ export const ACC: ColumnName[] = ['acc_x', 'acc_y', 'acc_z'];
 export const GYRO: ColumnName[] = ['gyro_x', 'gyro_y', 'gyro_z'];
 export const QUAT: ColumnName[] = ['quat_w', 'quat_x', 'quat_y', 'quat_z'];
 export const POSITION: ColumnName[] = ['lat', 'lon'];
+
+/** A row has all of a group's values or none. */
+export const FILLED_TOGETHER = [ACC, GYRO, QUAT, POSITION].map((names) => ({
+  names,
+  slots: names.map((name) => SLOT[name]),
+}));

@@ -19,7 +19,7 @@ export interface Header {
 
 /** "Time MS" and " time_ms " are both `time_ms`. */
 export function toColumnName(cell: string): string {
-  return cell.trim().toLowerCase().replace(/[ -]+/g, '_');
+  return cell.replace(/"/g, '').trim().toLowerCase().replace(/[ -]+/g, '_');
 }
 
 function checkColumns(names: string[]): void {
@@ -48,12 +48,12 @@ export function findHeader(head: string): Header {
   for (const [index, text] of head.split(newline, MAX_TITLE_LINES + 1).entries()) {
     endOffset += text.length + 1;
     for (const delimiter of DELIMITERS) {
-      const names = (Papa.parse<string[]>(text, { delimiter, newline }).data[0] ?? []).map(toColumnName);
+      const names = (Papa.parse<string[]>(text.trimEnd(), { delimiter, newline }).data[0] ?? []).map(toColumnName);
       if (names.length < 2 || !names.includes('time_ms')) continue;
       while (names[names.length - 1] === '') names.pop();
       checkColumns(names);
       return { line: index + 1, endOffset, delimiter, newline, names };
     }
   }
-  throw new RideFileError('not a ride log or GPX file: no header row has time_ms and other columns');
+  throw new RideFileError('not a ride log or GPX file: no header row has a time_ms column');
 }

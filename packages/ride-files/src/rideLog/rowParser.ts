@@ -1,11 +1,10 @@
 import { rangeFault } from '../quantities';
 import { RideFileError, quoted } from '../rideFileError';
-import { ACC, COLUMNS, COLUMN_NAMES, GYRO, POSITION, QUAT, SLOT, type ColumnName } from './columns';
+import { COLUMNS, COLUMN_NAMES, FILLED_TOGETHER, SLOT, type ColumnName } from './columns';
 import { toColumnName, type Header } from './header';
 
 /** Digits of a Unix time in milliseconds. */
 const TIME_DIGITS = 13;
-const FILLED_TOGETHER = [ACC, GYRO, QUAT, POSITION].map((names) => ({ names, slots: names.map((name) => SLOT[name]) }));
 
 /** Turns a line's cells into numbers by `SLOT`, or null for a line with no data. The array is reused. */
 export type RowParser = (cells: string[], line: number, isLastLine: boolean) => Float64Array | null;
@@ -58,21 +57,21 @@ export function createRowParser({ names }: Header): RowParser {
   function toNumber(cell: string, name: ColumnName, line: number): number {
     let value = Number(cell);
     if (Number.isNaN(value)) {
-      value = Number(cell.replace(',', '.'));
+      // Some locales' spreadsheets write a true minus sign.
+      value = Number(cell.replace(',', '.').replace('−', '-'));
       if (Number.isNaN(value)) {
-        const hint = /^[\s\d.,'’+-]+$/.test(cell) ? '. Save it without thousands separators or a date format' : '';
+        const hint = /\d[\s.,'’]\d{3}[\s.,'’]\d/.test(cell) ? '. Save it without thousands separators' : '';
         fail(line, `${name} ${quoted(cell.trim())} is not a number${hint}`);
       }
-      checkDecimalMark(',', cell, name, line);
-    } else if (decimalMark !== '.' && cell.includes('.')) {
-      checkDecimalMark('.', cell, name, line);
+      if (cell.includes(',')) checkDecimalMark(',', cell, name, line);
     }
+    if (decimalMark !== '.' && cell.includes('.')) checkDecimalMark('.', cell, name, line);
     return value;
   }
 
   function checkCellCount(cells: string[], line: number, isLastLine: boolean): void {
     if (cells.length >= names.length && cells.slice(names.length).every(isBlank)) return;
-    const counts = `${cells.length} cells where the header has ${names.length}`;
+    const counts = `${cells.length} cell${cells.length > 1 ? 's' : ''} where the header has ${names.length}`;
     if (cells.length > names.length) fail(line, `${counts}. With decimal commas, separate the cells by semicolons`);
     fail(line, isLastLine ? `the file is truncated: the last row has ${counts}` : `the row has only ${counts}`);
   }

@@ -1,5 +1,6 @@
 import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
-import { COLUMN_NAMES, SLOT } from './columns';
+import { rangeFault } from '../quantities';
+import { COLUMNS, COLUMN_NAMES, FILLED_TOGETHER, SLOT } from './columns';
 
 function inTimeOrder<T extends { t: number }>(samples: T[]): T[] {
   return samples.filter(({ t }) => Number.isFinite(t)).sort((a, b) => a.t - b.t);
@@ -14,6 +15,16 @@ function putFix(row: (number | null)[], fix: Fix): void {
   row[SLOT.speed_ms] = fix.speedMs;
   row[SLOT.course_deg] = fix.courseDeg;
   if (fix.mocked) row[SLOT.mocked] = 1;
+}
+
+/** One impossible reading from a sensor must not make the whole file unreadable. */
+function dropFaults(row: (number | null)[]): void {
+  for (let slot = SLOT.acc_x; slot < row.length; slot++) {
+    if (rangeFault(row[slot] ?? NaN, COLUMNS[COLUMN_NAMES[slot]]) !== null) row[slot] = null;
+  }
+  for (const { slots } of FILLED_TOGETHER) {
+    if (slots.some((slot) => row[slot] === null)) for (const slot of slots) row[slot] = null;
+  }
 }
 
 /** Writes every digit, so that the file scores exactly as the recording did. */
@@ -40,7 +51,8 @@ export function writeRideLog(samples: RideSamples): string {
     }
     if (fixes[f]?.t === t) putFix(row, fixes[f++]);
     if (pressure[p]?.t === t) row[SLOT.pressure_hpa] = pressure[p++].pressureHpa;
-    lines.push(row.map((value) => (Number.isFinite(value) ? value : '')).join(','));
+    dropFaults(row);
+    lines.push(row.join(','));
   }
   return `${lines.join('\n')}\n`;
 }
