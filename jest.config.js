@@ -9,6 +9,7 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/tests/support/jestSetup.js'],
   testTimeout: 120_000,
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES}`),
   ),
