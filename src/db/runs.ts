@@ -3,6 +3,7 @@ import type { RunDetail, ScoredRun } from '@ski/engine';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { resorts, runDetails, runs, type Run } from './schema';
+import { getCurrentAccount } from './syncAccounts';
 
 /** Every query for a screen has this condition: a deleted run only waits for the server to hear of it. */
 export const isKept: SQL = eq(runs.deleted, false);
@@ -19,10 +20,11 @@ export type NewRun = ScoredRun &
 
 export type RunWithDetail = Run & RunDetail & { polyline: string; numberInDay: number; resortName: string | null };
 
-/** Stores a run. Its day is the local date at its start, unless the run already has one. */
+/** Stores a run. Unless it says otherwise, its day is the local date at its start and its owner is whoever is signed in. */
 export async function insertRun(db: Db, run: NewRun): Promise<void> {
   const { points, turns, bestWindowTrace, quality, dayKey = dayKeyAt(run.startedAt), ...figures } = run;
-  await db.insert(runs).values({ ...figures, dayKey, updatedAt: Date.now() });
+  const accountId = run.accountId ?? (await getCurrentAccount(db))?.id;
+  await db.insert(runs).values({ ...figures, dayKey, accountId, updatedAt: Date.now() });
   await db
     .insert(runDetails)
     .values({ runId: run.id, polyline: encodePolyline(points), points, turns, bestWindowTrace, quality });

@@ -1,7 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionStrip } from '../components/account/ConnectionStrip';
 import { Icon } from '../components/common';
 import { haptics } from '../device/haptics';
 import { FONT, usePalette } from '../theme';
@@ -24,6 +25,12 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <ConnectionStrip />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenListeners={{ tabPress: haptics.tick }}
       screenOptions={{
         headerShown: false,

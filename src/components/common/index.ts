@@ -8,6 +8,7 @@ export * from './Segmented';
 export * from './Sheet';
 export * from './StateMessage';
 export * from './StatGrid';
+export * from './SwitchField';
 export * from './Text';
 export * from './TextField';
 export * from './Touchable';

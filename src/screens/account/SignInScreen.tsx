@@ -1,3 +1,42 @@
-export function SignInScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInSchema } from '@ski/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccountForm } from '../../components/account/AccountForm';
+import { EmailField, PasswordField } from '../../components/account/CredentialFields';
+import { Button } from '../../components/common';
+import type { ScreenProps } from '../../navigation/routes';
+import { cloud } from '../../services/sync/appCloud';
+import { useAccount } from '../../stores/account';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount((state) => state.account);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: account?.email ?? '', password: '' },
+  });
+  return (
+    <AccountForm
+      title={t('account.signIn.action')}
+      intro={t(account?.state === 'expired' ? 'account.signIn.expiredIntro' : 'account.signIn.intro')}
+      submitLabel={t('account.signIn.action')}
+      handleSubmit={handleSubmit}
+      onSubmit={cloud.signIn}
+      footer={
+        <>
+          <Button label={t('account.signUp.action')} kind="secondary" onPress={() => navigation.navigate('SignUp')} />
+          <Button label={t('account.signIn.forgot')} kind="bare" onPress={() => navigation.navigate('ResetPassword')} />
+        </>
+      }
+    >
+      {(submit) => (
+        <>
+          <EmailField control={control} name="email" />
+          <PasswordField control={control} name="password" onSubmitEditing={submit} />
+        </>
+      )}
+    </AccountForm>
+  );
 }

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useWaitingCount } from '../../hooks/useWaitingCount';
+import { cloud } from '../../services/sync/appCloud';
+import { Button, Sheet, Text } from '../common';
+import { Failure } from './Failure';
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const waitingCount = useWaitingCount();
+  const signOut = useAction(() => cloud.signOut());
+  return (
+    <Sheet title={t('account.signOut.title')} onClose={onClose}>
+      <Text tone="inkSoft">{t('account.signOut.body')}</Text>
+      {waitingCount > 0 && <Text>{t('account.signOut.waiting', { count: waitingCount })}</Text>}
+      <Failure message={signOut.failure} />
+      <Button
+        label={t('account.signOut.action')}
+        isBusy={signOut.isBusy}
+        onPress={() => signOut.run()}
+        testID="confirm-sign-out"
+      />
+      <Button label={t('common.cancel')} kind="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Account, ProfileFields } from '@ski/contract';
+import { and, count, eq, isNull, ne, notInArray } from 'drizzle-orm';
+import type { Db } from './database';
+import { accounts, resorts, runs, sessions, type StoredAccount } from './schema';
+
+export type ProfileEdits = Partial<ProfileFields>;
+
+/** The account that new runs belong to, even while its session has expired. */
+export async function getCurrentAccount(db: Db): Promise<StoredAccount | null> {
+  const [account] = await db.select().from(accounts).where(ne(accounts.state, 'signedOut'));
+  return account ?? null;
+}
+
+/** The account, for as long as it is the one that is signed in. */
+export async function getSignedInAccount(db: Db, accountId: string): Promise<StoredAccount | null> {
+  const account = await getCurrentAccount(db);
+  return account?.id === accountId && account.state === 'signedIn' ? account : null;
+}
+
+export async function markSignedOut(db: Db): Promise<void> {
+  await db.update(accounts).set({ state: 'signedOut' });
+}
+
+/** Returns the edits that were left unsent when the account was last signed in here. */
+export async function markSignedIn(db: Db, { id, email }: Account): Promise<ProfileEdits> {
+  await markSignedOut(db);
+  const fields = { email, state: 'signedIn' } as const;
+  await db
+    .insert(accounts)
+    .values({ id, ...fields })
+    .onConflictDoUpdate({ target: accounts.id, set: fields });
+  return getProfileEdits(db, id);
+}
+
+export async function markExpired(db: Db, accountId: string): Promise<void> {
+  await db
+    .update(accounts)
+    .set({ state: 'expired' })
+    .where(and(eq(accounts.id, accountId), eq(accounts.state, 'signedIn')));
+}
+
+export async function getProfileEdits(db: Db, accountId: string): Promise<ProfileEdits> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
+  return account?.profileEdits ?? {};
+}
+
+export async function changeProfileEdits(
+  db: Db,
+  accountId: string,
+  change: (edits: ProfileEdits) => ProfileEdits,
+): Promise<void> {
+  const profileEdits = change(await getProfileEdits(db, accountId));
+  await db.update(accounts).set({ profileEdits }).where(eq(accounts.id, accountId));
+}
+
+/** The runs that were recorded while nobody was signed in. */
+export async function countUnownedRuns(db: Db): Promise<number> {
+  const [{ runCount }] = await db.select({ runCount: count() }).from(runs).where(isNull(runs.accountId));
+  return runCount;
+}
+
+export async function adoptUnownedRuns(db: Db, accountId: string): Promise<void> {
+  await db.update(runs).set({ accountId }).where(isNull(runs.accountId));
+}
+
+/** Forgets an account that the server has deleted. Its runs stay, as if they had been recorded signed out. */
+export async function releaseAccount(db: Db, accountId: string): Promise<void> {
+  const isOwned = eq(runs.accountId, accountId);
+  await db.delete(runs).where(and(isOwned, eq(runs.deleted, true)));
+  await db
+    .update(runs)
+    .set({ accountId: null, syncState: 'local', rejectionReason: null, renamePending: false })
+    .where(isOwned);
+  await db.delete(accounts).where(eq(accounts.id, accountId));
+}
+
+/** Erases the rides that no account owns, and where they were. Another account's runs and an open session stay. */
+export async function clearUnownedRides(db: Db): Promise<void> {
+  await db.delete(runs).where(isNull(runs.accountId));
+  const sessionsInUse = db.select({ id: runs.sessionId }).from(runs);
+  await db.delete(sessions).where(and(eq(sessions.state, 'finished'), notInArray(sessions.id, sessionsInUse)));
+  const resortsInUse = db.select({ id: resorts.id }).from(resorts).innerJoin(runs, eq(runs.resortId, resorts.id));
+  await db.delete(resorts).where(notInArray(resorts.id, resortsInUse));
+}

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+import { IDLE, type SyncStatus } from '../services/sync/syncer';
+
+export const useSync = create<SyncStatus>(() => IDLE);
