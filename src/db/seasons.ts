@@ -14,6 +14,8 @@ export interface SeasonTotals extends Totals {
 export interface Season {
   totals: SeasonTotals;
   days: DayTotals[];
+  /** The seasons to choose from. */
+  seasonKeys: string[];
 }
 
 export interface SeasonComparison {
@@ -21,9 +23,11 @@ export interface SeasonComparison {
   earlier: SeasonTotals;
   /** The later best G-Rank less the earlier one. Null unless both seasons have one. */
   bestGRankChange: number | null;
+  /** The seasons to choose from. */
+  seasonKeys: string[];
 }
 
-export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'dayKey' | 'startedAt'> {
+export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'dayKey'> {
   numberInDay: number;
   gRank: number;
   /** The highest G-Rank up to and including this run, earlier seasons too. */
@@ -38,14 +42,9 @@ export interface Progress {
 }
 
 /** The seasons that have a run, newest first. */
-export async function listSeasonKeys(db: Db): Promise<string[]> {
+async function listSeasonKeys(db: Db): Promise<string[]> {
   const days = await db.selectDistinct({ dayKey: runs.dayKey }).from(runs).where(isKept).orderBy(desc(runs.dayKey));
   return [...new Set(days.map(({ dayKey }) => seasonKeyOf(dayKey)))];
-}
-
-/** The latest ridden season before `seasonKey`, so that a winter off does not end the comparison. */
-export function lastSeasonBefore(seasonKey: string, riddenSeasonKeys: readonly string[]): string {
-  return riddenSeasonKeys.find((key) => key < seasonKey) ?? previousSeasonKey(seasonKey);
 }
 
 async function getSeasonTotals(db: Db, seasonKey: string): Promise<SeasonTotals> {
@@ -53,26 +52,35 @@ async function getSeasonTotals(db: Db, seasonKey: string): Promise<SeasonTotals>
   return { seasonKey, ...(await getTotals(db, firstDayKey, lastDayKey)) };
 }
 
-export async function getSeason(db: Db, seasonKey: string): Promise<Season> {
+/** The chosen season, or else the newest that has a run, so that History does not go blank on 1 July. */
+export async function getHistory(db: Db, chosenKey: string | null, currentKey: string): Promise<Season> {
+  const riddenKeys = await listSeasonKeys(db);
+  const seasonKey = chosenKey ?? riddenKeys[0] ?? currentKey;
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
-  return { totals: await getSeasonTotals(db, seasonKey), days: await listDays(db, firstDayKey, lastDayKey) };
+  return {
+    totals: await getSeasonTotals(db, seasonKey),
+    days: await listDays(db, firstDayKey, lastDayKey),
+    seasonKeys: [...new Set([currentKey, ...riddenKeys])],
+  };
 }
 
-/** Takes the two seasons in either order. */
-export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey: string): Promise<SeasonComparison> {
-  const [earlierKey, laterKey] = [seasonKey, otherSeasonKey].sort();
+/** Takes two seasons in either order. The other is by default the last one ridden before, over any winters off. */
+export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey?: string): Promise<SeasonComparison> {
+  const seasonKeys = await listSeasonKeys(db);
+  const otherKey = otherSeasonKey ?? seasonKeys.find((key) => key < seasonKey) ?? previousSeasonKey(seasonKey);
+  const [earlierKey, laterKey] = [seasonKey, otherKey].sort();
   const earlier = await getSeasonTotals(db, earlierKey);
   const later = await getSeasonTotals(db, laterKey);
   const bestGRankChange =
     later.bestGRank === null || earlier.bestGRank === null ? null : later.bestGRank - earlier.bestGRank;
-  return { later, earlier, bestGRankChange };
+  return { later, earlier, bestGRankChange, seasonKeys };
 }
 
 export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   const { id, name, dayKey, startedAt, gRank } = runs;
   const scored = await db
-    .select({ id, name, dayKey, startedAt, numberInDay, gRank: sql<number>`${gRank}` })
+    .select({ id, name, dayKey, numberInDay, gRank: sql<number>`${gRank}` })
     .from(runs)
     .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
     .orderBy(dayKey, startedAt);
@@ -89,6 +97,6 @@ export async function getProgress(db: Db, seasonKey: string): Promise<Progress> 
       personalBest = Math.max(personalBest, run.gRank);
       return { ...run, personalBest, isDayBest: dayBests.has(run) };
     }),
-    sinceLastSeason: await compareSeasons(db, seasonKey, lastSeasonBefore(seasonKey, await listSeasonKeys(db))),
+    sinceLastSeason: await compareSeasons(db, seasonKey),
   };
 }

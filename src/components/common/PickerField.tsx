@@ -75,6 +75,7 @@ export function PickerField<T extends string>(props: PickerFieldProps<T>): React
           <Picker<T>
             testID={testID}
             aria-label={label}
+            accessibilityLabel={label}
             prompt={label}
             selectedValue={value}
             onValueChange={(chosen) => onChange(chosen)}

@@ -18,13 +18,10 @@ export function MapBadge({ text, color = MAP_INK.ring }: BadgeProps): ReactEleme
   );
 }
 
-/** The size of the box that a marker is centred in. */
-export const MARKER_BOX = { width: 64, height: TOUCH_SIZE } as const;
-
-export function MarkerFace({ kind, text, color }: MapMarker): ReactElement {
+export function MarkerFace({ kind, text, color, label }: MapMarker): ReactElement {
   const { brand } = usePalette();
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, label !== undefined && styles.target]}>
       {kind === 'badge' ? (
         <MapBadge text={text} color={color} />
       ) : (
@@ -35,7 +32,8 @@ export function MarkerFace({ kind, text, color }: MapMarker): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { ...MARKER_BOX, alignItems: 'center', justifyContent: 'center' },
+  box: { alignItems: 'center', justifyContent: 'center', padding: 2 },
+  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
   badge: {
     minWidth: 24,
     alignItems: 'center',

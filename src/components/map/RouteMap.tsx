@@ -5,7 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import { IconButton } from '../common';
 import { boundsOf, cameraFitting, visibleBounds, zoomed, type Bounds, type Camera, type Size } from './camera';
-import { lineNear } from './lines';
+import { shapeNear } from './lines';
 import { Surface } from './Surface';
 import type { MapLine, MapMarker } from './types';
 
@@ -80,11 +80,16 @@ function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
   const reportViewport = useEffectEvent((viewport: MapViewport) => onViewportChange?.(viewport));
   useEffect(() => reportViewport({ bounds: visibleBounds(camera, size), zoom: camera.zoom }), [camera, size]);
 
-  // Lines are found here, not by the map, whose own targets are too thin for a glove.
+  // What was tapped is found here, since the map's own targets are too thin for a glove.
   function onTap(position: LatLon): void {
-    const lineId = onLinePress ? lineNear(camera, size, lines, position, TOUCH_SIZE / 2) : null;
-    if (lineId === null) onPress?.(position);
-    else onLinePress?.(lineId);
+    const badges = markers
+      .filter((marker) => marker.kind === 'badge')
+      .map((marker) => ({ id: marker.id, coordinates: [marker.position] }));
+    const badgeId = onMarkerPress && shapeNear(camera, size, badges, position, TOUCH_SIZE / 2);
+    const lineId = onLinePress && shapeNear(camera, size, lines, position, TOUCH_SIZE / 2);
+    if (badgeId) onMarkerPress(badgeId);
+    else if (lineId) onLinePress(lineId);
+    else onPress?.(position);
   }
 
   return (

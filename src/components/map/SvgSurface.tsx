@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { Touchable } from '../common';
 import { fromScreen, toScreen } from './camera';
-import { MARKER_BOX, MarkerFace } from './MarkerFace';
+import { MarkerFace } from './MarkerFace';
 import { SvgGround } from './SvgGround';
 import { SvgLines } from './SvgLines';
 import type { SurfaceProps } from './types';
@@ -11,6 +11,9 @@ import { useMapGestures } from './useMapGestures';
 
 /** Keeps a browser from scrolling the page under a dragged map. */
 const OWNS_TOUCHES = Platform.select({ web: { touchAction: 'none' } as ViewStyle });
+
+/** A marker is centred in a square that is wider than any marker. */
+const PLACE_SIZE = 96;
 
 /** The map without tiles, for the browser and for Android without a maps key. */
 export function SvgSurface(props: SurfaceProps): ReactElement {
@@ -33,21 +36,22 @@ export function SvgSurface(props: SurfaceProps): ReactElement {
       {markers.map((marker) => {
         const { x, y } = toScreen(camera, size, marker.position);
         if (x < 0 || x > size.width || y < 0 || y > size.height) return null;
-        const place = [styles.marker, { left: x - MARKER_BOX.width / 2, top: y - MARKER_BOX.height / 2 }];
-        const testID = `map-marker-${marker.id}`;
-        return marker.label && onMarkerPress ? (
-          <Touchable
+        const face = <MarkerFace {...marker} />;
+        return (
+          <View
             key={marker.id}
-            testID={testID}
-            style={place}
-            aria-label={marker.label}
-            onPress={() => onMarkerPress(marker.id)}
+            testID={`map-marker-${marker.id}`}
+            style={[styles.place, { left: x - PLACE_SIZE / 2, top: y - PLACE_SIZE / 2 }]}
           >
-            <MarkerFace {...marker} />
-          </Touchable>
-        ) : (
-          <View key={marker.id} testID={testID} style={[place, styles.inert]} aria-hidden>
-            <MarkerFace {...marker} />
+            {marker.label && onMarkerPress ? (
+              <Touchable aria-label={marker.label} onPress={() => onMarkerPress(marker.id)}>
+                {face}
+              </Touchable>
+            ) : (
+              <View style={styles.inert} aria-hidden>
+                {face}
+              </View>
+            )}
           </View>
         );
       })}
@@ -55,4 +59,14 @@ export function SvgSurface(props: SurfaceProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ marker: { position: 'absolute' }, inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    width: PLACE_SIZE,
+    height: PLACE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  inert: { pointerEvents: 'none' },
+});

@@ -58,18 +58,21 @@ function distanceToSegment(point: Point, from: Point, to: Point): number {
   return Math.hypot(from.x + fraction * dx - point.x, from.y + fraction * dy - point.y);
 }
 
-/** The id of the line nearest to a tap, if one is within `reach` points of it. */
-export function lineNear(
+/** The id of the shape nearest to a tap, if one is within `reach` points of it. A shape may be a single position. */
+export function shapeNear(
   camera: Camera,
   size: Size,
-  lines: readonly MapLine[],
+  shapes: readonly Pick<MapLine, 'id' | 'coordinates'>[],
   tap: LatLon,
   reach: number,
 ): string | null {
   const point = toScreen(camera, size, tap);
-  const distances = lines.map(({ id, coordinates }) => {
+  const distances = shapes.map(({ id, coordinates }) => {
     const points = coordinates.map((position) => toScreen(camera, size, position));
-    return { id, distance: min(pairs(points, (from, to) => distanceToSegment(point, from, to))) ?? Infinity };
+    return {
+      id,
+      distance: min(points, (from, i) => distanceToSegment(point, from, points[i + 1] ?? from)) ?? Infinity,
+    };
   });
   const nearest = least(distances, ({ distance }) => distance);
   return nearest && nearest.distance <= reach ? nearest.id : null;

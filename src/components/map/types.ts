@@ -19,7 +19,7 @@ export interface MapMarker {
   text?: string;
   /** A badge's fill, under dark text. */
   color?: string;
-  /** Spoken. Only a marker that has one can be tapped. */
+  /** Makes it a button of its own, for screen readers too. Leave it out where badges crowd each other. */
   label?: string;
 }
 

@@ -1,0 +1,38 @@
+import type { MissedDescent } from '@ski/engine';
+import { rollups } from 'd3-array';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { Card, Section, Text } from '../common';
+
+/** How many descents missed each of the rules for a run. */
+export function MissedDescents({ descents }: { descents: readonly MissedDescent[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  if (descents.length === 0) return null;
+  const limits = {
+    speed: formats.speed(2.5).text,
+    drop: formats.vertical(15).text,
+    dropSeconds: 30,
+    seconds: 30,
+    vertical: formats.vertical(30).text,
+  };
+  const counts = rollups(
+    descents,
+    (group) => group.length,
+    (descent) => descent.reason,
+  );
+  return (
+    <Section title={t('day.missed.title')}>
+      <Card testID="missed-descents">
+        {counts.map(([reason, count]) => (
+          <View key={reason} accessible>
+            <Text variant="label">{t(`day.missed.${reason}.count`, { count })}</Text>
+            <Text tone="inkSoft">{t(`day.missed.${reason}.rule`, limits)}</Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import type { LatLon } from '@ski/contract';
+import { haversineM } from '@ski/engine';
+import { greatest, min, range } from 'd3-array';
+import type { DayRun } from '../../db/days';
+import { runColor } from '../../theme/mapColors';
+import { routeLines } from '../map/lines';
+import type { MapLine, MapMarker } from '../map/types';
+
+/** How many places along a route are tried for its number. */
+const BADGE_PLACES = 30;
+
+/** The place on a route that is farthest from the badges so far, since laps of one piste share their start. */
+function badgePlace(route: readonly LatLon[], taken: readonly MapMarker[]): LatLon {
+  const places = range(BADGE_PLACES).map(
+    (place) => route[Math.floor(((place + 1) * route.length) / (BADGE_PLACES + 1))],
+  );
+  return greatest(places, (place) => min(taken, ({ position }) => haversineM(place, position)) ?? 0) ?? route[0];
+}
+
+/** Each run as a line in its own colour, with its number on it. Only a lone run has room for its two ends. */
+export function dayMapShapes(runs: readonly Pick<DayRun, 'id' | 'numberInDay' | 'stretches'>[]): {
+  lines: MapLine[];
+  markers: MapMarker[];
+} {
+  const lines: MapLine[] = [];
+  const markers: MapMarker[] = [];
+  if (runs.length === 1) {
+    const route = runs[0].stretches.flat();
+    markers.push(
+      { id: 'start', kind: 'start', position: route[0] },
+      { id: 'end', kind: 'end', position: route[route.length - 1] },
+    );
+  }
+  for (const { id, numberInDay, stretches } of runs) {
+    const color = runColor(numberInDay);
+    lines.push(...routeLines(id, stretches, color, 3));
+    markers.push({
+      id,
+      kind: 'badge',
+      text: String(numberInDay),
+      color,
+      position: badgePlace(stretches.flat(), markers),
+    });
+  }
+  return { lines, markers };
+}

@@ -1,0 +1,30 @@
+import { least } from 'd3-array';
+import { roundDomain, type Domain, type Plot } from '../charts/plot';
+
+/** A point or two between runs is noise, and should not fill a chart. */
+const MIN_G_RANK_SPAN = 10;
+
+/** Room for the dots at the ends, and for a label over the highest. */
+export const G_RANK_MARGINS = { top: 24, right: 0 } as const;
+
+export function gRankDomain(gRanks: readonly number[]): Domain {
+  return roundDomain(gRanks, MIN_G_RANK_SPAN, 4);
+}
+
+/** `first` to `last`, widened so that no dot sits on an edge. */
+export function paddedDomain(first: number, last: number): Domain {
+  const padding = (last - first) * 0.05 || 1;
+  return [first - padding, last + padding];
+}
+
+export interface Dot {
+  x: number;
+  gRank: number;
+}
+
+/** The dot nearest to a tap, if one is within `reach` points of it. */
+export function dotNear<T extends Dot>(dots: readonly T[], x: number, y: number, plot: Plot, reach: number): T | null {
+  const distance = (dot: T): number => Math.hypot(plot.x(dot.x) - x, plot.y(dot.gRank) - y);
+  const nearest = least(dots, distance);
+  return nearest && distance(nearest) <= reach ? nearest : null;
+}

@@ -1,0 +1,131 @@
+import { curveStepAfter, line } from 'd3-shape';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, Line, Path } from 'react-native-svg';
+import type { ProgressRun } from '../../db/seasons';
+import { useFormats } from '../../hooks/useFormats';
+import { TOUCH_SIZE, usePalette } from '../../theme';
+import { Chart, DASHES, XAxis, YAxis, type Plot } from '../charts';
+import { dotNear, gRankDomain, paddedDomain } from '../day/gRankPlot';
+
+/** With more runs than this, their dots shrink so that the day's bests still stand out. */
+const CROWDED_RUNS = 150;
+
+/** A run at its place in the season. Runs are evenly spaced, since on a calendar a day's runs would share one spot. */
+export type ProgressDot = ProgressRun & { x: number };
+
+/** Any number of discs as one path, since a thousand SVG elements are slow on a phone. */
+function discs(plot: Plot, dots: readonly ProgressDot[], radius: number): string {
+  const half = `a${radius} ${radius} 0 1 0`;
+  const disc = `m${-radius} 0${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
+  return dots.map((dot) => `M${plot.x(dot.x).toFixed(1)} ${plot.y(dot.gRank).toFixed(1)}${disc}`).join('');
+}
+
+interface MarksProps {
+  plot: Plot;
+  dots: readonly ProgressDot[];
+  lastSeasonBest: number | null;
+}
+
+const Marks = memo(
+  function Marks({ plot, dots, lastSeasonBest }: MarksProps): ReactElement {
+    const formats = useFormats();
+    const palette = usePalette();
+    const isCrowded = dots.length > CROWDED_RUNS;
+    const [first, last] = [dots[0], dots[dots.length - 1]];
+    const personalBest = line().curve(curveStepAfter)([
+      [plot.left, plot.y(first.personalBest)],
+      ...dots
+        .filter((dot) => dot.gRank === dot.personalBest)
+        .map((dot): [number, number] => [plot.x(dot.x), plot.y(dot.gRank)]),
+      [plot.right, plot.y(last.personalBest)],
+    ]);
+    const ticks = [...new Map([first, dots[Math.floor(last.x / 2)], last].map((dot) => [dot.dayKey, dot.x])).values()];
+    return (
+      <>
+        <YAxis plot={plot} ticks={plot.y.ticks(4)} format={(gRank) => formats.number(gRank)} />
+        <XAxis plot={plot} ticks={ticks} format={(x) => formats.shortDay(dots[x].dayKey)} />
+        <Path d={discs(plot, dots, isCrowded ? 1.1 : 2.5)} fill={palette.inkSoft} opacity={0.75} />
+        {lastSeasonBest !== null && (
+          <Line
+            x1={plot.left}
+            x2={plot.right}
+            y1={plot.y(lastSeasonBest)}
+            y2={plot.y(lastSeasonBest)}
+            stroke={palette.inkSoft}
+            strokeWidth={2}
+            strokeDasharray={DASHES}
+          />
+        )}
+        <Path d={personalBest ?? ''} fill="none" stroke={palette.ink} strokeWidth={2} strokeLinejoin="round" />
+        <Path
+          d={discs(
+            plot,
+            dots.filter((dot) => dot.isDayBest),
+            isCrowded ? 3.5 : 5,
+          )}
+          fill={palette.brandInk}
+          stroke={palette.card}
+        />
+      </>
+    );
+  },
+  // The plot is a new object on every selection, but changes only with the data and the width.
+  (a, b) => a.dots === b.dots && a.lastSeasonBest === b.lastSeasonBest && a.plot.right === b.plot.right,
+);
+
+interface ProgressChartProps extends Omit<MarksProps, 'plot'> {
+  selected: ProgressDot;
+  /** Called with a place in the season, all through a drag. */
+  onPick: (x: number) => void;
+  onOpen: (dot: ProgressDot) => void;
+}
+
+export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }: ProgressChartProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const palette = usePalette();
+  const [first, last] = [dots[0], dots[dots.length - 1]];
+  const gRanks = [...dots.map((dot) => dot.gRank), last.personalBest, lastSeasonBest ?? last.personalBest];
+  return (
+    <Chart
+      testID="progress-chart"
+      summary={t('history.progress.summary', {
+        count: dots.length,
+        first: formats.gRank(first.gRank),
+        last: formats.gRank(last.gRank),
+        best: formats.gRank(last.personalBest),
+      })}
+      height={230}
+      xDomain={paddedDomain(first.x, last.x)}
+      yDomain={gRankDomain(gRanks)}
+      onPick={onPick}
+      onTap={(x, y, plot) => {
+        const dot = dotNear(dots, x, y, plot, TOUCH_SIZE / 2);
+        if (dot) onOpen(dot);
+        else onPick(plot.x.invert(x));
+      }}
+      overlay={(plot) => (
+        <>
+          <Line
+            x1={plot.x(selected.x)}
+            x2={plot.x(selected.x)}
+            y1={plot.y(selected.gRank) + 8}
+            y2={plot.bottom}
+            stroke={palette.ink}
+          />
+          <Circle
+            cx={plot.x(selected.x)}
+            cy={plot.y(selected.gRank)}
+            r={8}
+            fill="none"
+            stroke={palette.ink}
+            strokeWidth={2}
+          />
+        </>
+      )}
+    >
+      {(plot) => <Marks plot={plot} dots={dots} lastSeasonBest={lastSeasonBest} />}
+    </Chart>
+  );
+}
