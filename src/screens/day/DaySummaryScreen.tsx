@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Loaded, Screen, StateMessage } from '../../components/common';
 import { DayRuns } from '../../components/day/DayRuns';
 import { MissedDescents } from '../../components/day/MissedDescents';
+import { ExportSheet } from '../../components/export/ExportSheet';
 import { getDay, type Day } from '../../db/days';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
@@ -54,6 +55,9 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
       }
     >
       <Loaded query={query}>{content}</Loaded>
+      {exportedRunIds && (
+        <ExportSheet runIds={exportedRunIds} fileStem={dayKey} onClose={() => setExportedRunIds(null)} />
+      )}
     </Screen>
   );
 }
