@@ -13,10 +13,11 @@ interface DayMapProps {
   onOpenRun: (runId: string) => void;
 }
 
-export function DayMap({ runs, resortNames, onOpenRun }: DayMapProps): ReactElement {
+export function DayMap({ runs, resortNames, onOpenRun }: DayMapProps): ReactElement | null {
   const { t } = useTranslation();
   const placeName = useResortNames()(resortNames);
   const shapes = useMemo(() => dayMapShapes(runs), [runs]);
+  if (shapes.lines.length === 0) return null;
   return (
     <Section title={placeName}>
       <RouteMap
@@ -24,7 +25,6 @@ export function DayMap({ runs, resortNames, onOpenRun }: DayMapProps): ReactElem
         testID="day-map"
         label={t('day.mapLabel', { count: runs.length })}
         onLinePress={onOpenRun}
-        onMarkerPress={onOpenRun}
         style={styles.map}
       />
     </Section>

@@ -15,3 +15,7 @@ test('eight laps of one kilometre-long piste get eight colours, and numbers that
   const spacingsM = markers.flatMap((a, i) => markers.slice(i + 1).map((b) => haversineM(a.position, b.position)));
   expect(min(spacingsM)).toBeGreaterThan(80);
 });
+
+test('a run without positions draws nothing', () => {
+  expect(dayMapShapes([{ id: 'run', numberInDay: 1, stretches: [[]] }])).toEqual({ lines: [], markers: [] });
+});

@@ -6,6 +6,7 @@ import { runColor } from '../../theme/mapColors';
 import { routeLines } from '../map/lines';
 import type { MapLine, MapMarker } from '../map/types';
 
+const LINE_WIDTH = 3;
 /** How many places along a route are tried for its number. */
 const BADGE_PLACES = 30;
 
@@ -24,23 +25,18 @@ export function dayMapShapes(runs: readonly Pick<DayRun, 'id' | 'numberInDay' | 
 } {
   const lines: MapLine[] = [];
   const markers: MapMarker[] = [];
-  if (runs.length === 1) {
-    const route = runs[0].stretches.flat();
-    markers.push(
-      { id: 'start', kind: 'start', position: route[0] },
-      { id: 'end', kind: 'end', position: route[route.length - 1] },
-    );
-  }
   for (const { id, numberInDay, stretches } of runs) {
+    const route = stretches.flat();
+    if (route.length === 0) continue;
+    if (runs.length === 1) {
+      markers.push(
+        { id: 'start', kind: 'start', position: route[0] },
+        { id: 'end', kind: 'end', position: route[route.length - 1] },
+      );
+    }
     const color = runColor(numberInDay);
-    lines.push(...routeLines(id, stretches, color, 3));
-    markers.push({
-      id,
-      kind: 'badge',
-      text: String(numberInDay),
-      color,
-      position: badgePlace(stretches.flat(), markers),
-    });
+    lines.push(...routeLines(id, stretches, color, LINE_WIDTH));
+    markers.push({ id, kind: 'badge', text: String(numberInDay), color, position: badgePlace(route, markers) });
   }
   return { lines, markers };
 }

@@ -115,6 +115,7 @@ export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }
             stroke={palette.ink}
           />
           <Circle
+            testID="progress-ring"
             cx={plot.x(selected.x)}
             cy={plot.y(selected.gRank)}
             r={8}

@@ -86,12 +86,19 @@ describe('on map tiles', () => {
     show({ markers, onMarkerPress, onLinePress, onPress });
     fireEvent.press(screen.getByLabelText('Ana, 71.2'));
     tapTiles(TOP.lat, TOP.lon, 'marker-press');
-    tapTiles(TOP.lat, 9.8005);
     tapTiles(MIDDLE.lat, 9.8005);
     tapTiles(MIDDLE.lat, 9.805);
-    expect(onMarkerPress.mock.calls).toEqual([['score'], ['score']]);
+    expect(onMarkerPress.mock.calls).toEqual([['score']]);
     expect(onLinePress.mock.calls).toEqual([['run']]);
     expect(onPress.mock.calls).toEqual([[{ lat: MIDDLE.lat, lon: 9.805 }]]);
+  });
+
+  test('of two lines that overlap, a tap near a badge goes to the line that it names', () => {
+    const onLinePress = jest.fn();
+    const markers: MapMarker[] = [{ id: 'lap', kind: 'badge', text: '2', position: MIDDLE }];
+    show({ lines: [...LINES, { ...LINES[0], id: 'lap' }], markers, onLinePress });
+    tapTiles(46.8055, 9.8);
+    expect(onLinePress.mock.calls).toEqual([['lap']]);
   });
 
   test('a pinch is reported and left alone, until the rider recentres', () => {

@@ -5,7 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import { IconButton } from '../common';
 import { boundsOf, cameraFitting, visibleBounds, zoomed, type Bounds, type Camera, type Size } from './camera';
-import { shapeNear } from './lines';
+import { shapeNear, type Shape } from './lines';
 import { Surface } from './Surface';
 import type { MapLine, MapMarker } from './types';
 
@@ -32,6 +32,7 @@ export interface RouteMapProps {
   isInteractive?: boolean;
   /** A tap that neither `onLinePress` nor `onMarkerPress` took. */
   onPress?: (position: LatLon) => void;
+  /** A marker with a line's id counts as that line and comes first, which tells apart lines that overlap. */
   onLinePress?: (id: string) => void;
   onMarkerPress?: (id: string) => void;
   onViewportChange?: (viewport: MapViewport) => void;
@@ -82,13 +83,12 @@ function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
 
   // What was tapped is found here, since the map's own targets are too thin for a glove.
   function onTap(position: LatLon): void {
-    const badges = markers
-      .filter((marker) => marker.kind === 'badge')
+    const lineBadges = markers
+      .filter((marker) => lines.some((line) => line.id === marker.id))
       .map((marker) => ({ id: marker.id, coordinates: [marker.position] }));
-    const badgeId = onMarkerPress && shapeNear(camera, size, badges, position, TOUCH_SIZE / 2);
-    const lineId = onLinePress && shapeNear(camera, size, lines, position, TOUCH_SIZE / 2);
-    if (badgeId) onMarkerPress(badgeId);
-    else if (lineId) onLinePress(lineId);
+    const near = (shapes: readonly Shape[]): string | null => shapeNear(camera, size, shapes, position, TOUCH_SIZE / 2);
+    const lineId = onLinePress && (near(lineBadges) ?? near(lines));
+    if (lineId) onLinePress(lineId);
     else onPress?.(position);
   }
 

@@ -58,11 +58,13 @@ function distanceToSegment(point: Point, from: Point, to: Point): number {
   return Math.hypot(from.x + fraction * dx - point.x, from.y + fraction * dy - point.y);
 }
 
+export type Shape = Pick<MapLine, 'id' | 'coordinates'>;
+
 /** The id of the shape nearest to a tap, if one is within `reach` points of it. A shape may be a single position. */
 export function shapeNear(
   camera: Camera,
   size: Size,
-  shapes: readonly Pick<MapLine, 'id' | 'coordinates'>[],
+  shapes: readonly Shape[],
   tap: LatLon,
   reach: number,
 ): string | null {

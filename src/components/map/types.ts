@@ -19,7 +19,7 @@ export interface MapMarker {
   text?: string;
   /** A badge's fill, under dark text. */
   color?: string;
-  /** Makes it a button of its own, for screen readers too. Leave it out where badges crowd each other. */
+  /** Spoken. Only a marker that has one is a button, and reaches `onMarkerPress`. */
   label?: string;
 }
 
