@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './src/components/common/Toasts';
 import { queryClient } from './src/hooks/useDbQuery';
 import { Root } from './src/navigation/Root';
+import { PreviewFrame } from './src/preview/PreviewFrame';
 import { loadSettings } from './src/stores/settings';
 import { FONT_FILES, useIsDark } from './src/theme';
 
@@ -21,8 +22,10 @@ export function App(): ReactElement | null {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <Root />
-        <Toasts />
+        <PreviewFrame>
+          <Root />
+          <Toasts />
+        </PreviewFrame>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

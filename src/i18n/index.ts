@@ -3,10 +3,12 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import type preview from './en/preview.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    // The browser preview adds its own text, which keeps it out of a phone's bundle.
+    resources: { translation: typeof en & { preview: typeof preview } };
   }
 }
 

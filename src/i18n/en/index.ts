@@ -5,9 +5,8 @@ import common from './common.json';
 import day from './day.json';
 import history from './history.json';
 import onboarding from './onboarding.json';
-import preview from './preview.json';
 import record from './record.json';
 import run from './run.json';
 import settings from './settings.json';
 
-export const en = { account, boards, cards, common, day, history, onboarding, preview, record, run, settings };
+export const en = { account, boards, cards, common, day, history, onboarding, record, run, settings };

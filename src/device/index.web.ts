@@ -1,0 +1,1 @@
+export { previewDevice as device } from '../preview/device';

@@ -1,0 +1,77 @@
+import { dayKeyAt } from '@ski/contract';
+import { SIMULATED_RESORT } from '@ski/engine/simulator';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+import { randomUUID } from 'expo-crypto';
+import { appDatabase } from '../db/appDatabase';
+import { findKnownResort, rememberResort } from '../db/resorts';
+import { insertRun } from '../db/runs';
+import { insertRunSamples } from '../db/runSamples';
+import type { Run } from '../db/schema';
+import { Stretch } from '../recorder/stretch';
+import { lengthMs, movedTo } from './movedSamples';
+import { findFreeStart } from './placement';
+import { newSeed, simulatedRider, simulateScript } from './scripts';
+import type { Script } from './store';
+
+/** A script to store on a local date, by default today. */
+export type SeededRide = Script & { dayKey?: string };
+
+export type SeededRun = Pick<Run, 'id' | 'dayKey' | 'gRank' | 'turnCount' | 'distanceM' | 'verticalM'>;
+
+function rethrow(error: unknown): never {
+  throw error;
+}
+
+async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]> {
+  const ride = simulateScript(script);
+  const latestT = Math.min(Date.now(), dayKey ? endOfDay(parseISO(dayKey)).getTime() : Infinity);
+  const startT = await appDatabase.read((db) => findFreeStart(db, lengthMs(ride), latestT));
+  const stretch = new Stretch(startT, rethrow);
+  const runs = [stretch.add(movedTo(ride, startT), startT, true), ...stretch.finish()].flatMap((found) => found.runs);
+  const sessionId = randomUUID();
+
+  return appDatabase.write(async (db) => {
+    await rememberResort(db, SIMULATED_RESORT);
+    const seeded: SeededRun[] = [];
+    for (const run of runs) {
+      const { gRank, turnCount, distanceM, verticalM } = run;
+      const id = randomUUID();
+      await insertRun(db, { ...run, id, sessionId, resortId: (await findKnownResort(db, run.points[0]))?.id });
+      await insertRunSamples(db, id, stretch.packRunSamples(run));
+      seeded.push({ id, dayKey: dayKeyAt(run.startedAt), gRank, turnCount, distanceM, verticalM });
+    }
+    return seeded;
+  });
+}
+
+/** Stores simulated rides as the engine scores them, without recording them. Returns their runs in order. */
+export async function seedRuns(rides: readonly SeededRide[]): Promise<SeededRun[]> {
+  const seeded: SeededRun[] = [];
+  for (const ride of rides) seeded.push(...(await seedRide(ride)));
+  return seeded;
+}
+
+const DAYS_AGO = [44, 37, 36, 29, 22, 15, 14, 8, 7, 1];
+const LAST_YEAR_DAYS_AGO = [30, 16, 9, 2];
+/** How hard the rider turns on the first day, and how much harder on each after it. */
+const FIRST_FORM = 0.72;
+const FORM_PER_DAY = 0.035;
+
+/** The last weeks of an improving rider, and a few days of the year before to compare them with. */
+export function simulatedSeason(): SeededRide[] {
+  const today = Date.now();
+  const days = [
+    ...LAST_YEAR_DAYS_AGO.map((ago) => addDays(addYears(today, -1), -ago)),
+    ...DAYS_AGO.map((ago) => addDays(today, -ago)),
+  ];
+  return days.map((day, index) => ({
+    dayKey: dayKeyAt(day.getTime()),
+    seed: newSeed(),
+    rider: simulatedRider(),
+    runs: 2 + (index % 3),
+    form: FIRST_FORM + FORM_PER_DAY * index,
+  }));
+}
