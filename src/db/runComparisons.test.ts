@@ -33,8 +33,8 @@ test('the first G-Rank and a run with none have no deltas', async () => {
 
 test('the rival is the personal best, the earliest of equals, and for that run the next best', async () => {
   const { report } = await ride([60, 80, 80, 70]);
-  expect((await report('2')).rival).toMatchObject({ run: { id: '1' }, isPersonalBest: true });
-  expect((await report('1')).rival).toMatchObject({ run: { id: '2' }, isPersonalBest: false });
+  expect((await report('2')).rival).toMatchObject({ run: { id: '1' }, standing: 'personalBest' });
+  expect((await report('1')).rival).toMatchObject({ run: { id: '2' }, standing: 'nextBest' });
 });
 
 test('the only scored run has no rival', async () => {
@@ -46,7 +46,7 @@ test('a deleted run has no report, and counts in no number, delta or comparison'
   const { report, pair, choices } = await ride([50, 90, 60], ['1']);
   expect(await report('1')).toBeNull();
   expect(await report('2')).toMatchObject({ run: { numberInDay: 2 }, deltas: { previous: 10, bestBefore: 10 } });
-  expect(await pair('2', '1')).toMatchObject({ other: { id: '0' }, personalBestId: '2' });
+  expect(await pair('2', '1')).toMatchObject({ other: { id: '0' }, otherIs: 'nextBest' });
   expect(await choices('2', 'best', 9)).toEqual(['0']);
 });
 

@@ -6,7 +6,7 @@ import { resorts, runs, type Run } from './schema';
 /** The run that another is held against by default: the personal best or, for the personal best, the next best. */
 export interface Rival {
   run: RunWithDetail;
-  isPersonalBest: boolean;
+  standing: 'personalBest' | 'nextBest';
 }
 
 export interface RunReport {
@@ -52,7 +52,7 @@ async function getRival(db: Db, runId: string): Promise<Rival | null> {
   const isPersonalBest = best?.id !== runId;
   const rival = isPersonalBest ? best : await firstScored(db, 'best', ne(runs.id, runId));
   const run = rival && (await getRunWithDetail(db, rival.id));
-  return run ? { run, isPersonalBest } : null;
+  return run ? { run, standing: isPersonalBest ? 'personalBest' : 'nextBest' } : null;
 }
 
 /** A run and how it stands among the rider's others. Null for a run that is gone. */
@@ -65,7 +65,7 @@ export interface RunPair {
   run: RunWithDetail;
   /** Null when no other run has a G-Rank. */
   other: RunWithDetail | null;
-  personalBestId: string | null;
+  otherIs: Rival['standing'] | 'otherRun';
 }
 
 /** Two runs to compare. Without `otherRunId`, or if that run is gone, the other is the run's rival. */
@@ -73,8 +73,10 @@ export async function getRunPair(db: Db, runId: string, otherRunId?: string): Pr
   const run = await getRunWithDetail(db, runId);
   if (!run) return null;
   const chosen = otherRunId ? await getRunWithDetail(db, otherRunId) : null;
-  const other = chosen ?? (await getRival(db, runId))?.run ?? null;
-  return { run, other, personalBestId: (await firstScored(db, 'best'))?.id ?? null };
+  const rival = await getRival(db, runId);
+  return rival && (!chosen || chosen.id === rival.run.id)
+    ? { run, other: rival.run, otherIs: rival.standing }
+    : { run, other: chosen, otherIs: 'otherRun' };
 }
 
 /** The scored runs that a run can be compared with. */

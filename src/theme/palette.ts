@@ -4,6 +4,8 @@ export interface Palette {
   inset: string;
   raised: string;
   outline: string;
+  /** A chart's marks that are not the subject. `ink` can be read on it. */
+  muted: string;
   rule: string;
   ink: string;
   inkSoft: string;
@@ -27,6 +29,7 @@ export const LIGHT: Palette = {
   inset: '#F1F1F1',
   raised: '#E5E5E5',
   outline: '#E5E5E5',
+  muted: '#CBCBCB',
   rule: '#F1F1F1',
   ink: '#111111',
   inkSoft: '#636363',
@@ -47,6 +50,7 @@ export const DARK: Palette = {
   inset: '#1A1A1A',
   raised: '#2A2A2A',
   outline: '#2A2A2A',
+  muted: '#4A4A4A',
   rule: '#1E1E1E',
   ink: '#F5F5F5',
   inkSoft: '#9A9A9A',

@@ -16,11 +16,21 @@ interface ScreenProps {
   actions?: ReactNode;
   /** False where the content scrolls by itself or fills the screen. It then gets no gutter. */
   scrolls?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a screen inside the tabs: its header, clear of the status bar, over content that stays above the keyboard. */
-export function Screen({ title, subtitle, isTabRoot, actions, scrolls = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  isTabRoot,
+  actions,
+  scrolls = true,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -48,6 +58,7 @@ export function Screen({ title, subtitle, isTabRoot, actions, scrolls = true, ch
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      {footer}
     </KeyboardAvoidingView>
   );
 }

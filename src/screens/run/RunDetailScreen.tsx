@@ -1,3 +1,75 @@
-export function RunDetailScreen(): null {
-  return null;
+import { explainRun } from '@ski/engine';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen } from '../../components/common';
+import { GRankHero } from '../../components/run/GRankHero';
+import { NoGRankCard } from '../../components/run/NoGRankCard';
+import { ProfileSection } from '../../components/run/ProfileSection';
+import { RecordingSection } from '../../components/run/RecordingSection';
+import { RenameRun } from '../../components/run/RenameRun';
+import { RouteSection } from '../../components/run/RouteSection';
+import { RunActions } from '../../components/run/RunActions';
+import { RunNotes } from '../../components/run/RunNotes';
+import { RunPlaceholder } from '../../components/run/RunPlaceholder';
+import { SidesSection } from '../../components/run/SidesSection';
+import { TurnPanel } from '../../components/run/TurnPanel';
+import { TurnsCard } from '../../components/run/TurnsCard';
+import { createTurnSelection } from '../../components/run/turnSelection';
+import { useRunWhere } from '../../components/run/useRunWhere';
+import { WholeRunSection } from '../../components/run/WholeRunSection';
+import { WhyCard } from '../../components/run/WhyCard';
+import { WindowSection } from '../../components/run/WindowSection';
+import { getRunReport, type RunReport } from '../../db/runComparisons';
+import { useDbQuery } from '../../hooks/useDbQuery';
+import { useRunName } from '../../hooks/useRunName';
+import type { ScreenProps } from '../../navigation/routes';
+
+function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const runName = useRunName();
+  const runWhere = useRunWhere();
+  const turnCount = run.turns.length;
+  const analysis = useMemo(() => explainRun(run), [run]);
+  const selection = useMemo(
+    () => createTurnSelection(turnCount, run.bestWindowStartTurn),
+    [turnCount, run.bestWindowStartTurn],
+  );
+  const view = { run, analysis, selection };
+  const best = analysis.window;
+  return (
+    <Screen
+      title={runName(run)}
+      subtitle={runWhere(run)}
+      actions={
+        <>
+          <RenameRun run={run} />
+          <IconButton icon="share-outline" label={t('common.share')} onPress={onShare} testID="run-share" />
+        </>
+      }
+      footer={<TurnPanel {...view} />}
+    >
+      <GRankHero run={run} deltas={deltas} />
+      {!best && <NoGRankCard {...view} />}
+      {turnCount > 0 && <TurnsCard {...view} />}
+      {best && <WhyCard {...view} best={best} />}
+      <RunNotes {...view} />
+      <RouteSection {...view} />
+      {best && <WindowSection {...view} best={best} rival={rival} />}
+      {turnCount > 0 && <SidesSection {...view} />}
+      {best && <WholeRunSection {...view} best={best} />}
+      {run.points.length > 0 && <ProfileSection {...view} />}
+      <RecordingSection {...view} />
+      <RunActions run={run} />
+    </Screen>
+  );
+}
+
+export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { runId } = route.params;
+  const query = useDbQuery(['runReport', runId], (db) => getRunReport(db, runId));
+  const report = query.data;
+  if (!report) return <RunPlaceholder title={t('run.title')} query={query} />;
+  const share = (): void => navigation.navigate('CardBuilder', { kind: 'run', dayKey: report.run.dayKey, runId });
+  return <RunDetail key={runId} {...report} onShare={share} />;
 }

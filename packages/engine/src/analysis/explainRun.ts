@@ -53,7 +53,7 @@ export function explainRun(run: ScoredRun): RunAnalysis {
     window: explainWindow(run, durationMs),
     sides,
     sideVerdict: judgeSides(sides),
-    profile: profileOf(run.points, run.maxSpeedMs),
+    profile: profileOf(run),
     caveats: caveatsOf(run.quality),
   };
 }

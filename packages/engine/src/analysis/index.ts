@@ -1,5 +1,6 @@
 export type { GRankBreakdown } from './breakdown';
 export type { Caveat } from './caveats';
+export { leadOver } from './compareWindows';
 export * from './explainRun';
 export * from './nearestTurn';
 export { steadySpeedMs, type ProfilePoint } from './profile';

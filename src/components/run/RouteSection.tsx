@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../hooks/useFormats';
+import { Card, Section, StatGrid } from '../common';
+import { RunMap } from './RunMap';
+import type { RunViewProps } from './types';
+
+export function RouteSection(view: RunViewProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { run } = view;
+  return (
+    <Section title={t('run.map.title')}>
+      {run.points.length > 0 && <RunMap {...view} />}
+      <Card>
+        <StatGrid
+          columns={2}
+          stats={[
+            { label: t('common.distance'), ...formats.distance(run.distanceM), testID: 'run-distance' },
+            { label: t('common.vertical'), ...formats.vertical(run.verticalM), testID: 'run-vertical' },
+            { label: t('common.maxSpeed'), ...formats.speed(run.maxSpeedMs) },
+            { label: t('common.turns'), value: formats.number(run.turnCount), testID: 'run-turn-count' },
+            { label: t('run.map.start'), value: formats.timeOfDay(run.startedAt) },
+            { label: t('run.map.end'), value: formats.timeOfDay(run.endedAt) },
+          ]}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RunReport } from '../../db/runComparisons';
+import { SPACE } from '../../theme';
+import { Button } from '../common';
+import { ExportSheet } from '../export/ExportSheet';
+import { DeleteRun } from './DeleteRun';
+
+export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isExporting, setIsExporting] = useState(false);
+  return (
+    <View style={styles.actions}>
+      <Button
+        kind="secondary"
+        icon="git-compare-outline"
+        label={t('run.actions.compare')}
+        onPress={() => navigation.navigate('CompareRuns', { runId: run.id })}
+      />
+      <Button
+        kind="secondary"
+        icon="download-outline"
+        label={t('run.actions.export')}
+        onPress={() => setIsExporting(true)}
+      />
+      <DeleteRun run={run} />
+      {isExporting && (
+        <ExportSheet
+          runIds={[run.id]}
+          fileStem={`${run.dayKey}-run-${run.numberInDay}`}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: SPACE.md, marginTop: SPACE.sm } });

@@ -1,0 +1,39 @@
+import type { Caveat } from '@ski/engine';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { useTurnFormats } from '../../hooks/useTurnFormats';
+import { SPACE } from '../../theme';
+import { Icon, Text } from '../common';
+import type { RunViewProps } from './types';
+
+/** What the rider should know before trusting the figures. */
+export function RunNotes({ analysis: { caveats, window } }: RunViewProps): ReactElement[] {
+  const { t } = useTranslation();
+  const { number } = useFormats();
+  const { seconds, turnNumber } = useTurnFormats();
+  const describe = (caveat: Caveat): string =>
+    t(`run.notes.${caveat.kind}`, {
+      rate: 'motionRateHz' in caveat ? number(caveat.motionRateHz) : '',
+      duration: 'durationMs' in caveat ? seconds(caveat.durationMs, 0) : '',
+    });
+  const notes = caveats.map(describe);
+  if (window?.stop) {
+    const { breakMs, afterTurnIndex } = window.stop;
+    notes.unshift(t('run.notes.stop', { duration: seconds(breakMs, 0), number: turnNumber(afterTurnIndex) }));
+  }
+  return notes.map((note) => (
+    <View key={note} style={styles.note} testID="run-note">
+      <Icon name="alert-circle-outline" size={18} tone="caution" />
+      <Text variant="caption" tone="inkSoft" style={styles.words}>
+        {note}
+      </Text>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  words: { flex: 1 },
+});

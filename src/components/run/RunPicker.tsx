@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listRunChoices, type RunOrder } from '../../db/runComparisons';
+import { useDbQuery } from '../../hooks/useDbQuery';
+import { useRunName } from '../../hooks/useRunName';
+import { Button, Loaded, Segmented, Sheet } from '../common';
+import { ScoreRow } from '../day/ScoreRow';
+import { useLastLoaded } from '../history/useLastLoaded';
+import { useRunWhere } from './useRunWhere';
+
+const PAGE_RUNS = 25;
+const ORDERS = ['best', 'recent'] as const;
+
+interface RunPickerProps {
+  runId: string;
+  onPick: (otherRunId: string) => void;
+  onClose: () => void;
+}
+
+/** A sheet of the runs that `runId` can be compared with. */
+export function RunPicker({ runId, onPick, onClose }: RunPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const runName = useRunName();
+  const runWhere = useRunWhere();
+  const [{ order, limit }, setPage] = useState({ order: 'best' as RunOrder, limit: PAGE_RUNS });
+  const query = useLastLoaded(
+    useDbQuery(['runChoices', runId, order, limit], (db) => listRunChoices(db, runId, order, limit)),
+  );
+  return (
+    <Sheet title={t('run.compare.change')} onClose={onClose}>
+      <Segmented
+        label={t('run.compare.order')}
+        choices={ORDERS.map((value) => ({ value, label: t(`run.compare.${value}`) }))}
+        value={order}
+        onChange={(chosen) => setPage({ order: chosen, limit: PAGE_RUNS })}
+      />
+      <Loaded query={query}>
+        {(choices) => (
+          <View>
+            {choices.map((choice) => (
+              <ScoreRow
+                key={choice.id}
+                testID="run-choice"
+                title={runName(choice)}
+                subtitle={runWhere(choice)}
+                gRank={choice.gRank}
+                gRankLabel={t('common.gRank')}
+                onPress={() => onPick(choice.id)}
+              />
+            ))}
+            {choices.length >= limit && (
+              <Button
+                kind="bare"
+                label={t('run.compare.more')}
+                onPress={() => setPage({ order, limit: limit + PAGE_RUNS })}
+              />
+            )}
+          </View>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { clamp, WINDOW_TURNS, type Turn } from '@ski/engine';
+import { range } from 'd3-array';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Rect } from 'react-native-svg';
+import { useFormats } from '../../hooks/useFormats';
+import { useTurnFormats } from '../../hooks/useTurnFormats';
+import { usePalette } from '../../theme';
+import { Chart, ChartLabel, DASHES, type Plot } from '../charts';
+import { SelectedColumn } from './SelectedColumn';
+import { STRIP_TURNS, useStripStart } from './turnSelection';
+import type { RunViewProps } from './types';
+
+/** The top margin holds the figure over a bar of 100. */
+const MARGINS = { left: 1, right: 1, top: 20, bottom: 20 };
+const BAR_INSET = 2;
+const LETTER_ROOM = 18;
+/** The points of width that a digit of a turn's number needs. */
+const DIGIT_ROOM = 9;
+
+function barOf(plot: Plot, turnIndex: number, score: number): Record<'x' | 'y' | 'width' | 'height' | 'rx', number> {
+  const height = Math.max(2, plot.bottom - plot.y(score));
+  const width = plot.x(turnIndex + 1) - plot.x(turnIndex) - 2 * BAR_INSET;
+  return { x: plot.x(turnIndex) + BAR_INSET, y: plot.bottom - height, width, height, rx: 4 };
+}
+
+/** A bar for each of a few turns, around the best 8 or the selected one. */
+export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { number } = useFormats();
+  const { side, turnNumber } = useTurnFormats();
+  const start = useStripStart(selection);
+  const turns = run.turns.slice(start, start + STRIP_TURNS);
+  const end = start + Math.max(turns.length, WINDOW_TURNS);
+  const lastIndex = start + turns.length - 1;
+
+  function drawTurn(plot: Plot, turn: Turn): ReactElement {
+    const isBest = analysis.window?.turns.includes(turn) ?? false;
+    const bar = barOf(plot, turn.index, turn.score);
+    const x = plot.x(turn.index + 0.5);
+    const hasRoom = bar.width + 2 * BAR_INSET >= DIGIT_ROOM * turnNumber(lastIndex).length;
+    const ink = { tone: isBest ? 'ink' : 'inkSoft', isBold: isBest } as const;
+    return (
+      <G key={turn.index}>
+        <Rect
+          {...bar}
+          fill={isBest ? palette.brand : palette.muted}
+          testID={`${isBest ? 'best' : 'other'}-turn-bar-${turn.index + 1}`}
+        />
+        <ChartLabel x={x} y={bar.y - 9} {...ink}>
+          {number(turn.score)}
+        </ChartLabel>
+        {bar.height >= LETTER_ROOM && (
+          <ChartLabel x={x} y={plot.bottom - 10} tone={isBest ? 'onBrand' : 'ink'} isBold={isBest}>
+            {side(turn.direction, 'sideLetter')}
+          </ChartLabel>
+        )}
+        {(hasRoom || (turn.index - start) % 2 === 1) && (hasRoom || turn.index < lastIndex) && (
+          <ChartLabel x={x} y={plot.bottom + 13} {...ink}>
+            {turnNumber(turn.index)}
+          </ChartLabel>
+        )}
+      </G>
+    );
+  }
+
+  return (
+    <Chart
+      testID="turn-chart"
+      summary={t('run.turns.summary', {
+        first: turnNumber(start),
+        last: turnNumber(lastIndex),
+        scores: turns.map((turn) => number(turn.score)).join(', '),
+      })}
+      height={140}
+      margins={MARGINS}
+      xDomain={[start, end]}
+      yDomain={[0, 100]}
+      onPick={(x) => selection.select(clamp(Math.floor(x), start, lastIndex))}
+      overlay={(plot) => <SelectedColumn plot={plot} selection={selection} top={1} />}
+    >
+      {(plot) => (
+        <>
+          {turns.map((turn) => drawTurn(plot, turn))}
+          {range(lastIndex + 1, end).map((missing) => (
+            <Rect
+              key={missing}
+              {...barOf(plot, missing, 50)}
+              fill="none"
+              stroke={palette.inkSoft}
+              strokeDasharray={DASHES}
+            />
+          ))}
+        </>
+      )}
+    </Chart>
+  );
+}

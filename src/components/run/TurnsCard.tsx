@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme';
+import { Card, IconButton } from '../common';
+import { CardHeader } from './CardHeader';
+import { TurnOverview } from './TurnOverview';
+import { STRIP_TURNS } from './turnSelection';
+import { TurnStrip } from './TurnStrip';
+import type { RunViewProps } from './types';
+import { turnRangeOf } from './windowRange';
+
+/** The G-Rank chart: the score of each turn, with the best 8 in orange. */
+export function TurnsCard(view: RunViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { run, analysis, selection } = view;
+  return (
+    <Card style={styles.card}>
+      <CardHeader
+        title={analysis.window ? t('run.turns.title', turnRangeOf(analysis.window)) : t('run.turns.titleUnranked')}
+        hint={t('run.turns.hint', { count: run.turns.length })}
+      >
+        <IconButton
+          icon="play-circle-outline"
+          label={t('run.turns.step')}
+          onPress={() => selection.select(run.bestWindowStartTurn ?? 0)}
+        />
+      </CardHeader>
+      <TurnStrip {...view} />
+      {run.turns.length > STRIP_TURNS && <TurnOverview {...view} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.xs, paddingBottom: SPACE.md } });

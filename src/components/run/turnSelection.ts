@@ -1,0 +1,43 @@
+import { clamp, WINDOW_TURNS } from '@ski/engine';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+/** As many bars as stay readable on the narrowest phone. */
+export const STRIP_TURNS = 14;
+
+interface SelectionState {
+  turnIndex: number | null;
+  /** The first turn of the close-up strip. It moves only to keep the selected turn in view. */
+  stripStart: number;
+}
+
+/** The one selected turn of a run. It lives outside React's state, so that a change redraws only what marks it. */
+export interface TurnSelection {
+  store: StoreApi<SelectionState>;
+  select: (turnIndex: number | null) => void;
+}
+
+export function createTurnSelection(turnCount: number, bestWindowStartTurn: number | null): TurnSelection {
+  const stripAround = (middle: number): number =>
+    clamp(middle - STRIP_TURNS / 2, 0, Math.max(0, turnCount - STRIP_TURNS));
+  const atRest = { turnIndex: null, stripStart: stripAround((bestWindowStartTurn ?? 0) + WINDOW_TURNS / 2) };
+  const store = createStore<SelectionState>(() => atRest);
+  const holds = (stripStart: number, turnIndex: number): boolean =>
+    turnIndex >= stripStart && turnIndex < stripStart + STRIP_TURNS;
+  return {
+    store,
+    select(wanted) {
+      if (wanted === null || turnCount === 0) return store.setState(atRest);
+      const turnIndex = clamp(wanted, 0, turnCount - 1);
+      const settled = [store.getState().stripStart, atRest.stripStart].find((start) => holds(start, turnIndex));
+      store.setState({ turnIndex, stripStart: settled ?? stripAround(turnIndex) });
+    },
+  };
+}
+
+export function useSelectedTurnIndex({ store }: TurnSelection): number | null {
+  return useStore(store, (state) => state.turnIndex);
+}
+
+export function useStripStart({ store }: TurnSelection): number {
+  return useStore(store, (state) => state.stripStart);
+}
