@@ -1,11 +1,16 @@
 import { resortAt, type LatLon, type Resort, type ResortSummary } from '@ski/contract';
-import { isNotNull } from 'drizzle-orm';
+import { getTableColumns, isNotNull } from 'drizzle-orm';
 import type { Db } from './database';
 import { resorts } from './schema';
 
 /** Keeps what the server said of a resort. A summary leaves a stored boundary as it is. */
 export async function rememberResort(db: Db, resort: Resort | ResortSummary): Promise<void> {
   await db.insert(resorts).values(resort).onConflictDoUpdate({ target: resorts.id, set: resort });
+}
+
+export function listResorts(db: Db): Promise<ResortSummary[]> {
+  const { boundary, areaM2, ...summary } = getTableColumns(resorts);
+  return db.select(summary).from(resorts).orderBy(resorts.name);
 }
 
 export async function listBoundedResorts(db: Db): Promise<Resort[]> {

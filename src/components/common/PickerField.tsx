@@ -43,24 +43,32 @@ function WheelSheet<T extends string>(props: ChoiceProps<T> & { onClose: () => v
   );
 }
 
+type PickerFaceProps = Pick<PickerFieldProps<string>, 'isChip' | 'isActive'> & { text: string; isOpen?: boolean };
+
+/** The look of a picker, also for a choice that is made some other way. */
+export function PickerFace({ text, isChip, isActive, isOpen }: PickerFaceProps): ReactElement {
+  const styles = useStyles();
+  const tone = isActive ? 'onBrand' : 'ink';
+  return (
+    <View
+      aria-hidden
+      style={[styles.face, isChip ? styles.chip : styles.box, isActive && styles.active, isOpen && styles.open]}
+    >
+      <Text variant={isChip ? 'label' : 'body'} tone={tone} numberOfLines={1} style={styles.value}>
+        {text}
+      </Text>
+      <Icon name="chevron-down" size={18} tone={tone} />
+    </View>
+  );
+}
+
 /** A choice among many, made in the system's own picker. Use '' as the value of "none". */
 export function PickerField<T extends string>(props: PickerFieldProps<T>): ReactElement {
   const { label, choices, value, onChange, isChip, isActive, hint, testID } = props;
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const shown = choices.find((choice) => choice.value === value)?.label ?? label;
-  const tone = isActive ? 'onBrand' : 'ink';
-  const face = (
-    <View
-      aria-hidden
-      style={[styles.face, isChip ? styles.chip : styles.box, isActive && styles.active, isOpen && styles.open]}
-    >
-      <Text variant={isChip ? 'label' : 'body'} tone={tone} numberOfLines={1} style={styles.value}>
-        {shown}
-      </Text>
-      <Icon name="chevron-down" size={18} tone={tone} />
-    </View>
-  );
+  const face = <PickerFace text={shown} {...{ isChip, isActive, isOpen }} />;
   return (
     <View style={styles.field}>
       {!isChip && <Text variant="label">{label}</Text>}

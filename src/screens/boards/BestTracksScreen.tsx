@@ -1,3 +1,30 @@
-export function BestTracksScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BestTracksMap } from '../../components/boards/BestTracksMap';
+import { ServerMessage, useObstacle } from '../../components/boards/ServerMessage';
+import { Screen, StateMessage } from '../../components/common';
+import { useBestTracks } from '../../hooks/useBestTracks';
+import { useFormats } from '../../hooks/useFormats';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function BestTracksScreen({ route: { params } }: ScreenProps<'BestTracks'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { data, isPending, isError } = useBestTracks(params);
+  const obstacle = useObstacle({ isPending, hasFailed: isError });
+  const period = params.period === 'day' ? formats.day(params.periodKey) : params.periodKey;
+  const hasMap = !obstacle && data !== undefined && data.tracks.length > 0;
+  return (
+    <Screen
+      title={t('boards.tracks.title')}
+      subtitle={data ? `${data.resort.name} · ${period}` : period}
+      scrolls={!hasMap}
+    >
+      {obstacle && <ServerMessage obstacle={obstacle} />}
+      {hasMap && <BestTracksMap tracks={data.tracks} profileId={params.profileId} />}
+      {!obstacle && !hasMap && (
+        <StateMessage icon="map-outline" title={t('boards.tracks.empty.title')} body={t('boards.tracks.empty.body')} />
+      )}
+    </Screen>
+  );
 }

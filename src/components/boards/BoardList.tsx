@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import type { BoardMetric, BoardRow } from '@ski/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BoardResult } from '../../hooks/useServerQuery';
+import { Button, Spinner, StateMessage } from '../common';
+import { SHOWS_NEW_ROWS } from '../day/listStyles';
+import { joinPages } from './boardRules';
+import { RiderRow } from './RiderRow';
+import { ServerMessage, type Obstacle } from './ServerMessage';
+
+interface BoardListProps {
+  board: BoardResult;
+  metric: BoardMetric;
+  obstacle: Obstacle | null;
+  header: ReactElement;
+  onRowPress: (row: BoardRow) => void;
+}
+
+export function BoardList({ board, metric, obstacle, header, onRowPress }: BoardListProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = board;
+  const [isPulled, setIsPulled] = useState(false);
+  const rows = useMemo(() => (data && !obstacle ? joinPages(data.pages) : []), [data, obstacle]);
+  const ownId = data?.pages[0].own?.profileId;
+
+  function footer(): ReactElement | null {
+    if (obstacle || !hasNextPage) return null;
+    if (isFetching) return <Spinner />;
+    const label = t(isFetchNextPageError ? 'boards.moreFailed' : 'boards.more');
+    return <Button label={label} kind="bare" onPress={() => void fetchNextPage()} />;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.profileId}
+      renderItem={({ item }) => (
+        <RiderRow row={item} metric={metric} isOwn={item.profileId === ownId} onPress={onRowPress} testID="board-row" />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer()}
+      ListEmptyComponent={
+        obstacle ? (
+          <ServerMessage obstacle={obstacle} />
+        ) : (
+          <StateMessage icon="podium-outline" title={t('boards.empty.title')} body={t('boards.empty.body')} />
+        )
+      }
+      onEndReached={() => {
+        if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
+      }}
+      refreshing={isPulled}
+      onRefresh={() => {
+        setIsPulled(true);
+        void refetch().then(() => setIsPulled(false));
+      }}
+      maintainVisibleContentPosition={SHOWS_NEW_ROWS}
+      // The resort sheet is in the header, and its first tap would otherwise only close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      testID="board"
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  AGE_RANGES,
+  dayKeyAt,
+  previousSeasonKey,
+  seasonKeyOf,
+  type BoardPage,
+  type BoardPeriod,
+  type BoardQuery,
+  type BoardRow,
+  type ProfileFields,
+} from '@ski/contract';
+import { subDays } from 'date-fns/subDays';
+
+const OFFERED_DAYS = 366;
+const OFFERED_SEASONS = 10;
+
+/** The days or seasons that can be chosen, newest first. */
+export function periodKeys(period: BoardPeriod, now: number): string[] {
+  if (period === 'day') return Array.from({ length: OFFERED_DAYS }, (_, ago) => dayKeyAt(subDays(now, ago).getTime()));
+  const seasonKeys = [seasonKeyOf(dayKeyAt(now))];
+  while (seasonKeys.length < OFFERED_SEASONS) seasonKeys.push(previousSeasonKey(seasonKeys[seasonKeys.length - 1]));
+  return seasonKeys;
+}
+
+/** A board can change between two pages, and a rider who is then on both is shown once. */
+export function joinPages(pages: readonly BoardPage[]): BoardRow[] {
+  const seen = new Set<string>();
+  return pages.flatMap((page) => page.rows).filter(({ profileId }) => !seen.has(profileId) && seen.add(profileId));
+}
+
+export type Absence = 'hidden' | 'noBirthYear' | 'otherAgeGroup' | 'noCountry' | 'otherCountry' | 'noScore' | 'noRun';
+
+/** Why a board has no row for the rider. */
+export function whyAbsent(profile: ProfileFields, { metric, ageGroup, country }: BoardQuery, now: number): Absence {
+  if (!profile.publicOnBoards) return 'hidden';
+  if (ageGroup) {
+    if (profile.birthYear === null) return 'noBirthYear';
+    const age = new Date(now).getFullYear() - profile.birthYear;
+    const [youngest, oldest] = AGE_RANGES[ageGroup];
+    if (age < youngest || age > oldest) return 'otherAgeGroup';
+  }
+  if (country && country !== profile.country) return profile.country === null ? 'noCountry' : 'otherCountry';
+  return metric === 'grank' ? 'noScore' : 'noRun';
+}
