@@ -33,7 +33,9 @@ const MOVING_SWING_RAD = 0.015;
 const STOPPED_SWING_RAD = 0.2;
 const SWING_DECAY_S = 40;
 /** A lift slows down this many seconds of travel before its station. */
-const BRAKING_S = 1.2;
+const BRAKING_S = 4;
+const CREEP_MS = 0.3;
+const STOPPING_M = 0.5;
 
 function swing(path: Path, amplitudeRad: number): void {
   const angleRad = amplitudeRad * Math.sin((TAU * path.row * STEP_S) / SWING_PERIOD_S);
@@ -64,9 +66,13 @@ export function rideLift(path: Path, lift: Lift): void {
   path.posture = usual.posture;
   const station = { eastM: path.eastM, northM: path.northM, upM: path.upM };
   const travelTo = (endM: number): void => {
-    for (let doneM = 0; doneM < endM - BRAKING_S * speedMs; doneM = distanceBetweenM(station, path)) {
-      path.step(speedMs, gradeAt(distanceBetweenM(station, path) / lengthM));
-      swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - BRAKING_S * speedMs)) / speedMs);
+    for (
+      let doneM = distanceBetweenM(station, path);
+      doneM < endM - STOPPING_M;
+      doneM = distanceBetweenM(station, path)
+    ) {
+      path.step(Math.min(speedMs, (endM - doneM) / BRAKING_S + CREEP_MS), gradeAt(doneM / lengthM));
+      swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - STOPPING_M)) / speedMs);
     }
     path.stop();
   };

@@ -44,6 +44,8 @@ const POSTURE_RESPONSE_S = 0.6;
 const FALL_LINE_RESPONSE_S = 2;
 const STOPPED_MS = 0.1;
 const PIVOT_S = 3;
+/** Ends a script that cannot finish, such as a drop on a grade of 0. */
+const MAX_HOURS = 24;
 
 /** Integrates the rider's wishes into one trajectory, from which every sensor and the truth are read. */
 export class Path implements Place {
@@ -95,6 +97,7 @@ export class Path implements Place {
 
     const { table } = this;
     const row = table.addRow();
+    if (row * STEP_S > MAX_HOURS * 3600) throw new RangeError(`A simulated ride lasts at most ${MAX_HOURS} hours.`);
     table.set(row, EAST_M, this.eastM);
     table.set(row, NORTH_M, this.northM);
     table.set(row, UP_M, this.upM);
