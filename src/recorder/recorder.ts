@@ -15,6 +15,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
   const inTurn = createSerialQueue();
   let loading: Promise<void> | null = null;
   let isLoaded = false;
+  let isTakenUp = false;
   let checkedAt = -Infinity;
 
   function announce(): void {
@@ -33,6 +34,8 @@ export function createRecorder(parts: RecorderParts): Recorder {
     return inTurn(async () => {
       try {
         await load();
+        if (!isTakenUp) await control.refresh();
+        isTakenUp = true;
         return await step();
       } catch (error) {
         reportError(error);
@@ -59,21 +62,19 @@ export function createRecorder(parts: RecorderParts): Recorder {
     if (session.isSaveDue(now)) await control.save(session);
   }
 
-  const refresh = (): Promise<void> => command(() => control.refresh(), undefined);
-
   device.setSampleListener({
     onSamples: (delivery) => onSamples(delivery).catch(reportError),
     onLocationDenied: () => command(() => control.pause('permission'), undefined),
   });
   database.onChange(() => void control.session?.rereadRuns().then(announce, reportError));
-  void refresh();
+  void command(load, undefined);
 
   return {
     start: () => command(() => control.start(), 'failed'),
     pause: () => command(() => control.pause('rider'), undefined),
     resume: () => command(() => control.resume(), 'failed'),
     stop: () => command(() => control.stop(), null),
-    refresh,
+    refresh: () => command(() => control.refresh(), undefined),
     status() {
       const now = device.now();
       const session = control.session && sessionStatus(control.session, control.sampling, now);

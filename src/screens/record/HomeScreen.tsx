@@ -1,3 +1,32 @@
-export function HomeScreen(): null {
-  return null;
+import { useFocusEffect } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, Spinner } from '../../components/common';
+import { useCommands } from '../../components/record/useCommands';
+import { useWhereabouts } from '../../components/record/useWhereabouts';
+import { getDay } from '../../db/days';
+import { useDbQuery } from '../../hooks/useDbQuery';
+import { useFormats } from '../../hooks/useFormats';
+import { followLiveFigures, useRecording } from '../../stores/recording';
+import { ReadyView } from './ReadyView';
+import { RecordingView } from './RecordingView';
+
+/** Home shows the recording in place, so that the tabs stay usable on the lift. */
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isLoaded = useRecording((status) => status.isLoaded);
+  const dayKey = useRecording((status) => status.dayKey);
+  const session = useRecording((status) => status.session);
+  const today = useDbQuery(['day', dayKey], (db) => getDay(db, dayKey));
+  const { fix, resortName } = useWhereabouts();
+  const commands = useCommands();
+  useFocusEffect(followLiveFigures);
+
+  const shared = { dayKey, today, fix, commands };
+  return (
+    <Screen isTabRoot scrolls={false} title={resortName ?? t('common.unknownArea')} subtitle={formats.day(dayKey)}>
+      {!isLoaded ? <Spinner /> : session ? <RecordingView session={session} {...shared} /> : <ReadyView {...shared} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,182 @@
+import { sliceSamples } from '@ski/engine';
+import { randomLcg } from 'd3-random';
+import { describe, expect, test } from 'vitest';
+import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
+import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
+import { deleteRun } from '../db/runs';
+
+const day = laps(12);
+const ride = laps(3);
+const { startT, descents } = ride.truth;
+const journalEnd = (phone: FakePhone) => phone.scalar('select max(last_t) from sample_journal');
+
+describe('when the process is killed', () => {
+  test('at 200 points of a day, no run is lost or doubled, and at most 5 s of samples are', async () => {
+    const expected = await (await recorded(day)).runs();
+    const deliveries = deliveriesOf(day.samples);
+    const random = randomLcg(200);
+    const killAt = new Set<number>();
+    while (killAt.size < 200) killAt.add(5 + Math.floor(random() * (deliveries.length - 5)));
+    const phone = await startedPhone(day);
+
+    for (const [index, delivery] of deliveries.entries()) {
+      // Where the delivery is written, the kill falls somewhere in its transaction.
+      let statementsLeft = killAt.has(index) ? Math.floor(random() * 6) : Infinity;
+      phone.onStatement = () => statementsLeft-- === 0 && phone.kill();
+      const savedCount = phone.scalar('select count(*) from runs');
+      await phone.deliver([delivery]);
+      if (!killAt.has(index)) continue;
+      phone.kill();
+      phone.onStatement = () => undefined;
+      expect(phone.scalar('select count(*) from runs')).toBeGreaterThanOrEqual(savedCount);
+      expect(delivery.at - journalEnd(phone)).toBeLessThanOrEqual(5000);
+      // With the lost seconds handed over again, any other difference is the recorder's own.
+      const lost = sliceSamples(day.samples, journalEnd(phone) + 1e-3, delivery.at);
+      void phone.launch();
+      await phone.deliver([{ at: delivery.at, samples: lost }]);
+    }
+    await phone.recorder.stop();
+
+    const runs = await phone.runs();
+    expect([expected.length, runs.length, phone.errors]).toEqual([12, 12, []]);
+    runs.forEach((run, i) => {
+      expect(Math.abs(run.startedAt - expected[i].startedAt)).toBeLessThanOrEqual(2000);
+      expect(Math.abs(run.endedAt - expected[i].endedAt)).toBeLessThanOrEqual(2000);
+      expect(Math.abs(run.gRank! - expected[i].gRank!)).toBeLessThanOrEqual(0.5);
+    });
+  });
+
+  test('mid-run and its last seconds are gone, the run stays one run', async () => {
+    const phone = await startedPhone(ride);
+    const killT = startT + 50_000;
+    await phone.deliver(deliveriesOf(ride.samples, startT, killT));
+    phone.kill();
+    phone.now += 5000;
+    await phone.launch();
+    await phone.deliver(deliveriesOf(ride.samples, phone.now));
+    await phone.recorder.stop();
+    const runs = await phone.runs();
+    expect(runs).toHaveLength(3);
+    expect(runs[0].verticalM / descents[0].verticalM).toBeCloseTo(1, 1);
+  });
+
+  test.each(['in saving a finished run', 'in Stop'])('before any statement %s, the run is saved once', async (when) => {
+    const lap = laps(when === 'in Stop' ? 1 : 2);
+    const deliveries = deliveriesOf(lap.samples, startT, descents[1].startT);
+    for (let statement = 0, wasKilled = true; wasKilled; statement++) {
+      const phone = await startedPhone(lap);
+      let count = -Infinity;
+      phone.onStatement = (sql) => {
+        if (count < 0 && sql.startsWith('insert into "runs"')) count = 0;
+        if (count++ === statement) phone.kill();
+      };
+      await phone.deliver(deliveries);
+      void phone.recorder.stop();
+      await settle();
+      wasKilled = !phone.isAlive && statement < 8;
+      phone.onStatement = () => undefined;
+      phone.now = journalEnd(phone) || phone.now;
+      await phone.launch();
+      await phone.recorder.stop();
+      expect(await phone.runs()).toMatchObject([{ gRank: expect.any(Number) }]);
+      expect(phone.scalar('select count(*) from run_samples')).toBe(1);
+    }
+  });
+
+  test('after a run was deleted, the replay does not bring it back', async () => {
+    const phone = await startedPhone(ride);
+    const deliveries = deliveriesOf(ride.samples);
+    while (phone.scalar('select count(*) from runs') === 0) await phone.deliver(deliveries.splice(0, 1));
+    const [run] = await phone.runs();
+    await phone.database.write((db) => deleteRun(db, run.id));
+    phone.kill();
+    await phone.launch();
+    await phone.recorder.stop();
+    expect(await phone.runs()).toEqual([]);
+  });
+
+  test('before Start was saved, the next launch switches the sensors off', async () => {
+    const phone = await FakePhone.at(startT);
+    phone.kill();
+    phone.rateHz = 50;
+    await phone.launch();
+    expect(phone.rateHz).toBeNull();
+  });
+});
+
+describe('when the disk is full', () => {
+  function fill(phone: FakePhone) {
+    phone.onStatement = (sql) => {
+      if (sql === 'commit') throw new Error('database or disk is full');
+    };
+    return () => (phone.onStatement = () => undefined);
+  }
+
+  test('the rider is warned once, saved runs are untouched, and the rest are saved when there is room', async () => {
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveriesOf(ride.samples, startT, descents[1].startT));
+    const saved = await phone.runs();
+    const free = fill(phone);
+    await phone.deliver(deliveriesOf(ride.samples, phone.now, descents[2].startT));
+    expect(await phone.runs()).toEqual(saved);
+    expect(phone.recorder.status().session).toMatchObject({ runCount: 2, warnings: ['saveFailed'] });
+    expect([phone.notified, phone.errors.length]).toEqual([['saveFailed'], 1]);
+
+    free();
+    await phone.deliver(deliveriesOf(ride.samples, phone.now));
+    expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([[], []]);
+    await phone.recorder.stop();
+    expect((await phone.runs()).map(figuresOf)).toEqual((await (await recorded(ride)).runs()).map(figuresOf));
+  });
+
+  test("by SQLite's own limit, Stop keeps the unsaved runs until a later Stop can save them", async () => {
+    const phone = await FakePhone.at(startT);
+    phone.sqlite.exec('pragma max_page_count = 1');
+    expect(await phone.recorder.start()).toBeNull();
+    await phone.deliver(deliveriesOf(ride.samples));
+    expect(await phone.recorder.stop()).toBeNull();
+    expect(phone.recorder.status().session).toMatchObject({ state: 'paused', runCount: 3, warnings: ['saveFailed'] });
+
+    phone.sqlite.exec('pragma max_page_count = 100000');
+    expect(await phone.recorder.stop()).not.toBeNull();
+    expect(await phone.runs()).toHaveLength(3);
+    expect(phone.sqlite.exec('pragma integrity_check')[0].values).toEqual([['ok']]);
+  });
+
+  test('coming back to the app saves what a paused session still holds', async () => {
+    const phone = await startedPhone(ride);
+    const free = fill(phone);
+    await phone.deliver(deliveriesOf(ride.samples, startT, descents[0].endT));
+    await phone.recorder.pause();
+    free();
+    await phone.recorder.refresh();
+    expect([(await phone.runs()).length, phone.shown()]).toEqual([1, []]);
+  });
+
+  test('for half an hour, only the last minutes of raw samples are held', async () => {
+    const phone = await startedPhone(day);
+    const free = fill(phone);
+    await phone.deliver(deliveriesOf(day.samples));
+    free();
+    await phone.recorder.refresh();
+    const heldShare = phone.scalar('select sum(length(samples)) from sample_journal') / day.samples.motion.byteLength;
+    expect(heldShare).toBeGreaterThan(0);
+    expect(heldShare).toBeLessThan(0.15);
+    await phone.recorder.stop();
+    expect(await phone.runs()).toHaveLength(12);
+  });
+});
+
+test('a session that cannot be read at launch is taken up later, and no second one is started', async () => {
+  const phone = await startedPhone(ride);
+  phone.kill();
+  phone.onStatement = () => {
+    throw new Error('disk I/O error');
+  };
+  await phone.launch();
+  expect(await phone.recorder.start()).toBe('failed');
+  phone.onStatement = () => undefined;
+  expect(await phone.recorder.start()).toBeNull();
+  expect(await phone.sessions()).toMatchObject([{ state: 'recording' }]);
+  expect(phone.rateHz).toBe(50);
+});
