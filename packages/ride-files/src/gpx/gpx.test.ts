@@ -51,7 +51,7 @@ describe('reading GPX', () => {
   });
 
   it('refuses a file over the limit from its first piece', () => {
-    expect(() => createRideFileReader(101e6).push(CLEAN.padEnd(100_000))).toThrow('larger than the limit of 100 MB');
+    expect(() => createRideFileReader(51e6).push(CLEAN.padEnd(100_000))).toThrow('larger than the limit of 50 MB');
   });
 });
 

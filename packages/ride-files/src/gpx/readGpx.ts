@@ -4,8 +4,8 @@ import { ALTITUDE, LATITUDE, LONGITUDE, rangeFault, reportedOrNull, type Range }
 import { RideFileError, checkFileSize, quoted } from '../rideFileError';
 import { noSamples, type SampleReader } from '../sampleReader';
 
-/** Several days at one point a second. GPX is parsed whole, so its limit is lower than a ride log's. */
-const MAX_GPX_BYTES = 100e6;
+/** About two days at one point a second. GPX is parsed whole, so its limit is lower than a ride log's. */
+const MAX_GPX_BYTES = 50e6;
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)?$/;
 
 type Element = Record<string, unknown>;
