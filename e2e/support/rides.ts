@@ -65,10 +65,14 @@ export async function holdStop(page: Page) {
   await page.mouse.up();
 }
 
-/** Lets the replay run to its end, then stops the recording, which opens the Day Summary. */
-export async function finishRide(page: Page) {
+export async function replayToEnd(page: Page) {
   await page.evaluate(() => ridePreview.choose({ speed: 'max' }));
   await expect(page.getByTestId('preview-status')).toHaveText('Replay ended', { timeout: 150_000 });
+}
+
+/** Lets the replay run to its end, then stops the recording, which opens the Day Summary. */
+export async function finishRide(page: Page) {
+  await replayToEnd(page);
   await holdStop(page);
 }
 
