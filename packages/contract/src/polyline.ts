@@ -1,10 +1,10 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import codec from 'google-polyline';
 import type { LatLon } from './resort';
 
 export function encodePolyline(positions: readonly LatLon[]): string {
-  return encode(positions.map(({ lat, lon }) => [lat, lon]));
+  return codec.encode(positions.map(({ lat, lon }) => [lat, lon]));
 }
 
 export function decodePolyline(polyline: string): LatLon[] {
-  return decode(polyline).map(([lat, lon]) => ({ lat, lon }));
+  return codec.decode(polyline).map(([lat, lon]) => ({ lat, lon }));
 }

@@ -21,9 +21,9 @@ export interface RidersApi {
   /** DELETE /account */
   deleteAccount(): Promise<void>;
 
-  /** POST /runs. Safe to repeat. */
+  /** POST /runs. Safe to repeat: a repeat changes nothing, not even the name. */
   uploadRun(run: RunUpload): Promise<UploadResult>;
-  /** PATCH /runs/:id */
+  /** PATCH /runs/:id. Answers 404 for a run that is deleted, rejected or not yet uploaded. */
   renameRun(runId: string, name: string | null): Promise<void>;
   /** DELETE /runs/:id. Safe to repeat, and to send before the upload. */
   deleteRun(runId: string): Promise<void>;

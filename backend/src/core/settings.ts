@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { DEFAULT_DATA_DIR, fromCallersFolder } from '../paths';
+import { OperatorError } from './errors';
+
+const limitSchema = z.coerce.number().int().positive();
+const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  DATABASE_POOL_SIZE: limitSchema.default(10),
+  DATA_DIR: z.string().transform(fromCallersFolder).default(DEFAULT_DATA_DIR),
+  CORS_ORIGINS: listSchema.default([]),
+  TRUSTED_PROXIES: listSchema.optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  TOKEN_DAYS: limitSchema.max(3650).default(365),
+  MAX_UPLOAD_BYTES: limitSchema.default(4 * 2 ** 20),
+  ATTEMPTS_PER_ACCOUNT: limitSchema.default(10),
+  AUTH_REQUESTS_PER_MINUTE: limitSchema.default(300),
+  REQUESTS_PER_MINUTE: limitSchema.default(1200),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Reads the environment, where an empty variable counts as unset. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (!result.success) throw new OperatorError(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+import { Command } from 'commander';
+import { openDatabase, type Database } from './core/database';
+import { OperatorError } from './core/errors';
+import { readSettings } from './core/settings';
+import { fromCallersFolder } from './paths';
+import { startServer } from './server';
+import { addDemoRiders, removeDemoRiders } from './services/demoRiders';
+import { readResortFile } from './services/resortFile';
+import { importResorts } from './services/resortImport';
+
+async function withDatabase<T>(work: (db: Database) => Promise<T>): Promise<T> {
+  const { db, close } = await openDatabase(readSettings(process.env));
+  return work(db).finally(close);
+}
+
+async function serve(): Promise<void> {
+  const server = await startServer(readSettings(process.env));
+  await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  await server.close();
+}
+
+async function importResortFile(file: string, { replace = false }: { replace?: boolean }): Promise<void> {
+  const text = await readFile(fromCallersFolder(file), 'utf8').catch((error: Error) => {
+    throw new OperatorError(`Cannot read the file: ${error.message}`);
+  });
+  const { outlines, skippedCount } = readResortFile(text);
+  const counts = await withDatabase((db) => importResorts(db, outlines, replace));
+  console.log(
+    `Read ${outlines.length} resorts and skipped ${skippedCount}. New or changed: ${counts.changedResorts}. ` +
+      `Removed: ${counts.removedResorts}. Runs resolved again: ${counts.changedRuns}.`,
+  );
+}
+
+async function demoRiders({ remove }: { remove?: boolean }): Promise<void> {
+  if (remove) console.log(`Removed ${await withDatabase(removeDemoRiders)} demo riders.`);
+  else console.log(`Added ${await withDatabase(addDemoRiders)} demo riders.`);
+}
+
+const program = new Command('ski-run-tracker-server').description('Settings come from the environment.');
+program.command('serve', { isDefault: true }).description('serve the API').action(serve);
+program
+  .command('import-resorts')
+  .description('add or update resorts from GeoJSON, and resolve earlier runs again')
+  .argument('<file>')
+  .option('--replace', 'also remove the resorts that the file does not hold')
+  .action(importResortFile);
+program
+  .command('demo-riders')
+  .description('put demo riders with simulated runs on the boards of today, in place of earlier ones')
+  .option('--remove', 'only remove them')
+  .action(demoRiders);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

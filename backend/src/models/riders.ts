@@ -1,0 +1,38 @@
+import type { Units } from '@ski/contract';
+import { boolean, index, integer, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/** An account and its profile, under one id. */
+export const riders = pgTable('riders', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** These three are null for a demo rider, as whom nobody can sign in. */
+  email: text().unique(),
+  passwordHash: text(),
+  recoveryCodeHash: text(),
+  displayName: text().notNull(),
+  birthYear: smallint(),
+  country: text(),
+  units: text().$type<Units>().notNull(),
+  publicOnBoards: boolean().notNull(),
+  /** The number given to the newest change of this rider's runs. */
+  lastChange: integer().notNull().default(0),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+});
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text().primaryKey(),
+    riderId: uuid()
+      .notNull()
+      .references(() => riders.id, { onDelete: 'cascade' }),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('tokens_by_rider').on(table.riderId)],
+);
+
+/** Recent tries at an account's password or recovery code. Kept here so that every instance counts the same ones. */
+export const attempts = pgTable(
+  'attempts',
+  { key: text().primaryKey(), count: integer().notNull(), expiresAt: timestamp({ withTimezone: true }).notNull() },
+  (table) => [index('attempts_by_expiry').on(table.expiresAt)],
+);

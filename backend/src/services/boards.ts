@@ -1,0 +1,107 @@
+import { AGE_RANGES, type BoardPage, type BoardQuery, type BoardRow } from '@ski/contract';
+import { and, between, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { ONE_SNAPSHOT, type Database } from '../core/database';
+import { ApiError } from '../core/errors';
+import { boardEntries, EVERYWHERE } from '../models/boardEntries';
+import { resorts } from '../models/resorts';
+import { riders } from '../models/riders';
+import { runs } from '../models/runs';
+
+export const BOARD_PAGE_ROWS = 50;
+export const BEST_FIRST: SQL[] = [desc(boardEntries.value), desc(boardEntries.riderId)];
+
+type UnrankedRow = Omit<BoardRow, 'rank'>;
+
+/** The condition that picks the entries of one board. */
+export function onBoard(query: BoardQuery): SQL | undefined {
+  const ages = query.ageGroup && AGE_RANGES[query.ageGroup];
+  const year = new Date().getFullYear();
+  return and(
+    eq(boardEntries.scope, query.resortId ?? EVERYWHERE),
+    eq(boardEntries.periodKey, query.periodKey),
+    eq(boardEntries.metric, query.metric),
+    query.country ? eq(boardEntries.country, query.country) : undefined,
+    ages && between(boardEntries.birthYear, year - ages[1], year - ages[0]),
+  );
+}
+
+const cursorSchema = z.tuple([z.coerce.number(), z.uuid()]);
+
+function cursorAfter({ value, profileId }: UnrankedRow): string {
+  return `${value}_${profileId}`;
+}
+
+function pastCursor(cursor: string | undefined): SQL | undefined {
+  if (!cursor) return undefined;
+  const { data } = cursorSchema.safeParse(cursor.split('_'));
+  if (!data) throw new ApiError('invalidRequest', 'cursor: not one that a page of a board gave');
+  return sql`(${boardEntries.value}, ${boardEntries.riderId}) < (${data[0]}, ${data[1]})`;
+}
+
+function readRows(tx: Database, which: SQL | undefined, limit: number): Promise<UnrankedRow[]> {
+  // Cut first and join after, so that no plan joins a whole board.
+  const page = tx
+    .select({ riderId: boardEntries.riderId, runId: boardEntries.runId, value: boardEntries.value })
+    .from(boardEntries)
+    .where(which)
+    .orderBy(...BEST_FIRST)
+    .limit(limit)
+    .as('page');
+  return tx
+    .select({
+      profileId: riders.id,
+      displayName: riders.displayName,
+      value: page.value,
+      resort: { id: resorts.id, name: resorts.name },
+    })
+    .from(page)
+    .innerJoin(riders, eq(riders.id, page.riderId))
+    .innerJoin(runs, and(eq(runs.riderId, page.riderId), eq(runs.id, page.runId)))
+    .leftJoin(resorts, eq(resorts.id, runs.resortId))
+    .orderBy(desc(page.value), desc(page.riderId));
+}
+
+function countOf(which: SQL): SQL<number> {
+  return sql<number>`count(*) filter (where ${which})`.mapWith(Number);
+}
+
+/** A rank is one more than the number of better entries, so ties share it. One pass counts for page and own row. */
+async function rank(
+  tx: Database,
+  board: SQL | undefined,
+  rows: UnrankedRow[],
+  own: UnrankedRow | undefined,
+): Promise<Pick<BoardPage, 'rows' | 'own'>> {
+  const topValue = (rows[0] ?? own)?.value;
+  if (topValue === undefined) return { rows: [], own: null };
+  const ownValue = own?.value ?? topValue;
+  const [{ aboveTop, downToTop, aboveOwn }] = await tx
+    .select({
+      aboveTop: countOf(gt(boardEntries.value, topValue)),
+      downToTop: countOf(gte(boardEntries.value, topValue)),
+      aboveOwn: countOf(gt(boardEntries.value, ownValue)),
+    })
+    .from(boardEntries)
+    .where(and(board, gte(boardEntries.value, Math.min(topValue, ownValue))));
+  const belowTop = rows.map(({ value }) => value).filter((value) => value < topValue);
+  return {
+    rows: rows.map((row) => ({
+      ...row,
+      rank: 1 + (row.value === topValue ? aboveTop : downToTop + belowTop.indexOf(row.value)),
+    })),
+    own: own ? { ...own, rank: 1 + aboveOwn } : null,
+  };
+}
+
+export function readBoard(db: Database, riderId: string, query: BoardQuery): Promise<BoardPage> {
+  const board = onBoard(query);
+  const page = and(board, pastCursor(query.cursor));
+  return db.transaction(async (tx) => {
+    const found = await readRows(tx, page, BOARD_PAGE_ROWS + 1);
+    const rows = found.slice(0, BOARD_PAGE_ROWS);
+    const [own] = await readRows(tx, and(board, eq(boardEntries.riderId, riderId)), 1);
+    const nextCursor = found.length > rows.length ? cursorAfter(rows[rows.length - 1]) : null;
+    return { ...(await rank(tx, board, rows, own)), nextCursor };
+  }, ONE_SNAPSHOT);
+}

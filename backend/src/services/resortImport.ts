@@ -1,0 +1,107 @@
+import { setImmediate as letTimersRun } from 'node:timers/promises';
+import type { Resort } from '@ski/contract';
+import { SIMULATED_RESORT } from '@ski/engine/simulator';
+import { area } from '@turf/area';
+import { bbox } from '@turf/bbox';
+import { and, exists, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../core/database';
+import { resorts } from '../models/resorts';
+import { runs } from '../models/runs';
+import { rebuildEntries } from './boardEntries';
+import { boundsContain, foldForSearch, resolveResort } from './resorts';
+import { beginChange, lockAllRiders } from './riderLock';
+import { placeRun } from './runPlacement';
+import { isRun } from './runs';
+
+const RESORTS_PER_INSERT = 500;
+
+export type ResortOutline = Omit<Resort, 'areaM2'>;
+
+export interface ImportCounts {
+  changedResorts: number;
+  removedResorts: number;
+  changedRuns: number;
+}
+
+function isAnyOf(column: SQLWrapper, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::text[])`;
+}
+
+function toRow(resort: ResortOutline): typeof resorts.$inferInsert {
+  const geometry = { type: 'MultiPolygon' as const, coordinates: resort.boundary };
+  return { ...resort, searchName: foldForSearch(resort.name), areaM2: area(geometry), bounds: bbox(geometry).join() };
+}
+
+/** Returns the ids of the resorts that are new or different. */
+async function saveResorts(tx: Database, outlines: ResortOutline[]): Promise<string[]> {
+  const changedIds: string[] = [];
+  for (let i = 0; i < outlines.length; i += RESORTS_PER_INSERT) {
+    const insert = tx.insert(resorts).values(outlines.slice(i, i + RESORTS_PER_INSERT).map(toRow));
+    const { rows } = await tx.execute<{ id: string }>(sql`
+      ${insert.getSQL()}
+      on conflict (id) do update
+      set (name, search_name, country, center_lat, center_lon, boundary, area_m2, bounds) = (
+        excluded.name, excluded.search_name, excluded.country, excluded.center_lat, excluded.center_lon,
+        excluded.boundary, excluded.area_m2, excluded.bounds)
+      where to_jsonb(resorts) <> to_jsonb(excluded)
+      returning id`);
+    changedIds.push(...rows.map(({ id }) => id));
+  }
+  return changedIds;
+}
+
+/** Resolves again each run that these resorts held or may now hold, and returns how many changed. */
+async function resolveRunsAgain(tx: Database, resortIds: string[]): Promise<number> {
+  const nearChangedResort = tx
+    .select({ id: resorts.id })
+    .from(resorts)
+    .where(and(isAnyOf(resorts.id, resortIds), boundsContain(runs.startLat, runs.startLon)));
+  const candidates = await tx
+    .select({ riderId: runs.riderId, id: runs.id, resortId: runs.resortId, lat: runs.startLat, lon: runs.startLon })
+    .from(runs)
+    .where(or(isAnyOf(runs.resortId, resortIds), exists(nearChangedResort)));
+
+  const changed = new Set<string | null | undefined>(resortIds);
+  const riderIds: string[] = [];
+  for (const { riderId, id, resortId, ...start } of candidates) {
+    // The embedded database never yields by itself, and its folder's lock is kept alive by a timer.
+    await letTimersRun();
+    const resort = await resolveResort(tx, start);
+    if (!changed.has(resortId) && !changed.has(resort?.id)) continue;
+    const [{ upload }] = await tx.select({ upload: runs.upload }).from(runs).where(isRun(riderId, id));
+    const change = await beginChange(tx, riderId);
+    await tx
+      .update(runs)
+      .set({ ...placeRun(upload, resort), change })
+      .where(isRun(riderId, id));
+    riderIds.push(riderId);
+  }
+  for (const riderId of new Set(riderIds)) {
+    await letTimersRun();
+    await rebuildEntries(tx, riderId);
+  }
+  return riderIds.length;
+}
+
+/** Adds and updates resorts, and moves earlier runs and their entries to match: all of it, or nothing. */
+export function importResorts(db: Database, outlines: ResortOutline[], removeOthers: boolean): Promise<ImportCounts> {
+  return db.transaction(async (tx) => {
+    await lockAllRiders(tx);
+    const changedIds = await saveResorts(tx, outlines);
+    const keptIds = [SIMULATED_RESORT, ...outlines].map(({ id }) => id);
+    const removed = removeOthers
+      ? await tx
+          .delete(resorts)
+          .where(not(isAnyOf(resorts.id, keptIds)))
+          .returning({ id: resorts.id })
+      : [];
+    const touchedIds = [...changedIds, ...removed.map(({ id }) => id)];
+    const changedRuns = touchedIds.length > 0 ? await resolveRunsAgain(tx, touchedIds) : 0;
+    return { changedResorts: changedIds.length, removedResorts: removed.length, changedRuns };
+  });
+}
+
+/** The browser preview rides there, so every server knows it. */
+export async function addSimulatedResort(db: Database): Promise<void> {
+  await importResorts(db, [SIMULATED_RESORT], false);
+}

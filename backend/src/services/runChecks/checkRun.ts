@@ -1,0 +1,31 @@
+import type { RejectionReason, RunUpload } from '@ski/contract';
+import { ALGORITHM_VERSION, measureTrack } from '@ski/engine';
+import { figuresFault, scoreFault } from './agreement';
+import { claimsFault, timeFault, trackFault, turnsFault } from './plausibility';
+
+/** How far ahead a phone's clock may be. */
+const CLOCK_SLACK_MS = 15 * 60_000;
+
+export interface Rejection {
+  reason: RejectionReason;
+  detail: string;
+}
+
+function rejectAs(reason: RejectionReason, detail: string | null): Rejection | null {
+  return detail === null ? null : { reason, detail };
+}
+
+/** Why a run cannot be accepted, judged on the run alone, or null. */
+export function checkRun(run: RunUpload, nowT: number): Rejection | null {
+  if (run.quality.mocked) return rejectAs('mockedLocation', 'Another app supplied the positions.');
+  if (run.endedAt > nowT + CLOCK_SLACK_MS) return rejectAs('inFuture', 'The run ends in the future.');
+  const badTimes = rejectAs('impossible', timeFault(run));
+  if (badTimes) return badTimes;
+
+  const measured = measureTrack(run.points);
+  const impossible = rejectAs('impossible', trackFault(run, measured) ?? turnsFault(run));
+  if (impossible) return impossible;
+  // Phones update late or early, and their engine may honestly differ from this one.
+  if (run.algorithmVersion !== ALGORITHM_VERSION) return rejectAs('impossible', claimsFault(run, measured));
+  return rejectAs('figuresMismatch', figuresFault(run, measured)) ?? rejectAs('scoreMismatch', scoreFault(run));
+}

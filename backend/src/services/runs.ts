@@ -1,0 +1,76 @@
+import { seasonKeyOf, type RunUpload, type UploadResult } from '@ski/contract';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../core/database';
+import { ApiError } from '../core/errors';
+import { deletedRuns, runs } from '../models/runs';
+import { enterRuns } from './boardEntries';
+import { resolveResort } from './resorts';
+import { beginChange } from './riderLock';
+import { checkRun } from './runChecks/checkRun';
+import { placeRun } from './runPlacement';
+
+export function isRun(riderId: string, runId: string): SQL | undefined {
+  return and(eq(runs.riderId, riderId), eq(runs.id, runId));
+}
+
+type History = { isDeleted: boolean; isStored: boolean; overlaps: boolean };
+
+async function compareWithHistory(tx: Database, riderId: string, run: RunUpload): Promise<History> {
+  const { rows } = await tx.execute<History>(sql`
+    select
+      exists (select from deleted_runs where rider_id = ${riderId} and id = ${run.id}) as "isDeleted",
+      exists (select from runs where rider_id = ${riderId} and id = ${run.id}) as "isStored",
+      exists (
+        select from runs where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
+      ) as overlaps`);
+  return rows[0];
+}
+
+/** Stores a run and enters it on the boards. A repeat changes nothing, and a rejected run is not kept. */
+export function uploadRun(db: Database, riderId: string, run: RunUpload): Promise<UploadResult> {
+  const rejection = checkRun(run, Date.now());
+  return db.transaction(async (tx): Promise<UploadResult> => {
+    const change = await beginChange(tx, riderId);
+    const { isDeleted, isStored, overlaps } = await compareWithHistory(tx, riderId, run);
+    if (isDeleted) return { status: 'deleted' };
+    if (rejection) return { status: 'rejected', ...rejection };
+    const [start] = run.points;
+    const resort = await resolveResort(tx, start);
+    if (isStored) return { status: 'accepted', resort };
+    if (overlaps) return { status: 'rejected', reason: 'overlapsRun', detail: 'Another run covers the same time.' };
+
+    const { id, dayKey, startedAt, endedAt, distanceM, verticalM, gRank } = run;
+    const { name, ...upload } = run;
+    const uploadJson = JSON.stringify(upload);
+    await tx.insert(runs).values({
+      ...{ riderId, id, change, name, dayKey, startedAt, endedAt, distanceM, verticalM, gRank },
+      ...placeRun(run, resort),
+      seasonKey: seasonKeyOf(dayKey),
+      startLat: start.lat,
+      startLon: start.lon,
+      upload: sql`${uploadJson}::text::json`,
+      uploadBytes: Buffer.byteLength(uploadJson),
+    });
+    await enterRuns(tx, isRun(riderId, id));
+    return { status: 'accepted', resort };
+  });
+}
+
+export function renameRun(db: Database, riderId: string, runId: string, name: string | null): Promise<void> {
+  return db.transaction(async (tx) => {
+    const change = await beginChange(tx, riderId);
+    const renamed = await tx.update(runs).set({ name, change }).where(isRun(riderId, runId)).returning({ id: runs.id });
+    if (renamed.length === 0) throw new ApiError('notFound', 'You have no such run.');
+  });
+}
+
+/** Marks the id as deleted even where the run has not arrived, since its upload may still be on the way. */
+export function deleteRun(db: Database, riderId: string, runId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const change = await beginChange(tx, riderId);
+    await tx.insert(deletedRuns).values({ riderId, id: runId, change }).onConflictDoNothing();
+    const [run] = await tx.delete(runs).where(isRun(riderId, runId)).returning({ seasonKey: runs.seasonKey });
+    // Its entries went with it. The next best runs of that season take their places.
+    if (run) await enterRuns(tx, and(eq(runs.riderId, riderId), eq(runs.seasonKey, run.seasonKey)));
+  });
+}
