@@ -13,6 +13,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
   const formats = useFormats();
   const averageRows = useAverageRows();
   const names = [first.role, second.role] as const;
+  const columns = { names, tones: ['brand', 'ink'] } as const;
   const points = formats.gRank;
   return (
     <>
@@ -31,7 +32,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
         <Card>
           <VersusNames names={names} />
           <VersusRows
-            names={names}
+            {...columns}
             subjects={[first.best?.breakdown ?? null, second.best?.breakdown ?? null]}
             rows={[
               { label: t('run.compare.gForce'), read: (parts) => parts.gForce, format: points },
@@ -40,7 +41,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
             ]}
           />
           <VersusRows
-            names={names}
+            {...columns}
             subjects={[first.best?.averages ?? null, second.best?.averages ?? null]}
             rows={averageRows}
           />
@@ -50,7 +51,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
         <Card>
           <VersusNames names={names} />
           <VersusRows
-            names={names}
+            {...columns}
             subjects={[first.best?.wholeRun ?? null, second.best?.wholeRun ?? null]}
             rows={[
               { label: t('run.wholeRun.median'), read: (whole) => whole.medianScore, format: points },
@@ -58,7 +59,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
             ]}
           />
           <VersusRows
-            names={names}
+            {...columns}
             subjects={[first.run, second.run]}
             rows={[
               { label: t('common.turns'), read: (run) => run.turnCount, format: formats.number },

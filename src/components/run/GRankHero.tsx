@@ -11,7 +11,7 @@ function Delta({ points, label, testID }: { points: number; label: string; testI
   const value = useFormats().delta(points);
   return (
     <View style={styles.delta} accessible aria-label={`${value} ${label}`}>
-      <Text variant="figureSmall" tone={points > 0 ? 'good' : 'ink'} testID={testID}>
+      <Text variant="figureSmall" tone={points > 0 ? 'good' : 'ink'} testID={testID} style={styles.points}>
         {value}
       </Text>
       <Text variant="caption" tone="inkSoft" style={styles.shrinks}>
@@ -22,7 +22,7 @@ function Delta({ points, label, testID }: { points: number; label: string; testI
 }
 
 /** The score, and how it stands against the runs before it. */
-export function GRankHero({ run, deltas }: Pick<RunReport, 'run' | 'deltas'>): ReactElement {
+export function GRankHero({ run, deltas, rival }: RunReport): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const gRank = useFormats().gRank(run.gRank);
@@ -42,7 +42,7 @@ export function GRankHero({ run, deltas }: Pick<RunReport, 'run' | 'deltas'>): R
           <View style={styles.award}>
             <Icon name="trophy" size={14} tone="onBrand" />
             <Text variant="caption" tone="onBrand" style={styles.shrinks}>
-              {t('run.hero.newBest')}
+              {t(rival?.standing === 'personalBest' ? 'run.hero.formerBest' : 'run.hero.newBest')}
             </Text>
           </View>
         )}
@@ -65,7 +65,7 @@ export function GRankHero({ run, deltas }: Pick<RunReport, 'run' | 'deltas'>): R
 const useStyles = themedStyles((palette) => ({
   hero: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACE.sm },
   standing: { flexShrink: 1, alignItems: 'flex-start', gap: SPACE.xs, paddingBottom: SPACE.sm },
-  delta: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  delta: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
   award: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -76,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.award,
   },
+  points: { minWidth: 34, textAlign: 'right' },
   shrinks: { flexShrink: 1 },
   first: { maxWidth: 130, textAlign: 'right' },
 }));

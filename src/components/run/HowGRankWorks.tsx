@@ -62,7 +62,14 @@ export function HowGRankWorks(): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
-  disc: { padding: SPACE.sm, borderRadius: RADIUS.pill, backgroundColor: palette.brandTint },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.brandTint,
+  },
   words: { flex: 1, gap: 2 },
   limits: { padding: SPACE.md, borderRadius: RADIUS.md, backgroundColor: palette.inset },
 }));

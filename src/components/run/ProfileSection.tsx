@@ -71,7 +71,8 @@ function ProfileChart(props: ProfileChartProps): ReactElement {
             width={plot.x(best.last.endT) - plot.x(best.first.startT)}
             height={plot.bottom - plot.top}
             fill={palette.brand}
-            fillOpacity={0.35}
+            fillOpacity={0.3}
+            stroke={palette.brand}
           />
         )}
         {analysis.profile.map((stretch) => (

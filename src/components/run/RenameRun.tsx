@@ -45,7 +45,7 @@ export function RenameRun({ run }: { run: RunWithDetail }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="pencil-outline" label={t('run.actions.rename')} onPress={() => setIsOpen(true)} />
+      <IconButton icon="create-outline" label={t('run.actions.rename')} onPress={() => setIsOpen(true)} />
       {isOpen && <RenameSheet run={run} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -10,7 +10,7 @@ export function RouteSection(view: RunViewProps): ReactElement {
   const formats = useFormats();
   const { run } = view;
   return (
-    <Section title={t('run.map.title')}>
+    <Section title={t('run.map.title', { resort: run.resortName ?? t('common.unknownArea') })}>
       {run.points.length > 0 && <RunMap {...view} />}
       <Card>
         <StatGrid

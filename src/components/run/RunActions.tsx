@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,16 +9,10 @@ import { DeleteRun } from './DeleteRun';
 
 export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const [isExporting, setIsExporting] = useState(false);
   return (
     <View style={styles.actions}>
-      <Button
-        kind="secondary"
-        icon="git-compare-outline"
-        label={t('run.actions.compare')}
-        onPress={() => navigation.navigate('CompareRuns', { runId: run.id })}
-      />
       <Button
         kind="secondary"
         icon="download-outline"

@@ -23,6 +23,8 @@ import { endsOf, turnRangeOf } from './windowRange';
 
 const ROUTE_WIDTH = 3;
 const BEST_WIDTH = 7;
+/** Under this share of the run's time, the best 8 are a dot on the whole route, and get a badge. */
+const SMALL_SHARE = 0.1;
 
 type Framing = 'run' | 'best';
 
@@ -47,7 +49,8 @@ interface FramedMapProps extends RunViewProps {
   onShowBest: () => void;
 }
 
-function FramedMap({ run, analysis: { window }, selection, framed, onShowBest }: FramedMapProps): ReactElement {
+function FramedMap({ run, analysis, selection, framed, onShowBest }: FramedMapProps): ReactElement {
+  const { window, durationMs } = analysis;
   const { t } = useTranslation();
   const { brand } = usePalette();
   const { gRank } = useFormats();
@@ -71,11 +74,13 @@ function FramedMap({ run, analysis: { window }, selection, framed, onShowBest }:
   const badge = (id: string, time: number, text: string, label?: string): number =>
     markers.push({ id, kind: 'badge', position: positionAt(points, time), text, color: brand, label });
   if (framed) {
-    const { first, last } = endsOf(framed);
-    badge('first', first.startT, turnNumber(first.index));
-    badge('last', last.endT, turnNumber(last.index));
-  } else if (window) {
-    badge('best', spanOf(window).startT, gRank(run.gRank), t('run.map.showBest'));
+    for (const [id, turn] of Object.entries(endsOf(framed))) {
+      if (turn.index !== turnIndex) badge(id, middleT(turn), turnNumber(turn.index));
+    }
+  } else if (window && !window.turns.some(({ index }) => index === turnIndex)) {
+    const { startT, endT } = spanOf(window);
+    if (endT - startT < SMALL_SHARE * durationMs)
+      badge('best', (startT + endT) / 2, gRank(run.gRank), t('run.map.showBest'));
   }
   if (turnIndex !== null) {
     markers.push({ id: 'selection', kind: 'selection', position: positionAt(points, middleT(turns[turnIndex])) });

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listRunChoices, type RunOrder } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import { Button, Loaded, Segmented, Sheet } from '../common';
 import { ScoreRow } from '../day/ScoreRow';
 import { useLastLoaded } from '../history/useLastLoaded';
-import { useRunWhere } from './useRunWhere';
 
 const PAGE_RUNS = 25;
 const ORDERS = ['best', 'recent'] as const;
@@ -22,7 +22,7 @@ interface RunPickerProps {
 export function RunPicker({ runId, onPick, onClose }: RunPickerProps): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
-  const runWhere = useRunWhere();
+  const formats = useFormats();
   const [{ order, limit }, setPage] = useState({ order: 'best' as RunOrder, limit: PAGE_RUNS });
   const query = useLastLoaded(
     useDbQuery(['runChoices', runId, order, limit], (db) => listRunChoices(db, runId, order, limit)),
@@ -43,7 +43,10 @@ export function RunPicker({ runId, onPick, onClose }: RunPickerProps): ReactElem
                 key={choice.id}
                 testID="run-choice"
                 title={runName(choice)}
-                subtitle={runWhere(choice)}
+                subtitle={t('run.compare.where', {
+                  day: formats.day(choice.dayKey),
+                  resort: choice.resortName ?? t('common.unknownArea'),
+                })}
                 gRank={choice.gRank}
                 gRankLabel={t('common.gRank')}
                 onPress={() => onPick(choice.id)}

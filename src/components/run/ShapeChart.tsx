@@ -4,7 +4,7 @@ import { area, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
-import { useFormats } from '../../hooks/useFormats';
+
 import { useTurnFormats } from '../../hooks/useTurnFormats';
 import { usePalette } from '../../theme';
 import { Chart, DASHES, Legend, XAxis, YAxis, type LegendEntry, type Plot } from '../charts';
@@ -29,7 +29,7 @@ interface ShapeChartProps extends NamedWindow {
 export function ShapeChart({ name, best, other, selection }: ShapeChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { number } = useFormats();
+
   const { g, side, turnNumber } = useTurnFormats();
   const overlay = overlayShape(best.shape, other?.best.shape ?? []);
   const highestG = max([...best.shape, ...overlay.shape], ([, latG]) => Math.abs(latG)) || AXIS_STEP_G;
@@ -49,7 +49,7 @@ export function ShapeChart({ name, best, other, selection }: ShapeChartProps): R
     const y = ([, latG]: WindowShape[number]): number => plot.y(latG);
     return (
       <>
-        <YAxis plot={plot} ticks={[-tickG, 0, tickG]} format={(latG) => number(Math.abs(latG), latG ? 1 : 0)} />
+        <YAxis plot={plot} ticks={[-tickG, 0, tickG]} format={(latG) => g(Math.abs(latG), latG ? 1 : 0)} />
         <XAxis
           plot={plot}
           ticks={TURN_MIDDLES}
@@ -84,6 +84,7 @@ export function ShapeChart({ name, best, other, selection }: ShapeChartProps): R
             : t('run.window.shape', { peak })
         }
         height={180}
+        margins={{ left: 36 }}
         xDomain={[0, WINDOW_TURNS]}
         yDomain={[-reachG, reachG]}
         onPick={selection && ((at) => selection.select(firstTurn + Math.min(WINDOW_TURNS - 1, Math.floor(at))))}

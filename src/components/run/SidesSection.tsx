@@ -29,6 +29,7 @@ export function SidesSection({ analysis: { sides, sideVerdict: verdict } }: RunV
         <VersusNames names={names} />
         <VersusRows
           names={names}
+          tones={['inkSoft', 'inkSoft']}
           subjects={[sides.left, sides.right]}
           rows={[...averageRows, { label: t('common.turns'), read: (turns) => turns.count, format: number }]}
         />

@@ -7,20 +7,33 @@ import { useTurnFormats } from '../../hooks/useTurnFormats';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Text } from '../common';
 
-function useTipValues(tip: Tip): Record<string, string> {
+function useTipWords(tip: Tip): { title: string; body: string } {
+  const { t } = useTranslation();
   const { number } = useFormats();
   const { g, seconds, side, turnNumber } = useTurnFormats();
   switch (tip.kind) {
     case 'weakestTurn':
-      return { number: turnNumber(tip.turnIndex), score: number(tip.score), others: number(tip.othersScore) };
+      return {
+        title: t('run.tip.weakestTurn.title'),
+        body: t('run.tip.weakestTurn.body', {
+          number: turnNumber(tip.turnIndex),
+          score: number(tip.score),
+          others: number(tip.othersScore),
+        }),
+      };
     case 'evenTiming':
-      return { shortest: seconds(tip.shortestMs), longest: seconds(tip.longestMs), duration: seconds(tip.durationMs) };
+      return {
+        title: t('run.tip.evenTiming.title'),
+        body: t('run.tip.evenTiming.body', {
+          shortest: seconds(tip.shortestMs),
+          longest: seconds(tip.longestMs),
+          duration: seconds(tip.durationMs),
+        }),
+      };
     case 'weakerSide':
       return {
-        side: side(tip.direction, 'sideInSentence'),
-        other: side(tip.direction === 'left' ? 'right' : 'left', 'sideInSentence'),
-        peak: g(tip.peakLatG),
-        stronger: g(tip.strongerPeakLatG),
+        title: t('run.tip.weakerSide.title', { side: side(tip.direction, 'sideInSentence') }),
+        body: t('run.tip.weakerSide.body', { peak: g(tip.peakLatG), stronger: g(tip.strongerPeakLatG) }),
       };
   }
 }
@@ -30,21 +43,19 @@ export function TipBox({ tip }: { tip: Tip }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
-  const values = useTipValues(tip);
+  const { title, body } = useTipWords(tip);
   return (
     <View style={styles.box} accessible testID="run-tip">
       <View style={styles.head}>
         <Text variant="label" style={styles.title}>
           <Text variant="label" tone="brandInk">{`${t('run.tip.label')} `}</Text>
-          {t(`run.tip.${tip.kind}.title`, values)}
+          {title}
         </Text>
         <Text variant="figure" tone="brandInk">
           {formats.delta(tip.gainPoints)}
         </Text>
       </View>
-      <Text variant="caption">
-        {`${t(`run.tip.${tip.kind}.body`, values)} ${t('run.tip.worth', { gRank: formats.gRank(tip.gRank) })}`}
-      </Text>
+      <Text variant="caption">{`${body} ${t('run.tip.worth', { gRank: formats.gRank(tip.gRank) })}`}</Text>
     </View>
   );
 }

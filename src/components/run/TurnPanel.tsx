@@ -17,7 +17,7 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
-  const { side, turnNumber } = useTurnFormats();
+  const { seconds, side, turnNumber } = useTurnFormats();
   const spokenTurn = useSpokenTurn();
   const turnIndex = useSelectedTurnIndex(selection);
   if (turnIndex === null) return null;
@@ -29,7 +29,7 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
   const figures = [
     [t('run.panel.score'), formats.number(turn.score, 1)],
     [t('run.panel.peak'), formats.number(turn.peakLatG, 2)],
-    [t('run.panel.duration'), formats.number(turn.durationMs / 1000, 1)],
+    [t('run.panel.duration'), seconds(turn.durationMs)],
     [speed.unit, speed.value],
     [t('run.panel.angle'), angle],
   ];
@@ -102,5 +102,5 @@ const useStyles = themedStyles((palette) => ({
   step: { backgroundColor: palette.raised },
   close: { marginLeft: -SPACE.xs, marginRight: -SPACE.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, minWidth: '20%' },
+  figure: { flexGrow: 1, minWidth: '19%', paddingRight: SPACE.xs },
 }));

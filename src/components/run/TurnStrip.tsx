@@ -5,18 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { useTurnFormats } from '../../hooks/useTurnFormats';
-import { usePalette } from '../../theme';
+import { RADIUS, usePalette } from '../../theme';
 import { Chart, ChartLabel, DASHES, type Plot } from '../charts';
 import { SelectedColumn } from './SelectedColumn';
 import { STRIP_TURNS, useStripStart } from './turnSelection';
 import type { RunViewProps } from './types';
 
+const HEIGHT = 140;
 /** The top margin holds the figure over a bar of 100. */
-const MARGINS = { left: 1, right: 1, top: 20, bottom: 20 };
+const MARGINS = { left: 1, right: 1, top: 20, bottom: 22 };
 const BAR_INSET = 2;
 const LETTER_ROOM = 18;
 /** The points of width that a digit of a turn's number needs. */
-const DIGIT_ROOM = 9;
+const DIGIT_ROOM = 8;
 
 function barOf(plot: Plot, turnIndex: number, score: number): Record<'x' | 'y' | 'width' | 'height' | 'rx', number> {
   const height = Math.max(2, plot.bottom - plot.y(score));
@@ -34,12 +35,15 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
   const turns = run.turns.slice(start, start + STRIP_TURNS);
   const end = start + Math.max(turns.length, WINDOW_TURNS);
   const lastIndex = start + turns.length - 1;
+  const shownBest = turns.filter((turn) => analysis.window?.turns.includes(turn));
 
   function drawTurn(plot: Plot, turn: Turn): ReactElement {
-    const isBest = analysis.window?.turns.includes(turn) ?? false;
+    const isBest = shownBest.includes(turn);
     const bar = barOf(plot, turn.index, turn.score);
     const x = plot.x(turn.index + 0.5);
     const hasRoom = bar.width + 2 * BAR_INSET >= DIGIT_ROOM * turnNumber(lastIndex).length;
+    // Long numbers go under every other bar, and not under the last, where they would be cut off.
+    const isNumbered = hasRoom || ((turn.index - start) % 2 === 1 && turn.index < lastIndex);
     const ink = { tone: isBest ? 'ink' : 'inkSoft', isBold: isBest } as const;
     return (
       <G key={turn.index}>
@@ -56,7 +60,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
             {side(turn.direction, 'sideLetter')}
           </ChartLabel>
         )}
-        {(hasRoom || (turn.index - start) % 2 === 1) && (hasRoom || turn.index < lastIndex) && (
+        {isNumbered && (
           <ChartLabel x={x} y={plot.bottom + 13} {...ink}>
             {turnNumber(turn.index)}
           </ChartLabel>
@@ -73,7 +77,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
         last: turnNumber(lastIndex),
         scores: turns.map((turn) => number(turn.score)).join(', '),
       })}
-      height={140}
+      height={HEIGHT}
       margins={MARGINS}
       xDomain={[start, end]}
       yDomain={[0, 100]}
@@ -82,6 +86,16 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
     >
       {(plot) => (
         <>
+          {shownBest.length > 0 && (
+            <Rect
+              x={plot.x(shownBest[0].index)}
+              y={0}
+              width={plot.x(shownBest.length) - plot.x(0)}
+              height={HEIGHT}
+              rx={RADIUS.xs}
+              fill={palette.brandTint}
+            />
+          )}
           {turns.map((turn) => drawTurn(plot, turn))}
           {range(lastIndex + 1, end).map((missing) => (
             <Rect

@@ -21,7 +21,7 @@ export function TurnsCard(view: RunViewProps): ReactElement {
         hint={t('run.turns.hint', { count: run.turns.length })}
       >
         <IconButton
-          icon="play-circle-outline"
+          icon="chevron-forward-circle-outline"
           label={t('run.turns.step')}
           onPress={() => selection.select(run.bestWindowStartTurn ?? 0)}
         />
@@ -32,4 +32,4 @@ export function TurnsCard(view: RunViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.xs, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingBottom: SPACE.md } });

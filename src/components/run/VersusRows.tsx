@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NO_VALUE } from '../../i18n/formats';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, usePalette, type Palette } from '../../theme';
 import { Text } from '../common';
 
 type Pair<T> = readonly [T, T];
@@ -30,12 +30,14 @@ export function VersusNames({ names }: { names: Pair<string> }): ReactElement {
 interface VersusRowsProps<T> {
   /** Spoken with each figure. */
   names: Pair<string>;
+  tones: Pair<keyof Palette>;
   subjects: Pair<T | null>;
   rows: readonly VersusRow<T>[];
 }
 
 /** Two sets of figures side by side, over bars that grow from the middle. */
-export function VersusRows<T>({ names, subjects, rows }: VersusRowsProps<T>): ReactElement[] {
+export function VersusRows<T>({ names, tones, subjects, rows }: VersusRowsProps<T>): ReactElement[] {
+  const palette = usePalette();
   const styles = useStyles();
   const { t } = useTranslation();
   return rows.map(({ label, read, format }) => {
@@ -63,8 +65,7 @@ export function VersusRows<T>({ names, subjects, rows }: VersusRowsProps<T>): Re
               <View
                 style={[
                   styles.bar,
-                  size === largest && first !== second && styles.longer,
-                  { width: `${largest && (100 * size) / largest}%` },
+                  { width: `${largest && (100 * size) / largest}%`, backgroundColor: palette[tones[place]] },
                 ]}
               />
             </View>
@@ -80,10 +81,9 @@ const useStyles = themedStyles((palette) => ({
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
   figure: { flex: 3 },
   second: { textAlign: 'right' },
-  label: { flex: 4 },
+  label: { flex: 5 },
   bars: { flexDirection: 'row', gap: SPACE.xs },
   track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.inset },
   firstTrack: { alignItems: 'flex-end' },
-  bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: palette.muted },
-  longer: { backgroundColor: palette.ink },
+  bar: { height: 6, borderRadius: RADIUS.pill },
 }));

@@ -25,7 +25,7 @@ function TurnRow({
 }): ReactElement {
   const styles = useStyles();
   const { number } = useFormats();
-  const { side, turnNumber } = useTurnFormats();
+  const { seconds, side, turnNumber } = useTurnFormats();
   const spokenTurn = useSpokenTurn();
   const isSelected = useStore(selection.store, ({ turnIndex }) => turnIndex === turn.index);
   const figure = { variant: 'figureSmall', maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
@@ -38,7 +38,7 @@ function TurnRow({
       onPress={() => selection.select(turn.index)}
     >
       <View style={styles.name}>
-        <Text {...figure} testID="turn-number">
+        <Text {...figure} style={styles.number} testID="turn-number">
           {turnNumber(turn.index)}
         </Text>
         <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="turn-side">
@@ -49,7 +49,7 @@ function TurnRow({
         {number(turn.peakLatG, 2)}
       </Text>
       <Text {...figure} tone="inkSoft" style={styles.cell}>
-        {number(turn.durationMs / 1000, 1)}
+        {seconds(turn.durationMs)}
       </Text>
       <Text {...figure} style={styles.cell} testID="turn-score">
         {number(turn.score, 1)}
@@ -98,6 +98,7 @@ const useStyles = themedStyles((palette) => ({
   headings: { paddingVertical: SPACE.xs },
   striped: { backgroundColor: palette.inset },
   selected: { borderColor: palette.ink },
-  name: { flex: 1.4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  name: { flex: 1.9, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  number: { minWidth: 20 },
   cell: { flex: 1, textAlign: 'right' },
 }));

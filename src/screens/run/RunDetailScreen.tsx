@@ -15,19 +15,20 @@ import { SidesSection } from '../../components/run/SidesSection';
 import { TurnPanel } from '../../components/run/TurnPanel';
 import { TurnsCard } from '../../components/run/TurnsCard';
 import { createTurnSelection } from '../../components/run/turnSelection';
-import { useRunWhere } from '../../components/run/useRunWhere';
+
 import { WholeRunSection } from '../../components/run/WholeRunSection';
 import { WhyCard } from '../../components/run/WhyCard';
 import { WindowSection } from '../../components/run/WindowSection';
 import { getRunReport, type RunReport } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import type { ScreenProps } from '../../navigation/routes';
 
 function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () => void }): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
-  const runWhere = useRunWhere();
+  const formats = useFormats();
   const turnCount = run.turns.length;
   const analysis = useMemo(() => explainRun(run), [run]);
   const selection = useMemo(
@@ -39,7 +40,7 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
   return (
     <Screen
       title={runName(run)}
-      subtitle={runWhere(run)}
+      subtitle={t('run.when', { day: formats.day(run.dayKey), time: formats.timeOfDay(run.startedAt) })}
       actions={
         <>
           <RenameRun run={run} />
@@ -48,7 +49,7 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
       }
       footer={<TurnPanel {...view} />}
     >
-      <GRankHero run={run} deltas={deltas} />
+      <GRankHero run={run} deltas={deltas} rival={rival} />
       {!best && <NoGRankCard {...view} />}
       {turnCount > 0 && <TurnsCard {...view} />}
       {best && <WhyCard {...view} best={best} />}

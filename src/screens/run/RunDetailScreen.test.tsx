@@ -1,0 +1,75 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { gFor, paperRun, paperTurns } from '../../../tests/support/paperRuns';
+import { showRunDetail } from '../../../tests/support/showRunDetail';
+import * as plot from '../../components/charts/plot';
+import * as mapLines from '../../components/map/lines';
+import { appDatabase } from '../../db/appDatabase';
+import { insertRun } from '../../db/runs';
+import { useSettings } from '../../stores/settings';
+
+let runCount = 0;
+
+async function show(run) {
+  const id = `run-${runCount++}`;
+  await appDatabase.write((db) => insertRun(db, { ...run, id, sessionId: 'day' }));
+  await showRunDetail(id);
+}
+
+const runOf = (points) => paperRun(paperTurns(points.map(gFor)));
+const WEAK_RIGHT = [40, 20, 40, 20, 40, 20, 40, 20];
+const press = (label) => fireEvent.press(screen.getByLabelText(label));
+
+beforeEach(() => useSettings.setState({ equipment: 'ski', units: 'metric' }));
+afterEach(() => jest.restoreAllMocks());
+
+test('selecting turns moves the markers, and draws no chart or route again', async () => {
+  const drawChart = jest.spyOn(plot, 'createPlot');
+  const drawRoute = jest.spyOn(mapLines, 'svgPath');
+  await show(runOf([...WEAK_RIGHT, ...Array(20).fill(5)]));
+  const drawn = [drawChart.mock.calls.length, drawRoute.mock.calls.length];
+  expect(Math.min(...drawn)).toBeGreaterThan(0);
+
+  press('Step through the turns');
+  const columnX = () => screen.getAllByTestId('selected-column')[0].props.x;
+  const firstX = columnX();
+  for (let step = 0; step < 10; step++) press('Next turn');
+
+  expect(screen.getByText('Turn 11 of 28')).toBeTruthy();
+  expect(columnX()).toBeGreaterThan(firstX);
+  expect([drawChart.mock.calls.length, drawRoute.mock.calls.length]).toEqual(drawn);
+});
+
+test.each([
+  ['ski', 'goofy', 'Left', 'right'],
+  ['snowboard', 'regular', 'Heelside', 'toeside'],
+  ['snowboard', 'goofy', 'Toeside', 'heelside'],
+] as const)('on %s, %s, a left turn is %s and the tip names the %s turns', async (equipment, stance, left, right) => {
+  useSettings.setState({ equipment, stance });
+  await show(runOf(WEAK_RIGHT));
+  expect(screen.getAllByTestId('turn-side')[0]).toHaveTextContent(left);
+  expect(screen.getByTestId('run-tip')).toHaveTextContent(new RegExp(`your ${right} turns\\+11\\.4.*score 80\\.0`));
+});
+
+test.each([
+  ['tooFewTurns', /6 turns counted, 8 needed4 more were longer than 6.s\./],
+  ['motionGaps', /Motion data broke off: 6 turns counted/],
+  ['noMotion', /No motion was recorded/],
+  ['noGyroscope', /No gyroscope was found/],
+])('a dash comes with its reason: %s', async (noGRankReason, words) => {
+  const run = runOf(Array(6).fill(30));
+  const skippedTurns = { tooLong: 4, tooShort: 0, tooGentle: 0 };
+  await show({ ...run, quality: { ...run.quality, noGRankReason, skippedTurns } });
+  expect(screen.getByTestId('run-g-rank')).toHaveTextContent('—');
+  expect(screen.getByTestId('no-g-rank-reason')).toHaveTextContent(words);
+});
+
+test('a rename that cannot be saved says so, and keeps the typed name', async () => {
+  await show(runOf(WEAK_RIGHT));
+  jest.spyOn(appDatabase, 'write').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  press('Rename run');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'First tracks');
+  press('Save');
+  expect(within(await screen.findByRole('alert')).getByText(/could not be saved/)).toBeTruthy();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('First tracks');
+});
