@@ -1,8 +1,17 @@
-import type { LiveReading, MissedDescent, ScoredRun, TrackPoint } from './results';
+import { createMotionBuffer } from './motion/motionBuffer';
+import type { LiveReading, MissedDescent, ScoredRun } from './results';
+import { DescentFinder } from './runs/descentFinder';
+import { judgeStretch } from './runs/judgeStretch';
+import { LiveMeter } from './runs/liveMeter';
 import { scoreRun } from './runs/scoreRun';
+import { isShaken } from './runs/shaking';
 import type { RideSamples } from './samples';
-import { measureTrack } from './track/measureTrack';
+import { createTrackStream } from './track/trackStream';
+import { DEFAULT_TUNING, type Tuning } from './track/tuning';
 import { createTurnTracker } from './turns/turnTracker';
+
+/** Filters look this far before the start of a run. */
+const WARM_UP_MS = 10_000;
 
 export interface EngineOutput {
   runs: ScoredRun[];
@@ -20,56 +29,55 @@ export interface RideEngine {
   replayFromT(): number;
 }
 
-export function createRideEngine(): RideEngine {
+export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const tracker = createTurnTracker();
-  let points: TrackPoint[] = [];
-  let lowest = 0;
-  let isInRun = false;
+  const motionBuffer = createMotionBuffer();
+  const meter = new LiveMeter(tuning);
+  let found: EngineOutput = { runs: [], missedDescents: [] };
+  let returnedUntilT = 0;
 
-  function close(runs: ScoredRun[]): void {
-    const ridden = points.slice(0, lowest + 1);
-    const [first, last] = [ridden[0], ridden[lowest]];
-    if (isInRun && last.t - first.t >= 30_000 && first.altM - last.altM >= 30) {
-      runs.push(scoreRun(first.t, last.t, ridden, tracker));
+  const finder = new DescentFinder((stretch) => {
+    for (const verdict of judgeStretch(stretch, tuning, (from, to) => isShaken(motionBuffer.batches(), from, to))) {
+      if (verdict.reason !== null) found.missedDescents.push(verdict);
+      else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, tracker));
+      returnedUntilT = verdict.endedAt;
     }
-    points = [];
-    lowest = 0;
-    isInRun = false;
-  }
+  });
+  const track = createTrackStream(tuning, {
+    onArrival: (fix, barometerAltM) => meter.add(fix, barometerAltM),
+    onSample: (sample) => finder.add(sample),
+    onBreak: () => finder.close(),
+  });
 
-  function addPoint(point: TrackPoint, runs: ScoredRun[]): void {
-    if (!isInRun && (points.length === 0 || point.altM > points[0].altM - 3)) {
-      if (points.length > 0) point.altM = Math.max(point.altM, points[0].altM - (point.speedMs ?? 0));
-      points = [];
-      lowest = 0;
-    }
-    points.push(point);
-    if (point.altM < points[lowest].altM - 1) lowest = points.length - 1;
-    isInRun ||= points[0].altM - point.altM > 15;
-    if (point.t - points[lowest].t > 45_000) close(runs);
+  /** No run that is still to be returned begins before this. */
+  const undecidedT = (): number => Math.min(finder.heldFromT(), track.settledT());
+
+  function takeFound(): EngineOutput {
+    const output = found;
+    found = { runs: [], missedDescents: [] };
+    return output;
   }
 
   return {
-    add({ fixes = [], motion }) {
-      const runs: ScoredRun[] = [];
-      if (motion) tracker.addMotion(motion);
-      for (const { t, lat, lon, altM, hAccM, speedMs } of fixes) {
-        if (altM === null || (hAccM ?? 0) > 25 || t <= (points[points.length - 1]?.t ?? 0)) continue;
-        addPoint({ t: Math.round(t), lat, lon, altM, hAccM, speedMs }, runs);
+    add(samples) {
+      if (samples.motion) {
+        tracker.addMotion(samples.motion);
+        motionBuffer.add(samples.motion);
       }
-      if (isInRun) tracker.follow(points[0].t);
-      if (points.length > 0) tracker.forgetBefore(points[0].t);
-      return { runs, missedDescents: [] };
+      track.add(samples);
+      if (finder.openRunT !== null) tracker.follow(finder.openRunT);
+      const fromT = undecidedT();
+      tracker.forgetBefore(fromT - WARM_UP_MS);
+      motionBuffer.forgetBefore(fromT);
+      meter.settle(fromT);
+      return takeFound();
     },
     finish() {
-      const runs: ScoredRun[] = [];
-      close(runs);
-      return { runs, missedDescents: [] };
+      track.finish();
+      meter.settle(Infinity);
+      return takeFound();
     },
-    live() {
-      const { distanceM, verticalM } = measureTrack(isInRun ? points : []);
-      return { isInRun, distanceM, verticalM, speedMs: points[points.length - 1]?.speedMs ?? null };
-    },
-    replayFromT: () => points[0]?.t ?? 0,
+    live: () => meter.read(),
+    replayFromT: () => Math.max(returnedUntilT, Math.floor(undecidedT() - WARM_UP_MS)),
   };
 }

@@ -1,20 +1,22 @@
-import { ALGORITHM_VERSION, type ScoredRun, type TrackPoint } from '../results';
-import { measureTrack } from '../track/measureTrack';
+import { ALGORITHM_VERSION, type ScoredRun } from '../results';
+import type { RunTrack } from '../track/runTrack';
 import type { TurnTracker } from '../turns/turnTracker';
 
-export function scoreRun(startedAt: number, endedAt: number, points: TrackPoint[], tracker: TurnTracker): ScoredRun {
+/** Adds a run's turns and G-Rank to its track. */
+export function scoreRun(startedAt: number, endedAt: number, track: RunTrack, tracker: TurnTracker): ScoredRun {
+  const { points } = track;
   const { turns, gRank, bestWindowStartTurn, bestWindowTrace, quality } = tracker.finishRun(startedAt, endedAt, points);
   return {
     algorithmVersion: ALGORITHM_VERSION,
     startedAt,
     endedAt,
-    ...measureTrack(points),
+    ...track.figures,
     turnCount: turns.length,
     gRank,
     bestWindowStartTurn,
     points,
     turns,
     bestWindowTrace,
-    quality: { ...quality, altitudeSource: 'gps', fixGapMs: 0, mocked: false },
+    quality: { ...quality, ...track.quality },
   };
 }

@@ -1,5 +1,7 @@
+import type { Timed } from './timeOrder';
+
 const EARTH_RADIUS_M = 6_371_008.8;
-const RAD_PER_DEG = Math.PI / 180;
+export const RAD_PER_DEG = Math.PI / 180;
 
 export interface Position {
   lat: number;
@@ -12,4 +14,16 @@ export function haversineM(a: Position, b: Position): number {
   const sinLon = Math.sin(((b.lon - a.lon) * RAD_PER_DEG) / 2);
   const chord = sinLat * sinLat + Math.cos(a.lat * RAD_PER_DEG) * Math.cos(b.lat * RAD_PER_DEG) * sinLon * sinLon;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, chord)));
+}
+
+/** The mean speed from one timed position to another, in either order. */
+export function paceBetweenMs(a: Position & Timed, b: Position & Timed): number {
+  return a.t === b.t ? 0 : (1000 * haversineM(a, b)) / Math.abs(b.t - a.t);
+}
+
+/** Metres east and north of `origin`, on a plane that is true for a few kilometres. */
+export function offsetM(origin: Position, to: Position): [eastM: number, northM: number] {
+  const eastDeg = ((to.lon - origin.lon + 540) % 360) - 180;
+  const metresPerDeg = EARTH_RADIUS_M * RAD_PER_DEG;
+  return [eastDeg * metresPerDeg * Math.cos(origin.lat * RAD_PER_DEG), (to.lat - origin.lat) * metresPerDeg];
 }

@@ -1,18 +1,22 @@
 import type { RunFigures, TrackPoint } from '../results';
 import { haversineM } from './geo';
+import { maxSpeedMs } from './maxSpeed';
+import { roundTo } from './numbers';
 
 export type TrackFigures = Pick<RunFigures, 'distanceM' | 'verticalM' | 'maxSpeedMs'>;
 
-/** The figures that a run stores, from its points alone. */
+/** The figures that a run stores, from its stored points alone, so that a server can check them. */
 export function measureTrack(points: readonly TrackPoint[]): TrackFigures {
   let distanceM = 0;
   let verticalM = 0;
-  let maxSpeedMs = 0;
   for (let i = 1; i < points.length; i++) {
     distanceM += haversineM(points[i - 1], points[i]);
     verticalM += Math.max(0, points[i - 1].altM - points[i].altM);
-    const from = points[Math.max(0, i - 3)];
-    maxSpeedMs = Math.max(maxSpeedMs, (1000 * haversineM(from, points[i])) / Math.max(3000, points[i].t - from.t));
   }
-  return { distanceM, verticalM, maxSpeedMs };
+  // Rounding also hides the last digits, in which JavaScript engines differ.
+  return {
+    distanceM: roundTo(distanceM, 10),
+    verticalM: roundTo(verticalM, 10),
+    maxSpeedMs: roundTo(maxSpeedMs(points), 100),
+  };
 }

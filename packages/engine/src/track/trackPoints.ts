@@ -1,12 +1,9 @@
-import { bisector } from 'd3-array';
-
 import type { TrackPoint } from '../results';
-import { haversineM } from './geo';
+import { paceBetweenMs } from './geo';
+import { indexAfter } from './timeOrder';
 
 /** Receivers that save power report every few seconds. A longer silence is a gap in the track. */
 export const FIX_GAP_MS = 10_000;
-
-const byTime = bisector((point: TrackPoint) => point.t);
 
 /** The stretches of a track that have fixes, so that a gap is not drawn as a line. */
 export function splitAtGaps(points: readonly TrackPoint[]): TrackPoint[][] {
@@ -20,7 +17,7 @@ export function splitAtGaps(points: readonly TrackPoint[]): TrackPoint[][] {
 
 /** The points on either side of `t`, or the two nearest at an end of the track. */
 function around(points: readonly TrackPoint[], t: number): [TrackPoint, TrackPoint] {
-  const after = Math.min(points.length - 1, Math.max(1, byTime.right(points, t)));
+  const after = Math.min(points.length - 1, Math.max(1, indexAfter(points, t)));
   return [points[Math.max(0, after - 1)], points[after]];
 }
 
@@ -49,7 +46,7 @@ export function positionAt(points: readonly TrackPoint[], t: number): Pick<Track
 /** The part of a track from `startT` to `endT`, with both ends interpolated. Empty for an empty track. */
 export function pointsBetween(points: readonly TrackPoint[], startT: number, endT: number): TrackPoint[] {
   if (points.length === 0) return [];
-  const inside = points.slice(byTime.right(points, startT), byTime.left(points, endT));
+  const inside = points.slice(indexAfter(points, startT), indexAfter(points, endT)).filter(({ t }) => t < endT);
   return [pointAt(points, startT), ...inside, pointAt(points, endT)];
 }
 
@@ -58,5 +55,5 @@ export function speedAtMs(points: readonly TrackPoint[], t: number): number {
   if (points.length === 0) return 0;
   const [a, b] = around(points, t);
   const reportedMs = b.t - a.t > FIX_GAP_MS ? null : pointAt(points, t).speedMs;
-  return reportedMs ?? (b.t > a.t ? (1000 * haversineM(a, b)) / (b.t - a.t) : 0);
+  return reportedMs ?? paceBetweenMs(a, b);
 }

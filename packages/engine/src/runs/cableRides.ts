@@ -1,0 +1,96 @@
+// A cable carries its cabin along a straight line at one speed. No rider keeps to both for long on a slope.
+import { max, median, min } from 'd3-array';
+import { offsetM, RAD_PER_DEG } from '../track/geo';
+import { indexAfter } from '../track/timeOrder';
+import type { TrackSample } from '../track/trackSample';
+
+const WINDOW_MS = 45_000;
+const WINDOW_STEP_MS = 10_000;
+const MIN_WINDOW_FIXES = 5;
+/** From a fixed-grip chair to the fastest cable car. */
+const SLOWEST_CABLE_MS = 1.5;
+const FASTEST_CABLE_MS = 12.5;
+/** On a gentler slope friction can hold a rider at one speed, as on a cat track. */
+const MIN_CABLE_GRADE = 0.1;
+/** Short turns hardly show in the positions, but they swing the receiver's course by more than this. */
+const MAX_COURSE_SWING_DEG = 10;
+/** Next to a window that is surely on a cable, this much more stray is put down to poor reception in the cabin. */
+const DOUBT_FACTOR = 2.5;
+/** A cabin needs this long to reach its speed or to stop. */
+const STATION_MS = 6000;
+
+/** Indexes, both included. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** The least-squares line through `values` over centred `times`, and the sum of squares that it leaves. */
+function fitLine(times: readonly number[], values: readonly number[]): { slope: number; leftOver: number } {
+  let [sum, squares, products, timeSquares] = [0, 0, 0, 0];
+  for (let i = 0; i < values.length; i++) {
+    sum += values[i];
+    squares += values[i] * values[i];
+    products += values[i] * times[i];
+    timeSquares += times[i] * times[i];
+  }
+  const slope = products / timeSquares;
+  return { slope, leftOver: Math.max(0, squares - (sum * sum) / values.length - slope * products) };
+}
+
+/** How far the samples stray from a cabin's motion. Infinity where no cable would move so. */
+function cableStrayM(samples: readonly TrackSample[]): number {
+  if (samples.length < MIN_WINDOW_FIXES) return Infinity;
+  const first = samples[0];
+  const meanMs = samples.reduce((sumMs, { t }) => sumMs + t - first.t, 0) / samples.length;
+  const timesS = samples.map(({ t }) => (t - first.t - meanMs) / 1000);
+  const offsetsM = samples.map((sample) => offsetM(first, sample));
+  const [east, north] = [0, 1].map((axis) =>
+    fitLine(
+      timesS,
+      offsetsM.map((offset) => offset[axis]),
+    ),
+  );
+  const speedMs = Math.hypot(east.slope, north.slope);
+  if (speedMs < SLOWEST_CABLE_MS || speedMs > FASTEST_CABLE_MS) return Infinity;
+
+  const bearingDeg = Math.atan2(east.slope, north.slope) / RAD_PER_DEG;
+  const swingDeg = median(samples, ({ courseDeg }) =>
+    courseDeg === null ? undefined : Math.abs(((courseDeg - bearingDeg + 540) % 360) - 180),
+  );
+  if ((swingDeg ?? 0) > MAX_COURSE_SWING_DEG) return Infinity;
+  return Math.sqrt((east.leftOver + north.leftOver) / samples.length);
+}
+
+/** Whether any window of the samples is too steep to glide down or up at one speed. */
+function isSteep(samples: readonly TrackSample[]): boolean {
+  const heightsM = samples.map(({ heightM }) => heightM);
+  const lengthM = Math.hypot(...offsetM(samples[0], samples[samples.length - 1]));
+  return (max(heightsM) ?? 0) - (min(heightsM) ?? 0) > MIN_CABLE_GRADE * lengthM;
+}
+
+/** The parts of a stretch that move like a cabin for more than one window, in order and apart. */
+export function findCableSpans(samples: readonly TrackSample[], maxStrayM: number): Span[] {
+  const chains: (Span & { sureWindows: number; isSteep: boolean })[] = [];
+  for (let from = 0; ; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
+    const to = Math.max(from + MIN_WINDOW_FIXES - 1, indexAfter(samples, samples[from].t + WINDOW_MS - 1));
+    if (to >= samples.length) break;
+    const window = samples.slice(from, to + 1);
+    const strayM = cableStrayM(window);
+    if (strayM > DOUBT_FACTOR * maxStrayM) continue;
+    if (!(from <= chains[chains.length - 1]?.to)) chains.push({ from, to, sureWindows: 0, isSteep: false });
+    const chain = chains[chains.length - 1];
+    chain.to = to;
+    if (strayM > maxStrayM) continue;
+    chain.sureWindows++;
+    chain.isSteep ||= isSteep(window);
+  }
+  return chains.filter((chain) => chain.sureWindows > 1 && chain.isSteep);
+}
+
+/** Whether a descent too short for the windows moves like a cabin from one station to the next. */
+export function isShortCableRide(descent: readonly TrackSample[], maxStrayM: number): boolean {
+  const [startT, endT] = [descent[0].t + STATION_MS, descent[descent.length - 1].t - STATION_MS];
+  const between = descent.slice(indexAfter(descent, startT), indexAfter(descent, endT));
+  return cableStrayM(between) <= maxStrayM && isSteep(between);
+}

@@ -1,0 +1,53 @@
+import { FIX_GAP_MS } from '../track/trackPoints';
+import { greatestFall, type TrackSample } from '../track/trackSample';
+
+/** A level glide to the top or from the bottom belongs to the run if the rider stood still within this time. */
+export const MAX_GLIDE_MS = 60_000;
+/** The running median hides a halt at a lift station of up to this many fixes. */
+const HALT_FIXES = 4;
+
+/** The two ends are mirror images: the start is sought backwards and upwards, the end forwards and downwards. */
+type Outward = -1 | 1;
+
+function movesBetween(samples: readonly TrackSample[], index: number, outward: Outward): boolean {
+  const next = index + outward;
+  return next >= 0 && next < samples.length && samples[Math.max(index, next)].isMoving;
+}
+
+function slowestNear(samples: readonly TrackSample[], index: number): number {
+  const speedMs = (i: number): number => samples[i].speedMs ?? samples[i].paceMs;
+  let slowest = index;
+  for (let i = Math.max(0, index - HALT_FIXES); i < samples.length && i <= index + HALT_FIXES; i++) {
+    if (Math.abs(samples[i].t - samples[index].t) <= FIX_GAP_MS && speedMs(i) < speedMs(slowest)) slowest = i;
+  }
+  return slowest;
+}
+
+/** The index at which the descent from `inner` to `extreme` begins or ends. */
+function findEdge(samples: readonly TrackSample[], inner: number, extreme: number, outward: Outward): number {
+  /** How far a sample is below the top, or above the bottom. */
+  const shortOfM = (i: number): number => outward * (samples[i].heightM - samples[extreme].heightM);
+
+  // Go to where the slope ends within noise, and back from there to where the rider was still moving.
+  let edge = inner;
+  while (edge !== extreme && shortOfM(edge) > samples[edge].noiseM) edge += outward;
+  while (edge !== inner && !movesBetween(samples, edge - outward, outward)) edge -= outward;
+
+  let turning = edge;
+  for (; movesBetween(samples, edge, outward); edge += outward) {
+    const next = edge + outward;
+    if (shortOfM(next) < shortOfM(turning)) turning = next;
+    const isOnLift = shortOfM(next) - shortOfM(turning) > samples[next].noiseM;
+    if (isOnLift || Math.abs(samples[next].t - samples[turning].t) > MAX_GLIDE_MS) return slowestNear(samples, turning);
+  }
+  return edge;
+}
+
+/** The part of a stretch from pushing off to stopping, without the lift or the wait at either end. May be empty. */
+export function trimDescent(samples: readonly TrackSample[]): TrackSample[] {
+  const { top, bottom } = greatestFall(samples);
+  if (top === bottom) return [];
+  const start = findEdge(samples, bottom, top, -1);
+  const end = findEdge(samples, top, bottom, 1);
+  return start < end ? samples.slice(start, end + 1) : [];
+}

@@ -1,0 +1,46 @@
+import type { PressureSample } from '../samples';
+import { dropUntil, indexAfter, insertByTime, isTime } from './timeOrder';
+
+/** A reading further than this from a fix says nothing about it. Phones give about one a second. */
+const REACH_MS = 3000;
+/** From the highest summits to below sea level. */
+const LOWEST_HPA = 300;
+const HIGHEST_HPA = 1100;
+
+function rankReadings(a: PressureSample, b: PressureSample): number {
+  return a.pressureHpa - b.pressureHpa;
+}
+
+/** The standard atmosphere. The weather shifts this by up to some hundred metres, so only its changes are used. */
+function standardAltM(pressureHpa: number): number {
+  return 44_330.8 * (1 - (pressureHpa / 1013.25) ** 0.190263);
+}
+
+/** Holds recent pressure until the fixes of the same time have come. */
+export class Barometer {
+  private readonly readings: PressureSample[] = [];
+
+  add(reading: PressureSample): void {
+    if (isTime(reading.t) && reading.pressureHpa >= LOWEST_HPA && reading.pressureHpa <= HIGHEST_HPA) {
+      insertByTime(this.readings, reading, rankReadings);
+    }
+  }
+
+  altAtM(t: number): number | null {
+    const { readings } = this;
+    const next = indexAfter(readings, t);
+    const before = next > 0 && t - readings[next - 1].t < REACH_MS ? readings[next - 1] : null;
+    const after = next < readings.length && readings[next].t - t < REACH_MS ? readings[next] : null;
+    if (before && after) {
+      const share = (t - before.t) / (after.t - before.t);
+      return standardAltM(before.pressureHpa + share * (after.pressureHpa - before.pressureHpa));
+    }
+    const nearest = before ?? after;
+    return nearest && standardAltM(nearest.pressureHpa);
+  }
+
+  /** No fix before `t` will be asked about. */
+  forgetBefore(t: number): void {
+    dropUntil(this.readings, t - REACH_MS);
+  }
+}

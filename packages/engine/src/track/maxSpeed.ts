@@ -1,0 +1,58 @@
+import { pairs } from 'd3-array';
+import type { TrackPoint } from '../results';
+import { paceBetweenMs } from './geo';
+import { withoutBursts, type SpeedReading } from './speedBursts';
+
+const ROLLING_MS = 3000;
+/** Over a shorter step, the error in a fix's time outweighs the distance covered. */
+const MIN_STEP_MS = 900;
+
+interface Step {
+  durationMs: number;
+  speedMs: number;
+}
+
+export function reportedSpeeds<T extends Pick<TrackPoint, 't' | 'speedMs'>>(
+  points: readonly T[],
+): (T & SpeedReading)[] {
+  return points.filter((point): point is T & SpeedReading => point.speedMs !== null);
+}
+
+function receiverSteps(readings: readonly SpeedReading[]): Step[] {
+  return pairs(readings, (a, b) => ({ durationMs: b.t - a.t, speedMs: (a.speedMs + b.speedMs) / 2 }));
+}
+
+function positionSteps(points: readonly TrackPoint[]): Step[] {
+  const steps: (Step & SpeedReading)[] = [];
+  let from = points[0];
+  for (const to of points) {
+    if (to.t - from.t < MIN_STEP_MS) continue;
+    steps.push({ t: (from.t + to.t) / 2, durationMs: to.t - from.t, speedMs: paceBetweenMs(from, to) });
+    from = to;
+  }
+  return withoutBursts(steps);
+}
+
+/** The best of the windows that begin with a step. */
+function highestMeanMs(steps: readonly Step[]): number {
+  let highestMs = 0;
+  for (let first = 0; first < steps.length; first++) {
+    let leftMs = ROLLING_MS;
+    let sum = 0;
+    for (let i = first; i < steps.length && leftMs > 0; i++) {
+      const takenMs = Math.min(leftMs, steps[i].durationMs);
+      sum += takenMs * steps[i].speedMs;
+      leftMs -= takenMs;
+    }
+    highestMs = Math.max(highestMs, sum / ROLLING_MS);
+  }
+  return highestMs;
+}
+
+/** The highest mean over 3 s: of the receiver's speed where most points have one, else of the speed between points. */
+export function maxSpeedMs(points: readonly TrackPoint[]): number {
+  const readings = reportedSpeeds(points);
+  const steps = 2 * readings.length >= points.length ? receiverSteps(readings) : positionSteps(points);
+  // The best window either begins or ends with a step.
+  return Math.max(highestMeanMs(steps), highestMeanMs(steps.reverse()));
+}

@@ -1,0 +1,43 @@
+import { pairs, sum } from 'd3-array';
+import type { MotionQuality, RunQuality, TrackPoint } from '../results';
+import { altitudeProfileM } from './altitudeProfile';
+import { withoutDisplaced } from './jumps';
+import { reportedSpeeds } from './maxSpeed';
+import { measureTrack, type TrackFigures } from './measureTrack';
+import { roundTo } from './numbers';
+import { withoutBursts } from './speedBursts';
+import { FIX_GAP_MS } from './trackPoints';
+import type { TrackSample } from './trackSample';
+
+/** Everything about a run that comes from fixes and pressure. */
+export interface RunTrack {
+  points: TrackPoint[];
+  figures: TrackFigures;
+  quality: Omit<RunQuality, keyof MotionQuality>;
+}
+
+/** Turns samples into points as they are stored. The run lasts from `startT` to `endT`. */
+export function toRunTrack(all: readonly TrackSample[], startT: number, endT: number): RunTrack {
+  const samples = withoutDisplaced(all);
+  const altsM = altitudeProfileM(samples);
+  const believed = new Set<TrackSample>(withoutBursts(reportedSpeeds(samples)));
+  const points = samples.map((sample, i) => ({
+    t: sample.t,
+    lat: sample.lat,
+    lon: sample.lon,
+    altM: roundTo(altsM[i], 10),
+    hAccM: sample.hAccM,
+    speedMs: believed.has(sample) ? sample.speedMs : null,
+  }));
+  const stepsMs = pairs([startT, ...points.map(({ t }) => t), endT], (fromT, toT) => toT - fromT);
+  const barometric = samples.filter(({ barometerAltM }) => barometerAltM !== null);
+  return {
+    points,
+    figures: measureTrack(points),
+    quality: {
+      altitudeSource: 2 * barometric.length > samples.length ? 'barometer' : 'gps',
+      fixGapMs: sum(stepsMs.filter((stepMs) => stepMs > FIX_GAP_MS)),
+      mocked: all.some(({ mocked }) => mocked),
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import type { Fix } from '../samples';
+import { haversineM, paceBetweenMs } from './geo';
+import { HeightSource } from './heightSource';
+import { SmallMedian } from './numbers';
+import { FIX_GAP_MS } from './trackPoints';
+import type { TrackSample } from './trackSample';
+import type { Tuning } from './tuning';
+
+/** Below this the rider is waiting. */
+const REST_SPEED_MS = 1.5;
+/** Wind and clothing move a pocketed barometer by a few metres. */
+const BAROMETER_NOISE_M = 5;
+/** A median over longer would cut the top off a hill. */
+const MAX_WINDOW_MS = 30_000;
+/** A rider who is this far away and lower after a gap descended through it. Drift at rest stays below both. */
+const RIDDEN_GAP = { distanceM: 50, dropM: 15 };
+
+/** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
+export class Smoother {
+  /** The samples already passed on that are still neighbours, then those that wait for theirs. */
+  private readonly window: TrackSample[] = [];
+  private next = 0;
+  private readonly height = new HeightSource();
+  private readonly gpsAlt = new SmallMedian();
+  private readonly barometerAlt = new SmallMedian();
+  private readonly speed = new SmallMedian();
+
+  constructor(
+    private readonly tuning: Tuning,
+    private readonly pass: (sample: TrackSample) => void,
+  ) {}
+
+  add({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked }: Fix, barometerAltM: number | null): void {
+    this.window.push({
+      t,
+      lat,
+      lon,
+      altM,
+      hAccM,
+      vAccM,
+      speedMs,
+      courseDeg,
+      mocked,
+      barometerAltM,
+      heightM: 0,
+      noiseM: 0,
+      paceMs: 0,
+      isMoving: false,
+    });
+    if (this.window.length - this.next > this.tuning.smoothingFixes) this.passNext();
+  }
+
+  /** The time of the oldest fix that has not been passed on. */
+  waitingFromT(): number {
+    return this.window[this.next]?.t ?? Infinity;
+  }
+
+  /** The track ends here. */
+  flush(): void {
+    while (this.next < this.window.length) this.passNext();
+    this.window.length = 0;
+    this.next = 0;
+  }
+
+  private passNext(): void {
+    const { window, next } = this;
+    const sample = window[next];
+    let reach = Math.min(next, window.length - 1 - next);
+    while (reach > 1 && window[next + reach].t - window[next - reach].t > MAX_WINDOW_MS) reach--;
+    // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
+    const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
+    if (centre !== next) reach = 1;
+    for (let i = centre - reach; i <= centre + reach; i++) {
+      this.gpsAlt.add(window[i].altM);
+      this.barometerAlt.add(window[i].barometerAltM);
+    }
+    const barometerAltM = this.barometerAlt.take();
+    sample.heightM = this.height.next(this.gpsAlt.take(), barometerAltM);
+    sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
+    sample.paceMs = this.paceMs(reach);
+    sample.isMoving = next > 0 && hasMoved(window[next - 1], sample);
+    if (next < this.tuning.smoothingFixes) this.next++;
+    else window.shift();
+    this.pass(sample);
+  }
+
+  /** Speed is not smoothed across a gap, in which the rider may have stopped. */
+  private paceMs(reach: number): number {
+    const { window, next } = this;
+    let from = next;
+    let to = next;
+    while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= FIX_GAP_MS) from--;
+    while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= FIX_GAP_MS) to++;
+    for (let i = from; i <= to; i++) this.speed.add(window[i].speedMs);
+    return this.speed.take() ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to]);
+  }
+}
+
+function hasMoved(before: TrackSample, sample: TrackSample): boolean {
+  if (sample.t - before.t <= FIX_GAP_MS) return sample.paceMs >= REST_SPEED_MS;
+  const hasDescended =
+    haversineM(before, sample) > RIDDEN_GAP.distanceM && before.heightM - sample.heightM > RIDDEN_GAP.dropM;
+  return hasDescended || paceBetweenMs(before, sample) >= REST_SPEED_MS;
+}

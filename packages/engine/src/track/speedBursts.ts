@@ -1,0 +1,32 @@
+import { median } from 'd3-array';
+import { MAX_GRIP_MS2 } from './jumps';
+
+export interface SpeedReading {
+  t: number;
+  speedMs: number;
+}
+
+/** Gravity along a 30° slope, less friction. */
+const MAX_GAIN_MS2 = 4.5;
+const SPEED_NOISE_MS = 1;
+/** A receiver that comes back from a gap overshoots while it catches up, so a gap earns no more time than this. */
+const MAX_CREDIT_MS = 3000;
+const OPENING_READINGS = 5;
+
+/** Drops each reading that is further above the last believed one than `limitMs2` allows. */
+function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: number): T[] {
+  let believedMs = median(readings.slice(0, OPENING_READINGS), ({ speedMs }) => speedMs) ?? 0;
+  let creditMs = MAX_CREDIT_MS;
+  return readings.filter(({ t, speedMs }, i) => {
+    if (i > 0) creditMs += Math.min(MAX_CREDIT_MS, Math.abs(t - readings[i - 1].t));
+    if (speedMs > believedMs + SPEED_NOISE_MS + (limitMs2 * creditMs) / 1000) return false;
+    believedMs = speedMs;
+    creditMs = 0;
+    return true;
+  });
+}
+
+/** The readings that a rider could both accelerate to and brake from. */
+export function withoutBursts<T extends SpeedReading>(readings: readonly T[]): T[] {
+  return reachable(reachable(readings, MAX_GAIN_MS2).reverse(), MAX_GRIP_MS2).reverse();
+}

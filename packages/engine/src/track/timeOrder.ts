@@ -1,0 +1,49 @@
+export interface Timed {
+  t: number;
+}
+
+const LAST_UNIX_T = 8.64e15;
+
+export function isTime(t: number): boolean {
+  return t >= 0 && t <= LAST_UNIX_T;
+}
+
+/** The index of the first item after `t`, in items that are in time order. */
+export function indexAfter(items: readonly Timed[], t: number): number {
+  let low = 0;
+  let high = items.length;
+  if (high === 0 || items[high - 1].t <= t) return high;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (items[middle].t <= t) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Keeps one item for each time. `rank` picks it, lowest first, so that the order of arrival does not matter. */
+export function insertByTime<T extends Timed>(items: T[], item: T, rank: (a: T, b: T) => number): void {
+  const index = indexAfter(items, item.t);
+  if (index > 0 && items[index - 1].t === item.t) {
+    if (rank(item, items[index - 1]) < 0) items[index - 1] = item;
+  } else if (index === items.length) items.push(item);
+  else items.splice(index, 0, item);
+}
+
+/** Drops the items up to and including `t`. */
+export function dropUntil(items: Timed[], t: number): void {
+  if (items.length > 0 && items[0].t <= t) items.splice(0, indexAfter(items, t));
+}
+
+/** How far a stream has come. It takes two samples to move it, so one wild timestamp cannot. */
+export class StreamClock {
+  /** -Infinity until two times have been seen. */
+  nowT = -Infinity;
+  private lastT = -Infinity;
+
+  see(t: number): void {
+    if (!isTime(t) || t === this.lastT) return;
+    this.nowT = Math.min(t, this.lastT);
+    this.lastT = t;
+  }
+}

@@ -1,0 +1,40 @@
+import type { Fix } from '../samples';
+import { indexAfter } from './timeOrder';
+
+/** A kept fix, with what its neighbours and the barometer add to it. */
+export interface TrackSample extends Fix {
+  /** Smoothed, and continuous when the source changes. Only its changes mean anything. */
+  heightM: number;
+  /** The smallest rise or fall of `heightM` that is more than noise. */
+  noiseM: number;
+  /** Unsmoothed, in the standard atmosphere. */
+  barometerAltM: number | null;
+  /** Smoothed speed: the receiver's, else from the positions. */
+  paceMs: number;
+  /** Whether the rider moved, rather than waited, between the sample before and this one. */
+  isMoving: boolean;
+}
+
+/** The height at `t`, held before the first sample. `t` must be before the last. */
+export function heightAtM(samples: readonly TrackSample[], t: number): number {
+  const next = indexAfter(samples, t);
+  const after = samples[next];
+  if (next === 0) return after.heightM;
+  const before = samples[next - 1];
+  return before.heightM + ((after.heightM - before.heightM) * (t - before.t)) / (after.t - before.t);
+}
+
+/** The highest and lowest sample of the greatest fall, as indexes. Both are 0 when nothing falls. */
+export function greatestFall(samples: readonly TrackSample[]): { top: number; bottom: number; fallM: number } {
+  const fall = { top: 0, bottom: 0, fallM: 0 };
+  let highest = 0;
+  samples.forEach(({ heightM }, i) => {
+    if (heightM > samples[highest].heightM) highest = i;
+    const fallM = samples[highest].heightM - heightM;
+    if (fallM <= fall.fallM) return;
+    fall.top = highest;
+    fall.bottom = i;
+    fall.fallM = fallM;
+  });
+  return fall;
+}

@@ -1,0 +1,110 @@
+import { MOTION_STRIDE, type Fix, type RideSamples } from '../samples';
+import { Barometer } from './barometer';
+import { createJumpGate } from './jumps';
+import { Smoother } from './smoother';
+import { indexAfter, insertByTime, isTime, StreamClock } from './timeOrder';
+import type { TrackSample } from './trackSample';
+import type { Tuning } from './tuning';
+import { rankFixes, usableFix } from './usableFix';
+
+/** A fix is held until one this much newer has come. Android delivers 10 s at a time, so three batches may swap. */
+const REORDER_MS = 30_000;
+/** How far fixes may trail motion and pressure. */
+const MAX_FIX_DELAY_MS = 120_000;
+/** A lift and a whole run fit into a longer gap, so the track is broken there. */
+const MAX_GAP_MS = 300_000;
+
+export interface TrackListener {
+  /** Each usable fix as it arrives, in any order. */
+  onArrival?(fix: Fix, barometerAltM: number | null): void;
+  /** The settled track, in time order. */
+  onSample(sample: TrackSample): void;
+  /** The next sample does not join the last one. */
+  onBreak(): void;
+}
+
+export interface TrackStream {
+  add(samples: Partial<RideSamples>): void;
+  finish(): void;
+  /** Every sample still to come has this time or a later one. */
+  settledT(): number;
+}
+
+/** Orders, filters and smooths fixes. What comes out depends on the samples alone, and not on their batches. */
+export function createTrackStream(tuning: Tuning, listener: TrackListener): TrackStream {
+  const barometer = new Barometer();
+  const smoother = new Smoother(tuning, listener.onSample);
+  const held: Fix[] = [];
+  const fixClock = new StreamClock();
+  const sensorClock = new StreamClock();
+  /** The sensors' time when a fix last came. Silence is timed from it, since the two clocks may disagree. */
+  let heardT = -Infinity;
+  let releasedT = -Infinity;
+  let keptT = Infinity;
+
+  const gate = createJumpGate<Fix>((fix) => {
+    breakIfSilentUntil(fix.t);
+    keptT = fix.t;
+    smoother.add(fix, barometer.altAtM(fix.t));
+  });
+
+  function breakIfSilentUntil(t: number): void {
+    if (!(t - keptT > MAX_GAP_MS)) return;
+    keptT = Infinity;
+    smoother.flush();
+    listener.onBreak();
+  }
+
+  function releaseUntil(t: number): void {
+    if (held.length === 0 || held[0].t > t) return;
+    for (const fix of held.splice(0, indexAfter(held, t))) {
+      releasedT = fix.t;
+      gate(fix);
+    }
+  }
+
+  function addFix(reported: Fix): void {
+    if (!isTime(reported.t)) return;
+    fixClock.see(reported.t);
+    const fix = usableFix(reported);
+    if (fix && fix.t > releasedT) {
+      insertByTime(held, fix, rankFixes);
+      listener.onArrival?.(fix, barometer.altAtM(fix.t));
+    }
+    releaseUntil(fixClock.nowT - REORDER_MS);
+  }
+
+  /** No fix up to this time is still on its way. */
+  function completeT(): number {
+    if (fixClock.nowT === -Infinity) return sensorClock.nowT - MAX_FIX_DELAY_MS;
+    const silentMs = heardT === -Infinity ? 0 : sensorClock.nowT - heardT;
+    return fixClock.nowT + Math.max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
+  }
+
+  function settledT(): number {
+    return Math.min(smoother.waitingFromT(), held[0]?.t ?? Infinity, completeT());
+  }
+
+  return {
+    add({ fixes = [], motion, pressure = [] }) {
+      for (const reading of pressure) {
+        barometer.add(reading);
+        sensorClock.see(reading.t);
+      }
+      const rows = Math.floor((motion?.length ?? 0) / MOTION_STRIDE);
+      for (let row = Math.max(0, rows - 2); motion && row < rows; row++) sensorClock.see(motion[row * MOTION_STRIDE]);
+      for (const fix of fixes) addFix(fix);
+      if (fixes.length > 0 || heardT === -Infinity) heardT = sensorClock.nowT;
+
+      const untilT = completeT();
+      releaseUntil(untilT);
+      breakIfSilentUntil(untilT);
+      barometer.forgetBefore(settledT());
+    },
+    finish() {
+      releaseUntil(Infinity);
+      breakIfSilentUntil(Infinity);
+    },
+    settledT,
+  };
+}
