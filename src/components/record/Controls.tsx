@@ -42,7 +42,13 @@ export function Controls({ isPaused, commands }: { isPaused: boolean; commands: 
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+  bar: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: palette.rule,
+  },
   row: { flexDirection: 'row', gap: SPACE.md },
   disc: {
     width: DISC_SIZE,

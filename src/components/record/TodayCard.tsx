@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
-import { SPACE } from '../../theme';
 import { MAP_INK, runColor } from '../../theme/mapColors';
 import { Card, Icon, StatGrid, Text, Touchable } from '../common';
 import { RouteThumbnail } from '../map';
 
-const THUMBNAIL_SIZE = 84;
+const THUMBNAIL = { width: 96, height: 64 };
 
 /** Today's totals, which open the Day Summary once there is something in it. */
 export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactElement {
@@ -25,19 +24,19 @@ export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactE
   const bestGRank = totals?.bestGRank ?? null;
   const card = (
     <Card>
-      <View style={styles.top}>
-        <View style={styles.lead}>
-          <Text variant="section" tone="inkSoft">
+      <View>
+        <View style={styles.row}>
+          <Text variant="section" tone="inkSoft" style={styles.lead}>
             {t('record.bestToday')}
           </Text>
-          <Text variant="hero" tone={bestGRank === null ? 'inkSoft' : 'ink'} testID="today-g-rank">
+          {canOpen && <Icon name="chevron-forward" size={18} tone="inkSoft" />}
+        </View>
+        <View style={styles.row}>
+          <Text variant="hero" tone={bestGRank === null ? 'inkSoft' : 'ink'} style={styles.lead} testID="today-g-rank">
             {formats.gRank(bestGRank)}
           </Text>
+          {totals && <RouteThumbnail {...routes} {...THUMBNAIL} casingColor={MAP_INK.casing} />}
         </View>
-        {totals && (
-          <RouteThumbnail {...routes} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} casingColor={MAP_INK.casing} />
-        )}
-        {canOpen && <Icon name="chevron-forward" size={20} tone="inkSoft" />}
       </View>
       <StatGrid
         stats={[
@@ -61,6 +60,6 @@ export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactE
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center' },
-  lead: { flex: 1, gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  lead: { flex: 1 },
 });

@@ -29,23 +29,21 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
       </PillRow>
       <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
       <View style={styles.stage}>
-        <Ridge />
+        <View style={styles.ridge}>
+          <Ridge />
+        </View>
         <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
-        <Text variant="caption" tone="inkSoft" centered>
-          {t('record.startHint')}
-        </Text>
       </View>
+      <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
+        {t('record.startHint')}
+      </Text>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
-  stage: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: SPACE.xxl,
-    marginHorizontal: -SPACE.gutter,
-    padding: SPACE.lg,
-  },
+  stage: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACE.lg },
+  ridge: { position: 'absolute', top: 0, bottom: SPACE.xxl, left: -SPACE.gutter, right: -SPACE.gutter },
+  hint: { paddingVertical: SPACE.md },
 });

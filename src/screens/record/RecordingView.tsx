@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Text } from '../../components/common';
+import { StateMessage } from '../../components/common';
 import { Controls } from '../../components/record/Controls';
 import { LastRunToast } from '../../components/record/LastRunToast';
 import { LiveFigures } from '../../components/record/LiveFigures';
@@ -33,9 +33,11 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
         {runs?.length ? (
           <TodayMap dayKey={dayKey} runs={runs} />
         ) : (
-          <Text tone="inkSoft" centered style={styles.hint}>
-            {t(isPaused ? 'record.pausedHint' : 'record.firstRunHint')}
-          </Text>
+          <StateMessage
+            icon={isPaused ? 'cafe-outline' : 'lock-closed-outline'}
+            title={t(`record.hint.${isPaused ? 'paused' : 'recording'}.title`)}
+            body={t(`record.hint.${isPaused ? 'paused' : 'recording'}.body`)}
+          />
         )}
       </ScrollView>
       <Controls isPaused={isPaused} commands={commands} />
@@ -44,6 +46,5 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
-  hint: { marginVertical: 'auto', padding: SPACE.lg },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
 });

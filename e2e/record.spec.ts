@@ -1,0 +1,65 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import { openApp, openTab } from './support/app';
+import { descentOf, finishRide, recordRide, startRide } from './support/rides';
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('a day is recorded through a pause and a reload, and Stop opens its summary', async ({ page }) => {
+  await expect(page.getByTestId('gps')).toContainText('±');
+  await expect(page.getByTestId('today-runs')).toHaveText('0');
+  await startRide(page, { runs: 2, seed: 3 }, '60');
+  await expect(page.getByTestId('motion')).toHaveText('Motion 50 Hz');
+  await expect(page.getByTestId('last-run-g-rank')).toHaveText(/\d+\.\d/, { timeout: 60_000 });
+
+  await page.getByTestId('pause').click();
+  await expect(page.getByTestId('recording-state')).toHaveText('Paused');
+  const elapsed = await page.getByTestId('elapsed').innerText();
+  await page.reload();
+  await expect(page.getByTestId('elapsed')).toHaveText(elapsed);
+  await expect(page.getByTestId('live-runs')).toHaveText('1');
+
+  await page.getByTestId('resume').click();
+  await finishRide(page);
+  await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
+  await expect(page.getByText('Run 2').first()).toBeVisible();
+});
+
+test('the tabs, the last run and the day stay within reach while recording', async ({ page }) => {
+  await startRide(page, { runs: 2, seed: 3 });
+  await expect(page.getByTestId('preview-status')).toHaveText('Replay ended', { timeout: 60_000 });
+  await page.getByTestId('last-run').click();
+  await expect(page.getByRole('heading', { name: 'Run 1' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByTestId('open-today').click();
+  await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'history');
+  await openTab(page, 'home');
+  await expect(page.getByTestId('recording-state')).toHaveText('Recording');
+});
+
+test('a tap on Stop only shows a hint, and a keyboard or screen reader needs no hold', async ({ page }) => {
+  await startRide(page, descentOf(10), '1');
+  await page.getByTestId('stop').click();
+  await expect(page.getByTestId('stop-hint')).toBeVisible();
+  await expect(page.getByTestId('recording-state')).toHaveText('Recording');
+  await page.getByTestId('stop').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
+});
+
+test('a day is exported as GPX and as a ride log', async ({ page }) => {
+  await recordRide(page, descentOf(10));
+  for (const [format, extension, content] of [
+    ['gpx', 'gpx', /<name>Run 1<\/name>[\s\S]*<trkpt /],
+    ['rideLog', 'csv', /^time_ms,acc_x,/],
+  ] as const) {
+    await page.getByRole('button', { name: /^Export/ }).click();
+    const downloading = page.waitForEvent('download');
+    await page.getByTestId(`export-${format}`).click();
+    const download = await downloading;
+    expect(download.suggestedFilename()).toMatch(new RegExp(`^[\\d-]{10}\\.${extension}$`));
+    expect(await readFile(await download.path(), 'utf8')).toMatch(content);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});

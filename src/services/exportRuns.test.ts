@@ -1,0 +1,68 @@
+import { analyzeRide, measureTrack } from '@ski/engine';
+import { readRideFile } from '@ski/ride-files';
+import { describe, expect, test } from 'vitest';
+import { deliveriesOf, type FakePhone } from '../../tests/support/fakePhone';
+import { laps, recorded, startedPhone } from '../../tests/support/recordedRides';
+import type { RunWithDetail } from '../db/runs';
+import { exportGpx, exportRideLog } from './exportRuns';
+
+const idsOf = (runs: RunWithDetail[]) => runs.map((run) => run.id);
+
+async function expectSameRunsFromRideLog(phone: FakePhone, runs: RunWithDetail[]) {
+  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, idsOf(runs).reverse()))).runs;
+  expect(again).toHaveLength(runs.length);
+  again.forEach((run, i) => {
+    expect(runs[i].gRank).not.toBeNull();
+    expect(Math.abs(run.gRank! - runs[i].gRank!)).toBeLessThanOrEqual(0.5);
+    expect(run.distanceM / runs[i].distanceM).toBeCloseTo(1, 1);
+    expect(run.verticalM / runs[i].verticalM).toBeCloseTo(1, 1);
+  });
+}
+
+describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () => {
+  test.each([
+    ['an expert on hard snow', { rider: { level: 'expert' }, phone: { vibration: 3 } }],
+    ['a snowboarder with a chest pocket', { rider: { stance: 'goofy' }, phone: { pocket: 'chest' } }],
+    ['a phone with no attitude or barometer', { sensors: { hasAttitude: false, hasBarometer: false } }],
+    ['a low battery', { sensors: { rateHz: 10 } }],
+  ] as const)('for a day and for one run of %s', async (_name, options) => {
+    const phone = await recorded(laps(3, options));
+    const runs = await phone.runs();
+    expect(runs).toHaveLength(3);
+    await expectSameRunsFromRideLog(phone, runs);
+    await expectSameRunsFromRideLog(phone, [runs[1]]);
+  });
+
+  test('for a day with a pause between two parts of one descent', async () => {
+    const ride = laps(1, { segments: [{ kind: 'descent', durationS: 300 }] });
+    const deliveries = deliveriesOf(ride.samples);
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveries.slice(0, 80));
+    await phone.recorder.pause();
+    await phone.deliver(deliveries.slice(80, 220));
+    await phone.recorder.resume();
+    await phone.deliver(deliveries.slice(220));
+    await phone.recorder.stop();
+    await expectSameRunsFromRideLog(phone, await phone.runs());
+  });
+});
+
+test('a run that has no samples, as one restored from the server, exports its track', async () => {
+  const phone = await recorded(laps(1));
+  phone.sqlite.exec('delete from run_samples');
+  const runs = await phone.runs();
+  const { fixes, motion } = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
+  expect(fixes).toMatchObject(runs[0].points);
+  expect(motion).toHaveLength(0);
+});
+
+test('GPX holds each run as a named track of its stored points', async () => {
+  const phone = await recorded(laps(2));
+  const runs = await phone.runs();
+  const gpx = await exportGpx(phone.database, [...idsOf(runs), 'deleted'], (run) => `Lap ${run.numberInDay}`);
+  expect(gpx.match(/<name>.*</g)).toEqual(['<name>Lap 1<', '<name>Lap 2<']);
+  const { fixes } = readRideFile(gpx);
+  expect(fixes.map((fix) => fix.t)).toEqual(runs.flatMap((run) => run.points.map((point) => point.t)));
+  const first = fixes.slice(0, runs[0].points.length).map((fix) => ({ ...fix, altM: fix.altM! }));
+  expect(measureTrack(first).distanceM).toBeCloseTo(runs[0].distanceM, 0);
+});
