@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { LogStream } from '../src/api/app';
+import type { Database } from '../src/core/database';
 import { readSettings } from '../src/core/settings';
 import { startServer } from '../src/server';
 
@@ -50,3 +52,16 @@ export async function startTestServer(env: Record<string, string> = {}, logStrea
   };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Every row of every table, as text in a fixed order. */
+export async function dumpRows(db: Database) {
+  const tables = await db.execute<{ name: string }>(
+    sql`select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'drizzle')`,
+  );
+  const lines: string[] = [];
+  for (const { name } of tables.rows) {
+    const { rows } = await db.execute<{ line: string }>(sql`select t::text as line from ${sql.raw(name)} t`);
+    lines.push(...rows.map(({ line }) => `${name} ${line}`));
+  }
+  return lines.sort().join('\n');
+}

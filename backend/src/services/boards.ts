@@ -28,7 +28,7 @@ export function onBoard(query: BoardQuery): SQL | undefined {
 
 const cursorSchema = z.tuple([z.coerce.number(), z.uuid()]);
 
-function cursorAfter({ value, profileId }: UnrankedRow): string {
+export function cursorAfter({ value, profileId }: Pick<BoardRow, 'value' | 'profileId'>): string {
   return `${value}_${profileId}`;
 }
 

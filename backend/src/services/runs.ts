@@ -1,10 +1,11 @@
-import { seasonKeyOf, type RunUpload, type UploadResult } from '@ski/contract';
+import { seasonKeyOf, type ResortSummary, type RunUpload, type UploadResult } from '@ski/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { ApiError } from '../core/errors';
+import { resorts } from '../models/resorts';
 import { deletedRuns, runs } from '../models/runs';
 import { enterRuns } from './boardEntries';
-import { resolveResort } from './resorts';
+import { resolveResort, RESORT_SUMMARY } from './resorts';
 import { beginChange } from './riderLock';
 import { checkRun } from './runChecks/checkRun';
 import { placeRun } from './runPlacement';
@@ -26,6 +27,15 @@ async function compareWithHistory(tx: Database, riderId: string, run: RunUpload)
   return rows[0];
 }
 
+async function storedResort(tx: Database, riderId: string, runId: string): Promise<ResortSummary | null> {
+  const [resort = null] = await tx
+    .select(RESORT_SUMMARY)
+    .from(runs)
+    .innerJoin(resorts, eq(resorts.id, runs.resortId))
+    .where(isRun(riderId, runId));
+  return resort;
+}
+
 /** Stores a run and enters it on the boards. A repeat changes nothing, and a rejected run is not kept. */
 export function uploadRun(db: Database, riderId: string, run: RunUpload): Promise<UploadResult> {
   const rejection = checkRun(run, Date.now());
@@ -33,25 +43,34 @@ export function uploadRun(db: Database, riderId: string, run: RunUpload): Promis
     const change = await beginChange(tx, riderId);
     const { isDeleted, isStored, overlaps } = await compareWithHistory(tx, riderId, run);
     if (isDeleted) return { status: 'deleted' };
+    if (isStored) return { status: 'accepted', resort: await storedResort(tx, riderId, run.id) };
     if (rejection) return { status: 'rejected', ...rejection };
-    const [start] = run.points;
-    const resort = await resolveResort(tx, start);
-    if (isStored) return { status: 'accepted', resort };
     if (overlaps) return { status: 'rejected', reason: 'overlapsRun', detail: 'Another run covers the same time.' };
 
-    const { id, dayKey, startedAt, endedAt, distanceM, verticalM, gRank } = run;
+    const [start] = run.points;
+    const resort = await resolveResort(tx, start);
     const { name, ...upload } = run;
     const uploadJson = JSON.stringify(upload);
     await tx.insert(runs).values({
-      ...{ riderId, id, change, name, dayKey, startedAt, endedAt, distanceM, verticalM, gRank },
+      riderId,
+      id: run.id,
+      change,
+      name,
+      dayKey: run.dayKey,
+      startedAt: run.startedAt,
+      endedAt: run.endedAt,
+      distanceM: run.distanceM,
+      verticalM: run.verticalM,
+      gRank: run.gRank,
       ...placeRun(run, resort),
-      seasonKey: seasonKeyOf(dayKey),
+      seasonKey: seasonKeyOf(run.dayKey),
       startLat: start.lat,
       startLon: start.lon,
+      // Passed as text, so that it is serialised once for both the column and its size.
       upload: sql`${uploadJson}::text::json`,
       uploadBytes: Buffer.byteLength(uploadJson),
     });
-    await enterRuns(tx, isRun(riderId, id));
+    await enterRuns(tx, isRun(riderId, run.id));
     return { status: 'accepted', resort };
   });
 }

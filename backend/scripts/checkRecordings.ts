@@ -1,0 +1,30 @@
+// Puts every run in folders of ride logs and GPX files through the server's upload checks. Fails if one is rejected.
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { runUploadSchema } from '@ski/contract';
+import { analyzeRide } from '@ski/engine';
+import { readRideFile } from '@ski/ride-files';
+import { fromCallersFolder } from '../src/paths';
+import { newUpload } from '../src/services/newUpload';
+import { checkRun } from '../src/services/runChecks/checkRun';
+
+const files: string[] = process.argv
+  .slice(2)
+  .map(fromCallersFolder)
+  .flatMap((folder) => readdirSync(folder).map((name) => join(folder, name)))
+  .filter((file) => /\.(csv|gpx)$/i.test(file));
+
+let runCount = 0;
+let rejectedCount = 0;
+for (const file of files) {
+  for (const [i, run] of analyzeRide(readRideFile(readFileSync(file, 'utf8'))).runs.entries()) {
+    const asReceived = runUploadSchema.parse(JSON.parse(JSON.stringify(newUpload(run))));
+    const rejection = checkRun(asReceived, Date.now());
+    runCount++;
+    if (!rejection) continue;
+    rejectedCount++;
+    console.log(`${file}, run ${i + 1}: ${rejection.reason}. ${rejection.detail}`);
+  }
+}
+console.log(`${files.length} recordings, ${runCount} runs, ${rejectedCount} rejected.`);
+if (runCount === 0 || rejectedCount > 0) process.exitCode = 1;

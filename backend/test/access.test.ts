@@ -1,0 +1,217 @@
+import { errorBodySchema } from '@ski/contract';
+import { sql } from 'drizzle-orm';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { buildApp } from '../src/api/app';
+import { readSettings, type Settings } from '../src/core/settings';
+import { call, PASSWORD, PROFILE, signUpRider } from './client';
+import { exactRun } from './exactRun';
+import { dumpRows, startTestServer, type TestServer } from './support';
+
+let server: TestServer;
+const log: string[] = [];
+beforeAll(async () => {
+  const env = { LOG_LEVEL: 'info', ATTEMPTS_PER_ACCOUNT: '3', CORS_ORIGINS: 'https://ski.example' };
+  server = await startTestServer(env, { write: (line) => log.push(line) });
+});
+afterAll(() => server.close());
+afterEach(() => void vi.useRealTimers());
+
+const post = (path: string, body: unknown) => call(server.url, `POST ${path}`, { body });
+const signIn = (email: string, password: string) => post('/auth/sign-in', { email, password });
+const skipAhead = (ms: number) => vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms });
+/** Another instance on the same database. */
+const instance = (change: Partial<Settings> = {}) =>
+  buildApp({ db: server.db, settings: { ...server.settings, LOG_LEVEL: 'silent', ...change } });
+
+test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI document answer without a token', async () => {
+  const { paths } = (await call(server.url, 'GET /openapi.json')).body;
+  const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
+  );
+  expect(routes).toHaveLength(18);
+  for (const token of [undefined, 'made-up']) {
+    const open = [];
+    for (const route of routes) {
+      const { status, body } = await call(server.url, route.replace(/{\w+}/g, crypto.randomUUID()), { token });
+      if (status !== 401 || body.error.code !== 'unauthorized') open.push(route);
+    }
+    expect(open.sort()).toEqual([
+      'GET /health',
+      'GET /openapi.json',
+      'GET /resorts',
+      'POST /auth/reset',
+      'POST /auth/sign-in',
+      'POST /auth/sign-up',
+    ]);
+  }
+});
+
+describe('accounts', () => {
+  test('an email has one account, whatever its case', async () => {
+    const rider = await signUpRider(server.url);
+    const email = rider.email.toUpperCase();
+    expect((await post('/auth/sign-up', { email, password: PASSWORD, profile: PROFILE })).status).toBe(409);
+    expect((await signIn(email, PASSWORD)).body.account).toEqual({
+      id: rider.id,
+      email: rider.email,
+      profile: PROFILE,
+    });
+  });
+
+  test('a wrong password and an unknown email get the same answer', async () => {
+    const wrong = await signIn((await signUpRider(server.url)).email, 'wrong');
+    expect(wrong.body.error.code).toBe('wrongCredentials');
+    expect((await signIn('nobody@example.com', 'wrong')).body).toEqual(wrong.body);
+  });
+
+  test('no password, token or recovery code is stored as it is', async () => {
+    const { token, recoveryCode } = await signUpRider(server.url);
+    const stored = await dumpRows(server.db);
+    expect(stored).toContain('$argon2id$');
+    for (const secret of [PASSWORD, token, recoveryCode, recoveryCode.replaceAll('-', '')]) {
+      expect(stored).not.toContain(secret);
+    }
+  });
+
+  test('signing out ends that token alone, and a year ends the other', async () => {
+    const rider = await signUpRider(server.url);
+    const { token } = (await signIn(rider.email, PASSWORD)).body;
+    await rider.ok('POST /auth/sign-out');
+    expect((await rider.send('GET /profile')).status).toBe(401);
+    expect((await call(server.url, 'GET /profile', { token })).status).toBe(200);
+    skipAhead(366 * 86_400_000);
+    expect((await call(server.url, 'GET /profile', { token })).status).toBe(401);
+  });
+
+  test('a recovery code sets a new password once, and signs every phone out', async () => {
+    const rider = await signUpRider(server.url);
+    const reset = (recoveryCode: string) =>
+      post('/auth/reset', { email: rider.email, recoveryCode, password: 'a new password' });
+    expect((await reset('AAAA-AAAA')).status).toBe(401);
+    const { body } = await reset(rider.recoveryCode.toLowerCase().replaceAll('-', ' '));
+    expect((await rider.send('GET /profile')).status).toBe(401);
+    expect((await signIn(rider.email, PASSWORD)).status).toBe(401);
+    expect((await signIn(rider.email, 'a new password')).status).toBe(200);
+    expect((await reset(rider.recoveryCode)).status).toBe(401);
+    expect((await reset(body.recoveryCode)).status).toBe(200);
+  });
+
+  test('deleting an account removes every row of it', async () => {
+    const other = await signUpRider(server.url);
+    await other.upload(exactRun());
+    await signIn(other.email, PASSWORD);
+    const before = await dumpRows(server.db);
+    const rider = await signUpRider(server.url);
+    await rider.upload(exactRun());
+    await rider.ok(`DELETE /runs/${crypto.randomUUID()}`);
+    await signIn(rider.email, 'wrong');
+    await rider.ok('DELETE /account');
+    expect(await dumpRows(server.db)).toBe(before);
+    expect((await rider.send('GET /profile')).status).toBe(401);
+  });
+});
+
+describe('limits', () => {
+  test("tries at one account's password are counted across instances, for 15 minutes", async () => {
+    const { email } = await signUpRider(server.url);
+    const guesses = await Promise.all([1, 2, 3, 4, 5].map(() => signIn(email, 'wrong')));
+    expect(guesses.map(({ status }) => status).sort()).toEqual([401, 401, 401, 429, 429]);
+    const answer = await (await instance()).inject().post('/api/v1/auth/sign-in').body({ email, password: PASSWORD });
+    expect(answer.statusCode).toBe(429);
+    expect(Number(answer.headers['retry-after'])).toBeGreaterThan(800);
+    skipAhead(15 * 60_000);
+    expect((await signIn(email, PASSWORD)).status).toBe(200);
+  });
+
+  test('tries at a recovery code are limited too', async () => {
+    const { email, recoveryCode } = await signUpRider(server.url);
+    for (let i = 0; i < 3; i++) await post('/auth/reset', { email, recoveryCode: 'wrong', password: PASSWORD });
+    expect((await post('/auth/reset', { email, recoveryCode, password: PASSWORD })).status).toBe(429);
+  });
+
+  test('uploads are limited by rider, not by address', async () => {
+    const app = await instance({ REQUESTS_PER_MINUTE: 1 });
+    const [a, b] = [await signUpRider(server.url), await signUpRider(server.url)];
+    const answers = [];
+    for (const { token } of [a, b, a]) {
+      const headers = { authorization: `Bearer ${token}` };
+      answers.push((await app.inject().post('/api/v1/runs').headers(headers).body(exactRun())).json());
+    }
+    expect(answers).toMatchObject([{ status: 'accepted' }, { status: 'accepted' }, { error: { code: 'rateLimited' } }]);
+  });
+
+  test.each([
+    [undefined, 429],
+    [['127.0.0.1'], 400],
+  ])('a forwarded address counts only from a trusted proxy (%s)', async (TRUSTED_PROXIES, secondStatus) => {
+    const app = await instance({ AUTH_REQUESTS_PER_MINUTE: 1, TRUSTED_PROXIES });
+    const from = (address: string) => app.inject().post('/api/v1/auth/sign-in').headers({ 'x-forwarded-for': address });
+    await from('192.0.2.1');
+    expect((await from('192.0.2.2')).statusCode).toBe(secondStatus);
+  });
+
+  test('an hour-long run fits an upload, and a body past the limit is refused', async () => {
+    const rider = await signUpRider(server.url);
+    const hourLong = exactRun({ durationS: 3600, sinkMs: 1, peaksG: Array(1790).fill(0.4) });
+    expect((await rider.upload(hourLong)).status).toBe('accepted');
+    const answer = await (
+      await instance()
+    )
+      .inject()
+      .post('/api/v1/runs')
+      .headers({ authorization: `Bearer ${rider.token}` })
+      .body({ ...hourLong, polyline: 'x'.repeat(server.settings.MAX_UPLOAD_BYTES) });
+    expect([answer.statusCode, answer.json().error.code]).toEqual([413, 'tooLarge']);
+  });
+});
+
+test('every bad request gets the one error shape', async () => {
+  const rider = await signUpRider(server.url);
+  const board = 'GET /leaderboard?metric=grank&period=day&periodKey=';
+  const answers = await Promise.all([
+    rider.send('POST /runs', '{"cut off'),
+    rider.send('POST /runs', { ...exactRun(), points: Array(500_000).fill({}) }),
+    rider.send('PUT /profile', { ...PROFILE, displayName: 'a\u0000b' }),
+    rider.send('DELETE /runs/not-an-id'),
+    rider.send('GET /runs?cursor=99999999999'),
+    rider.send('GET /resorts?lat=&lon=8'),
+    rider.send('GET /resorts/search?q=%00'),
+    rider.send(`${board}2024/25`),
+    rider.send(`${board}2025-01-15&cursor=nonsense`),
+    rider.send('GET /runs/%zz'),
+  ]);
+  for (const { status, body } of answers) {
+    expect([status, errorBodySchema.parse(body).error.code]).toEqual([400, 'invalidRequest']);
+  }
+  expect((await rider.send('GET /nothing')).body.error.code).toBe('notFound');
+});
+
+test('browsers may call from the local preview and the listed origins only', async () => {
+  const isAllowed = async (origin: string) => {
+    const headers = { origin, 'access-control-request-method': 'PUT' };
+    return (await call(server.url, 'OPTIONS /profile', { headers })).headers.has('access-control-allow-origin');
+  };
+  const origins = ['http://localhost:8081', 'https://ski.example', 'https://other.example', 'http://localhost.example'];
+  expect(await Promise.all(origins.map(isAllowed))).toEqual([true, true, false, false]);
+});
+
+test('logs hold no token, email or position, even when a query fails', async () => {
+  const rider = await signUpRider(server.url);
+  await rider.ok('GET /resorts?lat=46.54321&lon=8.0789');
+  await rider.send('GET /nothing?lat=46.54321');
+  await server.db.execute(sql`alter table runs add constraint broken check (false) not valid`);
+  const failure = await rider.send('POST /runs', exactRun({ start: { lat: 46.54321, lon: 8.0789 } }));
+  await server.db.execute(sql`alter table runs drop constraint broken`);
+
+  expect([failure.status, failure.body.error.code]).toEqual([500, 'internal']);
+  expect(log.map((line) => JSON.parse(line).err?.cause?.code)).toContain('23514');
+  for (const secret of [rider.token, rider.email, PASSWORD, '46.54321']) {
+    expect(log.join() + JSON.stringify(failure.body)).not.toContain(secret);
+  }
+});
+
+test('settings default to loopback with no proxy, and a wrong one is named', () => {
+  expect(readSettings({ HOST: '' })).toMatchObject({ HOST: '127.0.0.1', CORS_ORIGINS: [] });
+  expect(readSettings({}).TRUSTED_PROXIES).toBeUndefined();
+  expect(() => readSettings({ PORT: 'eighty' })).toThrow(/PORT/);
+});

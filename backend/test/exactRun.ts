@@ -1,0 +1,71 @@
+import type { LatLon, RunUpload } from '@ski/contract';
+import { ALGORITHM_VERSION, bestWindow, measureTrack, turnScores, type Turn } from '@ski/engine';
+import { SIMULATED_RESORT } from '@ski/engine/simulator';
+import { newUpload } from '../src/services/newUpload';
+
+export const METRES_PER_DEGREE = 111_195;
+export const TURN_MS = 2000;
+export const IN_RESORT = { lat: SIMULATED_RESORT.centerLat, lon: SIMULATED_RESORT.centerLon };
+export const NO_RESORT = { lat: 10, lon: 10 };
+
+interface Options {
+  dayKey?: string;
+  /** Hours after midnight UTC. */
+  hour?: number;
+  start?: LatLon;
+  durationS?: number;
+  speedMs?: number;
+  sinkMs?: number;
+  /** One for each turn. They begin 10 s into the run. */
+  peaksG?: number[];
+}
+
+export function evenTurns(peakG: number, count = 8) {
+  return Array<number>(count).fill(peakG);
+}
+
+/** An honest run straight to the south, whose figures a test can work out by hand. */
+export function exactRun(options: Options = {}): RunUpload {
+  const { dayKey = '2025-01-15', hour = 10, start = IN_RESORT, durationS = 60 } = options;
+  const { speedMs = 10, sinkMs = 2, peaksG = evenTurns(0.5) } = options;
+  const startedAt = Date.parse(dayKey) + Math.round(hour * 3_600_000);
+  const points = Array.from({ length: durationS + 1 }, (_, s) => ({
+    t: startedAt + s * 1000,
+    lat: start.lat - (s * speedMs) / METRES_PER_DEGREE,
+    lon: start.lon,
+    altM: 4000 - s * sinkMs,
+    hAccM: 5,
+    speedMs,
+  }));
+  const measures = peaksG.map((peakLatG) => ({ peakLatG, durationMs: TURN_MS }));
+  const scores = turnScores(measures);
+  const turns = measures.map((measure, index): Turn => {
+    const startT = startedAt + 10_000 + index * TURN_MS;
+    const direction = index % 2 ? 'right' : 'left';
+    return { ...measure, index, startT, endT: startT + TURN_MS, direction, angleDeg: 70, score: scores[index] };
+  });
+  const best = bestWindow(scores);
+  const upload = newUpload({
+    algorithmVersion: ALGORITHM_VERSION,
+    startedAt,
+    endedAt: startedAt + durationS * 1000,
+    ...measureTrack(points),
+    turnCount: turns.length,
+    gRank: best?.gRank ?? null,
+    bestWindowStartTurn: best?.startTurn ?? null,
+    points,
+    turns,
+    bestWindowTrace: null,
+    quality: {
+      motionRateHz: 50,
+      motionGapCount: 0,
+      motionGapMs: 0,
+      skippedTurns: { tooLong: 0, tooShort: 0, tooGentle: 0 },
+      noGRankReason: best ? null : 'tooFewTurns',
+      altitudeSource: 'barometer',
+      fixGapMs: 0,
+      mocked: false,
+    },
+  });
+  return { ...upload, dayKey };
+}

@@ -1,0 +1,177 @@
+import type { RunChanges } from '@ski/contract';
+import { SIMULATED_RESORT } from '@ski/engine/simulator';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { readResortFile } from '../src/services/resortFile';
+import { importResorts } from '../src/services/resortImport';
+import { MAX_PAGE_BYTES } from '../src/services/runChanges';
+import { signUpRider } from './client';
+import { exactRun, NO_RESORT } from './exactRun';
+import { featureCollection, squareResort } from './resortFeatures';
+import { dumpRows, startTestServer, type TestServer } from './support';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const newRider = () => signUpRider(server.url);
+const runsOf = (changes: RunChanges) => changes.runs.map(({ run }) => run);
+
+describe('uploads', () => {
+  test('a run comes back exactly as it went, with its resort', async () => {
+    const rider = await newRider();
+    const run = { ...exactRun(), name: `雪 '; drop table runs; --` };
+    const { boundary, areaM2, ...resort } = SIMULATED_RESORT;
+    expect(await rider.upload(run)).toEqual({ status: 'accepted', resort });
+    expect((await rider.changes()).runs).toEqual([{ run, resort }]);
+  });
+
+  test('repeats, even at once, store one run and do not undo a rename', async () => {
+    const rider = await newRider();
+    const run = exactRun();
+    const results = await Promise.all([1, 2, 3, 4].map(() => rider.upload(run)));
+    expect(results.map(({ status }) => status)).toEqual(Array(4).fill('accepted'));
+    await rider.ok(`PATCH /runs/${run.id}`, { name: 'First tracks' });
+    await rider.upload(run);
+    expect(runsOf(await rider.changes())).toEqual([{ ...run, name: 'First tracks' }]);
+  });
+
+  test('a score that disagrees with its turns, or figures with their track, are rejected with the reason', async () => {
+    const rider = await newRider();
+    expect(await rider.upload({ ...exactRun(), gRank: 99 })).toEqual({
+      status: 'rejected',
+      reason: 'scoreMismatch',
+      detail: 'G-Rank is 99, but the turns give 60.',
+    });
+    expect(await rider.upload({ ...exactRun(), verticalM: 500 })).toMatchObject({ reason: 'figuresMismatch' });
+    expect(runsOf(await rider.changes())).toEqual([]);
+  });
+
+  test('a run may follow another at once, but not overlap it', async () => {
+    const rider = await newRider();
+    await rider.upload(exactRun({ hour: 10 }));
+    expect(await rider.upload(exactRun({ hour: 10 + 59 / 3600 }))).toMatchObject({ reason: 'overlapsRun' });
+    expect((await rider.upload(exactRun({ hour: 10 + 60 / 3600 }))).status).toBe('accepted');
+  });
+
+  test('a deletion beats a late upload, and leaves no position behind', async () => {
+    const rider = await newRider();
+    const [stored, late] = [exactRun({ start: { lat: 12.34567, lon: 5 } }), exactRun({ hour: 11 })];
+    await rider.upload(stored);
+    for (const { id } of [stored, late, stored]) await rider.ok(`DELETE /runs/${id}`);
+    for (const run of [stored, late]) expect(await rider.upload(run)).toEqual({ status: 'deleted' });
+    expect(await rider.changes()).toMatchObject({ runs: [], deletedRunIds: [stored.id, late.id] });
+    expect(await dumpRows(server.db)).not.toContain('12.34567');
+  });
+
+  test("a rider cannot read, rename, overwrite or delete another's run, even with its id", async () => {
+    const [owner, other] = [await newRider(), await newRider()];
+    const run = exactRun();
+    await owner.upload(run);
+    expect(runsOf(await other.changes())).toEqual([]);
+    expect((await other.send(`PATCH /runs/${run.id}`, { name: 'Mine' })).status).toBe(404);
+
+    const twin = { ...exactRun({ speedMs: 5 }), id: run.id };
+    await other.upload(twin);
+    await other.ok(`PATCH /runs/${run.id}`, { name: 'Mine' });
+    expect(runsOf(await other.changes())).toEqual([{ ...twin, name: 'Mine' }]);
+    await other.ok(`DELETE /runs/${run.id}`);
+    expect(await owner.changes()).toMatchObject({ runs: [{ run }], deletedRunIds: [] });
+    expect((await owner.upload(run)).status).toBe('accepted');
+  });
+});
+
+describe('changes', () => {
+  test('a cursor gives only what happened after it', async () => {
+    const rider = await newRider();
+    const [kept, renamed, deleted] = [9, 10, 11].map((hour) => exactRun({ hour }));
+    for (const run of [kept, renamed, deleted]) await rider.upload(run);
+    const { cursor } = await rider.changes();
+    expect(await rider.changes(cursor)).toEqual({ runs: [], deletedRunIds: [], cursor, hasMore: false });
+    await rider.ok(`PATCH /runs/${renamed.id}`, { name: 'Powder' });
+    await rider.ok(`DELETE /runs/${deleted.id}`);
+    expect(await rider.changes(cursor)).toMatchObject({
+      runs: [{ run: { id: renamed.id, name: 'Powder' } }],
+      deletedRunIds: [deleted.id],
+    });
+  });
+
+  test('a phone that polls while others write misses nothing', async () => {
+    const rider = await newRider();
+    const runs = Array.from({ length: 30 }, (_, i) => exactRun({ hour: i / 2 }));
+    let isWriting = true;
+    const writing = Promise.all(runs.map(rider.upload)).finally(() => (isWriting = false));
+    const seen: string[] = [];
+    for (let cursor = 0, isLast = false; !isLast;) {
+      isLast = !isWriting;
+      const page = await rider.changes(cursor);
+      seen.push(...runsOf(page).map(({ id }) => id));
+      cursor = page.cursor;
+    }
+    await writing;
+    expect(seen.sort()).toEqual(runs.map(({ id }) => id).sort());
+  });
+
+  test('a page is bounded in bytes, yet a longer run still comes, alone', async () => {
+    const rider = await newRider();
+    const runs = [4000, 4000, 4000, 14_000].map((durationS, i) =>
+      exactRun({ hour: 2 * i, durationS, speedMs: 3, sinkMs: 0.2 }),
+    );
+    expect(JSON.stringify(runs[3]).length).toBeGreaterThan(MAX_PAGE_BYTES);
+    for (const run of runs) await rider.upload(run);
+    const pages = [await rider.changes()];
+    while (pages.at(-1)!.hasMore) pages.push(await rider.changes(pages.at(-1)!.cursor));
+    expect(pages.map((page) => page.runs.length)).toEqual([2, 1, 1]);
+  });
+});
+
+describe('resorts', () => {
+  const importFeatures = (features: object[], removeOthers = false) =>
+    importResorts(server.db, readResortFile(featureCollection(features)).outlines, removeOthers);
+
+  test('the smallest boundary around a position wins, and a hole is outside', async () => {
+    const [large, small] = [squareResort('large', 20, 20, 2), squareResort('small', 20, 20, 0.5)];
+    large.geometry.coordinates.push(squareResort('hole', 21, 21, 0.1).geometry.coordinates[0]);
+    await importFeatures([large, small]);
+    const rider = await newRider();
+    const idAt = async (degrees: number) => (await rider.ok(`GET /resorts?lat=${degrees}&lon=${degrees}`)).resort?.id;
+    expect(await Promise.all([20, 19, 21, 30].map(idAt))).toEqual(['small', 'large', undefined, undefined]);
+  });
+
+  test('search ignores case and accents, and takes % and _ as text', async () => {
+    const names = ['Sölden', 'Røldal Skisenter', '100% Snow', 'Val d’Isère', 'Красная Поляна', 'Golden Peak'];
+    await importFeatures(names.map((name, i) => squareResort(`named-${i}`, -40, i, 0.1, { name })));
+    const rider = await newRider();
+    const found = async (q: string) =>
+      (await rider.ok(`GET /resorts/search?${new URLSearchParams({ q })}`)).resorts.map(({ name }) => name);
+    expect(await found('SOLDEN')).toEqual(['Sölden']);
+    expect(await found('roldal')).toEqual(['Røldal Skisenter']);
+    expect(await found('isère val')).toEqual(['Val d’Isère']);
+    expect(await found('КРАСНАЯ')).toEqual(['Красная Поляна']);
+    expect(await found('%')).toEqual(['100% Snow']);
+    expect(await found('_')).toEqual([]);
+  });
+
+  test('an import moves earlier runs, their entries and their best tracks, and tells the phone', async () => {
+    const rider = await newRider();
+    expect(await rider.upload(exactRun({ start: NO_RESORT }))).toEqual({ status: 'accepted', resort: null });
+    const { cursor } = await rider.changes();
+    const season = { period: 'season', periodKey: '2024/25' };
+    const ownAt = async (resortId: string) => (await rider.board({ ...season, metric: 'grank', resortId })).own;
+    const first = squareResort('first', NO_RESORT.lat, NO_RESORT.lon, 0.1);
+
+    expect(await importFeatures([first])).toEqual({ changedResorts: 1, removedResorts: 0, changedRuns: 1 });
+    expect((await rider.changes(cursor)).runs[0].resort?.id).toBe('first');
+    expect(await ownAt('first')).toMatchObject({ rank: 1, resort: { id: 'first' } });
+    expect((await rider.ok(`GET /resorts/first/best-tracks?${new URLSearchParams(season)}`)).tracks).toHaveLength(1);
+    expect(await importFeatures([first])).toEqual({ changedResorts: 0, removedResorts: 0, changedRuns: 0 });
+
+    await importFeatures([squareResort('second', NO_RESORT.lat, NO_RESORT.lon, 0.2)], true);
+    expect([await ownAt('first'), (await ownAt('second'))?.rank]).toEqual([null, 1]);
+    const { resorts } = await rider.ok('GET /resorts/search?q=');
+    expect(resorts.map(({ id }) => id)).toEqual(['second', SIMULATED_RESORT.id]);
+
+    await importFeatures([squareResort('second', 50, 50, 0.2)]);
+    expect((await rider.changes(cursor)).runs[0].resort).toBeNull();
+    expect(await ownAt('second')).toBeNull();
+  });
+});
