@@ -71,7 +71,7 @@ export const runs = sqliteTable(
   (table) => [
     index('runs_by_day').on(table.dayKey, table.startedAt),
     index('runs_by_start').on(table.startedAt),
-    index('runs_by_g_rank').on(table.gRank),
+    index('runs_by_g_rank').on(table.gRank, table.startedAt),
   ],
 );
 
