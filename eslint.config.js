@@ -59,7 +59,7 @@ module.exports = defineConfig([
     ['packages/{engine,contract,ride-files}/**'],
     [...UI, 'expo', 'expo-*', 'node:*', ...SIMULATOR],
     'Shared packages run on the phone, the server and the command line alike.',
-    ['packages/engine/src/simulator/**'],
+    ['packages/engine/src/simulator/**', 'packages/engine/validation/**'],
   ),
   forbidImports(
     ['packages/engine/src/simulator/**'],
