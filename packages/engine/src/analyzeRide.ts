@@ -3,6 +3,7 @@ import type { ScoredRun } from './results';
 import { createRideEngine, type EngineOutput } from './rideEngine';
 import { scoreRun } from './runs/scoreRun';
 import { MOTION_STRIDE, type RideSamples } from './samples';
+import { withoutDisplaced } from './track/jumps';
 import { toRunTrack } from './track/runTrack';
 import { isTime } from './track/timeOrder';
 import type { TrackSample } from './track/trackSample';
@@ -38,7 +39,7 @@ export function analyzeSingleRun(samples: RideSamples): ScoredRun | null {
   const [firstT, lastT] = extent(times.filter(isTime));
   if (firstT === undefined) return null;
   const [startedAt, endedAt] = [Math.floor(firstT), Math.ceil(lastT)];
-  return scoreRun(startedAt, endedAt, toRunTrack(kept, startedAt, endedAt), trackerHolding(samples));
+  return scoreRun(startedAt, endedAt, toRunTrack(withoutDisplaced(kept), startedAt, endedAt), trackerHolding(samples));
 }
 
 /** The filtered signals that a run's turns were found in, for plots. */

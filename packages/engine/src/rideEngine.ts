@@ -34,13 +34,15 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const motionBuffer = createMotionBuffer();
   const meter = new LiveMeter(tuning);
   let found: EngineOutput = { runs: [], missedDescents: [] };
-  let returnedUntilT = 0;
+  let judgedUntilT = 0;
 
   const finder = new DescentFinder((stretch) => {
-    for (const verdict of judgeStretch(stretch, tuning, (from, to) => isShaken(motionBuffer.batches(), from, to))) {
+    // Two stretches share the foot of a lift, but two runs never overlap.
+    const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
+    for (const verdict of judgeStretch(unjudged, tuning, (from, to) => isShaken(motionBuffer.batches(), from, to))) {
       if (verdict.reason !== null) found.missedDescents.push(verdict);
       else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, tracker));
-      returnedUntilT = verdict.endedAt;
+      judgedUntilT = verdict.endedAt + 1;
     }
   });
   const track = createTrackStream(tuning, {
@@ -78,6 +80,6 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
       return takeFound();
     },
     live: () => meter.read(),
-    replayFromT: () => Math.max(returnedUntilT, Math.floor(undecidedT() - WARM_UP_MS)),
+    replayFromT: () => Math.max(judgedUntilT, Math.floor(undecidedT() - WARM_UP_MS)),
   };
 }

@@ -20,7 +20,7 @@ const DOUBT_FACTOR = 2.5;
 const STATION_MS = 6000;
 
 /** Indexes, both included. */
-export interface Span {
+interface Span {
   from: number;
   to: number;
 }
@@ -62,17 +62,25 @@ function cableStrayM(samples: readonly TrackSample[]): number {
   return Math.sqrt((east.leftOver + north.leftOver) / samples.length);
 }
 
-/** Whether any window of the samples is too steep to glide down or up at one speed. */
+/** Whether the line of the samples is too steep to glide down or up at one speed. */
 function isSteep(samples: readonly TrackSample[]): boolean {
   const heightsM = samples.map(({ heightM }) => heightM);
   const lengthM = Math.hypot(...offsetM(samples[0], samples[samples.length - 1]));
   return (max(heightsM) ?? 0) - (min(heightsM) ?? 0) > MIN_CABLE_GRADE * lengthM;
 }
 
-/** The parts of a stretch that move like a cabin for more than one window, in order and apart. */
+/** Windows begin in steps and stop short of where the cabin slows down, so a span is carried on to a halt close by. */
+function stationNear(samples: readonly TrackSample[], index: number, outward: -1 | 1): number {
+  for (let i = index; Math.abs(samples[i].t - samples[index].t) <= WINDOW_STEP_MS + STATION_MS; i += outward) {
+    if (!samples[i].isMoving || !samples[i + outward]) return i;
+  }
+  return index;
+}
+
+/** The parts of a stretch that move like a cabin for more than one window, in order. */
 export function findCableSpans(samples: readonly TrackSample[], maxStrayM: number): Span[] {
   const chains: (Span & { sureWindows: number; isSteep: boolean })[] = [];
-  for (let from = 0; ; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
+  for (let from = 0; from < samples.length; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
     const to = Math.max(from + MIN_WINDOW_FIXES - 1, indexAfter(samples, samples[from].t + WINDOW_MS - 1));
     if (to >= samples.length) break;
     const window = samples.slice(from, to + 1);
@@ -85,7 +93,9 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
     chain.sureWindows++;
     chain.isSteep ||= isSteep(window);
   }
-  return chains.filter((chain) => chain.sureWindows > 1 && chain.isSteep);
+  return chains
+    .filter((chain) => chain.sureWindows > 1 && chain.isSteep)
+    .map((chain) => ({ from: stationNear(samples, chain.from, -1), to: stationNear(samples, chain.to, 1) }));
 }
 
 /** Whether a descent too short for the windows moves like a cabin from one station to the next. */

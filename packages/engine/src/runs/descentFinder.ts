@@ -1,14 +1,12 @@
 import { dropUntil } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
 import { isAscending, meetsStartRule, REST_MS } from './runRules';
-import { MAX_GLIDE_MS, trimDescent } from './trimDescent';
+import { LEAD_IN_MS, trimDescent } from './trimDescent';
 
 /** A rider who gets no lower for this long has left the slope, even without a rest or a lift. */
 const MAX_LEVEL_MS = 300_000;
 /** Bounds the motion that is held. The longest pistes take half of this without a rest. */
 const MAX_DESCENT_MS = 3_600_000;
-/** Kept from before the top: the longest glide to it, and enough to see a lift before that. */
-const LEAD_IN_MS = MAX_GLIDE_MS + 10_000;
 
 /** Cuts the track at rests and lifts, and passes on each stretch that falls by more than noise. */
 export class DescentFinder {

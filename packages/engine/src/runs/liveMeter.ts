@@ -7,7 +7,7 @@ import type { TrackSample } from '../track/trackSample';
 import type { Tuning } from '../track/tuning';
 import { MAX_IMPLIED_SPEED_MS } from '../track/jumps';
 import { meetsStartRule } from './runRules';
-import { trimDescent } from './trimDescent';
+import { LEAD_IN_MS, trimDescent } from './trimDescent';
 
 /** Less smoothing than the settled track, for less delay. */
 const LIVE_SMOOTHING_FIXES = 2;
@@ -69,6 +69,7 @@ export class LiveMeter {
     const { last } = this;
     this.last = sample;
     if (last && sample.t < last.t) this.recent = [];
+    if (this.recent[0]?.t < sample.t - 2 * LEAD_IN_MS) dropUntil(this.recent, sample.t - LEAD_IN_MS);
     this.recent.push(sample);
     if (this.open && last) {
       extend(this.open, last, sample);

@@ -2,7 +2,9 @@ import { FIX_GAP_MS } from '../track/trackPoints';
 import { greatestFall, type TrackSample } from '../track/trackSample';
 
 /** A level glide to the top or from the bottom belongs to the run if the rider stood still within this time. */
-export const MAX_GLIDE_MS = 60_000;
+const MAX_GLIDE_MS = 45_000;
+/** How much of the track before the top is needed to find where the descent began. */
+export const LEAD_IN_MS = MAX_GLIDE_MS + FIX_GAP_MS;
 /** The running median hides a halt at a lift station of up to this many fixes. */
 const HALT_FIXES = 4;
 
@@ -48,6 +50,9 @@ export function trimDescent(samples: readonly TrackSample[]): TrackSample[] {
   const { top, bottom } = greatestFall(samples);
   if (top === bottom) return [];
   const start = findEdge(samples, bottom, top, -1);
-  const end = findEdge(samples, top, bottom, 1);
-  return start < end ? samples.slice(start, end + 1) : [];
+  const last = findEdge(samples, top, bottom, 1);
+  // As the run begins with the last fix before the rider moves, it ends with the first at a standstill.
+  const halt = samples[last + 1];
+  const end = halt && !halt.isMoving && halt.t - samples[last].t <= FIX_GAP_MS ? last + 1 : last;
+  return start < last ? samples.slice(start, end + 1) : [];
 }

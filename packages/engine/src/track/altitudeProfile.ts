@@ -21,15 +21,15 @@ function fitOneWay(heightsM: readonly number[], sign: number): number[] {
 
 /** Heights that turn from falling to rising, and back, only where the change is more than noise. */
 function withoutNoise(samples: readonly TrackSample[]): number[] {
-  const heightsM = samples.map(({ heightM }) => heightM);
+  const heightsM = samples.map(({ ownHeightM }) => ownHeightM);
   const legs: number[][] = [];
   let sign = 1;
   let from = 0;
   let extreme = 0;
-  heightsM.forEach((heightM, i) => {
-    const backM = sign * (heightM - heightsM[extreme]);
+  samples.forEach(({ heightM, noiseM }, i) => {
+    const backM = sign * (heightM - samples[extreme].heightM);
     if (backM < 0) extreme = i;
-    if (backM <= samples[i].noiseM) return;
+    if (backM <= noiseM) return;
     legs.push(fitOneWay(heightsM.slice(from, extreme + 1), sign));
     from = extreme + 1;
     extreme = i;

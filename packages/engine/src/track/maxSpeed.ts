@@ -4,6 +4,8 @@ import { paceBetweenMs } from './geo';
 import { withoutBursts, type SpeedReading } from './speedBursts';
 
 const ROLLING_MS = 3000;
+/** A reading stands for the time nearest to it up to this far off, so that no single one fills a window. */
+const READING_REACH_MS = 1000;
 /** Over a shorter step, the error in a fix's time outweighs the distance covered. */
 const MIN_STEP_MS = 900;
 
@@ -19,7 +21,14 @@ export function reportedSpeeds<T extends Pick<TrackPoint, 't' | 'speedMs'>>(
 }
 
 function receiverSteps(readings: readonly SpeedReading[]): Step[] {
-  return pairs(readings, (a, b) => ({ durationMs: b.t - a.t, speedMs: (a.speedMs + b.speedMs) / 2 }));
+  return pairs(readings).flatMap(([a, b]) => {
+    const heldMs = Math.min(READING_REACH_MS, (b.t - a.t) / 2);
+    return [
+      { durationMs: heldMs, speedMs: a.speedMs },
+      { durationMs: b.t - a.t - 2 * heldMs, speedMs: (a.speedMs + b.speedMs) / 2 },
+      { durationMs: heldMs, speedMs: b.speedMs },
+    ].filter(({ durationMs }) => durationMs > 0);
+  });
 }
 
 function positionSteps(points: readonly TrackPoint[]): Step[] {

@@ -1,7 +1,6 @@
 import { pairs, sum } from 'd3-array';
 import type { MotionQuality, RunQuality, TrackPoint } from '../results';
 import { altitudeProfileM } from './altitudeProfile';
-import { withoutDisplaced } from './jumps';
 import { reportedSpeeds } from './maxSpeed';
 import { measureTrack, type TrackFigures } from './measureTrack';
 import { roundTo } from './numbers';
@@ -17,8 +16,7 @@ export interface RunTrack {
 }
 
 /** Turns samples into points as they are stored. The run lasts from `startT` to `endT`. */
-export function toRunTrack(all: readonly TrackSample[], startT: number, endT: number): RunTrack {
-  const samples = withoutDisplaced(all);
+export function toRunTrack(samples: readonly TrackSample[], startT: number, endT: number): RunTrack {
   const altsM = altitudeProfileM(samples);
   const believed = new Set<TrackSample>(withoutBursts(reportedSpeeds(samples)));
   const points = samples.map((sample, i) => ({
@@ -37,7 +35,7 @@ export function toRunTrack(all: readonly TrackSample[], startT: number, endT: nu
     quality: {
       altitudeSource: 2 * barometric.length > samples.length ? 'barometer' : 'gps',
       fixGapMs: sum(stepsMs.filter((stepMs) => stepMs > FIX_GAP_MS)),
-      mocked: all.some(({ mocked }) => mocked),
+      mocked: samples.some(({ mocked }) => mocked),
     },
   };
 }

@@ -10,10 +10,12 @@ import type { Tuning } from './tuning';
 const REST_SPEED_MS = 1.5;
 /** Wind and clothing move a pocketed barometer by a few metres. */
 const BAROMETER_NOISE_M = 5;
+/** A reading this many times the noise away from the median is a fault. */
+const FAULT_NOISES = 2;
 /** A median over longer would cut the top off a hill. */
 const MAX_WINDOW_MS = 30_000;
-/** A rider who is this far away and lower after a gap descended through it. Drift at rest stays below both. */
-const RIDDEN_GAP = { distanceM: 50, dropM: 15 };
+/** Two fixes of the worst accuracy that is kept may lie this far apart with the rider standing still. */
+const STAYED_PUT_M = 50;
 
 /** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
 export class Smoother {
@@ -43,6 +45,7 @@ export class Smoother {
       mocked,
       barometerAltM,
       heightM: 0,
+      ownHeightM: 0,
       noiseM: 0,
       paceMs: 0,
       isMoving: false,
@@ -75,8 +78,11 @@ export class Smoother {
       this.barometerAlt.add(window[i].barometerAltM);
     }
     const barometerAltM = this.barometerAlt.take();
-    sample.heightM = this.height.next(this.gpsAlt.take(), barometerAltM);
+    const gpsAltM = this.gpsAlt.take();
+    sample.heightM = this.height.next(gpsAltM, barometerAltM);
     sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
+    const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
+    sample.ownHeightM = sample.heightM + (Math.abs(offM) > FAULT_NOISES * sample.noiseM ? 0 : offM);
     sample.paceMs = this.paceMs(reach);
     sample.isMoving = next > 0 && hasMoved(window[next - 1], sample);
     if (next < this.tuning.smoothingFixes) this.next++;
@@ -96,9 +102,15 @@ export class Smoother {
   }
 }
 
+function offByM(ownM: number | null, medianM: number | null): number {
+  return ownM === null || medianM === null ? 0 : ownM - medianM;
+}
+
 function hasMoved(before: TrackSample, sample: TrackSample): boolean {
   if (sample.t - before.t <= FIX_GAP_MS) return sample.paceMs >= REST_SPEED_MS;
-  const hasDescended =
-    haversineM(before, sample) > RIDDEN_GAP.distanceM && before.heightM - sample.heightM > RIDDEN_GAP.dropM;
+  // The first fix after a blackout often repeats the old position, so speed at either end also shows a descent.
+  const hasTravelled =
+    haversineM(before, sample) > STAYED_PUT_M || Math.max(before.paceMs, sample.paceMs) >= REST_SPEED_MS;
+  const hasDescended = hasTravelled && before.heightM - sample.heightM > sample.noiseM;
   return hasDescended || paceBetweenMs(before, sample) >= REST_SPEED_MS;
 }

@@ -5,6 +5,8 @@ import { indexAfter } from './timeOrder';
 export interface TrackSample extends Fix {
   /** Smoothed, and continuous when the source changes. Only its changes mean anything. */
   heightM: number;
+  /** This fix's own reading on the scale of `heightM`, unless that is a fault. Medians cut the top off a hill. */
+  ownHeightM: number;
   /** The smallest rise or fall of `heightM` that is more than noise. */
   noiseM: number;
   /** Unsmoothed, in the standard atmosphere. */

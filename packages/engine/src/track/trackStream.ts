@@ -77,7 +77,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   /** No fix up to this time is still on its way. */
   function completeT(): number {
     if (fixClock.nowT === -Infinity) return sensorClock.nowT - MAX_FIX_DELAY_MS;
-    const silentMs = heardT === -Infinity ? 0 : sensorClock.nowT - heardT;
+    const silentMs = heardT === -Infinity ? 0 : sensorClock.nowT - Math.max(heardT, fixClock.nowT);
     return fixClock.nowT + Math.max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
   }
 
@@ -93,8 +93,9 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
       }
       const rows = Math.floor((motion?.length ?? 0) / MOTION_STRIDE);
       for (let row = Math.max(0, rows - 2); motion && row < rows; row++) sensorClock.see(motion[row * MOTION_STRIDE]);
+      const beforeT = fixClock.nowT;
       for (const fix of fixes) addFix(fix);
-      if (fixes.length > 0 || heardT === -Infinity) heardT = sensorClock.nowT;
+      if (fixClock.nowT !== beforeT || heardT === -Infinity) heardT = sensorClock.nowT;
 
       const untilT = completeT();
       releaseUntil(untilT);

@@ -1,11 +1,12 @@
 import type { Fix } from '../samples';
+import { MAX_IMPLIED_SPEED_MS } from './jumps';
 import { roundTo } from './numbers';
 
 /** A fix with worse horizontal accuracy is dropped. */
 const MAX_H_ACC_M = 25;
-/** The Dead Sea and the summit of Everest, with room for error. */
+/** From the Dead Sea to the summit of Everest. */
 const LOWEST_ALT_M = -500;
-const HIGHEST_ALT_M = 9500;
+const HIGHEST_ALT_M = 9000;
 
 function within(value: number | null, lowest: number, highest: number): number | null {
   return value !== null && value >= lowest && value <= highest ? value : null;
@@ -15,7 +16,7 @@ function within(value: number | null, lowest: number, highest: number): number |
 export function usableFix(fix: Fix): Fix | null {
   if (!(Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180) || (fix.hAccM ?? 0) > MAX_H_ACC_M) return null;
   const hAccM = within(fix.hAccM, Number.MIN_VALUE, MAX_H_ACC_M);
-  const speedMs = within(fix.speedMs, 0, 1000);
+  const speedMs = within(fix.speedMs, 0, MAX_IMPLIED_SPEED_MS);
   return {
     t: Math.round(fix.t),
     lat: roundTo(fix.lat, 1e6),

@@ -1,0 +1,55 @@
+// Real days as a worse phone would have recorded them.
+import { randomLcg, randomNormal } from 'd3-random';
+import type { Fix, RideSamples } from '../src';
+
+const METRES_PER_DEG = 111_195;
+
+type Degrade = (samples: RideSamples) => RideSamples;
+
+function thinned(stepMs: number): Degrade {
+  return (samples) => {
+    let lastT = -Infinity;
+    return { ...samples, fixes: samples.fixes.filter(({ t }) => t - lastT >= stepMs && (lastT = t)) };
+  };
+}
+
+function noisier(positionM: number, altM: number): Degrade {
+  return (samples) => {
+    const noise = randomNormal.source(randomLcg(1))();
+    const fixes = samples.fixes.map((fix) => ({
+      ...fix,
+      lat: fix.lat + (positionM * noise()) / METRES_PER_DEG,
+      lon: fix.lon + (positionM * noise()) / (METRES_PER_DEG * Math.cos((fix.lat * Math.PI) / 180)),
+      altM: fix.altM === null ? null : fix.altM + altM * noise(),
+    }));
+    return { ...samples, fixes, pressure: [] };
+  };
+}
+
+function bare(fix: Fix): Fix {
+  return { ...fix, hAccM: null, vAccM: null, speedMs: null, courseDeg: null };
+}
+
+export const DEGRADED: Record<string, Degrade> = {
+  'as recorded': (samples) => samples,
+  'no barometer': (samples) => ({ ...samples, pressure: [] }),
+  'positions only': (samples) => ({ ...samples, fixes: samples.fixes.map(bare), pressure: [] }),
+  'a fix per 5 s at most': thinned(5000),
+  'a fix per 10 s at most': thinned(10_000),
+  '30 s of every 3 min lost': (samples) => ({
+    ...samples,
+    fixes: samples.fixes.filter(({ t }) => t % 180_000 >= 30_000),
+  }),
+  'noise of 2 m, 5 m in altitude': noisier(2, 5),
+};
+
+/** Played backwards, at negated times from `pivotT`, every real lift is a ride downhill. */
+export function backwards(samples: RideSamples, pivotT: number): RideSamples {
+  const fixes = samples.fixes.map((fix) => ({
+    ...fix,
+    t: pivotT - fix.t,
+    courseDeg: fix.courseDeg === null ? null : (fix.courseDeg + 180) % 360,
+  }));
+  const pressure = samples.pressure.map((reading) => ({ ...reading, t: pivotT - reading.t }));
+  return { fixes: fixes.reverse(), motion: new Float64Array(), pressure: pressure.reverse() };
+}
