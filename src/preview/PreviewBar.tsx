@@ -54,7 +54,7 @@ export function PreviewBar(): ReactElement {
         <Text variant="caption" style={styles.title} testID="preview-status">
           {title}
         </Text>
-        <Text variant="caption" tone="inkSoft" numberOfLines={2} style={styles.detail}>
+        <Text variant="caption" tone="inkSoft" numberOfLines={2} style={replay && styles.figures}>
           {detail}
         </Text>
       </View>
@@ -82,6 +82,6 @@ const useStyles = themedStyles((palette) => ({
   },
   text: { flex: 1 },
   title: { fontFamily: FONT.bold },
-  detail: { fontVariant: ['tabular-nums'] },
+  figures: { fontVariant: ['tabular-nums'] },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 2, backgroundColor: palette.ink },
 }));

@@ -10,7 +10,7 @@ import { usePreview, type Replay } from './store';
 
 /** A phone delivers about once a second. A fast replay delivers more at a time, ten times a second. */
 const LEAST_DELIVERY_MS = 1000;
-const MOST_DELIVERY_MS = 15_000;
+const MOST_DELIVERY_MS = 30_000;
 const TICK_MS = 100;
 
 function sleep(durationMs: number): Promise<void> {

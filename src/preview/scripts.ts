@@ -4,6 +4,8 @@ import { useSettings } from '../stores/settings';
 import type { Script, Source } from './store';
 
 export const PRESET_RUNS = { day: 6, short: 1 } as const;
+/** Long enough for the last run to end by itself, and be shown, before the replay does. */
+const PRESET_REST_S = 70;
 const SEED_COUNT = 1e6;
 
 export function newSeed(): number {
@@ -26,7 +28,7 @@ export function rideOf(source: Source): { script: Script | null; samples: RideSa
   const script =
     source.kind === 'script'
       ? source.script
-      : { seed: newSeed(), rider: simulatedRider(), runs: PRESET_RUNS[source.kind] };
+      : { seed: newSeed(), rider: simulatedRider(), runs: PRESET_RUNS[source.kind], restS: PRESET_REST_S };
   return { script, samples: simulateScript(script) };
 }
 

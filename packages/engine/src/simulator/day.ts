@@ -11,6 +11,8 @@ export interface DayOptions extends Setup {
   hours?: number;
   /** Scales how hard the rider turns: 1 is usual for the level. */
   form?: number;
+  /** The rest at the foot of each run, the last included. 10 by default. */
+  restS?: number;
 }
 
 const DEFAULT_RUNS = 6;
@@ -48,7 +50,7 @@ function descentAlong(route: Place[], usual: Style, form: number, random: Random
 }
 
 /** Laps of the simulated resort from its summit: each a descent by its own piste, a queue and a lift. */
-export function simulateDay({ hours, runs, form = 1, ...setup }: DayOptions = {}): SimulatedRide {
+export function simulateDay({ hours, runs, form = 1, restS = 10, ...setup }: DayOptions = {}): SimulatedRide {
   const random = randomStream(setup.seed ?? DEFAULT_SEED, 'day');
   const usual = STYLES[setup.rider?.level ?? 'intermediate'];
   const lastRun = runs ?? (hours === undefined ? DEFAULT_RUNS : Infinity);
@@ -67,7 +69,7 @@ export function simulateDay({ hours, runs, form = 1, ...setup }: DayOptions = {}
       ...(run++ === 0 ? [] : ascent),
       { kind: 'rest', durationS: random.between(10, 30) },
       descentAlong(route, usual, form, random),
-      { kind: 'rest', durationS: 10 },
+      { kind: 'rest', durationS: restS },
     ];
   });
 }
