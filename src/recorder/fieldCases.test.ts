@@ -77,6 +77,7 @@ test('when motion stops and GPS goes on, the rider is told, and the run is kept 
   const phone = await startedPhone(silent);
   await phone.deliver(deliveriesOf(silent.samples));
   expect(phone.recorder.status().session).toMatchObject({ motionRateHz: 0, warnings: ['noMotion'] });
+  expect(phone.notified).toEqual(['noMotion']);
   await phone.recorder.stop();
   expect(await phone.runs()).toMatchObject([
     { gRank: expect.any(Number) },

@@ -76,7 +76,7 @@ export class OpenSession {
   pause(t: number, pauseReason: Session['pauseReason']): void {
     const { stretch } = this;
     if (!stretch) return;
-    stretch.finish().forEach((output) => this.collect(stretch, output));
+    this.collect(stretch, stretch.finish());
     this.stretch = null;
     this.announce({ state: 'paused', recordedMs: this.elapsedMs(t), resumedAt: null, pauseReason });
   }
@@ -154,7 +154,8 @@ export class OpenSession {
   private collect(stretch: Stretch, { runs, missedDescents }: EngineOutput): void {
     for (const run of runs) {
       if (!isAfter(run, this.row.lastRunEndedAt)) continue;
-      this.unsavedRuns.push({ id: this.parts.newId(), run, packedSamples: stretch.packRunSamples(run) });
+      const packedSamples = stretch.packRunSamples(run, this.row.lastRunEndedAt);
+      this.unsavedRuns.push({ id: this.parts.newId(), run, packedSamples });
       this.announce({ lastRunEndedAt: run.endedAt, activeAt: Math.max(this.row.activeAt, run.endedAt) });
     }
     for (const descent of missedDescents) {

@@ -7,6 +7,7 @@ import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
 import { rememberResort } from '../db/resorts';
 import { deleteRun } from '../db/runs';
+import { LocationOffError } from '../device/types';
 
 const ride = laps(2);
 const { startT, descents } = ride.truth;
@@ -39,7 +40,7 @@ describe('a recording', () => {
     const nursery = simulateRide({
       segments: [
         { kind: 'rest', durationS: 20 },
-        { kind: 'descent', level: 'beginner', turns: 0, verticalM: 22, speedMs: 4, grade: 0.15 },
+        { kind: 'descent', level: 'beginner', verticalM: 22, speedMs: 4, grade: 0.15 },
         { kind: 'rest', durationS: 60 },
       ],
     });
@@ -55,6 +56,20 @@ describe('a recording', () => {
     await phone.recorder.stop();
     const resortIds = [...(await phone.runs()), ...(await phone.sessions())].map(({ resortId }) => resortId);
     expect(resortIds).toEqual(Array(3).fill(SIMULATED_RESORT.id));
+  });
+
+  test('is not thrown by one fix from next year', async () => {
+    const deliveries = deliveriesOf(ride.samples);
+    deliveries[40].samples.fixes!.push({ ...ride.samples.fixes[40], t: startT + 4e10 });
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveries.slice(0, 60));
+    phone.kill();
+    await phone.launch();
+    await phone.deliver(deliveries.slice(60));
+    await phone.recorder.stop();
+    const runs = await phone.runs();
+    expect(runs).toHaveLength(2);
+    expect(runs[0].verticalM / descents[0].verticalM).toBeCloseTo(1, 1);
   });
 
   test('counts the samples that were still buffered at Stop', async () => {
@@ -102,9 +117,19 @@ describe('the live figures', () => {
 describe('Start', () => {
   test('with location switched off says so, and leaves no session', async () => {
     const phone = await FakePhone.at(startT);
-    phone.isLocationOn = false;
+    phone.onStartSampling = () => Promise.reject(new LocationOffError());
     expect(await phone.recorder.start()).toBe('locationOff');
     expect([phone.recorder.status().session, await phone.sessions()]).toEqual([null, []]);
+  });
+
+  test('that fails after some samples have come leaves no session', async () => {
+    const phone = await FakePhone.at(startT);
+    phone.onStartSampling = async () => {
+      await phone.deliver(deliveriesOf(ride.samples, startT, startT + 6000));
+      throw new Error('The motion sensors are busy.');
+    };
+    expect(await phone.recorder.start()).toBe('failed');
+    expect([phone.recorder.status().session, await phone.sessions(), phone.errors.length]).toEqual([null, [], 1]);
   });
 
   test.each(['denied', 'whileInUse', 'approximate'] as const)('is refused when location is %s', async (permission) => {
@@ -119,7 +144,7 @@ test('a Resume with location switched off leaves the session paused', async () =
   const phone = await startedPhone(ride);
   phone.now += 5000;
   await phone.recorder.pause();
-  phone.isLocationOn = false;
+  phone.onStartSampling = () => Promise.reject(new LocationOffError());
   expect(await phone.recorder.resume()).toBe('locationOff');
   expect(phone.recorder.status().session).toMatchObject({ state: 'paused', elapsedMs: 5000 });
 });

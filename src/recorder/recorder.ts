@@ -59,7 +59,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
       checkedAt = now;
       void command(() => control.check(), undefined);
     }
-    if (session.isSaveDue(now)) await control.save(session);
+    await control.saveIfDue(now);
   }
 
   device.setSampleListener({

@@ -1,4 +1,4 @@
-import { joinSamples, MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
+import { insertByTime, joinSamples, MOTION_STRIDE, rankFixes, type MotionBatch, type RideSamples } from '@ski/engine';
 
 /** The times of the oldest and newest sample. With no samples, `firstT` is after `lastT`. */
 export function spanOf({ fixes, motion, pressure }: RideSamples): { firstT: number; lastT: number } {
@@ -7,9 +7,11 @@ export function spanOf({ fixes, motion, pressure }: RideSamples): { firstT: numb
   return { firstT: Math.min(...times), lastT: Math.max(...times) };
 }
 
-/** Sorted by time, with each instant once. */
-export function inTimeOrder<T extends { t: number }>(samples: readonly T[]): T[] {
-  return [...samples].sort((a, b) => a.t - b.t).filter(({ t }, i, sorted) => i === 0 || t > sorted[i - 1].t);
+/** Sorted by time. Of two samples with one time, `rank` keeps the lower. */
+function inTimeOrder<T extends { t: number }>(samples: readonly T[], rank: (a: T, b: T) => number): T[] {
+  const ordered: T[] = [];
+  for (const sample of samples) if (Number.isFinite(sample.t)) insertByTime(ordered, sample, rank);
+  return ordered;
 }
 
 /** Motion comes from one queue, so a row that is not newer than the last is a repeat. */
@@ -26,5 +28,9 @@ function withoutRepeats(motion: MotionBatch): MotionBatch {
 /** A copy of several deliveries as one, with each stream in time order and nothing twice. */
 export function mergeSamples(parts: readonly Partial<RideSamples>[]): RideSamples {
   const { fixes, motion, pressure } = joinSamples(parts);
-  return { fixes: inTimeOrder(fixes), motion: withoutRepeats(motion), pressure: inTimeOrder(pressure) };
+  return {
+    fixes: inTimeOrder(fixes, rankFixes),
+    motion: withoutRepeats(motion),
+    pressure: inTimeOrder(pressure, () => 0),
+  };
 }

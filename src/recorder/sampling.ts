@@ -21,7 +21,6 @@ export class Sampling {
     return !permissions || permissions.location === 'granted';
   }
 
-  /** Begins a stretch, or takes one up again after the process died. */
   start(): Promise<Refusal | null> {
     this.signals = new Signals(this.parts.device.now());
     return this.renew();

@@ -15,6 +15,7 @@ export class SessionControl {
   session: OpenSession | null = null;
   readonly sampling: Sampling;
   private readonly alerts: Alerts;
+  private isAwaitingSensors: boolean = false;
 
   constructor(private readonly parts: RecorderParts) {
     this.sampling = new Sampling(parts);
@@ -51,7 +52,7 @@ export class SessionControl {
     await this.check();
     if (this.isRecording()) await this.sampling.renew();
     else await this.silence();
-    if (this.session?.isSaveDue(Infinity)) await this.save(this.session);
+    await this.saveIfDue(Infinity);
   }
 
   async start(): Promise<Refusal | null> {
@@ -106,6 +107,7 @@ export class SessionControl {
     if (!(await sampling.isAllowed())) return this.pause('permission');
     await alerts.postponeStopped(this.now());
     await alerts.track('noFix', sampling.signals.hasNoFix(this.now()));
+    await alerts.track('noMotion', sampling.signals.hasNoMotion(this.now()));
     await sampling.followBattery();
     if (sampling.isBatteryLow && !session.row.hasWarnedOfBattery) {
       session.note({ hasWarnedOfBattery: true });
@@ -113,7 +115,12 @@ export class SessionControl {
     }
   }
 
-  async save(session: OpenSession): Promise<void> {
+  /** Not while the sensors may yet refuse, which must leave nothing stored. */
+  async saveIfDue(now: number): Promise<void> {
+    if (!this.isAwaitingSensors && this.session?.isSaveDue(now)) await this.save(this.session);
+  }
+
+  private async save(session: OpenSession): Promise<void> {
     await session.save();
     await this.alerts.track('saveFailed', session.hasSaveFailed);
   }
@@ -132,7 +139,9 @@ export class SessionControl {
     session.resume(now);
     this.session = session;
     session.note({ activeAt: now });
+    this.isAwaitingSensors = true;
     const refusal = await this.sampling.start();
+    this.isAwaitingSensors = false;
     if (refusal) {
       session.pause(now, pauseReason);
       this.session = sessionBefore;
@@ -150,5 +159,6 @@ export class SessionControl {
     await this.sampling.stop();
     await this.alerts.cancelStopped();
     await this.alerts.track('noFix', false);
+    await this.alerts.track('noMotion', false);
   }
 }

@@ -1,11 +1,10 @@
-import { haversineM, MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
+import { haversineM, MOTION_STRIDE, usableFix, type Fix, type RideSamples } from '@ski/engine';
 
-/** A fix less accurate than this is not used in a run. */
-export const USABLE_H_ACC_M = 25;
 /** Longer than Android holds fixes back. */
 const STALE_FIX_MS = 15_000;
-const NO_FIX_MS = 2 * 60_000;
-const NO_MOTION_MS = 10_000;
+const STALE_MOTION_MS = 10_000;
+/** A stream that has been silent for this long is worth a notification. */
+const SILENT_MS = 2 * 60_000;
 const RATE_WINDOW_MS = 2000;
 /** Further than a fix wanders indoors. */
 const MOVED_M = 200;
@@ -27,10 +26,10 @@ export class Signals {
   /** Returns whether the rider has left the place where they last were. */
   add({ fixes, motion }: RideSamples, now: number): boolean {
     if (motion.length > 0) this.addMotion(motion, now);
+    this.newestFix = fixes[fixes.length - 1] ?? this.newestFix;
     let hasMoved = false;
     for (const fix of fixes) {
-      if (fix.t > (this.newestFix?.t ?? 0)) this.newestFix = fix;
-      if ((fix.hAccM ?? 0) > USABLE_H_ACC_M) continue;
+      if (!usableFix(fix)) continue;
       this.usableFixAt = now;
       this.restingPlace ??= fix;
       if (haversineM(this.restingPlace, fix) < MOVED_M) continue;
@@ -45,15 +44,19 @@ export class Signals {
   }
 
   hasNoFix(now: number): boolean {
-    return now - this.usableFixAt >= NO_FIX_MS;
+    return now - this.usableFixAt >= SILENT_MS;
+  }
+
+  hasNoMotion(now: number): boolean {
+    return now - this.motionAt >= SILENT_MS;
   }
 
   motionRateHz(now: number): number | null {
-    return now - this.motionAt >= NO_MOTION_MS ? 0 : this.rateHz;
+    return now - this.motionAt >= STALE_MOTION_MS ? 0 : this.rateHz;
   }
 
   private addMotion(motion: Float64Array, now: number): void {
-    if (now - this.motionAt >= NO_MOTION_MS) this.rateWindow = null;
+    if (now - this.motionAt >= STALE_MOTION_MS) this.rateWindow = null;
     this.motionAt = now;
     const lastT = motion[motion.length - MOTION_STRIDE];
     const window = (this.rateWindow ??= { fromT: motion[0], count: -1 });

@@ -8,7 +8,6 @@ import {
   type ScoredRun,
 } from '@ski/engine';
 import type { JournalEntry } from '../db/journal';
-import { FixQueue } from './fixQueue';
 import { packCompactly } from './packing/compactSamples';
 import { packExactly } from './packing/exactSamples';
 import { mergeSamples, spanOf } from './sampleOrder';
@@ -36,7 +35,6 @@ export interface JournalUpdate {
 /** One unbroken recording, from Start or Resume to Pause or Stop: its engine, and the samples that it may yet need. */
 export class Stretch {
   private engine: RideEngine = createRideEngine();
-  private readonly fixQueue: FixQueue;
   private held: Delivery[] = [];
   private newestT: number;
 
@@ -45,23 +43,19 @@ export class Stretch {
     private readonly fromT: number,
     private readonly reportError: (error: unknown) => void,
   ) {
-    this.fixQueue = new FixQueue(fromT - 1);
     this.newestT = fromT;
   }
 
   add(samples: RideSamples, now: number, isJournalled: boolean): EngineOutput {
     const { lastT } = spanOf(samples);
     this.held.push({ samples, lastT, isJournalled });
-    this.newestT = Math.max(this.newestT, lastT);
-    const { fixes, motion, pressure } = sliceSamples(samples, this.fromT, Infinity);
-    return this.guarded(() => this.engine.add({ fixes: this.fixQueue.add(fixes, now), motion, pressure }));
+    // Held to the clock, since one wild timestamp would otherwise make everything else look old.
+    this.newestT = Math.max(this.newestT, Math.min(lastT, now));
+    return this.guarded(() => this.engine.add(sliceSamples(samples, this.fromT, Infinity)));
   }
 
-  finish(): EngineOutput[] {
-    return [
-      this.guarded(() => this.engine.add({ fixes: this.fixQueue.drain() })),
-      this.guarded(() => this.engine.finish()),
-    ];
+  finish(): EngineOutput {
+    return this.guarded(() => this.engine.finish());
   }
 
   live(): LiveReading {
@@ -73,13 +67,13 @@ export class Stretch {
   }
 
   replayFromT(): number {
-    const neededT = Math.min(this.engine.replayFromT(), this.fixQueue.oldestT(), this.newestT);
+    const neededT = Math.min(this.engine.replayFromT(), this.newestT);
     return Math.floor(Math.max(neededT, this.fromT, this.newestT - MAX_HELD_MS));
   }
 
-  /** What is kept with a run, so that it can be scored again. */
-  packRunSamples({ startedAt, endedAt }: ScoredRun): Uint8Array {
-    const held = mergeSamples(this.held.map(({ samples }) => samples));
+  /** What is kept with a run, so that it can be scored again. It takes in nothing of the run before. */
+  packRunSamples({ startedAt, endedAt }: ScoredRun, lastRunEndedAt: number): Uint8Array {
+    const held = sliceSamples(mergeSamples(this.held.map(({ samples }) => samples)), lastRunEndedAt, Infinity);
     const { motion } = sliceSamples(held, startedAt - MOTION_MARGIN_MS, endedAt + MOTION_MARGIN_MS);
     return packCompactly({ ...sliceSamples(held, startedAt - TRACK_MARGIN_MS, endedAt + TRACK_MARGIN_MS), motion });
   }

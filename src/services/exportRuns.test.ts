@@ -33,15 +33,15 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
     await expectSameRunsFromRideLog(phone, [runs[1]]);
   });
 
-  test('for a day with a pause between two parts of one descent', async () => {
-    const ride = laps(1, { segments: [{ kind: 'descent', durationS: 300 }] });
+  test('for a day with a pause in the middle of a descent', async () => {
+    const ride = laps(1, { segments: [{ kind: 'descent', durationS: 480 }] });
     const deliveries = deliveriesOf(ride.samples);
     const phone = await startedPhone(ride);
     await phone.deliver(deliveries.slice(0, 80));
     await phone.recorder.pause();
-    await phone.deliver(deliveries.slice(80, 220));
+    await phone.deliver(deliveries.slice(80, 400));
     await phone.recorder.resume();
-    await phone.deliver(deliveries.slice(220));
+    await phone.deliver(deliveries.slice(400));
     await phone.recorder.stop();
     await expectSameRunsFromRideLog(phone, await phone.runs());
   });

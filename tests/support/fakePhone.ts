@@ -5,7 +5,7 @@ import type { SqlConnection } from '../../src/db/connection';
 import { createDatabase, type Database } from '../../src/db/database';
 import { getRunWithDetail, type RunWithDetail } from '../../src/db/runs';
 import { runs, sessions, type Session } from '../../src/db/schema';
-import { LocationOffError, type Device, type Permissions, type SampleListener } from '../../src/device/types';
+import type { Device, Permissions, SampleListener } from '../../src/device/types';
 import { createRecorder } from '../../src/recorder/recorder';
 import { spanOf } from '../../src/recorder/sampleOrder';
 import type { Recorder } from '../../src/recorder/types';
@@ -38,7 +38,8 @@ export function settle(): Promise<void> {
 /** What outlives the app's process: the clock, the disk, the system's settings and its notifications. */
 export class FakePhone {
   permission: Permissions['location'] = 'granted';
-  isLocationOn = true;
+  /** Called as the sensors start. Throw to refuse. */
+  onStartSampling: () => Promise<void> | void = () => undefined;
   batteryLevel: number | null = 0.8;
   /** Null while the sensors are off. */
   rateHz: number | null = null;
@@ -138,7 +139,7 @@ export class FakePhone {
       prepareSession: nothing,
       setSampleListener: (listener) => (this.listener = listener),
       startSampling: async (rateHz) => {
-        if (!this.isLocationOn) throw new LocationOffError();
+        await this.onStartSampling();
         this.rateHz = rateHz;
       },
       setMotionRate: async (rateHz) => void (this.rateHz = rateHz),

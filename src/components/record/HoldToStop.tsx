@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { haptics } from '../../device/haptics';
@@ -21,6 +21,12 @@ export function HoldToStop({ onStop, onTap }: HoldToStopProps): ReactElement {
   const { t } = useTranslation();
   const [isHeld, setIsHeld] = useState(false);
   const [scaleX] = useState(() => new Animated.Value(0));
+  const wasHeldThrough = useRef(false);
+  const onHeldThrough = useEffectEvent(() => {
+    wasHeldThrough.current = true;
+    setIsHeld(false);
+    onStop();
+  });
   useEffect(() => {
     Animated.timing(scaleX, {
       toValue: isHeld ? 1 : 0,
@@ -29,19 +35,24 @@ export function HoldToStop({ onStop, onTap }: HoldToStopProps): ReactElement {
       useNativeDriver: Platform.OS !== 'web',
     }).start();
     if (!isHeld) return;
-    const timer = setInterval(haptics.tick, TICK_MS);
-    return () => clearInterval(timer);
+    const ticks = setInterval(haptics.tick, TICK_MS);
+    // Not `onLongPress`, which gives up when the finger moves 10 points, as a glove on a chairlift does.
+    const hold = setTimeout(onHeldThrough, HOLD_MS);
+    return () => {
+      clearInterval(ticks);
+      clearTimeout(hold);
+    };
   }, [isHeld, scaleX]);
 
   function onPress({ nativeEvent }: GestureResponderEvent): void {
     // A browser has no accessibility actions: there, a press that no pointer made has a click count of 0.
     if ('detail' in nativeEvent && nativeEvent.detail === 0) onStop();
-    else onTap();
+    else if (!wasHeldThrough.current) onTap();
   }
 
-  function onHeld(): void {
-    setIsHeld(false);
-    onStop();
+  function onPressIn(): void {
+    wasHeldThrough.current = false;
+    setIsHeld(true);
   }
 
   return (
@@ -51,12 +62,11 @@ export function HoldToStop({ onStop, onTap }: HoldToStopProps): ReactElement {
       aria-label={t('record.stop')}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onStop}
+      onAccessibilityTap={onStop}
       style={styles.button}
-      delayLongPress={HOLD_MS}
-      onPressIn={() => setIsHeld(true)}
+      onPressIn={onPressIn}
       onPressOut={() => setIsHeld(false)}
       onPress={onPress}
-      onLongPress={onHeld}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.sweep, { transform: [{ scaleX }] }]} />
       <Icon name="stop" size={20} tone="page" />

@@ -1,9 +1,8 @@
-import type { Fix } from '@ski/engine';
+import { usableFix, type Fix } from '@ski/engine';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
-import { USABLE_H_ACC_M } from '../../recorder/signals';
 import { RADIUS, SPACE, themedStyles, type Palette } from '../../theme';
 import { Icon, Text, type IconName } from '../common';
 
@@ -36,7 +35,7 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
 function gpsGrade(fix: Fix | null): keyof typeof GPS_TONES {
   if (!fix) return 'searching';
   if (fix.hAccM === null) return 'unknown';
-  return fix.hAccM < GOOD_H_ACC_M ? 'good' : fix.hAccM <= USABLE_H_ACC_M ? 'fair' : 'poor';
+  return fix.hAccM < GOOD_H_ACC_M ? 'good' : usableFix(fix) ? 'fair' : 'poor';
 }
 
 export function GpsPill({ fix }: { fix: Fix | null }): ReactElement {
