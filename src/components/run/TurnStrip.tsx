@@ -46,7 +46,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
     const isNumbered = hasRoom || ((turn.index - start) % 2 === 1 && turn.index < lastIndex);
     const ink = { tone: isBest ? 'ink' : 'inkSoft', isBold: isBest } as const;
     return (
-      <G key={turn.index}>
+      <G key={turn.index - start}>
         <Rect
           {...bar}
           fill={isBest ? palette.brand : palette.muted}

@@ -1,6 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { gFor, paperRun, paperTurns } from '../../../tests/support/paperRuns';
-import { showRunDetail } from '../../../tests/support/showRunDetail';
+import { PHONE_LAYOUT, RunDetailAlone } from '../../../tests/support/RunDetailAlone';
 import * as plot from '../../components/charts/plot';
 import * as mapLines from '../../components/map/lines';
 import { appDatabase } from '../../db/appDatabase';
@@ -12,7 +12,9 @@ let runCount = 0;
 async function show(run) {
   const id = `run-${runCount++}`;
   await appDatabase.write((db) => insertRun(db, { ...run, id, sessionId: 'day' }));
-  await showRunDetail(id);
+  render(<RunDetailAlone runId={id} />);
+  const map = await screen.findByTestId('route-map', {}, { timeout: 30_000 });
+  for (const view of [...screen.getAllByRole('img'), map]) fireEvent(view, 'layout', PHONE_LAYOUT);
 }
 
 const runOf = (points) => paperRun(paperTurns(points.map(gFor)));

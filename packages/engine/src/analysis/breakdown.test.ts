@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { gFor, paperRun, paperTurns } from '../../../../tests/support/paperRuns';
 import { explainRun } from './explainRun';
