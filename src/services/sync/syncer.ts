@@ -56,13 +56,16 @@ export function createSyncer(parts: SyncerParts): Syncer {
     const left: Task[] = [];
     let hasProgressed = false;
     let isHalted = false;
+    // A long backlog that got somewhere before the signal or the rate limit ran out goes on a minute later.
+    const putOff = (task: Task): void =>
+      void left.push(postponed(isHalted && hasProgressed ? { ...task, failureCount: 0 } : task, Date.now()));
+
     for (const task of tasks) {
       const account = await database.read((db) => getSignedInAccount(db, accountId));
       if (!account || !canSync() || waitMs(task, startedAt) > 0) {
         left.push(task);
       } else if (isHalted) {
-        // A long backlog that meets the rate limit goes on a minute later.
-        left.push(postponed(hasProgressed ? { ...task, failureCount: 0 } : task, Date.now()));
+        putOff(task);
       } else {
         try {
           // A rider who asked to be hidden gets no new entry on a board until the server knows.
@@ -73,7 +76,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
         } catch (error) {
           if (!(error instanceof ApiError)) reportError(error);
           isHalted = isOutage(error);
-          left.push(postponed({ ...task, failedAt: Date.now() }, Date.now()));
+          putOff({ ...task, failedAt: Date.now() });
         }
       }
     }

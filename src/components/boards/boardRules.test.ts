@@ -1,0 +1,34 @@
+import type { BoardQuery, ProfileFields } from '@ski/contract';
+import { expect, test } from 'vitest';
+import { joinPages, periodKeys, whyAbsent } from './boardRules';
+
+const NOW = new Date(2025, 0, 1, 0, 30).getTime();
+
+test('the periods on offer go back from today, one by one', () => {
+  expect(periodKeys('season', NOW).slice(0, 2)).toEqual(['2024/25', '2023/24']);
+  const days = periodKeys('day', NOW);
+  expect([days[0], days[1], days.at(-1), new Set(days).size]).toEqual(['2025-01-01', '2024-12-31', '2024-01-02', 366]);
+});
+
+test('a rider who moved onto the next page between two requests is listed once', () => {
+  const page = (...ids: string[]) => ({
+    rows: ids.map((profileId) => ({ profileId, rank: 1, displayName: '', value: 1, resort: null })),
+    own: null,
+    nextCursor: null,
+  });
+  expect(joinPages([page('a', 'b'), page('b', 'c')]).map((row) => row.profileId)).toEqual(['a', 'b', 'c']);
+});
+
+test.each<[string, Partial<ProfileFields>, Partial<BoardQuery>]>([
+  ['hidden', { publicOnBoards: false }, { ageGroup: '60+' }],
+  ['noBirthYear', { birthYear: null }, { ageGroup: '30-44' }],
+  ['otherAgeGroup', { birthYear: 1996 }, { ageGroup: '30-44' }],
+  ['noScore', { birthYear: 1995 }, { ageGroup: '30-44', country: 'CH' }],
+  ['noCountry', { country: null }, { country: 'FR' }],
+  ['otherCountry', {}, { country: 'FR' }],
+  ['noRun', { birthYear: null, country: null }, { metric: 'vertical' }],
+])('a missing row is explained as %s for %o on %o', (absence, profile, query) => {
+  const rider = { displayName: 'Ada', birthYear: 1990, country: 'CH', units: 'metric', publicOnBoards: true } as const;
+  const board = { metric: 'grank', period: 'season', periodKey: '2024/25' } as const;
+  expect(whyAbsent({ ...rider, ...profile }, { ...board, ...query }, NOW)).toBe(absence);
+});

@@ -1,0 +1,149 @@
+import {
+  resortAt,
+  type Account,
+  type BestTrack,
+  type BoardPage,
+  type RejectionReason,
+  type Resort,
+  type ResortSummary,
+  type RidersApi,
+  type RunUpload,
+  type SignedInWithCode,
+} from '@ski/contract';
+import { ApiError, type ApiErrorCode } from './ridersApiError';
+import type { RidersApiFor } from './ridersApiHttp';
+
+export interface Call {
+  name: keyof RidersApi;
+  args: unknown[];
+}
+
+/** What the stand-in answers. Change it at any time. */
+export interface Script {
+  resorts: Resort[];
+  board: BoardPage;
+  bestTracks: BestTrack[];
+  reject?: (run: RunUpload) => RejectionReason | undefined;
+  /** The call fails, and has no effect. */
+  fail?: (call: Call) => ApiErrorCode | undefined;
+  /** The call has had its effect, and its answer waits for this. */
+  delay?: (call: Call) => Promise<unknown> | undefined;
+}
+
+interface Rider {
+  account: Account;
+  password: string;
+  recoveryCode: string;
+  /** Null marks a deletion. */
+  runs: Map<string, { change: number; run: RunUpload | null }>;
+}
+
+export interface MemoryRidersApi {
+  apiFor: RidersApiFor;
+  script: Script;
+  /** Every call so far, in order. */
+  calls: Call[];
+  riders: Map<string, Rider>;
+  revokeTokens(): void;
+}
+
+const PAGE_SIZE = 2;
+
+function refuse(code: ApiErrorCode): never {
+  throw new ApiError(code);
+}
+
+/** A stand-in for the server, for tests: it accepts runs, has canned boards, and can reject, fail or delay. */
+export function createMemoryRidersApi(): MemoryRidersApi {
+  const script: Script = { resorts: [], board: { rows: [], own: null, nextCursor: null }, bestTracks: [] };
+  const calls: Call[] = [];
+  const riders = new Map<string, Rider>();
+  const emailsByToken = new Map<string | null, string>();
+  let serial = 0;
+
+  function signedIn({ account, recoveryCode }: Rider): SignedInWithCode {
+    const token = `token-${++serial}`;
+    emailsByToken.set(token, account.email);
+    return { token, account, recoveryCode };
+  }
+
+  function resortOf({ points: [start] }: RunUpload): ResortSummary | null {
+    return resortAt(script.resorts, start);
+  }
+
+  function answersFor(token: string | null): RidersApi {
+    const me = (): Rider => riders.get(emailsByToken.get(token) ?? '') ?? refuse('unauthorized');
+    const store = (id: string, run: RunUpload | null): void => void me().runs.set(id, { change: ++serial, run });
+    return {
+      async signUp({ email, password, profile }) {
+        if (riders.has(email)) refuse('emailTaken');
+        const account = { id: `account-${++serial}`, email, profile };
+        const rider = { account, password, recoveryCode: `code-${serial}`, runs: new Map() };
+        riders.set(email, rider);
+        return signedIn(rider);
+      },
+      async signIn({ email, password }) {
+        const rider = riders.get(email);
+        return rider?.password === password ? signedIn(rider) : refuse('wrongCredentials');
+      },
+      async resetPassword({ email, recoveryCode, password }) {
+        const rider = riders.get(email);
+        if (rider?.recoveryCode !== recoveryCode) refuse('wrongCredentials');
+        return signedIn(Object.assign(rider, { password, recoveryCode: `code-${++serial}` }));
+      },
+      signOut: async () => void emailsByToken.delete(token),
+      getAccount: async () => me().account,
+      putProfile: async (profile) => (me().account = { ...me().account, profile }),
+      deleteAccount: async () => void riders.delete(me().account.email),
+
+      async uploadRun(run) {
+        const stored = me().runs.get(run.id);
+        if (stored?.run === null) return { status: 'deleted' };
+        const reason = script.reject?.(run);
+        if (reason) return { status: 'rejected', reason, detail: reason };
+        if (!stored) store(run.id, run);
+        return { status: 'accepted', resort: resortOf(run) };
+      },
+      renameRun: async (id, name) => store(id, { ...(me().runs.get(id)?.run ?? refuse('notFound')), name }),
+      deleteRun: async (id) => store(id, null),
+      async getRunChanges(cursor) {
+        const waiting = [...me().runs].filter(([, { change }]) => change > cursor);
+        const page = waiting.sort(([, a], [, b]) => a.change - b.change).slice(0, PAGE_SIZE);
+        return {
+          runs: page.flatMap(([, { run }]) => (run ? [{ run, resort: resortOf(run) }] : [])),
+          deletedRunIds: page.flatMap(([id, { run }]) => (run ? [] : [id])),
+          cursor: page.at(-1)?.[1].change ?? cursor,
+          hasMore: waiting.length > page.length,
+        };
+      },
+
+      resolveResort: async (position) => resortAt(script.resorts, position),
+      searchResorts: async (text) =>
+        script.resorts.filter(({ name }) => name.toLowerCase().includes(text.toLowerCase())),
+      getBoard: async () => me() && script.board,
+      getBestTracks: async (resortId) => ({
+        resort: script.resorts.find(({ id }) => id === resortId) ?? refuse('notFound'),
+        tracks: script.bestTracks,
+      }),
+      getRiderBestTrack: async (_resortId, profileId) =>
+        script.bestTracks.find((track) => track.profileId === profileId) ?? null,
+    };
+  }
+
+  const apiFor: RidersApiFor = (token) =>
+    new Proxy(answersFor(token), {
+      get:
+        (answers, name: keyof RidersApi) =>
+        async (...args: unknown[]) => {
+          const call = { name, args };
+          calls.push(call);
+          const failure = script.fail?.(call);
+          if (failure) refuse(failure);
+          const answer: unknown = await Reflect.apply(answers[name], undefined, args);
+          await script.delay?.(call);
+          return answer;
+        },
+    });
+
+  return { apiFor, script, calls, riders, revokeTokens: () => emailsByToken.clear() };
+}

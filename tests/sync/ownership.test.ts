@@ -1,0 +1,141 @@
+import { expect, test, vi } from 'vitest';
+import { listResorts, rememberResort } from '../../src/db/resorts';
+import { adoptUnownedRuns, clearUnownedRides } from '../../src/db/syncAccounts';
+import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
+import { callNames, createPhone, holdAnswer, runsOnServer, signedInPhone, type Phone } from './phone';
+import { resortAround } from './resorts';
+
+const BEA = 'bea@example.com';
+
+async function adopt(phone: Phone) {
+  const account = await phone.account();
+  await phone.database.write((db) => adoptUnownedRuns(db, account!.id));
+  await phone.settle();
+}
+
+const deleteAccount = async (phone: Phone) => phone.cloud.deleteAccount((await phone.account())!.id);
+
+test('runs recorded signed out are sent only once the rider adopts them', async () => {
+  const server = createMemoryRidersApi();
+  const phone = await createPhone(server.apiFor);
+  await phone.record();
+  await phone.signUp();
+  expect([await phone.states(), runsOnServer(server)]).toEqual([['local'], []]);
+  await adopt(phone);
+  expect(await phone.states()).toEqual(['synced']);
+});
+
+test("one account's unsent runs wait for it, and never go to the next", async () => {
+  const { server, phone } = await signedInPhone();
+  phone.isOnline = false;
+  const id = await phone.record();
+  await phone.cloud.signOut();
+  phone.isOnline = true;
+  await phone.signUp(BEA);
+  await adopt(phone);
+  expect(callNames(server)).not.toContain('uploadRun');
+
+  await phone.signIn();
+  expect([runsOnServer(server), runsOnServer(server, BEA)]).toMatchObject([[{ id }], []]);
+});
+
+test('a change of account in the middle of a pass sends nothing more, to either', async () => {
+  const { server, phone } = await signedInPhone();
+  phone.isOnline = false;
+  await phone.record();
+  await phone.record();
+  phone.isOnline = true;
+  const held = holdAnswer(server, 'uploadRun');
+  void phone.cloud.syncNow();
+  const release = await held;
+  await phone.cloud.signOut();
+  const signedUp = phone.signUp(BEA);
+  await vi.waitUntil(async () => (await phone.account())?.email === BEA);
+  release();
+  await signedUp;
+  expect(await phone.states()).toEqual(['synced', 'queued']);
+  expect(runsOnServer(server, BEA)).toEqual([]);
+});
+
+test('signing out works with no server, and leaves no token on the phone', async () => {
+  const { server, phone } = await signedInPhone();
+  server.script.fail = () => 'unreachable';
+  await phone.cloud.signOut();
+  expect([await phone.account(), phone.keychain.size]).toEqual([null, 0]);
+});
+
+test('after a 401 the phone keeps its runs, stops asking, and sends them after the next sign-in', async () => {
+  const { server, phone } = await signedInPhone();
+  server.revokeTokens();
+  await phone.record();
+  await phone.settle();
+  await phone.record();
+  await phone.cloud.syncNow();
+  expect(await phone.account()).toMatchObject({ state: 'expired' });
+  expect(server.calls).toHaveLength(1);
+
+  await phone.signIn();
+  expect(await phone.states()).toEqual(['synced', 'synced']);
+});
+
+test('a late 401 for an old token does not end the session that replaced it', async () => {
+  const { server, phone } = await signedInPhone();
+  const { id } = (await phone.account())!;
+  const late = phone.cloud.callAs(id, async (api) => {
+    server.revokeTokens();
+    await phone.signIn();
+    return api.getAccount();
+  });
+  await expect(late).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await phone.account()).toMatchObject({ state: 'signedIn' });
+});
+
+test('a keychain that cannot be read is not taken for a sign-out', async () => {
+  const { phone } = await signedInPhone();
+  vi.spyOn(phone.keychain, 'get').mockImplementationOnce(() => {
+    throw new Error('The phone is locked.');
+  });
+  await phone.record();
+  await phone.settle();
+  expect(phone.faults.splice(0)).toHaveLength(1);
+  await phone.cloud.syncNow();
+  expect(await phone.states()).toEqual(['synced']);
+});
+
+test("a deleted account's runs become local, even one in flight, and a new account can adopt them", async () => {
+  const { server, phone } = await signedInPhone();
+  await phone.record();
+  await phone.settle();
+  const held = holdAnswer(server, 'uploadRun');
+  await phone.record();
+  const release = await held;
+  await deleteAccount(phone);
+  release();
+  await phone.settle();
+  expect([await phone.states(), server.riders.size, phone.keychain.size]).toEqual([['local', 'local'], 0, 0]);
+
+  await phone.signUp(BEA);
+  await adopt(phone);
+  expect(runsOnServer(server, BEA)).toHaveLength(2);
+});
+
+test('a deletion of the account that fails changes nothing', async () => {
+  const { server, phone } = await signedInPhone();
+  await phone.record();
+  await phone.settle();
+  server.script.fail = () => 'unreachable';
+  await expect(deleteAccount(phone)).rejects.toMatchObject({ code: 'unreachable' });
+  expect([await phone.account(), await phone.states()]).toMatchObject([{ state: 'signedIn' }, ['synced']]);
+});
+
+test("clearing the phone erases the rides and their resorts, but not another account's runs", async () => {
+  const { phone } = await signedInPhone();
+  const adasRun = await phone.record();
+  await phone.signUp(BEA);
+  await phone.database.write((db) => rememberResort(db, resortAround({ lat: 46.8, lon: 9.8 })));
+  await phone.record();
+  await deleteAccount(phone);
+  await phone.database.write(clearUnownedRides);
+  expect(await phone.runs()).toMatchObject([{ id: adasRun }]);
+  expect(await phone.database.read(listResorts)).toEqual([]);
+});
