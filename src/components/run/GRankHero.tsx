@@ -63,7 +63,13 @@ export function GRankHero({ run, deltas, rival }: RunReport): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  hero: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACE.sm },
+  hero: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
   standing: { flexShrink: 1, alignItems: 'flex-start', gap: SPACE.xs, paddingBottom: SPACE.sm },
   delta: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
   award: {
@@ -76,7 +82,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.award,
   },
-  points: { minWidth: 34, textAlign: 'right' },
+  points: { flexShrink: 0, minWidth: 34, textAlign: 'right' },
   shrinks: { flexShrink: 1 },
-  first: { maxWidth: 130, textAlign: 'right' },
+  first: { maxWidth: 130 },
 }));
