@@ -1,125 +1,92 @@
-import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+import { vectors, type Vectors } from './vectors';
 
+/** Turns are found at 10 Hz, whatever the phone's rate. Averaging down to it removes most of the shaking. */
 export const FRAME_MS = 100;
 export const FRAME_S = FRAME_MS / 1000;
-/** A longer silence is a gap: a whole turn could hide in it. */
-const MAX_STEP_MS = 600;
 
+/** A stretch of motion as means over even frames, in ground axes: those that its attitude refers to. */
 export interface Frames {
+  /** The middle of the first frame. */
   startT: number;
-  force: [Float64Array, Float64Array, Float64Array];
-  rate: [Float64Array, Float64Array, Float64Array];
+  forceMs2: Vectors;
+  rateRadS: Vectors;
+  /** At the middle of each frame: w, x, y, z in turn. */
+  attitudes: Float64Array;
 }
 
-export interface RunMotion {
-  stretches: Frames[];
-  sampleCount: number;
-  usesAttitude: boolean;
-}
+/** Rotates every sample by its attitude. The quaternion products are written out, as this loop sees every sample. */
+export function toFrames(rows: MotionBatch): Frames {
+  // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
+  const originT = Math.floor(rows[0] / FRAME_MS) * FRAME_MS;
+  const count = Math.max(1, Math.ceil((rows[rows.length - MOTION_STRIDE] - originT) / FRAME_MS));
+  const forceMs2 = vectors(count);
+  const rateRadS = vectors(count);
+  const attitudes = new Float64Array(4 * count);
+  const [forceX, forceY, forceZ] = forceMs2;
+  const [rateX, rateY, rateZ] = rateRadS;
 
-export function toFrames(batches: readonly MotionBatch[], startT: number, endT: number): RunMotion {
-  let sampleCount = 0;
-  let attitudeCount = 0;
-  for (const batch of batches) {
-    for (let i = 0; i < batch.length; i += MOTION_STRIDE) {
-      if (!(batch[i] >= startT && batch[i] <= endT)) continue;
-      sampleCount++;
-      if (batch[i + MOTION_QUAT] === batch[i + MOTION_QUAT]) attitudeCount++;
+  let lastW = rows[MOTION_QUAT];
+  let lastX = rows[MOTION_QUAT + 1];
+  let lastY = rows[MOTION_QUAT + 2];
+  let lastZ = rows[MOTION_QUAT + 3];
+  let lastFx = 0;
+  let lastFy = 0;
+  let lastFz = 0;
+  let from = (rows[0] - originT) / FRAME_MS;
+  let frame = 0;
+  let posed = 0;
+  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
+    const ax = rows[i + MOTION_ACC];
+    const ay = rows[i + MOTION_ACC + 1];
+    const az = rows[i + MOTION_ACC + 2];
+    const w = rows[i + MOTION_QUAT];
+    const x = rows[i + MOTION_QUAT + 1];
+    const y = rows[i + MOTION_QUAT + 2];
+    const z = rows[i + MOTION_QUAT + 3];
+
+    const cx = y * az - z * ay;
+    const cy = z * ax - x * az;
+    const cz = x * ay - y * ax;
+    // Half the rotated force, ready to be averaged with the sample before.
+    const fx = ax / 2 + w * cx + y * cz - z * cy;
+    const fy = ay / 2 + w * cy + z * cx - x * cz;
+    const fz = az / 2 + w * cz + x * cy - y * cx;
+
+    const to = (rows[i] - originT) / FRAME_MS;
+    // The turn since the last sample. An attitude and its negative are the same, hence the sign.
+    const sign = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? -1 : 1;
+    const toRate = (2 * sign) / ((to - from) * FRAME_S);
+    const rx = toRate * (x * lastW - w * lastX - y * lastZ + z * lastY);
+    const ry = toRate * (y * lastW - w * lastY - z * lastX + x * lastZ);
+    const rz = toRate * (z * lastW - w * lastZ - x * lastY + y * lastX);
+
+    for (const isLast = i + MOTION_STRIDE === end; posed + 0.5 <= to || (isLast && posed < count); posed++) {
+      const before = posed + 0.5 > from && posed + 0.5 < to ? (to - posed - 0.5) / (to - from) : 0;
+      attitudes[4 * posed] = w + before * (sign * lastW - w);
+      attitudes[4 * posed + 1] = x + before * (sign * lastX - x);
+      attitudes[4 * posed + 2] = y + before * (sign * lastY - y);
+      attitudes[4 * posed + 3] = z + before * (sign * lastZ - z);
     }
-  }
-  const usesAttitude = attitudeCount > 0.9 * sampleCount;
-  const originT = Math.floor(startT / FRAME_MS) * FRAME_MS;
-  const count = Math.ceil((endT - originT) / FRAME_MS) + 1;
-  const channels = [0, 1, 2, 3, 4, 5].map(() => new Float64Array(count));
-  const [fx, fy, fz, rx, ry, rz] = channels;
-  const spans: [number, number][] = [];
-  let lastT = -Infinity;
-  let firstT = 0;
-  let [qw, qx, qy, qz] = [1, 0, 0, 0];
-  let [pfx, pfy, pfz, pgx, pgy, pgz] = [0, 0, 0, 0, 0, 0];
-  for (const batch of batches) {
-    for (let i = 0; i < batch.length; i += MOTION_STRIDE) {
-      const t = batch[i];
-      if (!(t > lastT && t >= startT && t <= endT)) continue;
-      const ax = batch[i + MOTION_ACC];
-      const ay = batch[i + MOTION_ACC + 1];
-      const az = batch[i + MOTION_ACC + 2];
-      if (!(ax * ax + ay * ay + az * az < 1e5)) continue;
-      const joined = t - lastT <= MAX_STEP_MS;
-      const dt = joined ? (t - lastT) / 1000 : 0;
-      let w, x, y, z;
-      if (usesAttitude) {
-        w = batch[i + MOTION_QUAT];
-        x = batch[i + MOTION_QUAT + 1];
-        y = batch[i + MOTION_QUAT + 2];
-        z = batch[i + MOTION_QUAT + 3];
-      } else {
-        const gx = batch[i + MOTION_GYRO];
-        const gy = batch[i + MOTION_GYRO + 1];
-        const gz = batch[i + MOTION_GYRO + 2];
-        if (!(gx * gx + gy * gy + gz * gz < 1e4)) continue;
-        const hx = ((gx + pgx) * dt) / 4;
-        const hy = ((gy + pgy) * dt) / 4;
-        const hz = ((gz + pgz) * dt) / 4;
-        const c = 1 - (hx * hx + hy * hy + hz * hz) / 3;
-        w = qw * c - qx * hx - qy * hy - qz * hz;
-        x = qx * c + qw * hx + qy * hz - qz * hy;
-        y = qy * c + qw * hy + qz * hx - qx * hz;
-        z = qz * c + qw * hz + qx * hy - qy * hx;
-        pgx = gx;
-        pgy = gy;
-        pgz = gz;
-      }
-      const norm = Math.sqrt(w * w + x * x + y * y + z * z);
-      if (!(norm > 0.5 && norm < 10)) continue;
-      w /= norm;
-      x /= norm;
-      y /= norm;
-      z /= norm;
-      const tx = 2 * (y * az - z * ay);
-      const ty = 2 * (z * ax - x * az);
-      const tz = 2 * (x * ay - y * ax);
-      const wx = ax + w * tx + y * tz - z * ty;
-      const wy = ay + w * ty + z * tx - x * tz;
-      const wz = az + w * tz + x * ty - y * tx;
-      if (joined) {
-        const k = (w * qw + x * qx + y * qy + z * qz < 0 ? -2 : 2) / dt;
-        const ox = k * (x * qw - w * qx - y * qz + z * qy);
-        const oy = k * (y * qw - w * qy - z * qx + x * qz);
-        const oz = k * (z * qw - w * qz - x * qy + y * qx);
-        const to = (t - originT) / FRAME_MS;
-        for (let from = (lastT - originT) / FRAME_MS; from < to;) {
-          const frame = Math.floor(from);
-          const share = (to < frame + 1 ? to : frame + 1) - from;
-          fx[frame] += (share * (wx + pfx)) / 2;
-          fy[frame] += (share * (wy + pfy)) / 2;
-          fz[frame] += (share * (wz + pfz)) / 2;
-          rx[frame] += share * ox;
-          ry[frame] += share * oy;
-          rz[frame] += share * oz;
-          from = frame + 1;
-        }
-      } else {
-        if (lastT > -Infinity) spans.push([firstT, lastT]);
-        firstT = t;
-      }
-      lastT = t;
-      qw = w;
-      qx = x;
-      qy = y;
-      qz = z;
-      pfx = wx;
-      pfy = wy;
-      pfz = wz;
+    while (from < to) {
+      if (from >= frame + 1) frame++;
+      const until = to < frame + 1 ? to : frame + 1;
+      const share = until - from;
+      forceX[frame] += share * (fx + lastFx);
+      forceY[frame] += share * (fy + lastFy);
+      forceZ[frame] += share * (fz + lastFz);
+      rateX[frame] += share * rx;
+      rateY[frame] += share * ry;
+      rateZ[frame] += share * rz;
+      from = until;
     }
+    lastW = w;
+    lastX = x;
+    lastY = y;
+    lastZ = z;
+    lastFx = fx;
+    lastFy = fy;
+    lastFz = fz;
   }
-  if (lastT > -Infinity) spans.push([firstT, lastT]);
-  const stretches = spans
-    .map(([a, b]) => {
-      const first = Math.ceil((a - originT) / FRAME_MS);
-      const [c0, c1, c2, c3, c4, c5] = channels.map((c) => c.subarray(first, Math.floor((b - originT) / FRAME_MS)));
-      return { startT: originT + (first + 0.5) * FRAME_MS, force: [c0, c1, c2], rate: [c3, c4, c5] } as Frames;
-    })
-    .filter((s) => s.force[0].length > 10);
-  return { stretches, sampleCount, usesAttitude };
+  return { startT: originT + FRAME_MS / 2, forceMs2, rateRadS, attitudes };
 }

@@ -4,21 +4,72 @@ import { MOTION_STRIDE, type MotionBatch } from '../samples';
 export interface MotionBuffer {
   add(batch: MotionBatch): void;
   forgetBefore(t: number): void;
-  /** The batches held, oldest first. */
+  /** A copy of the samples from `startT` to `endT`, in time order. */
+  between(startT: number, endT: number): MotionBatch;
   batches(): readonly MotionBatch[];
 }
 
+const FIRST_SWEEP_BATCHES = 16;
+
+/** Looks at both ends, so that one wild timestamp cannot hide a batch. */
+function reaches(batch: MotionBatch, t: number): boolean {
+  const last = batch.length - MOTION_STRIDE;
+  return batch[last] >= t || batch[last - MOTION_STRIDE] >= t || batch[0] >= t;
+}
+
+function sortByTime(rows: MotionBatch): MotionBatch {
+  const offsets = Array.from({ length: rows.length / MOTION_STRIDE }, (_, row) => row * MOTION_STRIDE);
+  const sorted = new Float64Array(rows.length);
+  offsets
+    .sort((a, b) => rows[a] - rows[b] || a - b)
+    .forEach((offset, row) => sorted.set(rows.subarray(offset, offset + MOTION_STRIDE), row * MOTION_STRIDE));
+  return sorted;
+}
+
 export function createMotionBuffer(): MotionBuffer {
-  const held: MotionBatch[] = [];
+  let held: MotionBatch[] = [];
+  let sweepAtBatches = FIRST_SWEEP_BATCHES;
+
   return {
     add(batch) {
-      if (batch.length >= MOTION_STRIDE) held.push(batch);
+      if (batch.length > 0) held.push(batch);
     },
+
     forgetBefore(t) {
-      let stale = 0;
-      while (stale < held.length && !(held[stale][held[stale].length - MOTION_STRIDE] >= t)) stale++;
-      if (stale > 0) held.splice(0, stale);
+      // Sweeping only once the list has doubled keeps the cost per batch constant.
+      if (held.length < sweepAtBatches) return;
+      held = held.filter((batch) => reaches(batch, t));
+      sweepAtBatches = Math.max(FIRST_SWEEP_BATCHES, 2 * held.length);
     },
+
     batches: () => held,
+
+    between(startT, endT) {
+      const pieces: MotionBatch[] = [];
+      let length = 0;
+      let lastT = -Infinity;
+      let isOrdered = true;
+      for (const batch of held) {
+        const end = batch.length;
+        for (let i = 0; i < end; i += MOTION_STRIDE) {
+          const from = i;
+          for (let t = batch[i]; t >= startT && t <= endT; t = batch[i]) {
+            if (t < lastT) isOrdered = false;
+            lastT = t;
+            i += MOTION_STRIDE;
+            if (i === end) break;
+          }
+          if (i > from) pieces.push(i - from === end ? batch : batch.subarray(from, i));
+          length += i - from;
+        }
+      }
+      const rows = new Float64Array(length);
+      let offset = 0;
+      for (const piece of pieces) {
+        rows.set(piece, offset);
+        offset += piece.length;
+      }
+      return isOrdered ? rows : sortByTime(rows);
+    },
   };
 }

@@ -1,85 +1,100 @@
-import { bellSum, lowPass } from '../motion/filters';
-import { FRAME_MS, FRAME_S, toFrames } from '../motion/frames';
-import type { TrackPoint, Turn } from '../results';
-import { STANDARD_GRAVITY_MS2, type MotionBatch } from '../samples';
-import { bestWindow, MAX_TURN_MS, MIN_PEAK_LAT_G, MIN_TURN_MS, turnScores, WINDOW_TURNS } from '../score';
-import type { RunTurns, TurnSignals } from './turnTracker';
+import { FRAME_MS, toFrames } from '../motion/frames';
+import { integrateGyroscope } from '../motion/integrateGyroscope';
+import { MAX_STEP_MS, usableMotion } from '../motion/stretches';
+import type { LateralTrace, MotionQuality, NoGRankReason, SkippedTurns, Turn } from '../results';
+import { MOTION_STRIDE, type MotionBatch } from '../samples';
+import { bestWindow, bestWindowTurns, MAX_TURN_MS, MIN_PEAK_LAT_G, MIN_TURN_MS, turnScores } from '../score';
+import { TURN_SETTINGS, type TurnSettings } from './settings';
+import { findStretchTurns, type RunSpan, type SeenTurn, type StretchSignals } from './stretchTurns';
 
-export function findRunTurns(
-  batches: readonly MotionBatch[],
-  startT: number,
-  endT: number,
-  _points: readonly TrackPoint[],
-): RunTurns {
-  const motion = toFrames(batches, startT, endT);
-  const turns: Turn[] = [];
-  const signals: TurnSignals[] = [];
-  const skippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };
-  for (const frames of motion.stretches) {
-    const [fx, fy] = frames.force.map((channel) => lowPass(channel, FRAME_S));
-    const rate = lowPass(frames.rate[2], FRAME_S);
-    const nx = bellSum(
-      fx.map((f, i) => f * rate[i]),
-      40,
-    );
-    const ny = bellSum(
-      fy.map((f, i) => f * rate[i]),
-      40,
-    );
-    const latG = Array.from(
-      fx,
-      (f, i) => (f * nx[i] + fy[i] * ny[i]) / (Math.hypot(nx[i], ny[i]) || 1) / STANDARD_GRAVITY_MS2,
-    );
-    signals.push({
-      startT: frames.startT,
-      stepMs: FRAME_MS,
-      latG,
-      headingRateDegS: Array.from(rate, (r) => (r * 180) / Math.PI),
-    });
-    for (let from = 0, i = 1; i <= rate.length; i++) {
-      if (i < rate.length && rate[i] > 0 === rate[from] > 0) continue;
-      const angleDeg = (Math.abs(rate.subarray(from, i).reduce((a, b) => a + b)) * FRAME_S * 180) / Math.PI;
-      const peakLatG = Number(Math.max(...latG.slice(from, i).map(Math.abs)).toFixed(3));
-      const durationMs = (i - from) * FRAME_MS;
-      const t = frames.startT + (from - 0.5) * FRAME_MS;
-      if (angleDeg > 12) {
-        if (durationMs > MAX_TURN_MS) skippedTurns.tooLong++;
-        else if (durationMs < MIN_TURN_MS) skippedTurns.tooShort++;
-        else if (peakLatG < MIN_PEAK_LAT_G) skippedTurns.tooGentle++;
-        else
-          turns.push({
-            index: turns.length,
-            startT: t,
-            endT: t + durationMs,
-            direction: rate[from] > 0 ? 'left' : 'right',
-            peakLatG,
-            durationMs,
-            angleDeg: Math.round(angleDeg),
-            score: 0,
-          });
-      }
-      from = i;
+/** With gaps over this share of a run, they and not the riding are why it has too few turns. */
+const GAPPY_SHARE = 0.25;
+
+export interface RunTurns {
+  turns: Turn[];
+  gRank: number | null;
+  bestWindowStartTurn: number | null;
+  bestWindowTrace: LateralTrace | null;
+  quality: MotionQuality;
+  signals: StretchSignals[];
+}
+
+function brokenRule({ durationMs, peakLatG }: SeenTurn): keyof SkippedTurns | null {
+  if (peakLatG < MIN_PEAK_LAT_G) return 'tooGentle';
+  if (durationMs > MAX_TURN_MS) return 'tooLong';
+  return durationMs < MIN_TURN_MS ? 'tooShort' : null;
+}
+
+function lastTimeOf(stretch: MotionBatch): number {
+  return stretch[stretch.length - MOTION_STRIDE];
+}
+
+function coverage(
+  stretches: MotionBatch[],
+  run: RunSpan,
+): Pick<MotionQuality, 'motionRateHz' | 'motionGapCount' | 'motionGapMs'> {
+  const gapsMs = [...stretches.map((stretch) => stretch[0]), run.endT]
+    .map((resumedT, i) => resumedT - (i === 0 ? run.startT : lastTimeOf(stretches[i - 1])))
+    .filter((gapMs) => gapMs > MAX_STEP_MS);
+  let steps = 0;
+  let coveredMs = 0;
+  for (const stretch of stretches) {
+    steps += stretch.length / MOTION_STRIDE - 1;
+    coveredMs += lastTimeOf(stretch) - stretch[0];
+  }
+  return {
+    motionRateHz: steps > 0 ? Math.round((10_000 * steps) / coveredMs) / 10 : null,
+    motionGapCount: gapsMs.length,
+    motionGapMs: Math.round(gapsMs.reduce((sumMs, gapMs) => sumMs + gapMs, 0)),
+  };
+}
+
+/** The lateral acceleration over some turns. It reads 0 through a gap. */
+function traceOver(turns: Turn[], signals: StretchSignals[]): LateralTrace {
+  const frameOf = (t: number): number => Math.floor(t / FRAME_MS);
+  const first = frameOf(turns[0].startT);
+  const latG = new Array<number>(frameOf(turns[turns.length - 1].endT) - first + 1).fill(0);
+  for (const stretch of signals) {
+    const offset = first - frameOf(stretch.startT);
+    for (let i = Math.max(0, -offset); i < latG.length && i + offset < stretch.latG.length; i++) {
+      // Adding 0 turns -0, which JSON cannot hold, into 0.
+      latG[i] = Math.round(100 * stretch.latG[i + offset]) / 100 + 0;
     }
   }
-  turnScores(turns).forEach((score, i) => (turns[i].score = score));
-  const best = bestWindow(turns.map((turn) => turn.score));
-  const from = best ? turns[best.startTurn].startT : 0;
-  const to = best ? turns[best.startTurn + WINDOW_TURNS - 1].endT : 0;
-  const latG = signals.flatMap((s) =>
-    s.latG.filter((_, i) => s.startT + i * FRAME_MS >= from && s.startT + i * FRAME_MS <= to),
-  );
+  return { startT: (first + 0.5) * FRAME_MS, stepMs: FRAME_MS, latG };
+}
+
+/** Finds and scores the turns of one run. `rows` holds its motion in time order, and is overwritten. */
+export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSettings = TURN_SETTINGS): RunTurns {
+  const usable = usableMotion(rows);
+  const stretches = usable.stretches.filter((stretch) => lastTimeOf(stretch) - stretch[0] >= MIN_TURN_MS);
+  if (!usable.hasAttitude) stretches.forEach(integrateGyroscope);
+  const found = stretches.map((stretch) => findStretchTurns(toFrames(stretch), run, settings));
+  const signals = found.map((stretch) => stretch.signals);
+
+  const skippedTurns: SkippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };
+  const valid: SeenTurn[] = [];
+  for (const turn of found.flatMap((stretch) => stretch.turns)) {
+    const rule = brokenRule(turn);
+    if (rule) skippedTurns[rule]++;
+    else valid.push(turn);
+  }
+  const scores = turnScores(valid);
+  const turns = valid.map((turn, index): Turn => ({ index, ...turn, score: scores[index] }));
+  const best = bestWindow(scores);
+
+  const covered = coverage(stretches, run);
+  const whyNoGRank = (): NoGRankReason => {
+    if (rows.length === 0) return 'noMotion';
+    if (usable.stretches.length === 0) return 'noGyroscope';
+    return covered.motionGapMs > GAPPY_SHARE * (run.endT - run.startT) ? 'motionGaps' : 'tooFewTurns';
+  };
   return {
     turns,
-    signals,
     gRank: best?.gRank ?? null,
     bestWindowStartTurn: best?.startTurn ?? null,
-    bestWindowTrace: best && { startT: from, stepMs: FRAME_MS, latG: latG.map((g) => Number(g.toFixed(2))) },
-    quality: {
-      motionRateHz: motion.sampleCount ? Math.round((1000 * motion.sampleCount) / (endT - startT)) : null,
-      motionGapCount: Math.max(0, motion.stretches.length - 1),
-      motionGapMs: 0,
-      skippedTurns,
-      noGRankReason: best ? null : !motion.sampleCount ? 'noMotion' : !signals.length ? 'noGyroscope' : 'tooFewTurns',
-    },
+    bestWindowTrace: best && traceOver(bestWindowTurns(turns, best.startTurn), signals),
+    quality: { ...covered, skippedTurns, noGRankReason: best ? null : whyNoGRank() },
+    signals,
   };
 }

@@ -1,20 +1,11 @@
 import { createMotionBuffer } from '../motion/motionBuffer';
-import type { LateralTrace, MotionQuality, TrackPoint, Turn } from '../results';
+import type { LateralTrace, TrackPoint } from '../results';
 import type { MotionBatch } from '../samples';
-import { findRunTurns } from './runTurns';
+import { findRunTurns, type RunTurns } from './runTurns';
 
 /** The whole run's filtered signals at even steps, for plots. Left is positive. */
 export interface TurnSignals extends LateralTrace {
   headingRateDegS: number[];
-}
-
-export interface RunTurns {
-  turns: Turn[];
-  gRank: number | null;
-  bestWindowStartTurn: number | null;
-  bestWindowTrace: LateralTrace | null;
-  quality: MotionQuality;
-  signals: TurnSignals[];
 }
 
 /** Holds recent motion, and finds the turns of a run once its extent is known. */
@@ -23,7 +14,11 @@ export interface TurnTracker {
   /** A run that began at `startT` is open: works through its motion so far, so that finishing it is quick. */
   follow(startT: number): void;
   /** `points` may be empty, where a clip has no fixes. */
-  finishRun(startT: number, endT: number, points: readonly TrackPoint[]): RunTurns;
+  finishRun(
+    startT: number,
+    endT: number,
+    points: readonly TrackPoint[],
+  ): Omit<RunTurns, 'signals'> & { signals: TurnSignals[] };
   /** No run will begin before `t`. */
   forgetBefore(t: number): void;
 }
@@ -34,6 +29,19 @@ export function createTurnTracker(): TurnTracker {
     addMotion: buffer.add,
     forgetBefore: buffer.forgetBefore,
     follow: () => undefined,
-    finishRun: (startT, endT, points) => findRunTurns(buffer.batches(), startT, endT, points),
+    finishRun(startT, endT, points) {
+      const { signals, ...turns } = findRunTurns(buffer.between(startT, endT), { startT, endT, points });
+      return {
+        ...turns,
+        get signals() {
+          return signals.map(({ startT, latG, headingRateRadS }) => ({
+            startT,
+            stepMs: 100,
+            latG: Array.from(latG),
+            headingRateDegS: Array.from(headingRateRadS, (rate) => (rate * 180) / Math.PI),
+          }));
+        },
+      };
+    },
   };
 }

@@ -1,0 +1,32 @@
+import { MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+
+/**
+ * Fills in the attitude of a stretch from its rotation rates alone. The result is relative to how the phone lay at the
+ * first sample, and drifts slowly; `riderMotion` finds the vertical in it. The usual pull towards the accelerometer is
+ * left out on purpose: it takes a rider's lean for level, and so erases the turn.
+ */
+export function integrateGyroscope(rows: MotionBatch): void {
+  let w = 1;
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
+    const before = i === 0 ? 0 : i - MOTION_STRIDE;
+    // Half the angle turned at the mean of the two rates.
+    const scale = (rows[i] - rows[before]) / 4000;
+    const hx = scale * (rows[i + MOTION_GYRO] + rows[before + MOTION_GYRO]);
+    const hy = scale * (rows[i + MOTION_GYRO + 1] + rows[before + MOTION_GYRO + 1]);
+    const hz = scale * (rows[i + MOTION_GYRO + 2] + rows[before + MOTION_GYRO + 2]);
+    // The first terms of h / tan(h).
+    const hw = 1 - (hx * hx + hy * hy + hz * hz) / 3;
+    const nw = w * hw - x * hx - y * hy - z * hz;
+    const nx = x * hw + w * hx + y * hz - z * hy;
+    const ny = y * hw + w * hy + z * hx - x * hz;
+    const nz = z * hw + w * hz + x * hy - y * hx;
+    const norm = Math.sqrt(nw * nw + nx * nx + ny * ny + nz * nz);
+    rows[i + MOTION_QUAT] = w = nw / norm;
+    rows[i + MOTION_QUAT + 1] = x = nx / norm;
+    rows[i + MOTION_QUAT + 2] = y = ny / norm;
+    rows[i + MOTION_QUAT + 3] = z = nz / norm;
+  }
+}

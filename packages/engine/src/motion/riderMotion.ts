@@ -1,0 +1,83 @@
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { delay, localMean, lowPass } from './filters';
+import { FRAME_S, type Frames } from './frames';
+import type { MotionSettings } from './settings';
+import { dot, horizontal, normalize, toGroundAxes, toPhoneAxes, type Vectors } from './vectors';
+
+/** A stretch may begin or end in mid-turn, so the frames this near its ends say less about the vertical. */
+const TAPER_FRAMES = 30;
+/** Three quarters of a circle in 2 s is a spin: no turn swings that far that fast. */
+const SPIN_RAD = 1.5 * Math.PI;
+const SPIN_FRAMES = 20;
+/** The cosine of 60°. A greater tilt is not a lean, and its tangent would swamp the rest. */
+const MIN_UPRIGHTNESS = 0.5;
+
+/** What the rider did, whichever way the phone lay. Left is positive, and all but `shakeG` are low-passed. */
+export interface RiderMotion {
+  /** Acceleration across the direction of travel, in the horizontal plane. */
+  lateralG: Float64Array;
+  /** What the low-pass took out of `lateralG`. */
+  shakeG: Float64Array;
+  /** The tangent of the body's lean, which in a balanced turn follows the lateral g. */
+  lean: Float64Array;
+  /** Rotation about the vertical, delayed by the hips' lead. */
+  headingRateRadS: Float64Array;
+  /** The force as the phone felt it, in its own axes. */
+  feltMs2: Vectors;
+}
+
+function taper(count: number): Float64Array {
+  const weights = new Float64Array(count).fill(1);
+  for (let i = 0; i < TAPER_FRAMES && 2 * i < count; i++) weights[i] = weights[count - 1 - i] = (i + 1) / TAPER_FRAMES;
+  return weights;
+}
+
+function localMeans(values: Vectors, weights: Float64Array, ...windowsS: number[]): Vectors {
+  const widths = windowsS.map((windowS) => windowS / FRAME_S);
+  return values.map((axis) => localMean(axis, weights, ...widths)) as Vectors;
+}
+
+function withoutSpins(rateRadS: Float64Array): Float64Array {
+  const kept = rateRadS.slice();
+  let sum = 0;
+  for (let i = 0, count = rateRadS.length; i < count; i++) {
+    sum += rateRadS[i] - (i < SPIN_FRAMES ? 0 : rateRadS[i - SPIN_FRAMES]);
+    if (Math.abs(sum) * FRAME_S > SPIN_RAD) kept.fill(0, Math.max(0, i - SPIN_FRAMES), i + 1);
+  }
+  return kept;
+}
+
+export function riderMotion({ forceMs2, rateRadS, attitudes }: Frames, settings: MotionSettings): RiderMotion {
+  const count = forceMs2[0].length;
+  const cutoff = settings.cutoffHz * FRAME_S;
+  const weights = taper(count);
+
+  // A rider's velocity is bounded, so over several turns the accelerations cancel and the mean force points up.
+  // That corrects a phone's attitude, which tilts in hard turns, and a gyroscope's drift alike.
+  const up = normalize(localMeans(forceMs2, weights, settings.verticalWindowS));
+  const accelerationMs2 = horizontal(forceMs2, up);
+  const headingRateRadS = delay(
+    lowPass(withoutSpins(dot(rateRadS, up)), cutoff),
+    Math.round(settings.headingLeadS / FRAME_S),
+  );
+
+  // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
+  // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.
+  const leftOfPhone = localMeans(toPhoneAxes(accelerationMs2, attitudes), headingRateRadS, ...settings.leftWindowsS);
+  const left = normalize(horizontal(toGroundAxes(leftOfPhone, attitudes), up));
+
+  // A balanced rider feels the force along the body, so its mean in the phone's axes is the body's own axis.
+  const feltMs2 = toPhoneAxes(forceMs2, attitudes);
+  const body = normalize(toGroundAxes(localMeans(feltMs2, weights, settings.postureWindowS), attitudes));
+  const uprightness = dot(body, up);
+
+  const rawLean = dot(body, left);
+  const shakeG = dot(accelerationMs2, left);
+  for (let i = 0; i < count; i++) {
+    rawLean[i] /= uprightness[i] > MIN_UPRIGHTNESS ? uprightness[i] : MIN_UPRIGHTNESS;
+    shakeG[i] /= STANDARD_GRAVITY_MS2;
+  }
+  const lateralG = lowPass(shakeG, cutoff);
+  for (let i = 0; i < count; i++) shakeG[i] -= lateralG[i];
+  return { lateralG, shakeG, lean: lowPass(rawLean, cutoff), headingRateRadS, feltMs2 };
+}

@@ -1,0 +1,58 @@
+import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+
+/** A longer silence is a gap: the shortest turn could hide in it. */
+export const MAX_STEP_MS = 600;
+/** Far beyond the range of any phone's sensors (16 g and 35 rad/s an axis), so a larger reading is corrupt. */
+const MAX_FORCE_MS2 = 500;
+const MAX_RATE_RAD_S = 100;
+/** The phone's own attitude is used when at least this share of the samples has it. */
+const ATTITUDE_SHARE = 0.9;
+
+export interface UsableMotion {
+  /** Unbroken stretches of sound samples, each with a rising time. */
+  stretches: MotionBatch[];
+  /** Otherwise the attitude must come from the gyroscope. */
+  hasAttitude: boolean;
+}
+
+function mostHaveAttitude(rows: MotionBatch): boolean {
+  let count = 0;
+  for (let i = MOTION_QUAT, end = rows.length; i < end; i += MOTION_STRIDE) if (rows[i] <= 2) count++;
+  return count * MOTION_STRIDE > ATTITUDE_SHARE * rows.length;
+}
+
+/** Drops repeated and corrupt samples from `rows`, in place, and splits the rest at gaps. */
+export function usableMotion(rows: MotionBatch): UsableMotion {
+  const hasAttitude = mostHaveAttitude(rows);
+  const stretches: MotionBatch[] = [];
+  let from = 0;
+  let kept = 0;
+  let lastT = -Infinity;
+  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
+    const t = rows[i];
+    const fx = rows[i + MOTION_ACC];
+    const fy = rows[i + MOTION_ACC + 1];
+    const fz = rows[i + MOTION_ACC + 2];
+    const at = i + (hasAttitude ? MOTION_QUAT : MOTION_GYRO);
+    const a = rows[at];
+    const b = rows[at + 1];
+    const c = rows[at + 2];
+    const d = hasAttitude ? rows[at + 3] : 0;
+    const squared = a * a + b * b + c * c + d * d;
+    // Each comparison is false for NaN.
+    const isSound =
+      fx * fx + fy * fy + fz * fz < MAX_FORCE_MS2 * MAX_FORCE_MS2 &&
+      (hasAttitude ? squared > 0.9 && squared < 1.1 : squared < MAX_RATE_RAD_S * MAX_RATE_RAD_S);
+    if (!isSound || t === lastT) continue;
+
+    if (t - lastT > MAX_STEP_MS && kept > from) {
+      stretches.push(rows.subarray(from, kept));
+      from = kept;
+    }
+    if (kept < i) rows.copyWithin(kept, i, i + MOTION_STRIDE);
+    kept += MOTION_STRIDE;
+    lastT = t;
+  }
+  if (kept > from) stretches.push(rows.subarray(from, kept));
+  return { stretches, hasAttitude };
+}

@@ -1,0 +1,119 @@
+import { FRAME_S } from '../motion/frames';
+import type { Fused } from './fusion';
+import type { TurnSettings } from './settings';
+
+/** Beside a larger arc to the same side, one with less than this share of its area is only its tail. */
+const TAIL_SHARE = 0.3;
+/** An arc's ends lie at the sign changes, but at most this share of its length, and a frame, outside its core. */
+const EDGE_SHARE = 0.15;
+
+/** Frames over which the rider curves one way. `side` is 1 for left, and `to` is not included. */
+export interface Arc {
+  side: number;
+  from: number;
+  to: number;
+}
+
+/** The sum of a signal over an arc, positive where it is to the arc's side. */
+export function sumOver(values: Float64Array, { side, from, to }: Arc): number {
+  let sum = 0;
+  for (let i = from; i < to; i++) sum += values[i];
+  return side * sum;
+}
+
+export function peakOver(values: Float64Array, { side, from, to }: Arc): number {
+  let peak = 0;
+  for (let i = from; i < to; i++) if (side * values[i] > peak) peak = side * values[i];
+  return peak;
+}
+
+/** Splits a signal at its sign changes, passing over those whose lobe is smaller than `leastAreaAt`. */
+function swings(values: Float64Array, leastAreaAt: (frame: number) => number): Arc[] {
+  const found: Arc[] = [];
+  let side = 0;
+  let from = 0;
+  // The running sum is the sideways velocity. These are its extremes since the last change of side.
+  let area = 0;
+  let high = 0;
+  let highAt = 0;
+  let low = 0;
+  let lowAt = 0;
+  for (let i = 0, count = values.length; i < count; i++) {
+    area += values[i];
+    if (area > high) {
+      high = area;
+      highAt = i + 1;
+    } else if (area < low) {
+      low = area;
+      lowAt = i + 1;
+    }
+    const goesLeft = side <= 0 && area > low && area - low >= leastAreaAt(i);
+    if (goesLeft || (side >= 0 && area < high && high - area >= leastAreaAt(i))) {
+      const reversal = goesLeft ? lowAt : highAt;
+      if (side !== 0) found.push({ side, from, to: reversal });
+      side = goesLeft ? 1 : -1;
+      from = reversal;
+      high = low = area;
+      highAt = lowAt = i + 1;
+    }
+  }
+  if (side !== 0) found.push({ side, from, to: side > 0 ? highAt : lowAt });
+  return found;
+}
+
+/** The parts of a swing that stand out from a traverse. A short dip does not end one. */
+function cores(values: Float64Array, swing: Arc, settings: TurnSettings): Arc[] {
+  const { side, from, to } = swing;
+  const traverseG = settings.traverseShare * peakOver(values, swing);
+  const traverseFrames = settings.traverseS / FRAME_S;
+  const found: Arc[] = [];
+  let excess = 0;
+  let mostExcess = 0;
+  let lastAbove = -Infinity;
+  for (let i = from; i < to; i++) {
+    const aboveG = side * values[i] - traverseG;
+    if (aboveG > 0) {
+      if (excess <= 0 || i - lastAbove > traverseFrames) {
+        found.push({ side, from: i, to: i });
+        excess = mostExcess = 0;
+      }
+      lastAbove = i;
+    }
+    excess += aboveG;
+    if (excess > mostExcess) {
+      mostExcess = excess;
+      found[found.length - 1].to = i + 1;
+    }
+  }
+  return found;
+}
+
+/** The cores of everything that could be a turn, in order. */
+export function findArcs({ turningG, moments: { gg, ss } }: Fused, settings: TurnSettings): Arc[] {
+  const { minSwingGS, wobbleS, shakeS } = settings;
+  const leastAreaAt = (frame: number): number =>
+    (minSwingGS + wobbleS * Math.sqrt(Math.abs(gg[frame])) + shakeS * Math.sqrt(Math.abs(ss[frame]))) / FRAME_S;
+
+  return swings(turningG, leastAreaAt).flatMap((swing) => {
+    const parts = cores(turningG, swing, settings);
+    if (parts.length < 2) return parts;
+    const areas = parts.map((part) => sumOver(turningG, part));
+    const largest = Math.max(...areas);
+    return parts.filter(
+      (part, i) => areas[i] === largest || areas[i] >= Math.max(TAIL_SHARE * largest, leastAreaAt(part.from)),
+    );
+  });
+}
+
+/** Where an arc begins (`step` -1) or ends (1), in frames and parts of a frame. */
+export function edgeOf(values: Float64Array, { side, from, to }: Arc, step: 1 | -1): number {
+  const inside = step === 1 ? to - 1 : from;
+  const reach = 1 + EDGE_SHARE * (to - from);
+  for (let moved = 0; moved < reach; moved++) {
+    const i = inside + moved * step;
+    if (i + step < 0 || i + step >= values.length) return i + step / 2;
+    if (side * values[i + step] <= 0)
+      return inside + step * Math.min(reach, moved + values[i] / (values[i] - values[i + step]));
+  }
+  return inside + step * reach;
+}

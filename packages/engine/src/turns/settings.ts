@@ -1,0 +1,43 @@
+import { MOTION_SETTINGS, type MotionSettings } from '../motion/settings';
+
+export interface TurnSettings extends MotionSettings {
+  /** The signals are compared and weighed over this long: several turns. */
+  fusionWindowS: number;
+  /** The lean gets half its full weight where the shaking is this share of the lateral acceleration. */
+  leanShakeShare: number;
+  /** The same for the heading, which marks the change of edge more sharply than it measures the force. */
+  headingShakeShare: number;
+  /** The acceleration always keeps a say, so that twisting alone never makes a turn. */
+  maxHeadingWeight: number;
+
+  /** A change of side must change the sideways velocity by this, in g·s: half of a 0.6 s turn of 0.2 g. */
+  minSwingGS: number;
+  /** It must also outweigh this many seconds of the turns around it. Less is a wobble within one turn. */
+  wobbleS: number;
+  /** And this many seconds of the shaking, some of which passes the filter. */
+  shakeS: number;
+  /** Under this share of its peak, a turn has become a traverse. */
+  traverseShare: number;
+  /** A traverse this long separates two turns to the same side. */
+  traverseS: number;
+
+  /** How much of the acceleration the body must show, by turning with it or leaning into it. */
+  minBodyShare: number;
+  /** The tightest circle that a rider's body can follow. It bounds the g at a given speed. */
+  minRadiusM: number;
+}
+
+export const TURN_SETTINGS: TurnSettings = {
+  ...MOTION_SETTINGS,
+  fusionWindowS: 10,
+  leanShakeShare: 0.25,
+  headingShakeShare: 0.15,
+  maxHeadingWeight: 0.8,
+  minSwingGS: 0.04,
+  wobbleS: 0.15,
+  shakeS: 0.25,
+  traverseShare: 0.1,
+  traverseS: 2,
+  minBodyShare: 0.55,
+  minRadiusM: 2,
+};

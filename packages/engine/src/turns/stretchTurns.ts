@@ -1,0 +1,70 @@
+import { FRAME_MS, FRAME_S, type Frames } from '../motion/frames';
+import { riderMotion } from '../motion/riderMotion';
+import type { TrackPoint, Turn } from '../results';
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { edgeOf, findArcs, peakOver, sumOver } from './arcs';
+import { fuse } from './fusion';
+import { isFall, isSkating, lacksBody } from './lookalikes';
+import { paceAround } from './pace';
+import type { TurnSettings } from './settings';
+
+/** Slower than this, the speed is too uncertain to turn an acceleration into an angle. */
+const MIN_ANGLE_SPEED_MS = 2;
+
+export interface RunSpan {
+  startT: number;
+  endT: number;
+  /** May be empty, where a clip has no fixes. */
+  points: readonly TrackPoint[];
+}
+
+/** A turn as it was seen, valid or not. */
+export type SeenTurn = Omit<Turn, 'index' | 'score'>;
+
+/** A stretch's filtered signals at even steps. Left is positive. */
+export interface StretchSignals {
+  startT: number;
+  latG: Float64Array;
+  headingRateRadS: Float64Array;
+}
+
+export function findStretchTurns(
+  frames: Frames,
+  run: RunSpan,
+  settings: TurnSettings,
+): { turns: SeenTurn[]; signals: StretchSignals } {
+  const motion = riderMotion(frames, settings);
+  const fused = fuse(motion, settings);
+  const { latG, turningG, moments } = fused;
+  const turns: SeenTurn[] = [];
+  let lastEndT = run.startT;
+
+  for (const arc of findArcs(fused, settings)) {
+    const startT = Math.max(lastEndT, Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, -1)));
+    const endT = Math.min(run.endT, Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, 1)));
+    const pace = paceAround(run.points, startT, endT);
+    const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
+    const peakLatG = Math.round(1000 * Math.min(allowedG, peakOver(latG, arc))) / 1000;
+    if (
+      lacksBody(moments, arc, peakLatG, pace, settings.minBodyShare) ||
+      isSkating(run.points, startT, endT, pace) ||
+      isFall(motion.feltMs2, arc, pace)
+    ) {
+      continue;
+    }
+    // From the acceleration, since a chest pocket turns far less than the path does.
+    const sidewaysMs = Math.max(0, sumOver(latG, arc)) * FRAME_S * STANDARD_GRAVITY_MS2;
+    const angleDeg =
+      pace && pace.middleMs >= MIN_ANGLE_SPEED_MS ? Math.round((sidewaysMs / pace.middleMs) * (180 / Math.PI)) : null;
+    turns.push({
+      startT,
+      endT,
+      direction: arc.side > 0 ? 'left' : 'right',
+      peakLatG,
+      durationMs: endT - startT,
+      angleDeg,
+    });
+    lastEndT = endT;
+  }
+  return { turns, signals: { startT: frames.startT, latG, headingRateRadS: motion.headingRateRadS } };
+}
