@@ -1,0 +1,65 @@
+import { Barometer, DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
+import type { SampleListener } from '../types';
+import { createBootClock } from './bootClock';
+import { iosMotionBatch, sensorTimeMs } from './iosRows';
+import type { MotionSource } from './types';
+
+const BATCH_MS = 1000;
+
+/** Returns the function that ends it. */
+function followMotion(deliver: SampleListener['onSamples']): () => Promise<void> {
+  const clock = createBootClock();
+  let readings: DeviceMotionMeasurement[] = [];
+  let openedAt = 0;
+  /** From the reading that waited least. */
+  let leastOffsetMs = Infinity;
+
+  async function flush(): Promise<void> {
+    if (readings.length === 0) return;
+    const motion = iosMotionBatch(readings, clock(leastOffsetMs));
+    readings = [];
+    leastOffsetMs = Infinity;
+    await deliver({ motion });
+  }
+
+  const subscription = DeviceMotion.addListener((reading) => {
+    const now = Date.now();
+    // By arrival, so that a backlog lands in one batch with the prompt readings that date it.
+    if (Math.abs(now - openedAt) >= BATCH_MS) {
+      void flush();
+      openedAt = now;
+    }
+    readings.push(reading);
+    leastOffsetMs = Math.min(leastOffsetMs, now - sensorTimeMs(reading));
+  });
+  return () => {
+    subscription.remove();
+    return flush();
+  };
+}
+
+/** A phone without a barometer never calls back. */
+function followPressure(deliver: SampleListener['onSamples']): () => void {
+  const clock = createBootClock();
+  const subscription = Barometer.addListener(({ pressure, timestamp }) => {
+    const sinceBootMs = timestamp * 1000;
+    void deliver({ pressure: [{ t: sinceBootMs + clock(Date.now() - sinceBootMs), pressureHpa: pressure }] });
+  });
+  return () => subscription.remove();
+}
+
+/** expo-sensors goes on for as long as the process runs, and the location task keeps it running. */
+export function createIosMotion(deliver: SampleListener['onSamples']): MotionSource {
+  let stops: (() => unknown)[] | null = null;
+  return {
+    async start(rateHz) {
+      DeviceMotion.setUpdateInterval(1000 / rateHz);
+      stops ??= [followPressure(deliver), followMotion(deliver)];
+    },
+    async stop() {
+      const stopping = stops?.map((stop) => stop()) ?? [];
+      stops = null;
+      await Promise.all(stopping);
+    },
+  };
+}

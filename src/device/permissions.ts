@@ -1,0 +1,42 @@
+import * as Location from 'expo-location';
+import { DeviceMotion } from 'expo-sensors';
+import { getNotificationPermission, requestNotificationPermission } from './notifications';
+import type { Permissions } from './types';
+
+/** Both systems call an approximate location "granted". */
+function isPrecise({ android, ios }: Location.LocationPermissionResponse): boolean {
+  return android?.accuracy === 'fine' || ios?.accuracy === 'full';
+}
+
+async function getLocationPermission(): Promise<Permissions['location']> {
+  const foreground = await Location.getForegroundPermissionsAsync();
+  if (!foreground.granted) return foreground.status;
+  if (!isPrecise(foreground)) return 'approximate';
+  // Not its status: in a new process, iOS reads "While Using" as undetermined.
+  return (await Location.getBackgroundPermissionsAsync()).granted ? 'granted' : 'whileInUse';
+}
+
+/** Neither system offers "Always" until use in the foreground has been allowed. */
+async function requestLocationPermission(): Promise<void> {
+  if ((await Location.requestForegroundPermissionsAsync()).granted) await Location.requestBackgroundPermissionsAsync();
+}
+
+export async function getPermissions(): Promise<Permissions> {
+  const [location, motion, notifications] = await Promise.all([
+    getLocationPermission(),
+    // Of the sensors, only this one really asks the system.
+    DeviceMotion.getPermissionsAsync(),
+    getNotificationPermission(),
+  ]);
+  return { location, motion: motion.status, notifications };
+}
+
+const REQUESTS: Record<keyof Permissions, () => Promise<unknown>> = {
+  location: requestLocationPermission,
+  motion: () => DeviceMotion.requestPermissionsAsync(),
+  notifications: requestNotificationPermission,
+};
+
+export async function requestPermission(kind: keyof Permissions): Promise<void> {
+  await REQUESTS[kind]();
+}
