@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { gFor, paperTurns } from '../../../../tests/support/paperRuns';
+import { analyzeSingleRun } from '../analyzeRide';
+import { simulateRide } from '../simulator';
 import { chooseTip } from './tip';
 
 const steady = (count) => Array(count).fill(gFor(30));
@@ -51,6 +53,15 @@ test('unevenness of one sample is advice at 50 Hz and noise at 10 Hz', () => {
   const turns = paperTurns(steady(8), [1455, 1545]);
   expect(chooseTip(turns, 50)).toMatchObject({ kind: 'evenTiming', gainPoints: 2.4 });
   expect(chooseTip(turns, 10)).toBeNull();
+});
+
+test.each([50, 10])('the errors of measuring identical turns at %i Hz make no tip', (rateHz) => {
+  for (const level of ['beginner', 'intermediate', 'expert'] as const) {
+    const segments = [{ kind: 'descent', level, turns: 20, irregularity: 0 }] as const;
+    const run = analyzeSingleRun(simulateRide({ seed: 11, sensors: { rateHz }, segments }).samples);
+    expect(run.gRank).not.toBeNull();
+    expect(chooseTip(run.turns, run.quality.motionRateHz)).toBeNull();
+  }
 });
 
 test('a run with no G-Rank gets no tip', () => {

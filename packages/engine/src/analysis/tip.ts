@@ -2,11 +2,12 @@ import { greatest, least, sum, variance } from 'd3-array';
 
 import type { Turn, TurnDirection } from '../results';
 import { bestWindow, bestWindowTurns, RHYTHM_POINTS, turnScores, type TurnMeasure } from '../score';
+import { LOW_RATE_HZ } from './caveats';
 import { splitBySide } from './sides';
 import { averageTurns } from './turnAverages';
 
-/** A smaller gain is no more than a pocket's measurement of peak g can be off by. */
-const NOISE_POINTS = 1;
+/** A gain this small can show in a ride whose turns were all alike, from the errors of measuring them. */
+const NOISE_POINTS = { fullRate: 1, lowRate: 3 };
 /** How uneven turns of one length can seem, from the timing of their edges alone. One sample, if that is longer. */
 const TIMING_NOISE_MS = 60;
 
@@ -20,7 +21,8 @@ export type Tip = TipChange & { gainPoints: number; gRank: number };
 
 interface Trial {
   change: TipChange;
-  noisePoints: number;
+  /** Where this change is noisier than the others. */
+  noisePoints?: number;
   alter: (turn: Turn) => TurnMeasure;
 }
 
@@ -29,7 +31,6 @@ function weakestTurn(window: Turn[]): Trial {
   const others = averageTurns(window.filter((turn) => turn !== weakest));
   return {
     change: { kind: 'weakestTurn', turnIndex: weakest.index, score: weakest.score, othersScore: others.score },
-    noisePoints: NOISE_POINTS,
     alter: (turn) => (turn === weakest ? { ...others, peakLatG: Math.max(turn.peakLatG, others.peakLatG) } : turn),
   };
 }
@@ -45,7 +46,7 @@ function evenTiming(window: Turn[], motionRateHz: number | null): Trial {
       shortestMs: Math.min(...durationsMs),
       longestMs: Math.max(...durationsMs),
     },
-    noisePoints: Math.max(NOISE_POINTS, (RHYTHM_POINTS * noiseMs) / durationMs),
+    noisePoints: (RHYTHM_POINTS * noiseMs) / durationMs,
     alter: (turn) => ({ ...turn, durationMs }),
   };
 }
@@ -66,7 +67,6 @@ function weakerSide(window: Turn[]): Trial[] {
   return [
     {
       change: { kind: 'weakerSide', direction, peakLatG, strongerPeakLatG },
-      noisePoints: NOISE_POINTS,
       alter: (turn) => (turn.direction === direction ? { ...turn, peakLatG: strongerPeakLatG } : turn),
     },
   ];
@@ -78,11 +78,13 @@ export function chooseTip(turns: readonly Turn[], motionRateHz: number | null): 
   if (!actual) return null;
   const window = bestWindowTurns(turns, actual.startTurn);
   const trials = [weakestTurn(window), evenTiming(window, motionRateHz), ...weakerSide(window)];
-  const tips = trials.flatMap(({ change, noisePoints, alter }) => {
+  const floorPoints =
+    motionRateHz !== null && motionRateHz < LOW_RATE_HZ ? NOISE_POINTS.lowRate : NOISE_POINTS.fullRate;
+  const tips = trials.flatMap(({ change, noisePoints = 0, alter }) => {
     const altered = turns.map((turn) => (window.includes(turn) ? alter(turn) : turn));
     const { gRank } = bestWindow(turnScores(altered)) ?? actual;
     const gainPoints = Math.round(10 * (gRank - actual.gRank)) / 10;
-    return gainPoints > noisePoints ? [{ ...change, gainPoints, gRank }] : [];
+    return gainPoints > Math.max(noisePoints, floorPoints) ? [{ ...change, gainPoints, gRank }] : [];
   });
   return greatest(tips, (tip) => tip.gainPoints) ?? null;
 }
