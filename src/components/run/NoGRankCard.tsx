@@ -1,6 +1,7 @@
-import { WINDOW_TURNS } from '@ski/engine';
+import { MAX_TURN_MS, WINDOW_TURNS } from '@ski/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTurnFormats } from '../../hooks/useTurnFormats';
 import { Card, Text } from '../common';
 import { CardHeader } from './CardHeader';
 import { HowGRankWorks } from './HowGRankWorks';
@@ -11,7 +12,7 @@ import { useSkippedTurnsText } from './useSkippedTurnsText';
 export function NoGRankCard({ run: { quality, turnCount } }: RunViewProps): ReactElement {
   const { t } = useTranslation();
   const reason = quality.noGRankReason ?? 'tooFewTurns';
-  const values = { count: turnCount, needed: WINDOW_TURNS };
+  const values = { count: turnCount, needed: WINDOW_TURNS, longest: useTurnFormats().seconds(MAX_TURN_MS, 0) };
   const sentences = [...useSkippedTurnsText(quality.skippedTurns), t(`run.noGRank.${reason}.body`, values)];
   return (
     <Card testID="no-g-rank-reason">
