@@ -12,10 +12,12 @@ const SLOWEST_CABLE_MS = 1.5;
 const FASTEST_CABLE_MS = 12.5;
 /** On a gentler slope friction can hold a rider at one speed, as on a cat track. */
 const MIN_CABLE_GRADE = 0.1;
-/** Short turns hardly show in the positions, but they swing the receiver's course by more than this. */
-const MAX_COURSE_SWING_DEG = 10;
+/** Short turns hardly leave the line, but they swing the course by more than this. */
+const MAX_COURSE_SWING_DEG = 12;
 /** Next to a window that is surely on a cable, this much more stray is put down to poor reception in the cabin. */
 const DOUBT_FACTOR = 2.5;
+/** So it is after this many such windows in a row, a minute and a half, on a slope too steep for a cat track. */
+const DOUBTFUL = { windows: 6, grade: 0.2 };
 /** A cabin needs this long to reach its speed or to stop. */
 const STATION_MS = 6000;
 
@@ -38,6 +40,10 @@ function fitLine(times: readonly number[], values: readonly number[]): { slope: 
   return { slope, leftOver: Math.max(0, squares - (sum * sum) / values.length - slope * products) };
 }
 
+function bearingDeg(eastM: number, northM: number): number {
+  return Math.atan2(eastM, northM) / RAD_PER_DEG;
+}
+
 /** How far the samples stray from a cabin's motion. Infinity where no cable would move so. */
 function cableStrayM(samples: readonly TrackSample[]): number {
   if (samples.length < MIN_WINDOW_FIXES) return Infinity;
@@ -54,19 +60,20 @@ function cableStrayM(samples: readonly TrackSample[]): number {
   const speedMs = Math.hypot(east.slope, north.slope);
   if (speedMs < SLOWEST_CABLE_MS || speedMs > FASTEST_CABLE_MS) return Infinity;
 
-  const bearingDeg = Math.atan2(east.slope, north.slope) / RAD_PER_DEG;
-  const swingDeg = median(samples, ({ courseDeg }) =>
-    courseDeg === null ? undefined : Math.abs(((courseDeg - bearingDeg + 540) % 360) - 180),
-  );
+  const lineDeg = bearingDeg(east.slope, north.slope);
+  const swingDeg = median(offsetsM.slice(1), ([eastM, northM], i) => {
+    const courseDeg = samples[i + 1].courseDeg ?? bearingDeg(eastM - offsetsM[i][0], northM - offsetsM[i][1]);
+    return Math.abs(((courseDeg - lineDeg + 540) % 360) - 180);
+  });
   if ((swingDeg ?? 0) > MAX_COURSE_SWING_DEG) return Infinity;
   return Math.sqrt((east.leftOver + north.leftOver) / samples.length);
 }
 
-/** Whether the line of the samples is too steep to glide down or up at one speed. */
-function isSteep(samples: readonly TrackSample[]): boolean {
+/** Up or down. */
+function gradeOf(samples: readonly TrackSample[]): number {
   const heightsM = samples.map(({ heightM }) => heightM);
   const lengthM = Math.hypot(...offsetM(samples[0], samples[samples.length - 1]));
-  return (max(heightsM) ?? 0) - (min(heightsM) ?? 0) > MIN_CABLE_GRADE * lengthM;
+  return ((max(heightsM) ?? 0) - (min(heightsM) ?? 0)) / lengthM;
 }
 
 /** Windows begin in steps and stop short of where the cabin slows down, so a span is carried on to a halt close by. */
@@ -80,18 +87,21 @@ function stationNear(samples: readonly TrackSample[], index: number, outward: -1
 /** The parts of a stretch that move like a cabin for more than one window, in order. */
 export function findCableSpans(samples: readonly TrackSample[], maxStrayM: number): Span[] {
   const chains: (Span & { sureWindows: number; isSteep: boolean })[] = [];
+  let inARow = 0;
   for (let from = 0; from < samples.length; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
     const to = Math.max(from + MIN_WINDOW_FIXES - 1, indexAfter(samples, samples[from].t + WINDOW_MS - 1));
     if (to >= samples.length) break;
     const window = samples.slice(from, to + 1);
     const strayM = cableStrayM(window);
-    if (strayM > DOUBT_FACTOR * maxStrayM) continue;
+    inARow = strayM > DOUBT_FACTOR * maxStrayM ? 0 : inARow + 1;
+    if (inARow === 0) continue;
     if (!(from <= chains[chains.length - 1]?.to)) chains.push({ from, to, sureWindows: 0, isSteep: false });
     const chain = chains[chains.length - 1];
     chain.to = to;
-    if (strayM > maxStrayM) continue;
+    const grade = gradeOf(window);
+    if (strayM > maxStrayM && (inARow < DOUBTFUL.windows || grade < DOUBTFUL.grade)) continue;
     chain.sureWindows++;
-    chain.isSteep ||= isSteep(window);
+    chain.isSteep ||= grade > MIN_CABLE_GRADE;
   }
   return chains
     .filter((chain) => chain.sureWindows > 1 && chain.isSteep)
@@ -102,5 +112,5 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
 export function isShortCableRide(descent: readonly TrackSample[], maxStrayM: number): boolean {
   const [startT, endT] = [descent[0].t + STATION_MS, descent[descent.length - 1].t - STATION_MS];
   const between = descent.slice(indexAfter(descent, startT), indexAfter(descent, endT));
-  return cableStrayM(between) <= maxStrayM && isSteep(between);
+  return cableStrayM(between) <= maxStrayM && gradeOf(between) > MIN_CABLE_GRADE;
 }

@@ -7,6 +7,8 @@ const MAX_GLIDE_MS = 45_000;
 export const LEAD_IN_MS = MAX_GLIDE_MS + FIX_GAP_MS;
 /** The running median hides a halt at a lift station of up to this many fixes. */
 const HALT_FIXES = 4;
+/** While the rider moves between two halts, this share of the altitude noise already counts as getting down. */
+const PROGRESS_SHARE = 1 / 3;
 
 /** The two ends are mirror images: the start is sought backwards and upwards, the end forwards and downwards. */
 type Outward = -1 | 1;
@@ -25,22 +27,48 @@ function slowestNear(samples: readonly TrackSample[], index: number): number {
   return slowest;
 }
 
+/** How much further `to` is along the descent than `from`: lower towards the end, higher towards the start. */
+function progressM(from: TrackSample, to: TrackSample, outward: Outward): number {
+  return outward * (from.heightM - to.heightM);
+}
+
+/** Follows the rider's movement from `index` to a halt, or else to where it turns into a lift or a long flat. */
+function followMovement(
+  samples: readonly TrackSample[],
+  index: number,
+  outward: Outward,
+): { edge: number; isHalt: boolean } {
+  let edge = index;
+  let turning = index;
+  while (movesBetween(samples, edge, outward)) {
+    edge += outward;
+    const gainedM = progressM(samples[turning], samples[edge], outward);
+    if (gainedM > 0) turning = edge;
+    if (-gainedM > samples[edge].noiseM || Math.abs(samples[edge].t - samples[turning].t) > MAX_GLIDE_MS) {
+      return { edge: slowestNear(samples, turning), isHalt: false };
+    }
+  }
+  return { edge, isHalt: true };
+}
+
 /** The index at which the descent from `inner` to `extreme` begins or ends. */
 function findEdge(samples: readonly TrackSample[], inner: number, extreme: number, outward: Outward): number {
-  /** How far a sample is below the top, or above the bottom. */
-  const shortOfM = (i: number): number => outward * (samples[i].heightM - samples[extreme].heightM);
-
   // Go to where the slope ends within noise, and back from there to where the rider was still moving.
-  let edge = inner;
-  while (edge !== extreme && shortOfM(edge) > samples[edge].noiseM) edge += outward;
-  while (edge !== inner && !movesBetween(samples, edge - outward, outward)) edge -= outward;
+  let index = inner;
+  while (progressM(samples[index], samples[extreme], outward) > samples[index].noiseM) index += outward;
+  while (index !== inner && !movesBetween(samples, index - outward, outward)) index -= outward;
 
-  let turning = edge;
-  for (; movesBetween(samples, edge, outward); edge += outward) {
-    const next = edge + outward;
-    if (shortOfM(next) < shortOfM(turning)) turning = next;
-    const isOnLift = shortOfM(next) - shortOfM(turning) > samples[next].noiseM;
-    if (isOnLift || Math.abs(samples[next].t - samples[turning].t) > MAX_GLIDE_MS) return slowestNear(samples, turning);
+  // A beginner halts every few turns. What lies beyond a halt counts once it has got further down.
+  let movement = followMovement(samples, index, outward);
+  let { edge } = movement;
+  let beyondM = 0;
+  while (movement.isHalt && samples[movement.edge + outward]) {
+    const from = movement.edge + outward;
+    movement = followMovement(samples, from, outward);
+    beyondM += progressM(samples[from], samples[movement.edge], outward);
+    if (!movement.isHalt || beyondM < samples[from].noiseM * PROGRESS_SHARE) continue;
+    edge = movement.edge;
+    beyondM = 0;
   }
   return edge;
 }

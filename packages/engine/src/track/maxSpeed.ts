@@ -1,4 +1,4 @@
-import { pairs } from 'd3-array';
+import { median, pairs } from 'd3-array';
 import type { TrackPoint } from '../results';
 import { paceBetweenMs } from './geo';
 import { withoutBursts, type SpeedReading } from './speedBursts';
@@ -8,6 +8,8 @@ const ROLLING_MS = 3000;
 const READING_REACH_MS = 1000;
 /** Over a shorter step, the error in a fix's time outweighs the distance covered. */
 const MIN_STEP_MS = 900;
+/** A step this many times longer than usual bridges dropped fixes, and often the jump that they were dropped for. */
+const BRIDGING_STEPS = 3;
 
 interface Step {
   durationMs: number;
@@ -39,7 +41,8 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
     steps.push({ t: (from.t + to.t) / 2, durationMs: to.t - from.t, speedMs: paceBetweenMs(from, to) });
     from = to;
   }
-  return withoutBursts(steps);
+  const usualMs = median(steps, ({ durationMs }) => durationMs) ?? 0;
+  return withoutBursts(steps.filter(({ durationMs }) => durationMs <= BRIDGING_STEPS * usualMs));
 }
 
 /** The best of the windows that begin with a step. */

@@ -17,6 +17,13 @@ export class SmallMedian {
     sorted[i] = value;
   }
 
+  /** Both or neither, since on a slope a neighbour on one side only would pull the median its way. */
+  addPair(before: number | null, after: number | null): void {
+    if (before === null || after === null) return;
+    this.add(before);
+    this.add(after);
+  }
+
   /** The median of what was added since the last call. Null when that is nothing. */
   take(): number | null {
     const { sorted, count } = this;

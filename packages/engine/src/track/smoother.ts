@@ -73,9 +73,11 @@ export class Smoother {
     // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
     const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
     if (centre !== next) reach = 1;
-    for (let i = centre - reach; i <= centre + reach; i++) {
-      this.gpsAlt.add(window[i].altM);
-      this.barometerAlt.add(window[i].barometerAltM);
+    this.gpsAlt.add(window[centre].altM);
+    this.barometerAlt.add(window[centre].barometerAltM);
+    for (let i = 1; i <= reach; i++) {
+      this.gpsAlt.addPair(window[centre - i].altM, window[centre + i].altM);
+      this.barometerAlt.addPair(window[centre - i].barometerAltM, window[centre + i].barometerAltM);
     }
     const barometerAltM = this.barometerAlt.take();
     const gpsAltM = this.gpsAlt.take();
