@@ -3,11 +3,12 @@ CREATE TABLE "board_entries" (
 	"period_key" text NOT NULL,
 	"scope" text NOT NULL,
 	"metric" text NOT NULL,
+	"board_id" uuid GENERATED ALWAYS AS (md5(scope || ' ' || period_key || ' ' || metric)::uuid) STORED NOT NULL,
 	"value" double precision NOT NULL,
 	"run_id" uuid NOT NULL,
 	"country" text,
 	"birth_year" smallint,
-	CONSTRAINT "board_entries_rider_id_period_key_scope_metric_pk" PRIMARY KEY("rider_id","period_key","scope","metric")
+	CONSTRAINT "board_entries_rider_id_board_id_pk" PRIMARY KEY("rider_id","board_id")
 );
 --> statement-breakpoint
 CREATE TABLE "resorts" (
@@ -81,8 +82,8 @@ ALTER TABLE "board_entries" ADD CONSTRAINT "board_entries_run" FOREIGN KEY ("rid
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_runs" ADD CONSTRAINT "deleted_runs_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "board_order" ON "board_entries" USING btree ("scope","period_key","metric","value","rider_id","birth_year");--> statement-breakpoint
-CREATE INDEX "board_order_in_country" ON "board_entries" USING btree ("scope","period_key","metric","country","value","rider_id","birth_year");--> statement-breakpoint
+CREATE INDEX "board_order" ON "board_entries" USING btree ("board_id","value","rider_id","birth_year");--> statement-breakpoint
+CREATE INDEX "board_order_in_country" ON "board_entries" USING btree ("board_id","country","value","rider_id","birth_year");--> statement-breakpoint
 CREATE INDEX "resorts_by_bounds" ON "resorts" USING gist ("bounds");--> statement-breakpoint
 CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "tokens_by_rider" ON "tokens" USING btree ("rider_id");--> statement-breakpoint

@@ -1,9 +1,15 @@
 import type { BoardMetric } from '@ski/contract';
+import { sql, type SQL } from 'drizzle-orm';
 import { doublePrecision, foreignKey, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { runs } from './runs';
 
 /** The scope of the boards that span all resorts, and runs with none. No resort can have this id. */
 export const EVERYWHERE = '';
+
+/** One short key in place of three texts, which makes the indexes small and counting a rank several times faster. */
+export function boardId(scope: string | SQL, periodKey: string | SQL, metric: BoardMetric | SQL): SQL {
+  return sql`md5(${scope} || ' ' || ${periodKey} || ' ' || ${metric})::uuid`;
+}
 
 /**
  * A visible rider's best run on one board. The boards of all resorts have entries of their own, and country and birth
@@ -18,22 +24,22 @@ export const boardEntries = pgTable(
     /** A resort's id, or `EVERYWHERE`. */
     scope: text().notNull(),
     metric: text().$type<BoardMetric>().notNull(),
+    boardId: uuid()
+      .notNull()
+      .generatedAlwaysAs(boardId(sql`scope`, sql`period_key`, sql`metric`)),
     value: doublePrecision().notNull(),
     runId: uuid().notNull(),
     country: text(),
     birthYear: smallint(),
   },
-  (table) => {
-    const board = [table.scope, table.periodKey, table.metric] as const;
-    return [
-      primaryKey({ columns: [table.riderId, table.periodKey, table.scope, table.metric] }),
-      foreignKey({
-        name: 'board_entries_run',
-        columns: [table.riderId, table.runId],
-        foreignColumns: [runs.riderId, runs.id],
-      }).onDelete('cascade'),
-      index('board_order').on(...board, table.value, table.riderId, table.birthYear),
-      index('board_order_in_country').on(...board, table.country, table.value, table.riderId, table.birthYear),
-    ];
-  },
+  (table) => [
+    primaryKey({ columns: [table.riderId, table.boardId] }),
+    foreignKey({
+      name: 'board_entries_run',
+      columns: [table.riderId, table.runId],
+      foreignColumns: [runs.riderId, runs.id],
+    }).onDelete('cascade'),
+    index('board_order').on(table.boardId, table.value, table.riderId, table.birthYear),
+    index('board_order_in_country').on(table.boardId, table.country, table.value, table.riderId, table.birthYear),
+  ],
 );

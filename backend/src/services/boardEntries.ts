@@ -19,7 +19,7 @@ export async function enterRuns(tx: Database, whichRuns: SQL | undefined): Promi
     lateral (values ('grank', g_rank), ('distance', distance_m), ('vertical', vertical_m)) as metrics (metric, value)
     where scope is not null and value is not null and ${whichRuns}
     order by rider_id, period_key, scope, metric, value desc, started_at
-    on conflict (rider_id, period_key, scope, metric) do update
+    on conflict (rider_id, board_id) do update
       set value = excluded.value, run_id = excluded.run_id where excluded.value > board_entries.value`);
 }
 

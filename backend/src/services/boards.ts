@@ -3,7 +3,7 @@ import { and, between, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
 import { ApiError } from '../core/errors';
-import { boardEntries, EVERYWHERE } from '../models/boardEntries';
+import { boardEntries, boardId, EVERYWHERE } from '../models/boardEntries';
 import { resorts } from '../models/resorts';
 import { riders } from '../models/riders';
 import { runs } from '../models/runs';
@@ -18,9 +18,7 @@ export function onBoard(query: BoardQuery): SQL | undefined {
   const ages = query.ageGroup && AGE_RANGES[query.ageGroup];
   const year = new Date().getFullYear();
   return and(
-    eq(boardEntries.scope, query.resortId ?? EVERYWHERE),
-    eq(boardEntries.periodKey, query.periodKey),
-    eq(boardEntries.metric, query.metric),
+    eq(boardEntries.boardId, boardId(query.resortId ?? EVERYWHERE, query.periodKey, query.metric)),
     query.country ? eq(boardEntries.country, query.country) : undefined,
     ages && between(boardEntries.birthYear, year - ages[1], year - ages[0]),
   );
