@@ -1,6 +1,6 @@
 import { getBatteryLevelAsync } from 'expo-battery';
 import { openSettings } from 'expo-linking';
-import { rideMotion } from '../../modules/ride-motion';
+import { Platform } from 'react-native';
 import { reportError } from '../services/crashReports';
 import { defineLocationTask, startLocation, stopLocation, watchPosition } from './location';
 import { createAndroidMotion } from './motion/androidMotion';
@@ -12,7 +12,7 @@ import type { Device, SampleListener } from './types';
 let listener: SampleListener | undefined;
 
 const deliver: SampleListener['onSamples'] = async (samples) => listener?.onSamples(samples);
-const motion = rideMotion ? createAndroidMotion(rideMotion, deliver) : createIosMotion(deliver);
+const motion = Platform.OS === 'android' ? createAndroidMotion(deliver) : createIosMotion(deliver);
 
 defineLocationTask({ onSamples: deliver, onLocationDenied: async () => listener?.onLocationDenied() });
 

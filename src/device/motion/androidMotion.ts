@@ -1,4 +1,4 @@
-import type { rideMotion } from '../../../modules/ride-motion';
+import { requireRideMotion } from '../../../modules/ride-motion';
 import type { SampleListener } from '../types';
 import { createReadingsJoiner } from './androidRows';
 import type { MotionSource } from './types';
@@ -6,10 +6,8 @@ import type { MotionSource } from './types';
 const US_PER_S = 1_000_000;
 
 /** expo-sensors stops when an Android phone is locked, so the app has a module of its own. */
-export function createAndroidMotion(
-  native: NonNullable<typeof rideMotion>,
-  deliver: SampleListener['onSamples'],
-): MotionSource {
+export function createAndroidMotion(deliver: SampleListener['onSamples']): MotionSource {
+  const native = requireRideMotion();
   let join = createReadingsJoiner();
   native.addListener('onReadings', (readings) => void deliver(join(readings)));
   return {

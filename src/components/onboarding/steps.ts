@@ -1,0 +1,3 @@
+export const STEPS = ['pocket', 'location', 'motion', 'notifications'] as const;
+
+export type Step = (typeof STEPS)[number];
