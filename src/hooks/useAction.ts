@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { reportError } from '../services/sync/pendingCrashReports';
+import { reportError } from '../services/crashReports';
 import { ApiError } from '../services/ridersApiError';
 
 export interface Action<Input> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { appDatabase } from '../db/appDatabase';
 import { device } from '../device';
+import { reportError } from '../services/crashReports';
 import { useSettings } from '../stores/settings';
 import { createRecorder } from './recorder';
 import type { Recorder } from './types';
@@ -13,5 +14,5 @@ export const recorder: Recorder = createRecorder({
   newId: randomUUID,
   getProfileId: () => useSettings.getState().profileId,
   noticeFor: (kind) => ({ title: t(`record.notice.${kind}.title`), body: t(`record.notice.${kind}.body`) }),
-  reportError: console.error,
+  reportError,
 });

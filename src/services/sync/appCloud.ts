@@ -9,7 +9,7 @@ import { refreshNetwork, useNetwork } from '../../stores/network';
 import { loadSettings, useSettings } from '../../stores/settings';
 import { useSync } from '../../stores/sync';
 import { showToast } from '../../stores/toasts';
-import { reportError, setCrashAccount } from './pendingCrashReports';
+import { reportError, setCrashAccount } from '../crashReports';
 import { ridersApiFor } from '../ridersApi';
 import { tokenStore } from '../tokenStore';
 import { createCloud, type Cloud } from './cloud';

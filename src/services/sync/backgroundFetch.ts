@@ -2,7 +2,7 @@ import { BackgroundFetchResult, registerTaskAsync, unregisterTaskAsync } from 'e
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
 import { useAccount } from '../../stores/account';
 import { useSync } from '../../stores/sync';
-import { reportError } from './pendingCrashReports';
+import { reportError } from '../crashReports';
 import { syncInBackground } from './appCloud';
 
 const TASK = 'sync';
