@@ -2,7 +2,7 @@ import { errorBodySchema } from '@ski/contract';
 import type { ZodType } from 'zod';
 import { ApiError } from './ridersApiError';
 
-const TIMEOUT_MS = 30_000;
+export const TIMEOUT_MS = 30_000;
 const NO_CONTENT = 204;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;

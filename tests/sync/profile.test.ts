@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import type { MemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { callNames, createPhone, holdAnswer, runsOnServer, secondPhone, signedInPhone } from './phone';
 
@@ -20,6 +20,22 @@ test('an edit on a stale phone does not turn visibility back on', async () => {
   await stale.edit({ country: 'CH' });
   expect(profileOn(server)).toMatchObject({ country: 'CH', publicOnBoards: false });
   expect(stale.profile).toEqual(profileOn(server));
+});
+
+test('a phone that was suspended in the middle of an edit does not turn visibility back on', async () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { server, phone } = await signedInPhone();
+  const sleeper = await secondPhone(server);
+  const held = holdAnswer(server, 'getAccount');
+  const edited = sleeper.edit({ country: 'CH' });
+  const wake = await held;
+  await phone.edit({ publicOnBoards: false });
+  vi.advanceTimersByTime(3_600_000);
+  wake();
+  await edited;
+  await sleeper.cloud.syncNow();
+  expect(profileOn(server)).toMatchObject({ country: 'CH', publicOnBoards: false });
 });
 
 test('turning visibility on is not retried: the rider is told, and stays hidden', async () => {

@@ -41,7 +41,8 @@ export function AccountForm<Input extends FieldValues, Output>(props: AccountFor
   }
 
   async function offerAdoption(): Promise<void> {
-    const runCount = await appDatabase.read(countUnownedRuns);
+    // Settings makes the same offer, so a failed read must not keep the rider here.
+    const runCount = await appDatabase.read(countUnownedRuns).catch(() => 0);
     if (runCount > 0) setUnownedCount(runCount);
     else leave();
   }
@@ -53,24 +54,20 @@ export function AccountForm<Input extends FieldValues, Output>(props: AccountFor
   });
   const submit = (): void => void handleSubmit(send.run)();
 
-  if (recoveryCode !== null) {
-    const onSaved = (): void => {
-      setRecoveryCode(null);
-      void offerAdoption();
-    };
-    return (
-      <Screen title={t('account.recovery.title')}>
-        <RecoveryCode code={recoveryCode} onSaved={onSaved} />
-      </Screen>
-    );
-  }
   return (
-    <Screen title={title}>
-      <Text tone="inkSoft">{intro}</Text>
-      {children(submit)}
-      <Failure message={send.failure} />
-      <Button label={submitLabel} isBusy={send.isBusy} onPress={submit} testID="account-submit" />
-      {footer}
+    // The key scrolls the code into view, wherever the form was left.
+    <Screen key={recoveryCode} title={recoveryCode ? t('account.recovery.title') : title}>
+      {recoveryCode ? (
+        <RecoveryCode code={recoveryCode} onSaved={() => void offerAdoption()} />
+      ) : (
+        <>
+          <Text tone="inkSoft">{intro}</Text>
+          {children(submit)}
+          <Failure message={send.failure} />
+          <Button label={submitLabel} isBusy={send.isBusy} onPress={submit} testID="account-submit" />
+          {footer}
+        </>
+      )}
       {account && unownedCount > 0 && <AdoptSheet account={account} runCount={unownedCount} onClose={leave} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../stores/toasts';
 import { Button, Card, Text } from '../common';
@@ -7,19 +7,26 @@ import { Button, Card, Text } from '../common';
 /** The only time that the code is shown, so going back waits until the rider says that it is saved. */
 export function RecoveryCode({ code, onSaved }: { code: string; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
-  usePreventRemove(true, () => showToast(t('account.recovery.saveFirst')));
+  const [isSaved, setIsSaved] = useState(false);
+  usePreventRemove(!isSaved, () => showToast(t('account.recovery.saveFirst')));
   return (
     <>
       <Text tone="inkSoft">{t('account.recovery.body')}</Text>
       <Card>
-        <Text variant="figure" centered selectable testID="recovery-code">
+        <Text variant="title" centered selectable testID="recovery-code">
           {code}
         </Text>
       </Card>
       <Text variant="caption" tone="inkSoft">
         {t('account.recovery.hint')}
       </Text>
-      <Button label={t('account.recovery.saved')} onPress={onSaved} />
+      <Button
+        label={t('account.recovery.saved')}
+        onPress={() => {
+          setIsSaved(true);
+          onSaved();
+        }}
+      />
     </>
   );
 }

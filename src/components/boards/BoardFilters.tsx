@@ -1,7 +1,7 @@
 import { AGE_GROUPS, BOARD_METRICS, BOARD_PERIODS, COUNTRY_NAMES, type AgeGroup, type BoardQuery } from '@ski/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
@@ -41,7 +41,12 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
         value={metric}
         onChange={(value) => onChange({ metric: value })}
       />
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.chips}
+      >
         <PickerField
           isChip
           label={t('boards.filters.period')}
@@ -58,7 +63,6 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
         />
         <Touchable
           aria-label={t('boards.filters.resortLabel', { resort: shownResort })}
-          style={styles.chip}
           onPress={() => setIsChoosingResort(true)}
           testID="resort-filter"
         >
@@ -83,7 +87,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
           value={ageGroup ?? ''}
           onChange={(value) => onChange({ ageGroup: value || undefined })}
         />
-      </View>
+      </ScrollView>
       <Text variant="caption" tone="inkSoft">
         {t(`boards.ranks.${metric}`)}
       </Text>
@@ -102,6 +106,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
 
 const styles = StyleSheet.create({
   frame: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { flexShrink: 1 },
+  // A chip that is cut by the screen's edge shows that there are more.
+  bleed: { marginHorizontal: -SPACE.gutter },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 });

@@ -6,7 +6,7 @@ import { BoardFilters, type BoardChoice } from '../../components/boards/BoardFil
 import { BoardList } from '../../components/boards/BoardList';
 import { periodKeys } from '../../components/boards/boardRules';
 import { OwnStanding } from '../../components/boards/OwnStanding';
-import { useObstacle } from '../../components/boards/ServerMessage';
+import { ServerMessage, useObstacle } from '../../components/boards/ServerMessage';
 import { IconButton, Screen } from '../../components/common';
 import { useBoard } from '../../hooks/useServerQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -37,6 +37,13 @@ export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): React
     else showToast(t('boards.noTrackOutside'));
   }
 
+  if (obstacle === 'offline' || obstacle === 'signedOut') {
+    return (
+      <Screen title={t('common.tabs.boards')} isTabRoot>
+        <ServerMessage obstacle={obstacle} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('common.tabs.boards')}

@@ -43,7 +43,10 @@ export function refreshServerQueries(): void {
 /** The form opens once, when the session ends. A later launch only reminds, since the rider may be about to start. */
 function askToSignIn(hasJustExpired: boolean): void {
   showToast(t('account.status.expired'));
-  if (hasJustExpired && navigationRef.isReady()) navigationRef.navigate('SignIn');
+  if (!hasJustExpired) return;
+  const openForm = (): void => navigationRef.navigate('SignIn');
+  if (navigationRef.isReady()) openForm();
+  else navigationRef.addListener('ready', openForm);
 }
 
 /** Connects sync to what sets it off. Called once, as the bundle loads. */

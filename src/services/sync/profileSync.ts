@@ -1,4 +1,4 @@
-import { profileFieldsSchema, type ProfileFields } from '@ski/contract';
+import { profileFieldsSchema, type Account, type ProfileFields, type RidersApi } from '@ski/contract';
 import type { Database } from '../../db/database';
 import {
   changeProfileEdits,
@@ -8,6 +8,8 @@ import {
   type ProfileEdits,
 } from '../../db/syncAccounts';
 import type { AccountSession } from '../accountSession';
+import { TIMEOUT_MS } from '../ridersApiClient';
+import { ApiError } from '../ridersApiError';
 
 const FIELDS = profileFieldsSchema.keyof().options;
 
@@ -28,6 +30,14 @@ export interface ProfileSync {
 
 function fieldsOf(profile: ProfileEdits, isWanted: (field: keyof ProfileFields) => boolean): ProfileEdits {
   return Object.fromEntries(FIELDS.filter(isWanted).map((field) => [field, profile[field]]));
+}
+
+async function putEdits(api: RidersApi, edits: ProfileEdits): Promise<Account> {
+  const askedAt = Date.now();
+  const { profile } = await api.getAccount();
+  // No request takes this long, so the app was suspended and the answer may be hours old.
+  if (Date.now() - askedAt > TIMEOUT_MS) throw new ApiError('unreachable', 'The answer came too late to build on.');
+  return api.putProfile({ ...profile, ...edits });
 }
 
 /**
@@ -51,10 +61,7 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
     if (!mayTurnVisible) await withdrawVisibility(accountId);
     const sent = await database.read((db) => getProfileEdits(db, accountId));
     const hasEdits = Object.keys(sent).length > 0;
-    const { profile } = await session.callAs(accountId, async (api) => {
-      const current = await api.getAccount();
-      return hasEdits ? api.putProfile({ ...current.profile, ...sent }) : current;
-    });
+    const { profile } = await session.callAs(accountId, (api) => (hasEdits ? putEdits(api, sent) : api.getAccount()));
     if (hasEdits) {
       const editedSince = (edits: ProfileEdits): ProfileEdits =>
         fieldsOf(edits, (field) => edits[field] !== sent[field]);

@@ -1,0 +1,118 @@
+import { expect, type Page } from '@playwright/test';
+import { dayKeyAt, previousSeasonKey, seasonKeyOf } from '@ski/contract';
+import { format, parseISO, subYears } from 'date-fns';
+import { newUpload } from '../backend/src/services/newUpload';
+import {
+  button,
+  chooseFilter,
+  chooseResort,
+  openAndSignIn,
+  openBoard,
+  register,
+  registerWithRun,
+  rowOf,
+  test,
+} from './support/accounts';
+import { openApp, openTab } from './support/app';
+
+const DAY_MS = 86_400_000;
+
+const values = (page: Page) => page.getByTestId('board-row').getByTestId('rider-value');
+
+test('signed out, Top Riders offers to sign in and asks the server for no board', async ({ page }) => {
+  const boardRequests: string[] = [];
+  page.on('request', (request) => request.url().includes('/leaderboard') && boardRequests.push(request.url()));
+  await openApp(page);
+  await openTab(page, 'boards');
+  await expect(page.getByText('Sign in to see Top Riders')).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(boardRequests).toEqual([]);
+});
+
+test('the tabs and periods rank different runs, and a hidden rider is told so', async ({ page, newRider }) => {
+  const country = 'GE';
+  const [sharp, long, earlier] = ['Sharp', 'Long', 'Earlier'].map((name) => newRider(name, { country }));
+  const hidden = newRider('Hidden', { country, publicOnBoards: false, units: 'imperial' });
+  // Yesterday has begun in every time zone.
+  const endT = Date.now() - DAY_MS;
+  const sharpRun = await registerWithRun(sharp, { peakLatG: 0.8, durationS: 45 }, endT);
+  const longRun = await registerWithRun(long, { peakLatG: 0.35, durationS: 75 }, endT);
+  await registerWithRun(earlier, {}, subYears(endT, 1).getTime());
+  await registerWithRun(hidden, {}, endT);
+  await openAndSignIn(page, hidden);
+  await openBoard(page, country);
+  await chooseFilter(page, 'Season', seasonKeyOf(sharpRun.dayKey));
+
+  await expect(values(page)).toHaveText([sharpRun, longRun].map((run) => run.gRank!.toFixed(1)));
+  await expect(page.getByTestId('own-absence')).toHaveText('You are hidden from the boards.');
+  await page.getByRole('tab', { name: 'Vertical' }).click();
+  await expect(page.getByText("Each rider's best single run, by vertical drop")).toBeVisible();
+  const feet = (metres: number) => `${Math.round(metres / 0.3048).toLocaleString('en-GB')} ft`;
+  await expect(values(page)).toHaveText([longRun, sharpRun].map((run) => feet(run.verticalM)));
+
+  await chooseFilter(page, 'Season', previousSeasonKey(seasonKeyOf(sharpRun.dayKey)));
+  await expect(page.getByTestId('board-row')).toContainText([earlier.profile.displayName]);
+  await chooseFilter(page, 'Period', 'day');
+  await chooseFilter(page, 'Day', sharpRun.dayKey);
+  await expect(rowOf(page, sharp)).toBeVisible();
+  await chooseFilter(page, 'Day', dayKeyAt(endT - 2 * DAY_MS));
+  await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
+});
+
+test('a long board loads page by page, with the true rank pinned from the start', async ({ page, newRider }) => {
+  const country = 'AD';
+  // A day of their own keeps this crowd off the boards of the other tests.
+  const endT = subYears(Date.now(), 3).getTime();
+  const last = newRider('Last', { country });
+  const { dayKey } = await registerWithRun(last, { peakLatG: 0.3 }, endT);
+  const betterRun = await registerWithRun(newRider('Tied', { country }), { peakLatG: 0.7 }, endT);
+  for (let count = 1; count < 55; count++) {
+    await (await register(newRider('Tied', { country }))).uploadRun(newUpload(betterRun));
+  }
+  await openAndSignIn(page, last);
+  await openBoard(page, country);
+  await chooseFilter(page, 'Season', seasonKeyOf(dayKey));
+  await expect(page.getByTestId('own-row').getByTestId('rider-rank')).toHaveText('56');
+  await expect(rowOf(page, last)).toBeHidden();
+
+  await page.route(/leaderboard.*cursor=/, (route) => route.abort());
+  const scrollUntilVisible = (target: ReturnType<Page['locator']>) =>
+    expect(async () => {
+      await page.mouse.move(200, 500);
+      await page.mouse.wheel(0, 1500);
+      await expect(target).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  const retry = page.getByRole('button', { name: /could not be loaded/ });
+  await scrollUntilVisible(retry);
+  await page.unrouteAll();
+  await retry.click();
+  await scrollUntilVisible(rowOf(page, last));
+});
+
+test('a row opens its rider’s best track, and the map shows whose the others are', async ({ page, newRider }) => {
+  const country = 'SI';
+  const endT = subYears(Date.now(), 2).getTime();
+  const adult = newRider('Adult', { country, birthYear: 1980 });
+  const minor = newRider('Minor', { country, birthYear: new Date().getFullYear() - 14 });
+  const adultRun = await registerWithRun(adult, { peakLatG: 0.7 }, endT);
+  const minorRun = await registerWithRun(minor, { peakLatG: 0.4, traverseMs: 1500 }, endT);
+  await openAndSignIn(page, adult);
+  await openBoard(page, country);
+  await chooseFilter(page, 'Season', seasonKeyOf(adultRun.dayKey));
+
+  await rowOf(page, minor).click();
+  const selected = page.getByTestId('selected-track');
+  await expect(selected).toHaveText(`${minor.profile.displayName}Date not shown${minorRun.gRank!.toFixed(1)}G-Rank`);
+  await button(page, `${adult.profile.displayName}, G-Rank ${adultRun.gRank!.toFixed(1)}`).click({ force: true });
+  await expect(selected).toContainText(
+    `${adult.profile.displayName}${format(parseISO(adultRun.dayKey), 'EEE d MMM yyyy')}`,
+  );
+
+  await button(page, 'Back').click();
+  await chooseResort(page, 'mountain', 'Demo Mountain');
+  await button(page, 'Best Tracks').click();
+  for (let step = 0; step < 5; step++) await button(page, 'Zoom out').click();
+  await page.getByRole('button', { name: /^\d+ riders, best G-Rank/ }).click({ force: true });
+  await page.getByTestId('listed-track').filter({ hasText: minor.profile.displayName }).click();
+  await expect(selected).toContainText(minor.profile.displayName);
+});
