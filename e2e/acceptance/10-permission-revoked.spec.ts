@@ -10,6 +10,7 @@ test('10. Permission revoked', async ({ page }) => {
   await setPermission(page, 'location', 'denied');
   await expect(page.getByTestId('recording-state')).toHaveText('Paused');
   await expect(page.getByTestId('notification')).toContainText('Recording is paused');
+  await expect(page.getByTestId('permission-card')).toBeVisible();
 
   await setPermission(page, 'location', 'granted');
   await page.getByTestId('resume').click();

@@ -1,7 +1,7 @@
 import { dayKeyAt } from '@ski/contract';
 import { analyzeRide, joinSamples, sliceSamples } from '@ski/engine';
 import { SIMULATED_RESORT, simulateRide } from '@ski/engine/simulator';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';

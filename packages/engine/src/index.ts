@@ -1,5 +1,7 @@
 export * from './analysis';
 export * from './analyzeRide';
+export { FRAME_MS } from './motion/frames';
+export { MAX_STEP_MS } from './motion/stretches';
 export * from './results';
 export * from './rideEngine';
 export { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS } from './runs/runRules';

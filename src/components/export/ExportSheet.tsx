@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { appDatabase } from '../../db/appDatabase';
 import { useRunName } from '../../hooks/useRunName';
+import { reportError } from '../../services/crashReports';
 import { EXPORT_FORMATS, exportGpx, exportRideLog, type ExportFormat } from '../../services/exportRuns';
 import { shareText } from '../../services/shareFile';
 import { RADIUS, SPACE, themedStyles, usePalette } from '../../theme';
@@ -35,6 +36,7 @@ export function ExportSheet({ runIds, fileStem, onClose }: ExportSheetProps): Re
       await shareText(`${fileStem}.${extension}`, mimeType, await text);
     },
     onSuccess: onClose,
+    onError: (error) => reportError(error),
   });
   return (
     <Sheet title={t('record.export.title', { count: runIds.length })} onClose={onClose}>

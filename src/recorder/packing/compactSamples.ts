@@ -1,26 +1,40 @@
 // The format in which a run's samples are kept: each column as whole steps from its last value, then deflated.
-import type { RideSamples } from '@ski/engine';
+import { MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
 import { deflateSync, inflateSync } from 'fflate';
 import { fromTables, toTables } from './sampleTables';
 import { thinMotion } from './thinMotion';
 
 const FORMAT = 1;
-/** Steps per unit, for each column of each table. */
-const STEPS = [
-  // ms, 1 cm of latitude and longitude, altitude, both accuracies, speed, course, mocked
-  [1, 1e7, 1e7, 100, 10, 10, 100, 10, 1],
-  // ms, 1 cm of height
-  [1, 1000],
-  // ms, 0.005 g, 0.3 °/s, 0.06°
-  [1, 20, 20, 20, 200, 200, 200, 2000, 2000, 2000, 2000],
-];
+/** Motion at 10 Hz has half the rows and no averaging to hide the rounding, so it is rounded this much more finely. */
+const SLOW_FINENESS = 8;
+const SLOW_STEP_MS = 75;
 const UNKNOWN = 0;
 /** A safe integer takes at most this many groups of 7 bits. */
 const MAX_CODE_BYTES = 8;
 
+/** Steps per unit, for each column of each table. */
+function stepsFor(fineness: number): number[][] {
+  // 0.01 g, 0.6 °/s and 0.1°
+  const [force, rate, attitude] = [10 * fineness, 100 * fineness, 1000 * fineness];
+  return [
+    // ms, 1 cm of latitude, longitude and altitude, both accuracies, speed, course, mocked
+    [1, 1e7, 1e7, 100, 10, 10, 100, 10, 1],
+    // ms, 1 cm of height
+    [1, 1000],
+    [1, force, force, force, rate, rate, rate, attitude, attitude, attitude, attitude],
+  ];
+}
+
+function finenessFor(motion: MotionBatch): number {
+  const stepMs = (MOTION_STRIDE * (motion[motion.length - MOTION_STRIDE] - motion[0])) / motion.length;
+  return stepMs > SLOW_STEP_MS ? SLOW_FINENESS : 1;
+}
+
 export function packCompactly(samples: RideSamples): Uint8Array {
-  const tables = toTables({ ...samples, motion: thinMotion(samples.motion) });
-  const bytes = new Uint8Array(MAX_CODE_BYTES * tables.reduce((count, table) => count + 1 + table.length, 1));
+  const motion = thinMotion(samples.motion);
+  const fineness = finenessFor(motion);
+  const tables = toTables({ ...samples, motion });
+  const bytes = new Uint8Array(MAX_CODE_BYTES * tables.reduce((count, table) => count + 1 + table.length, 2));
   let length = 0;
   // Arithmetic, since a time does not fit the 32 bits of a shift.
   function write(code: number): void {
@@ -29,8 +43,9 @@ export function packCompactly(samples: RideSamples): Uint8Array {
   }
 
   write(FORMAT);
-  tables.forEach((table, index) => {
-    const steps = STEPS[index];
+  write(fineness);
+  stepsFor(fineness).forEach((steps, index) => {
+    const table = tables[index];
     write(table.length);
     steps.forEach((stepsPerUnit, column) => {
       let last = 0;
@@ -59,7 +74,7 @@ export function unpackCompactly(packed: Uint8Array): RideSamples {
 
   const format = read();
   if (format !== FORMAT) throw new Error(`The samples have format ${format}, and this release reads ${FORMAT}.`);
-  const tables = STEPS.map((steps) => {
+  const tables = stepsFor(read()).map((steps) => {
     const table = new Float64Array(read());
     steps.forEach((stepsPerUnit, column) => {
       let last = 0;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Loaded, Text } from '../../components/common';
 import { PermissionGate } from '../../components/onboarding/PermissionCard';
+import { PermissionGate } from '../../components/onboarding/PermissionCard';
 import { GpsPill, PillRow } from '../../components/record/Pills';
 import { Ridge } from '../../components/record/Ridge';
 import { StartDisc } from '../../components/record/StartDisc';
@@ -25,20 +26,22 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <PillRow>
-        <GpsPill fix={fix} />
-      </PillRow>
-      <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
       <PermissionGate>
-        <View style={styles.stage}>
-          <View style={styles.ridge}>
-            <Ridge />
+        <PillRow>
+          <GpsPill fix={fix} />
+        </PillRow>
+        <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
+        <PermissionGate>
+          <View style={styles.stage}>
+            <View style={styles.ridge}>
+              <Ridge />
+            </View>
+            <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
           </View>
-          <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
-        </View>
-        <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
-          {t('record.startHint')}
-        </Text>
+          <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
+            {t('record.startHint')}
+          </Text>
+        </PermissionGate>
       </PermissionGate>
     </ScrollView>
   );

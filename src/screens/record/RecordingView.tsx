@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { StateMessage } from '../../components/common';
+import { PermissionGate } from '../../components/onboarding/PermissionCard';
 import { Controls } from '../../components/record/Controls';
 import { LastRunToast } from '../../components/record/LastRunToast';
 import { LiveFigures } from '../../components/record/LiveFigures';
@@ -18,16 +19,21 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
   const { t } = useTranslation();
   const isPaused = session.state !== 'recording';
   const runs = today.data?.runs;
+  const health = (
+    <>
+      <PillRow>
+        <GpsPill fix={fix} />
+        {!isPaused && <MotionPill rateHz={session.motionRateHz} />}
+      </PillRow>
+      {session.warnings.map((warning) => (
+        <WarningCard key={warning} warning={warning} />
+      ))}
+    </>
+  );
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <PillRow>
-          <GpsPill fix={fix} />
-          {!isPaused && <MotionPill rateHz={session.motionRateHz} />}
-        </PillRow>
-        {session.warnings.map((warning) => (
-          <WarningCard key={warning} warning={warning} />
-        ))}
+        {isPaused ? <PermissionGate>{health}</PermissionGate> : health}
         <LiveFigures session={session} />
         {session.lastRun && <LastRunToast key={session.lastRun.id} run={session.lastRun} />}
         {runs?.length ? (
