@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNotNull, lt, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { getRunWithDetail, isKept, numberInDay, type RunWithDetail } from './runs';
 import { resorts, runs, type Run } from './schema';
@@ -40,10 +40,10 @@ async function firstScored(db: Db, order: RunOrder, condition?: SQL): Promise<Pi
 }
 
 async function getDeltas(db: Db, { gRank, startedAt }: Run): Promise<RunReport['deltas']> {
-  const isEarlier = lt(runs.startedAt, startedAt);
-  const previous = (await firstScored(db, 'recent', isEarlier))?.gRank ?? null;
+  const previous = (await firstScored(db, 'recent', lt(runs.startedAt, startedAt)))?.gRank ?? null;
   if (gRank === null || previous === null) return null;
-  const bestBefore = (await firstScored(db, 'best', isEarlier))?.gRank ?? previous;
+  // The plus keeps SQLite on the G-Rank index. It would otherwise read and sort every earlier run.
+  const bestBefore = (await firstScored(db, 'best', sql`+${runs.startedAt} < ${startedAt}`))?.gRank ?? previous;
   return { previous: gRank - previous, bestBefore: gRank - bestBefore };
 }
 

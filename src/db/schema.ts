@@ -1,5 +1,6 @@
 import type { Boundary, ProfileFields, RejectionReason } from '@ski/contract';
 import type { LateralTrace, MissedDescent, RunQuality, TrackPoint, Turn } from '@ski/engine';
+import { desc } from 'drizzle-orm';
 import { customType, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Drizzle's own blob column needs Node's Buffer.
@@ -71,7 +72,7 @@ export const runs = sqliteTable(
   (table) => [
     index('runs_by_day').on(table.dayKey, table.startedAt),
     index('runs_by_start').on(table.startedAt),
-    index('runs_by_g_rank').on(table.gRank, table.startedAt),
+    index('runs_by_g_rank').on(desc(table.gRank), table.startedAt),
   ],
 );
 
