@@ -57,7 +57,7 @@ CREATE TABLE `runs` (
 --> statement-breakpoint
 CREATE INDEX `runs_by_day` ON `runs` (`day_key`,`started_at`);--> statement-breakpoint
 CREATE INDEX `runs_by_start` ON `runs` (`started_at`);--> statement-breakpoint
-CREATE INDEX `runs_by_g_rank` ON `runs` (`g_rank`,`started_at`);--> statement-breakpoint
+CREATE INDEX `runs_by_g_rank` ON `runs` ("g_rank" desc,`started_at`);--> statement-breakpoint
 CREATE TABLE `sample_journal` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`last_t` integer NOT NULL,
