@@ -4,7 +4,7 @@ import { DescentFinder } from './runs/descentFinder';
 import { judgeStretch } from './runs/judgeStretch';
 import { LiveMeter } from './runs/liveMeter';
 import { scoreRun } from './runs/scoreRun';
-import { isShaken } from './runs/shaking';
+import { shakingOf } from './runs/shaking';
 import type { RideSamples } from './samples';
 import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
@@ -39,7 +39,7 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const finder = new DescentFinder((stretch) => {
     // Two stretches share the foot of a lift, but two runs never overlap.
     const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
-    for (const verdict of judgeStretch(unjudged, tuning, (from, to) => isShaken(motionBuffer.batches(), from, to))) {
+    for (const verdict of judgeStretch(unjudged, tuning, (from, to) => shakingOf(motionBuffer.between(from, to)))) {
       if (verdict.reason !== null) found.missedDescents.push(verdict);
       else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, tracker));
       judgedUntilT = verdict.endedAt + 1;

@@ -78,9 +78,13 @@ describe.each([
     expect(reasons(found)).toEqual(['ride']);
   });
 
-  it('counts a straight cat track, even without motion', () => {
+  it('calls a drive down a steep road a ride when the phone is calm', () => {
+    expect(reasons(ride([{ kind: 'drive', distanceM: 2000, verticalM: 260 }], withMotion))).toEqual(['ride']);
+  });
+
+  it('counts a straight cat track, with or without motion', () => {
     const catTrack: Segment = { kind: 'descent', turns: 0, grade: 0.08, speedMs: 8, durationS: 200 };
-    expect(ride([catTrack], noMotion).runs).toHaveLength(1);
+    for (const options of [withMotion, noMotion]) expect(ride([catTrack], options).runs).toHaveLength(1);
   });
 
   it('tells a straight, steady descent from a gondola by the shaking', () => {

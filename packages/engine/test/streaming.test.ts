@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { analyzeRide, createRideEngine, joinSamples, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
 import { changeFixes, expectWithin, feed, inBatches, rest, ride } from './rides';
@@ -60,6 +60,12 @@ describe('the same runs come out', () => {
   });
 });
 
+it('20 s without fixes leave the turns and the G-Rank as they were', () => {
+  const [run] = analyzeRide({ ...samples, fixes: samples.fixes.filter((_, i) => i < 40 || i >= 60) }).runs;
+  expect(run.turns.map(({ startT }) => startT)).toEqual(inOrder.runs[0].turns.map(({ startT }) => startT));
+  expect(Math.abs(run.gRank! - inOrder.runs[0].gRank!)).toBeLessThanOrEqual(1);
+});
+
 describe('as time passes', () => {
   it('a run is returned within 90 s of its end', () => {
     const delaysMs: number[] = [];
@@ -118,6 +124,15 @@ describe('as time passes', () => {
     );
     expect(returned).toEqual([lastFixT]);
     expect(lagMs).toBeLessThan(140_000);
+  });
+
+  it('a wild time on the last fix does not keep the run open', () => {
+    const engine = createRideEngine();
+    const runs = seconds.flatMap((batch, i) => {
+      const fixes = i < 70 ? batch.fixes : i === 70 ? [{ ...batch.fixes[0], t: 5 }] : [];
+      return engine.add({ ...batch, fixes }).runs;
+    });
+    expect(runs).toHaveLength(1);
   });
 
   it('motion with never a fix is not held either', () => {

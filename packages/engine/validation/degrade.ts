@@ -1,8 +1,7 @@
 // Real days as a worse phone would have recorded them.
 import { randomLcg, randomNormal } from 'd3-random';
 import type { Fix, RideSamples } from '../src';
-
-const METRES_PER_DEG = 111_195;
+import { METRES_PER_DEG, RAD_PER_DEG } from '../src/track/geo';
 
 type Degrade = (samples: RideSamples) => RideSamples;
 
@@ -19,7 +18,7 @@ function noisier(positionM: number, altM: number): Degrade {
     const fixes = samples.fixes.map((fix) => ({
       ...fix,
       lat: fix.lat + (positionM * noise()) / METRES_PER_DEG,
-      lon: fix.lon + (positionM * noise()) / (METRES_PER_DEG * Math.cos((fix.lat * Math.PI) / 180)),
+      lon: fix.lon + (positionM * noise()) / (METRES_PER_DEG * Math.cos(fix.lat * RAD_PER_DEG)),
       altM: fix.altM === null ? null : fix.altM + altM * noise(),
     }));
     return { ...samples, fixes, pressure: [] };

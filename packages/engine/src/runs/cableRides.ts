@@ -1,6 +1,6 @@
 // A cable carries its cabin along a straight line at one speed. No rider keeps to both for long on a slope.
-import { max, median, min } from 'd3-array';
-import { offsetM, RAD_PER_DEG } from '../track/geo';
+import { max, min } from 'd3-array';
+import { eastOfM, haversineM, northOfM, RAD_PER_DEG } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
 
@@ -12,7 +12,7 @@ const SLOWEST_CABLE_MS = 1.5;
 const FASTEST_CABLE_MS = 12.5;
 /** On a gentler slope friction can hold a rider at one speed, as on a cat track. */
 const MIN_CABLE_GRADE = 0.1;
-/** Short turns hardly leave the line, but they swing the course by more than this. */
+/** Short turns hardly leave the line, but they swing the course by more than this for half of the time. */
 const MAX_COURSE_SWING_DEG = 12;
 /** Next to a window that is surely on a cable, this much more stray is put down to poor reception in the cabin. */
 const DOUBT_FACTOR = 2.5;
@@ -44,35 +44,33 @@ function bearingDeg(eastM: number, northM: number): number {
   return Math.atan2(eastM, northM) / RAD_PER_DEG;
 }
 
-/** How far the samples stray from a cabin's motion. Infinity where no cable would move so. */
-function cableStrayM(samples: readonly TrackSample[]): number {
+/** How far the samples stray from a cabin's motion. Infinity beyond `limitM`, or where no cable would move so. */
+function cableStrayM(samples: readonly TrackSample[], limitM: number): number {
   if (samples.length < MIN_WINDOW_FIXES) return Infinity;
   const first = samples[0];
   const meanMs = samples.reduce((sumMs, { t }) => sumMs + t - first.t, 0) / samples.length;
   const timesS = samples.map(({ t }) => (t - first.t - meanMs) / 1000);
-  const offsetsM = samples.map((sample) => offsetM(first, sample));
-  const [east, north] = [0, 1].map((axis) =>
-    fitLine(
-      timesS,
-      offsetsM.map((offset) => offset[axis]),
-    ),
-  );
+  const eastsM = samples.map((sample) => eastOfM(first, sample));
+  const northsM = samples.map((sample) => northOfM(first, sample));
+  const east = fitLine(timesS, eastsM);
+  const north = fitLine(timesS, northsM);
   const speedMs = Math.hypot(east.slope, north.slope);
-  if (speedMs < SLOWEST_CABLE_MS || speedMs > FASTEST_CABLE_MS) return Infinity;
+  const strayM = Math.sqrt((east.leftOver + north.leftOver) / samples.length);
+  if (strayM > limitM || speedMs < SLOWEST_CABLE_MS || speedMs > FASTEST_CABLE_MS) return Infinity;
 
   const lineDeg = bearingDeg(east.slope, north.slope);
-  const swingDeg = median(offsetsM.slice(1), ([eastM, northM], i) => {
-    const courseDeg = samples[i + 1].courseDeg ?? bearingDeg(eastM - offsetsM[i][0], northM - offsetsM[i][1]);
-    return Math.abs(((courseDeg - lineDeg + 540) % 360) - 180);
+  const swinging = samples.filter(({ courseDeg }, i) => {
+    if (i === 0) return false;
+    const headingDeg = courseDeg ?? bearingDeg(eastsM[i] - eastsM[i - 1], northsM[i] - northsM[i - 1]);
+    return Math.abs(((headingDeg - lineDeg + 540) % 360) - 180) > MAX_COURSE_SWING_DEG;
   });
-  if ((swingDeg ?? 0) > MAX_COURSE_SWING_DEG) return Infinity;
-  return Math.sqrt((east.leftOver + north.leftOver) / samples.length);
+  return 2 * swinging.length < samples.length ? strayM : Infinity;
 }
 
 /** Up or down. */
 function gradeOf(samples: readonly TrackSample[]): number {
   const heightsM = samples.map(({ heightM }) => heightM);
-  const lengthM = Math.hypot(...offsetM(samples[0], samples[samples.length - 1]));
+  const lengthM = haversineM(samples[0], samples[samples.length - 1]);
   return ((max(heightsM) ?? 0) - (min(heightsM) ?? 0)) / lengthM;
 }
 
@@ -92,8 +90,8 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
     const to = Math.max(from + MIN_WINDOW_FIXES - 1, indexAfter(samples, samples[from].t + WINDOW_MS - 1));
     if (to >= samples.length) break;
     const window = samples.slice(from, to + 1);
-    const strayM = cableStrayM(window);
-    inARow = strayM > DOUBT_FACTOR * maxStrayM ? 0 : inARow + 1;
+    const strayM = cableStrayM(window, DOUBT_FACTOR * maxStrayM);
+    inARow = strayM === Infinity ? 0 : inARow + 1;
     if (inARow === 0) continue;
     if (!(from <= chains[chains.length - 1]?.to)) chains.push({ from, to, sureWindows: 0, isSteep: false });
     const chain = chains[chains.length - 1];
@@ -112,5 +110,5 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
 export function isShortCableRide(descent: readonly TrackSample[], maxStrayM: number): boolean {
   const [startT, endT] = [descent[0].t + STATION_MS, descent[descent.length - 1].t - STATION_MS];
   const between = descent.slice(indexAfter(descent, startT), indexAfter(descent, endT));
-  return cableStrayM(between) <= maxStrayM && gradeOf(between) > MIN_CABLE_GRADE;
+  return cableStrayM(between, maxStrayM) < Infinity && gradeOf(between) > MIN_CABLE_GRADE;
 }

@@ -1,9 +1,13 @@
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { FIX_GAP_MS } from '../track/trackPoints';
 import type { TrackSample } from '../track/trackSample';
+import type { Shaking } from './shaking';
 
 /** Mountain roads are rarely steeper over their length. Pistes nearly always are. */
-const MAX_ROAD_GRADE = 0.1;
+const USUAL_ROAD_GRADE = 0.1;
+const STEEPEST_ROAD_GRADE = 0.15;
+/** At this speed any snow shakes the phone. */
+const RATTLING_SPEED_MS = 7;
 /** A waxed ski on hard snow, and a rider in a crouch: the least that friction and air take. */
 const SNOW_FRICTION = 0.03;
 const DRAG_PER_M = 0.0025;
@@ -12,8 +16,8 @@ const MIN_POWERED_M = 1000;
 /** Roads that serve as pistes in winter are skied this fast too, but not for this far without a steeper pitch. */
 const LONG_ROAD = { distanceM: 5000, speedMs: 8 };
 
-/** Whether a descent was driven: too gentle for gravity to give its speed, or too long and fast for a cat track. */
-export function isRoadRide(descent: readonly TrackSample[]): boolean {
+/** Whether a descent was driven: too smooth for snow, too gentle for its speed, or too long and fast for a cat track. */
+export function isRoadRide(descent: readonly TrackSample[], shaking: () => Shaking): boolean {
   let [distanceM, dropM, lostM, movingS] = [0, 0, 0, 0];
   for (let i = 1; i < descent.length; i++) {
     const { t, paceMs, heightM, isMoving } = descent[i];
@@ -24,6 +28,9 @@ export function isRoadRide(descent: readonly TrackSample[]): boolean {
     dropM += descent[i - 1].heightM - heightM;
     lostM += paceMs * stepS * (SNOW_FRICTION + (DRAG_PER_M * paceMs ** 2) / STANDARD_GRAVITY_MS2);
   }
-  if (distanceM < MIN_POWERED_M || dropM > MAX_ROAD_GRADE * distanceM) return false;
-  return lostM > dropM || (distanceM > LONG_ROAD.distanceM && distanceM / movingS > LONG_ROAD.speedMs);
+  if (distanceM < MIN_POWERED_M || dropM > STEEPEST_ROAD_GRADE * distanceM) return false;
+  const speedMs = distanceM / movingS;
+  if (speedMs > RATTLING_SPEED_MS && shaking() === 'calm') return true;
+  if (dropM > USUAL_ROAD_GRADE * distanceM) return false;
+  return lostM > dropM || (distanceM > LONG_ROAD.distanceM && speedMs > LONG_ROAD.speedMs);
 }

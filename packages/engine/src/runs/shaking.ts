@@ -1,22 +1,26 @@
-import { median } from 'd3-array';
 import { MOTION_ACC, MOTION_STRIDE, type MotionBatch } from '../samples';
+import { median } from '../track/numbers';
 
 /** The median swing of the felt force. Standing about gives 0.2 m/s², and the gentlest snowplough 0.9. */
 const SHAKEN_MS2 = 0.55;
 /** Enough samples for a median, at any sampling rate. */
 const STEP_MS = 200;
+/** 20 s of motion. Less may be only the wait before pushing off. */
+const MIN_SAMPLES = 100;
 
-/** Whether the phone was shaken as on snow, rather than carried as in a cabin. False without motion. */
-export function isShaken(batches: readonly MotionBatch[], startT: number, endT: number): boolean {
+/** Shaken as on snow, or calm as in a cabin or a car. */
+export type Shaking = 'shaken' | 'calm' | 'unknown';
+
+export function shakingOf(motion: MotionBatch): Shaking {
   const forcesMs2: number[] = [];
-  let nextT = startT;
-  for (const batch of batches) {
-    for (let row = 0; row < batch.length; row += MOTION_STRIDE) {
-      if (!(batch[row] >= nextT && batch[row] <= endT)) continue;
-      nextT = batch[row] + STEP_MS;
-      forcesMs2.push(Math.hypot(batch[row + MOTION_ACC], batch[row + MOTION_ACC + 1], batch[row + MOTION_ACC + 2]));
-    }
+  let nextT = -Infinity;
+  for (let row = 0; row < motion.length; row += MOTION_STRIDE) {
+    if (motion[row] < nextT) continue;
+    nextT = motion[row] + STEP_MS;
+    forcesMs2.push(Math.hypot(motion[row + MOTION_ACC], motion[row + MOTION_ACC + 1], motion[row + MOTION_ACC + 2]));
   }
-  const usualMs2 = median(forcesMs2) ?? 0;
-  return (median(forcesMs2, (forceMs2) => Math.abs(forceMs2 - usualMs2)) ?? 0) > SHAKEN_MS2;
+  const usualMs2 = median(forcesMs2) ?? NaN;
+  const swingMs2 = median(forcesMs2.map((forceMs2) => Math.abs(forceMs2 - usualMs2)));
+  if (swingMs2 === null || forcesMs2.length < MIN_SAMPLES) return 'unknown';
+  return swingMs2 > SHAKEN_MS2 ? 'shaken' : 'calm';
 }

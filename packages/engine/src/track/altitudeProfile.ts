@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { median } from './numbers';
 import type { TrackSample } from './trackSample';
 
 /** The least-squares fit that only falls (`sign` 1) or only rises (-1), by pooling neighbours that disagree. */
@@ -41,8 +41,8 @@ function withoutNoise(samples: readonly TrackSample[]): number[] {
 /** The altitude of each sample of a run. One offset ties the whole run to GPS, so the tie adds no vertical. */
 export function altitudeProfileM(samples: readonly TrackSample[]): number[] {
   const offsetM =
-    median(samples, ({ altM, heightM }) => (altM === null ? undefined : altM - heightM)) ??
-    median(samples, ({ barometerAltM, heightM }) => (barometerAltM === null ? undefined : barometerAltM - heightM)) ??
+    median(samples.map(({ altM, heightM }) => (altM ?? NaN) - heightM)) ??
+    median(samples.map(({ barometerAltM, heightM }) => (barometerAltM ?? NaN) - heightM)) ??
     0;
   return withoutNoise(samples).map((heightM) => heightM + offsetM);
 }

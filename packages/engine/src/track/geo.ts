@@ -2,6 +2,7 @@ import type { Timed } from './timeOrder';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RAD_PER_DEG = Math.PI / 180;
+export const METRES_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
 export interface Position {
   lat: number;
@@ -21,9 +22,12 @@ export function paceBetweenMs(a: Position & Timed, b: Position & Timed): number 
   return a.t === b.t ? 0 : (1000 * haversineM(a, b)) / Math.abs(b.t - a.t);
 }
 
-/** Metres east and north of `origin`, on a plane that is true for a few kilometres. */
-export function offsetM(origin: Position, to: Position): [eastM: number, northM: number] {
-  const eastDeg = ((to.lon - origin.lon + 540) % 360) - 180;
-  const metresPerDeg = EARTH_RADIUS_M * RAD_PER_DEG;
-  return [eastDeg * metresPerDeg * Math.cos(origin.lat * RAD_PER_DEG), (to.lat - origin.lat) * metresPerDeg];
+/** With `northOfM`, a plane around `origin` that is true for a few kilometres. */
+export function eastOfM(origin: Position, to: Position): number {
+  const eastDeg = to.lon - origin.lon;
+  return (eastDeg - 360 * Math.round(eastDeg / 360)) * METRES_PER_DEG * Math.cos(origin.lat * RAD_PER_DEG);
+}
+
+export function northOfM(origin: Position, to: Position): number {
+  return (to.lat - origin.lat) * METRES_PER_DEG;
 }

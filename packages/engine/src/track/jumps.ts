@@ -1,6 +1,6 @@
 // Fixes that are not where the rider was.
 import { greatest } from 'd3-array';
-import { offsetM, paceBetweenMs, type Position } from './geo';
+import { eastOfM, northOfM, paceBetweenMs, type Position } from './geo';
 import type { Timed } from './timeOrder';
 
 type Placed = Position & Timed;
@@ -61,9 +61,9 @@ function withoutJumps<T extends Placed>(points: readonly T[]): T[] {
 function swerve(before: Placed, point: Placed, after: Placed): number {
   const inS = (point.t - before.t) / 1000;
   const outS = (after.t - point.t) / 1000;
-  const back = offsetM(point, before);
-  const ahead = offsetM(point, after);
-  const offM = Math.hypot(back[0] * outS + ahead[0] * inS, back[1] * outS + ahead[1] * inS) / (inS + outS);
+  const eastM = eastOfM(point, before) * outS + eastOfM(point, after) * inS;
+  const northM = northOfM(point, before) * outS + northOfM(point, after) * inS;
+  const offM = Math.hypot(eastM, northM) / (inS + outS);
   return offM / (FIX_SCATTER_M + (MAX_GRIP_MS2 * inS * outS) / 2);
 }
 

@@ -1,6 +1,6 @@
-import { median, pairs } from 'd3-array';
 import type { TrackPoint } from '../results';
 import { paceBetweenMs } from './geo';
+import { median } from './numbers';
 import { withoutBursts, type SpeedReading } from './speedBursts';
 
 const ROLLING_MS = 3000;
@@ -23,14 +23,17 @@ export function reportedSpeeds<T extends Pick<TrackPoint, 't' | 'speedMs'>>(
 }
 
 function receiverSteps(readings: readonly SpeedReading[]): Step[] {
-  return pairs(readings).flatMap(([a, b]) => {
-    const heldMs = Math.min(READING_REACH_MS, (b.t - a.t) / 2);
-    return [
-      { durationMs: heldMs, speedMs: a.speedMs },
-      { durationMs: b.t - a.t - 2 * heldMs, speedMs: (a.speedMs + b.speedMs) / 2 },
-      { durationMs: heldMs, speedMs: b.speedMs },
-    ].filter(({ durationMs }) => durationMs > 0);
-  });
+  const steps: Step[] = [];
+  for (let i = 1; i < readings.length; i++) {
+    const from = readings[i - 1];
+    const to = readings[i];
+    const heldMs = Math.min(READING_REACH_MS, (to.t - from.t) / 2);
+    const betweenMs = to.t - from.t - 2 * heldMs;
+    steps.push({ durationMs: heldMs, speedMs: from.speedMs });
+    if (betweenMs > 0) steps.push({ durationMs: betweenMs, speedMs: (from.speedMs + to.speedMs) / 2 });
+    steps.push({ durationMs: heldMs, speedMs: to.speedMs });
+  }
+  return steps;
 }
 
 function positionSteps(points: readonly TrackPoint[]): Step[] {
@@ -41,7 +44,7 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
     steps.push({ t: (from.t + to.t) / 2, durationMs: to.t - from.t, speedMs: paceBetweenMs(from, to) });
     from = to;
   }
-  const usualMs = median(steps, ({ durationMs }) => durationMs) ?? 0;
+  const usualMs = median(steps.map(({ durationMs }) => durationMs)) ?? 0;
   return withoutBursts(steps.filter(({ durationMs }) => durationMs <= BRIDGING_STEPS * usualMs));
 }
 

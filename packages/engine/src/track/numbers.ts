@@ -1,6 +1,14 @@
+import { quantileSorted } from 'd3-array';
+
 /** Never returns -0, which would not survive JSON. */
 export function roundTo(value: number, stepsPerUnit: number): number {
   return Math.round(value * stepsPerUnit) / stepsPerUnit + 0;
+}
+
+/** Leaves out NaN, and is null for no values. d3's own fills a typed array from a generator, which Hermes 0.12 can't. */
+export function median(values: readonly number[]): number | null {
+  const sorted = values.filter((value) => !Number.isNaN(value)).sort((a, b) => a - b);
+  return quantileSorted(sorted, 0.5) ?? null;
 }
 
 /** A median of a few values that allocates nothing, since it runs several times for every fix. */
@@ -15,13 +23,6 @@ export class SmallMedian {
     let i = this.count++;
     for (; i > 0 && sorted[i - 1] > value; i--) sorted[i] = sorted[i - 1];
     sorted[i] = value;
-  }
-
-  /** Both or neither, since on a slope a neighbour on one side only would pull the median its way. */
-  addPair(before: number | null, after: number | null): void {
-    if (before === null || after === null) return;
-    this.add(before);
-    this.add(after);
   }
 
   /** The median of what was added since the last call. Null when that is nothing. */

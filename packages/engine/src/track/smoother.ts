@@ -17,15 +17,16 @@ const MAX_WINDOW_MS = 30_000;
 /** Two fixes of the worst accuracy that is kept may lie this far apart with the rider standing still. */
 const STAYED_PUT_M = 50;
 
+const gpsAltOf = (sample: TrackSample): number | null => sample.altM;
+const barometerAltOf = (sample: TrackSample): number | null => sample.barometerAltM;
+
 /** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
 export class Smoother {
   /** The samples already passed on that are still neighbours, then those that wait for theirs. */
   private readonly window: TrackSample[] = [];
   private next = 0;
   private readonly height = new HeightSource();
-  private readonly gpsAlt = new SmallMedian();
-  private readonly barometerAlt = new SmallMedian();
-  private readonly speed = new SmallMedian();
+  private readonly median = new SmallMedian();
 
   constructor(
     private readonly tuning: Tuning,
@@ -73,14 +74,15 @@ export class Smoother {
     // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
     const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
     if (centre !== next) reach = 1;
-    this.gpsAlt.add(window[centre].altM);
-    this.barometerAlt.add(window[centre].barometerAltM);
-    for (let i = 1; i <= reach; i++) {
-      this.gpsAlt.addPair(window[centre - i].altM, window[centre + i].altM);
-      this.barometerAlt.addPair(window[centre - i].barometerAltM, window[centre + i].barometerAltM);
-    }
-    const barometerAltM = this.barometerAlt.take();
-    const gpsAltM = this.gpsAlt.take();
+    const barometerAltM = this.medianAround(centre, reach, barometerAltOf);
+    // While the barometer goes on, GPS altitude is not needed.
+    const needsGps =
+      next === 0 ||
+      next + 1 === window.length ||
+      window[next - 1].barometerAltM === null ||
+      window[next].barometerAltM === null ||
+      window[next + 1].barometerAltM === null;
+    const gpsAltM = needsGps ? this.medianAround(centre, reach, gpsAltOf) : null;
     sample.heightM = this.height.next(gpsAltM, barometerAltM);
     sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
     const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
@@ -92,6 +94,20 @@ export class Smoother {
     this.pass(sample);
   }
 
+  private medianAround(centre: number, reach: number, valueOf: (sample: TrackSample) => number | null): number | null {
+    const { window, median } = this;
+    median.add(valueOf(window[centre]));
+    for (let i = 1; i <= reach; i++) {
+      const before = valueOf(window[centre - i]);
+      const after = valueOf(window[centre + i]);
+      // Both or neither, since on a slope a neighbour on one side only would pull the median its way.
+      if (before === null || after === null) continue;
+      median.add(before);
+      median.add(after);
+    }
+    return median.take();
+  }
+
   /** Speed is not smoothed across a gap, in which the rider may have stopped. */
   private paceMs(reach: number): number {
     const { window, next } = this;
@@ -99,8 +115,8 @@ export class Smoother {
     let to = next;
     while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= FIX_GAP_MS) from--;
     while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= FIX_GAP_MS) to++;
-    for (let i = from; i <= to; i++) this.speed.add(window[i].speedMs);
-    return this.speed.take() ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to]);
+    for (let i = from; i <= to; i++) this.median.add(window[i].speedMs);
+    return this.median.take() ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to]);
   }
 }
 

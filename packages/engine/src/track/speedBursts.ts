@@ -1,5 +1,5 @@
-import { median } from 'd3-array';
 import { MAX_GRIP_MS2 } from './jumps';
+import { median } from './numbers';
 
 export interface SpeedReading {
   t: number;
@@ -15,7 +15,7 @@ const OPENING_READINGS = 5;
 
 /** Drops each reading that is further above the last believed one than `limitMs2` allows. */
 function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: number): T[] {
-  let believedMs = median(readings.slice(0, OPENING_READINGS), ({ speedMs }) => speedMs) ?? 0;
+  let believedMs = median(readings.slice(0, OPENING_READINGS).map(({ speedMs }) => speedMs)) ?? 0;
   let creditMs = MAX_CREDIT_MS;
   return readings.filter(({ t, speedMs }, i) => {
     if (i > 0) creditMs += Math.min(MAX_CREDIT_MS, Math.abs(t - readings[i - 1].t));

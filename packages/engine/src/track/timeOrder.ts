@@ -32,18 +32,23 @@ export function insertByTime<T extends Timed>(items: T[], item: T, rank: (a: T, 
 
 /** Drops the items up to and including `t`. */
 export function dropUntil(items: Timed[], t: number): void {
-  if (items.length > 0 && items[0].t <= t) items.splice(0, indexAfter(items, t));
+  if (items.length > 1 && items[1].t <= t) items.splice(0, indexAfter(items, t));
+  // The usual case, once a second, allocates nothing.
+  else if (items.length > 0 && items[0].t <= t) items.shift();
 }
 
-/** How far a stream has come. It takes two samples to move it, so one wild timestamp cannot. */
+/** How far a stream has come: the middle one of its last three times, so that one wild timestamp cannot move it. */
 export class StreamClock {
   /** -Infinity until two times have been seen. */
   nowT = -Infinity;
   private lastT = -Infinity;
+  private beforeLastT = -Infinity;
 
   see(t: number): void {
-    if (!isTime(t) || t === this.lastT) return;
-    this.nowT = Math.min(t, this.lastT);
+    const { lastT, beforeLastT } = this;
+    if (!isTime(t) || t === lastT || t === beforeLastT) return;
+    this.nowT = Math.max(Math.min(lastT, beforeLastT), Math.min(t, Math.max(lastT, beforeLastT)));
+    this.beforeLastT = lastT;
     this.lastT = t;
   }
 }

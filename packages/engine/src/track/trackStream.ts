@@ -2,7 +2,7 @@ import { MOTION_STRIDE, type Fix, type RideSamples } from '../samples';
 import { Barometer } from './barometer';
 import { createJumpGate } from './jumps';
 import { Smoother } from './smoother';
-import { indexAfter, insertByTime, isTime, StreamClock } from './timeOrder';
+import { dropUntil, insertByTime, isTime, StreamClock } from './timeOrder';
 import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 import { rankFixes, usableFix } from './usableFix';
@@ -56,11 +56,11 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   }
 
   function releaseUntil(t: number): void {
-    if (held.length === 0 || held[0].t > t) return;
-    for (const fix of held.splice(0, indexAfter(held, t))) {
-      releasedT = fix.t;
-      gate(fix);
+    for (let i = 0; i < held.length && held[i].t <= t; i++) {
+      releasedT = held[i].t;
+      gate(held[i]);
     }
+    dropUntil(held, t);
   }
 
   function addFix(reported: Fix): void {
