@@ -9,6 +9,8 @@ export const FRAME_S = FRAME_MS / 1000;
 export interface Frames {
   /** The middle of the first frame. */
   startT: number;
+  /** True where the attitude is the phone's own, whose z is close to up. */
+  isLevel: boolean;
   forceMs2: Vectors;
   rateRadS: Vectors;
   /** At the middle of each frame: w, x, y, z in turn. */
@@ -16,7 +18,7 @@ export interface Frames {
 }
 
 /** Rotates every sample by its attitude. The quaternion products are written out, as this loop sees every sample. */
-export function toFrames(rows: MotionBatch): Frames {
+export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
   // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
   const originT = Math.floor(rows[0] / FRAME_MS) * FRAME_MS;
   const count = Math.max(1, Math.ceil((rows[rows.length - MOTION_STRIDE] - originT) / FRAME_MS));
@@ -88,5 +90,5 @@ export function toFrames(rows: MotionBatch): Frames {
     lastFy = fy;
     lastFz = fz;
   }
-  return { startT: originT + FRAME_MS / 2, forceMs2, rateRadS, attitudes };
+  return { startT: originT + FRAME_MS / 2, isLevel, forceMs2, rateRadS, attitudes };
 }

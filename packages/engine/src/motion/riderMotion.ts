@@ -47,7 +47,7 @@ function withoutSpins(rateRadS: Float64Array): Float64Array {
   return kept;
 }
 
-export function riderMotion({ forceMs2, rateRadS, attitudes }: Frames, settings: MotionSettings): RiderMotion {
+export function riderMotion({ isLevel, forceMs2, rateRadS, attitudes }: Frames, settings: MotionSettings): RiderMotion {
   const count = forceMs2[0].length;
   const cutoff = settings.cutoffHz * FRAME_S;
   const weights = taper(count);
@@ -56,10 +56,9 @@ export function riderMotion({ forceMs2, rateRadS, attitudes }: Frames, settings:
   // That corrects a phone's attitude, which tilts in hard turns, and a gyroscope's drift alike.
   const up = normalize(localMeans(forceMs2, weights, settings.verticalWindowS));
   const accelerationMs2 = horizontal(forceMs2, up);
-  const headingRateRadS = delay(
-    lowPass(withoutSpins(dot(rateRadS, up)), cutoff),
-    Math.round(settings.headingLeadS / FRAME_S),
-  );
+  // A few degrees of tilt hardly change a rotation, so a phone's own vertical serves for the heading as it is.
+  const twistRadS = withoutSpins(isLevel ? rateRadS[2] : dot(rateRadS, up));
+  const headingRateRadS = delay(lowPass(twistRadS, cutoff), Math.round(settings.headingLeadS / FRAME_S));
 
   // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
   // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.

@@ -1,21 +1,26 @@
 // Movements that swing the lateral acceleration as a turn does, and are not one.
 import { vec3 } from 'gl-matrix';
 import { FRAME_S } from '../motion/frames';
+import type { RiderMotion } from '../motion/riderMotion';
 import type { Vectors } from '../motion/vectors';
 import type { TrackPoint } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
-import { clamp } from '../score';
 import { positionAt } from '../track/trackPoints';
-import { sumOver, type Arc } from './arcs';
-import type { Moments } from './fusion';
+import { peakOver, sumOver, type Arc } from './arcs';
+import type { Fused } from './fusion';
 import type { Pace } from './pace';
 
-/** The speed that the heading rate is judged at is kept in this range, and is its middle when unknown. */
-const SLOWEST_MS = 5;
-const FASTEST_MS = 20;
+/** A chest pocket shows about 0.8 of the acceleration by turning and leaning, and a thigh pocket 1.6. */
+const MIN_BODY_SHARE = 0.5;
+/** Stands in where the track has a gap. */
+const USUAL_SPEED_MS = 8;
+/** A receiver that has just woken reads too slow, so no rider is taken to be slower than this. */
+const SLOWEST_MS = 4;
+/** Skidding swings the hips up to about three times as far as the path. */
+const MAX_HEADING_EXCESS = 3.5;
 /** A snowplough needs no lean, but nobody holds this much without one. */
 const LEANING_G = 0.6;
-const MIN_LEAN_PER_G = 0.1;
+const MIN_LEAN_SHARE = 0.1;
 
 /** Skating is slow, in quick strides, on ground too flat to keep up quick turns. */
 const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_000 };
@@ -23,23 +28,31 @@ const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
 const FALL = { restMs: 1.5, tiltRad: (55 * Math.PI) / 180, spanFrames: 2 / FRAME_S };
 
+/** The share of the acceleration that the body shows, from its heading rate and its lean for each g. */
+function bodyShare(headingRadSPerG: number, leanPerG: number, speedMs: number): number {
+  // On a path, the lateral acceleration is the speed times the heading rate.
+  return Math.min(1, (headingRadSPerG * Math.max(speedMs, SLOWEST_MS)) / STANDARD_GRAVITY_MS2) + leanPerG;
+}
+
 /**
  * In a turn the body turns with the acceleration, leans into it, or both. Shaking the phone and braking in a straight
  * line give acceleration with neither, and twisting it gives a heading that the acceleration does not follow.
  */
 export function lacksBody(
-  { gg, gh, gl, hh }: Moments,
+  { headingRateRadS, lean }: RiderMotion,
+  { latG, moments: { gg, gh, gl, hh } }: Fused,
   arc: Arc,
-  peakLatG: number,
   pace: Pace | null,
-  minBodyShare: number,
 ): boolean {
   const i = (arc.from + arc.to) >> 1;
-  const speedMs = pace ? clamp(pace.highestMs, SLOWEST_MS, FASTEST_MS) : (SLOWEST_MS + FASTEST_MS) / 2;
-  const headingShare = clamp(((gh[i] / gg[i]) * speedMs) / STANDARD_GRAVITY_MS2, 0, 1);
-  const agreement = gh[i] / Math.sqrt(gg[i] * hh[i]);
-  const leanPerG = gl[i] / gg[i];
-  return !(agreement * headingShare + leanPerG >= minBodyShare) || (peakLatG > LEANING_G && leanPerG < MIN_LEAN_PER_G);
+  const speedMs = pace?.highestMs ?? USUAL_SPEED_MS;
+  const isTwisting = Math.sqrt(hh[i] / gg[i]) * speedMs > MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
+  const around = bodyShare(isTwisting ? 0 : gh[i] / gg[i], gl[i] / gg[i], speedMs);
+  const area = Math.abs(sumOver(latG, arc));
+  const within = bodyShare(sumOver(headingRateRadS, arc) / area, sumOver(lean, arc) / area, speedMs);
+  const isUpright = gl[i] / gg[i] < MIN_LEAN_SHARE && peakOver(latG, arc) > LEANING_G;
+  // One turn is a noisier witness than the several around it, so half as much is asked of it.
+  return !(around >= MIN_BODY_SHARE && within >= MIN_BODY_SHARE / 2) || isUpright;
 }
 
 export function isSkating(points: readonly TrackPoint[], startT: number, endT: number, pace: Pace | null): boolean {

@@ -69,7 +69,7 @@ export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSett
   const usable = usableMotion(rows);
   const stretches = usable.stretches.filter((stretch) => lastTimeOf(stretch) - stretch[0] >= MIN_TURN_MS);
   if (!usable.hasAttitude) stretches.forEach(integrateGyroscope);
-  const found = stretches.map((stretch) => findStretchTurns(toFrames(stretch), run, settings));
+  const found = stretches.map((stretch) => findStretchTurns(toFrames(stretch, usable.hasAttitude), run, settings));
   const signals = found.map((stretch) => stretch.signals);
 
   const skippedTurns: SkippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };

@@ -21,23 +21,20 @@ export interface TurnSettings extends MotionSettings {
   /** A traverse this long separates two turns to the same side. */
   traverseS: number;
 
-  /** How much of the acceleration the body must show, by turning with it or leaning into it. */
-  minBodyShare: number;
   /** The tightest circle that a rider's body can follow. It bounds the g at a given speed. */
   minRadiusM: number;
 }
 
 export const TURN_SETTINGS: TurnSettings = {
   ...MOTION_SETTINGS,
-  fusionWindowS: 10,
+  fusionWindowS: 15,
   leanShakeShare: 0.25,
-  headingShakeShare: 0.15,
+  headingShakeShare: 0.12,
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,
   wobbleS: 0.15,
   shakeS: 0.25,
   traverseShare: 0.1,
-  traverseS: 2,
-  minBodyShare: 0.55,
+  traverseS: 3,
   minRadiusM: 2,
 };

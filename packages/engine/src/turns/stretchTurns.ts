@@ -2,6 +2,7 @@ import { FRAME_MS, FRAME_S, type Frames } from '../motion/frames';
 import { riderMotion } from '../motion/riderMotion';
 import type { TrackPoint, Turn } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { MIN_PEAK_LAT_G } from '../score';
 import { edgeOf, findArcs, peakOver, sumOver } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody } from './lookalikes';
@@ -10,6 +11,8 @@ import type { TurnSettings } from './settings';
 
 /** Slower than this, the speed is too uncertain to turn an acceleration into an angle. */
 const MIN_ANGLE_SPEED_MS = 2;
+/** Half of the gentlest valid turn. Less is the ordinary wander of a straight line, not a turn that was too gentle. */
+const FAINTEST_G = MIN_PEAK_LAT_G / 2;
 
 export interface RunSpan {
   startT: number;
@@ -35,7 +38,7 @@ export function findStretchTurns(
 ): { turns: SeenTurn[]; signals: StretchSignals } {
   const motion = riderMotion(frames, settings);
   const fused = fuse(motion, settings);
-  const { latG, turningG, moments } = fused;
+  const { latG, turningG } = fused;
   const turns: SeenTurn[] = [];
   let lastEndT = run.startT;
 
@@ -46,7 +49,8 @@ export function findStretchTurns(
     const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
     const peakLatG = Math.round(1000 * Math.min(allowedG, peakOver(latG, arc))) / 1000;
     if (
-      lacksBody(moments, arc, peakLatG, pace, settings.minBodyShare) ||
+      peakLatG < FAINTEST_G ||
+      lacksBody(motion, fused, arc, pace) ||
       isSkating(run.points, startT, endT, pace) ||
       isFall(motion.feltMs2, arc, pace)
     ) {

@@ -1,0 +1,108 @@
+import { median } from 'd3-array';
+import { describe, expect, test } from 'vitest';
+import { analyzeRide } from '..';
+import { f1Of, matchTurns } from '../../validation/matchTurns';
+import { simulateRide } from '../simulator';
+
+const LEVELS = ['beginner', 'intermediate', 'expert'] as const;
+const SEEDS = [11, 12];
+
+function ride(options) {
+  const { samples, truth } = simulateRide({
+    segments: [
+      { kind: 'rest', durationS: 5 },
+      { kind: 'descent', turns: 60 },
+    ],
+    ...options,
+  });
+  const { runs } = analyzeRide(samples);
+  expect(runs).toHaveLength(1);
+  return { ...runs[0], match: matchTurns(truth.descents[0].turns, runs[0].turns) };
+}
+
+const directions = (run) => run.turns.map((turn) => turn.direction);
+
+describe.each(LEVELS.flatMap((level) => SEEDS.map((seed) => ({ level, seed }))))(
+  'the same ride ($level, seed $seed)',
+  ({ level, seed }) => {
+    const same = { seed, rider: { level } };
+    const usual = ride(same);
+
+    test('has every turn found', () => {
+      expect(f1Of([usual.match])).toBe(1);
+    });
+
+    test.each([[[0, 0, 0]], [[180, 0, 0]], [[90, 0, 45]], [[33, -71, 158]]])(
+      'gives the same turns with the phone turned by %j',
+      (orientationDeg) => {
+        const run = ride({ ...same, phone: { orientationDeg } });
+        expect(directions(run)).toEqual(directions(usual));
+        expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(0.5);
+      },
+    );
+
+    test.each([
+      ['a chest pocket', { phone: { pocket: 'chest' } }, 3],
+      ['a phone that slips', { phone: { slipAtS: 50 } }, 3],
+      ['25 Hz', { sensors: { rateHz: 25 } }, 3],
+      ['10 Hz', { sensors: { rateHz: 10 } }, 3],
+      ['jitter', { sensors: { jitterMs: 8 } }, 3],
+      ['5 % of samples lost', { sensors: { lostShare: 0.05 } }, 3],
+      ['a change from 50 to 10 Hz', { sensors: { rateChange: { atS: 50, rateHz: 10 } } }, 3],
+      ['no attitude', { sensors: { hasAttitude: false } }, 2],
+      ['no attitude and a gyroscope bias of 1°/s', { sensors: { hasAttitude: false, gyroBiasDegS: 1 } }, 2],
+    ])('keeps its turns and G-Rank with %s', (_, change, points) => {
+      const run = ride({ ...same, ...change });
+      expect(f1Of([run.match])).toBeGreaterThanOrEqual(0.98);
+      expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(points);
+    });
+
+    test('gives the same turns through 20 s without GPS', () => {
+      const run = ride({ ...same, sensors: { gpsOutages: [{ fromS: 40, toS: 60 }] } });
+      expect(directions(run)).toEqual(directions(usual));
+      expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(1);
+    });
+
+    test.each(['regular', 'goofy'])('has the right directions on a %s snowboard', (stance) => {
+      expect(f1Of([ride({ seed, rider: { level, stance } }).match])).toBeGreaterThanOrEqual(0.98);
+    });
+  },
+);
+
+// The longest stops just short of 6 s, where half of the turns would rightly measure too long.
+test.each([800, 1200, 2000, 4000, 5900])(
+  'turns of %i ms have their peak within 10 %% and their start within 0.1 s',
+  (durationMs) => {
+    const startErrorsMs = [0.2, 0.5, 0.8, 1.2].flatMap((peakLatG) => {
+      const turns = Array(Math.ceil(50_000 / durationMs)).fill({ durationMs, peakLatG });
+      const { hits } = ride({ seed: 13, segments: [{ kind: 'descent', turns }] }).match;
+      expect(Math.abs(median(hits, ({ found }) => found.peakLatG) / peakLatG - 1)).toBeLessThanOrEqual(0.1);
+      return hits.map(({ known, found }) => Math.abs(found.startT - known.startT));
+    });
+    expect(median(startErrorsMs)).toBeLessThanOrEqual(100);
+  },
+);
+
+test('a straight traverse is not part of the turn before it', () => {
+  const turns = Array(12).fill({ durationMs: 2000, peakLatG: 0.6, traverseMs: 5000 });
+  const run = ride({ seed: 14, segments: [{ kind: 'descent', turns }] });
+  expect(run.turnCount).toBe(12);
+  expect(median(run.turns, (turn) => turn.durationMs)).toBeCloseTo(2000, -3);
+});
+
+test('two turns to the same side with a traverse between them are two turns', () => {
+  const turns = ['left', 'left', 'right', 'right', 'left', 'right'].map((direction) => ({
+    direction,
+    durationMs: 1500,
+    peakLatG: 0.5,
+    traverseMs: 5000,
+  }));
+  expect(directions(ride({ seed: 14, segments: [{ kind: 'descent', turns }] }))).toEqual(
+    turns.map((turn) => turn.direction),
+  );
+});
+
+test('a turn has the angle that the path swept, from a chest pocket too', () => {
+  const { hits } = ride({ seed: 15, phone: { pocket: 'chest' } }).match;
+  expect(Math.abs(median(hits, ({ known, found }) => found.angleDeg / known.angleDeg) - 1)).toBeLessThan(0.15);
+});

@@ -1,0 +1,84 @@
+// Measures turn detection on labelled clips: npm run validate:turns -- DATA_FOLDER
+import { join } from 'node:path';
+import { greatest, median, sum } from 'd3-array';
+import { analyzeSingleRun, type TurnDirection } from '../src';
+import { findRunTurns } from '../src/turns/runTurns';
+import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
+import { f1Of, matchTurns, type KnownTurn, type TurnMatch } from './matchTurns';
+import { readIndexed, type Span } from './recordedDays';
+
+interface LabelledClip {
+  file: string;
+  style: string;
+  turns: (Span & { direction: TurnDirection; optional?: boolean })[];
+}
+
+type Match = TurnMatch<KnownTurn>;
+
+/** The settings that were chosen by looking at these clips, each with a step to either side. */
+const CHOICES: { [Name in keyof TurnSettings]?: TurnSettings[Name][] } = {
+  verticalWindowS: [8, 12, 20],
+  fusionWindowS: [6, 15, 30],
+  maxHeadingWeight: [0.6, 0.8, 1],
+  wobbleS: [0, 0.15, 0.3],
+  shakeS: [0.1, 0.25, 0.4],
+};
+
+const folder = process.argv[2];
+if (!folder) {
+  console.error('usage: npm run validate:turns -- DATA_FOLDER   (with turns/index.json)');
+  process.exit(2);
+}
+
+const clips = readIndexed<LabelledClip>(join(folder, 'turns')).flatMap(({ style, turns, samples }) => {
+  const run = analyzeSingleRun(samples);
+  if (!run || style.startsWith('chest')) return [];
+  return {
+    day: new Date(run.startedAt).toISOString().slice(0, 10),
+    motion: samples.motion,
+    span: { startT: run.startedAt, endT: run.endedAt, points: run.points },
+    labels: turns.map(({ start, end, ...label }) => ({ startT: start, endT: end, ...label })),
+  };
+});
+
+function matchAll(settings: TurnSettings): Match[] {
+  return clips.map(({ motion, span, labels }) =>
+    matchTurns(labels, findRunTurns(motion.slice(), span, settings).turns),
+  );
+}
+
+function figures(matches: Match[]): Record<string, string | number | undefined> {
+  return {
+    hits: sum(matches, ({ hits }) => hits.length),
+    extra: sum(matches, ({ extra }) => extra),
+    missed: sum(matches, ({ missed }) => missed),
+    F1: f1Of(matches).toFixed(3),
+    'start error, ms': median(
+      matches.flatMap(({ hits }) => hits.map(({ known, found }) => Math.abs(found.startT - known.startT))),
+    ),
+  };
+}
+
+const grid = Object.entries(CHOICES).reduce(
+  (all, [name, values]) => all.flatMap((settings) => values.map((value) => ({ ...settings, [name]: value }))),
+  [TURN_SETTINGS],
+);
+const matchesBySettings = grid.map(matchAll);
+const shipped = matchAll(TURN_SETTINGS);
+
+const days = [...new Set(clips.map(({ day }) => day))].sort().map((day) => {
+  const onDay = (_: Match, i: number): boolean => clips[i].day === day;
+  const best = greatest(matchesBySettings, (matches) => f1Of(matches.filter((match, i) => !onDay(match, i)))) ?? [];
+  return { day, plain: shipped.filter(onDay), leftOut: best.filter(onDay) };
+});
+
+console.table(
+  Object.fromEntries(
+    days.map(({ day, plain, leftOut }) => [day, { ...figures(plain), 'F1, left out': figures(leftOut).F1 }]),
+  ),
+);
+console.table({
+  'shipped settings': figures(shipped),
+  'leaving one day out': figures(days.flatMap(({ leftOut }) => leftOut)),
+});
+console.log(`Median F1 over all ${grid.length} settings tried: ${median(matchesBySettings, f1Of)?.toFixed(3)}`);
