@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Loaded, Text } from '../../components/common';
 import { PermissionGate } from '../../components/onboarding/PermissionCard';
-import { PermissionGate } from '../../components/onboarding/PermissionCard';
 import { GpsPill, PillRow } from '../../components/record/Pills';
 import { Ridge } from '../../components/record/Ridge';
 import { StartDisc } from '../../components/record/StartDisc';
@@ -31,17 +30,15 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
           <GpsPill fix={fix} />
         </PillRow>
         <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
-        <PermissionGate>
-          <View style={styles.stage}>
-            <View style={styles.ridge}>
-              <Ridge />
-            </View>
-            <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
+        <View style={styles.stage}>
+          <View style={styles.ridge}>
+            <Ridge />
           </View>
-          <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
-            {t('record.startHint')}
-          </Text>
-        </PermissionGate>
+          <StartDisc isBusy={commands.isStarting} onPress={commands.start} />
+        </View>
+        <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
+          {t('record.startHint')}
+        </Text>
       </PermissionGate>
     </ScrollView>
   );
