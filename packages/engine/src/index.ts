@@ -11,6 +11,7 @@ export * from './score';
 export { haversineM } from './track/geo';
 export { insertByTime } from './track/timeOrder';
 export { rankFixes, usableFix } from './track/usableFix';
+export { MAX_IMPLIED_SPEED_MS } from './track/jumps';
 export { measureTrack } from './track/measureTrack';
 export { pointsBetween, positionAt, speedAtMs, splitAtGaps } from './track/trackPoints';
 export type { TurnSignals } from './turns/turnTracker';
