@@ -29,13 +29,21 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**', 'packages/{engine,contract,ride-files}/**'],
+    files: ['src/**/*.{ts,tsx}', 'packages/{engine,contract,ride-files}/src/**/*.ts'],
     ignores: TESTS,
     rules: {
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it.' },
         { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'd3-array',
+          importNames: ['median', 'quantile'],
+          message: 'They fill a typed array from a generator, which Hermes leaves empty.',
+        },
       ],
     },
   },
@@ -67,7 +75,7 @@ module.exports = defineConfig([
     'The simulator shares no signal code with the detector that it tests.',
   ),
   {
-    files: ['packages/engine/**'],
+    files: ['packages/engine/src/**'],
     ignores: TESTS,
     rules: { 'no-restricted-globals': ['error', { name: 'Date', message: 'The engine reads no clock.' }] },
   },

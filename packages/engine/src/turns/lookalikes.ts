@@ -50,9 +50,11 @@ export function lacksBody(
   const around = bodyShare(isTwisting ? 0 : gh[i] / gg[i], gl[i] / gg[i], speedMs);
   const area = Math.abs(sumOver(latG, arc));
   const within = bodyShare(sumOver(headingRateRadS, arc) / area, sumOver(lean, arc) / area, speedMs);
-  const isUpright = gl[i] / gg[i] < MIN_LEAN_SHARE && peakOver(latG, arc) > LEANING_G;
-  // One turn is a noisier witness than the several around it, so half as much is asked of it.
-  return !(around >= MIN_BODY_SHARE && within >= MIN_BODY_SHARE / 2) || isUpright;
+  const peakG = peakOver(latG, arc);
+  const isUpright = gl[i] / gg[i] < MIN_LEAN_SHARE && peakG > LEANING_G;
+  // One turn is a noisy witness, so little is asked of it. A faint one may be a trace of braking, and must show more.
+  const isFaint = peakG < Math.sqrt(gg[i]) / 2;
+  return !(around >= MIN_BODY_SHARE && within >= (isFaint ? around : MIN_BODY_SHARE) / 2) || isUpright;
 }
 
 export function isSkating(points: readonly TrackPoint[], startT: number, endT: number, pace: Pace | null): boolean {

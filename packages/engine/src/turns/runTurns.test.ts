@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { analyzeRide, bestWindow, bestWindowTurns, MOTION_STRIDE, turnScores } from '..';
 import { simulateRide } from '../simulator';
