@@ -121,7 +121,10 @@ test('a simulated season fills History', async ({ page }) => {
   await openApp(page);
   await openPreviewControls(page);
   await page.getByRole('button', { name: 'Add a simulated season' }).click();
-  await expect(page.getByText('Added 41 simulated runs to History')).toBeVisible({ timeout: 150_000 });
+  await expect(page.getByRole('dialog')).toBeHidden({ timeout: 150_000 });
+  await expect(page.getByRole('alert').filter({ hasText: 'simulated' })).toContainText(
+    'Added 41 simulated runs to History',
+  );
   await openTab(page, 'history');
   await expect(page.getByTestId('season-days')).toHaveText('10');
 });

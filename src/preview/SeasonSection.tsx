@@ -2,6 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Section, Text } from '../components/common';
+import { reportError } from '../services/crashReports';
 import { showToast } from '../stores/toasts';
 import { seedRuns, simulatedSeason } from './seedRuns';
 import { usePreview } from './store';
@@ -18,7 +19,10 @@ export function SeasonSection(): ReactElement {
     networkMode: 'always',
     mutationFn: () => seedRuns(simulatedSeason()),
     onSuccess: (runs) => showToast(t('preview.season.added', { count: runs.length }), 'good'),
-    onError: () => showToast(t('common.saveFailed'), 'bad'),
+    onError(error) {
+      reportError(error);
+      showToast(t('common.saveFailed'), 'bad');
+    },
     onSettled: () => usePreview.setState({ isSheetOpen: false }),
   });
   return (

@@ -8,10 +8,6 @@ export const PRESET_RUNS = { day: 6, short: 1 } as const;
 const PRESET_REST_S = 70;
 const SEED_COUNT = 1e6;
 
-export function newSeed(): number {
-  return Math.floor(Math.random() * SEED_COUNT);
-}
-
 /** The simulated rider is on the equipment chosen in Settings. */
 export function simulatedRider(): Rider {
   const { equipment, stance } = useSettings.getState();
@@ -28,7 +24,12 @@ export function rideOf(source: Source): { script: Script | null; samples: RideSa
   const script =
     source.kind === 'script'
       ? source.script
-      : { seed: newSeed(), rider: simulatedRider(), runs: PRESET_RUNS[source.kind], restS: PRESET_REST_S };
+      : {
+          seed: Math.floor(Math.random() * SEED_COUNT),
+          rider: simulatedRider(),
+          runs: PRESET_RUNS[source.kind],
+          restS: PRESET_REST_S,
+        };
   return { script, samples: simulateScript(script) };
 }
 

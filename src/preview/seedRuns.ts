@@ -1,4 +1,5 @@
 import { dayKeyAt } from '@ski/contract';
+import { analyzeRide, sliceSamples } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
@@ -10,10 +11,10 @@ import { findKnownResort, rememberResort } from '../db/resorts';
 import { insertRun } from '../db/runs';
 import { insertRunSamples } from '../db/runSamples';
 import type { Run } from '../db/schema';
-import { Stretch } from '../recorder/stretch';
+import { packCompactly } from '../recorder/packing/compactSamples';
 import { lengthMs, movedTo } from './movedSamples';
 import { findFreeStart } from './placement';
-import { newSeed, simulatedRider, simulateScript } from './scripts';
+import { simulatedRider, simulateScript } from './scripts';
 import type { Script } from './store';
 
 /** A script to store on a local date, by default today. */
@@ -21,16 +22,15 @@ export type SeededRide = Script & { dayKey?: string };
 
 export type SeededRun = Pick<Run, 'id' | 'dayKey' | 'gRank' | 'turnCount' | 'distanceM' | 'verticalM'>;
 
-function rethrow(error: unknown): never {
-  throw error;
-}
+/** Kept either side of a run, so that its exported ride log gives the run again. */
+const MARGIN_MS = 20_000;
 
 async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]> {
   const ride = simulateScript(script);
   const latestT = Math.min(Date.now(), dayKey ? endOfDay(parseISO(dayKey)).getTime() : Infinity);
   const startT = await appDatabase.read((db) => findFreeStart(db, lengthMs(ride), latestT));
-  const stretch = new Stretch(startT, rethrow);
-  const runs = [stretch.add(movedTo(ride, startT), startT, true), ...stretch.finish()].flatMap((found) => found.runs);
+  const samples = movedTo(ride, startT);
+  const { runs } = analyzeRide(samples);
   const sessionId = randomUUID();
 
   return appDatabase.write(async (db) => {
@@ -40,7 +40,8 @@ async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]>
       const { gRank, turnCount, distanceM, verticalM } = run;
       const id = randomUUID();
       await insertRun(db, { ...run, id, sessionId, resortId: (await findKnownResort(db, run.points[0]))?.id });
-      await insertRunSamples(db, id, stretch.packRunSamples(run));
+      const kept = sliceSamples(samples, run.startedAt - MARGIN_MS, run.endedAt + MARGIN_MS);
+      await insertRunSamples(db, id, packCompactly(kept));
       seeded.push({ id, dayKey: dayKeyAt(run.startedAt), gRank, turnCount, distanceM, verticalM });
     }
     return seeded;
@@ -69,7 +70,7 @@ export function simulatedSeason(): SeededRide[] {
   ];
   return days.map((day, index) => ({
     dayKey: dayKeyAt(day.getTime()),
-    seed: newSeed(),
+    seed: index,
     rider: simulatedRider(),
     runs: 2 + (index % 3),
     form: FIRST_FORM + FORM_PER_DAY * index,
