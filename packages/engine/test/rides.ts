@@ -11,8 +11,6 @@ import {
 } from '../src';
 import { simulateRide, type RideOptions, type Segment, type SimulatedRide } from '../src/simulator';
 
-export const METRES_PER_DEG = 111_195;
-
 export const rest = (durationS: number): Segment => ({ kind: 'rest', durationS });
 
 export function ride(segments: Segment[], options: Omit<RideOptions, 'segments'> = {}): SimulatedRide & EngineOutput {

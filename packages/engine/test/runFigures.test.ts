@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { analyzeRide, measureTrack, splitAtGaps, type Fix, type RideSamples } from '../src';
 import type { Segment } from '../src/simulator';
-import { changeFixes, expectWithin, METRES_PER_DEG, rest, ride } from './rides';
+import { METRES_PER_DEG } from '../src/track/geo';
+import { changeFixes, expectWithin, rest, ride } from './rides';
 
 const noMotion = { hasMotion: false };
 const positionsOnly = (samples: RideSamples) => changeFixes(samples, 0, Infinity, () => ({ speedMs: null }));
@@ -147,6 +148,13 @@ describe('a stretch without fixes', () => {
   it('is a rest when the rider stayed put', () => {
     const { runs } = ride([leg, rest(100), leg], { sensors: { ...noMotion, gpsOutages: [{ fromS: 72, toS: 165 }] } });
     expect(runs.map((run) => run.quality.fixGapMs)).toEqual([0, 0]);
+  });
+
+  it('is left out when it hides the foot of the lift', () => {
+    const sensors = { ...noMotion, gpsOutages: [{ fromS: 40, toS: 100 }] };
+    const { runs, truth } = ride([{ kind: 'descent', durationS: 70 }, { kind: 'lift' }], { sensors });
+    expect(runs).toHaveLength(1);
+    expect(runs[0].endedAt).toBeLessThan(truth.descents[0].endT);
   });
 
   it('is no run when it hides a whole gondola ride down', () => {

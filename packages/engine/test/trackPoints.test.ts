@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { haversineM, measureTrack, pointsBetween, positionAt, speedAtMs, splitAtGaps, type TrackPoint } from '../src';
-import { METRES_PER_DEG } from './rides';
+import { METRES_PER_DEG } from '../src/track/geo';
 
 function point(timeS: number, northM: number, altM = 0, speedMs: number | null = null): TrackPoint {
   return { t: timeS * 1000, lat: northM / METRES_PER_DEG, lon: 0, altM, hAccM: null, speedMs };

@@ -8,7 +8,7 @@ const MATCH_MS = 20_000;
 const MAX_RIDING_MS = 60_000;
 
 /** Errors are signed shares of the reference, and undefined where it has no figures. */
-export interface DayErrors {
+interface DayErrors {
   descents: number;
   found: number;
   runsWithRide: number;

@@ -12,6 +12,10 @@ function thinned(stepMs: number): Degrade {
   };
 }
 
+function blackedOut(lostMs: number, everyMs: number): Degrade {
+  return (samples) => ({ ...samples, fixes: samples.fixes.filter(({ t }) => t % everyMs >= lostMs) });
+}
+
 function noisier(positionM: number, altM: number): Degrade {
   return (samples) => {
     const noise = randomNormal.source(randomLcg(1))();
@@ -35,10 +39,8 @@ export const DEGRADED: Record<string, Degrade> = {
   'positions only': (samples) => ({ ...samples, fixes: samples.fixes.map(bare), pressure: [] }),
   'a fix per 5 s at most': thinned(5000),
   'a fix per 10 s at most': thinned(10_000),
-  '30 s of every 3 min lost': (samples) => ({
-    ...samples,
-    fixes: samples.fixes.filter(({ t }) => t % 180_000 >= 30_000),
-  }),
+  '30 s of every 3 min lost': blackedOut(30_000, 180_000),
+  '100 s of every 7 min lost': blackedOut(100_000, 420_000),
   'noise of 2 m, 5 m in altitude': noisier(2, 5),
 };
 

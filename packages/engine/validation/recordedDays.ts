@@ -8,7 +8,7 @@ export interface Span {
   end: number;
 }
 
-export interface ReferenceDescent extends Span {
+interface ReferenceDescent extends Span {
   verticalM: number;
   distanceM: number;
   topSpeedMs: number;

@@ -13,7 +13,7 @@ const FASTEST_CABLE_MS = 12.5;
 /** On a gentler slope friction can hold a rider at one speed, as on a cat track. */
 const MIN_CABLE_GRADE = 0.1;
 /** Short turns hardly leave the line, but they swing the course by more than this for half of the time. */
-const MAX_COURSE_SWING_DEG = 12;
+const MAX_SWING_DEG = { receiver: 8, betweenFixes: 12 };
 /** Next to a window that is surely on a cable, this much more stray is put down to poor reception in the cabin. */
 const DOUBT_FACTOR = 2.5;
 /** So it is after this many such windows in a row, a minute and a half, on a slope too steep for a cat track. */
@@ -62,16 +62,19 @@ function cableStrayM(samples: readonly TrackSample[], limitM: number): number {
   const swinging = samples.filter(({ courseDeg }, i) => {
     if (i === 0) return false;
     const headingDeg = courseDeg ?? bearingDeg(eastsM[i] - eastsM[i - 1], northsM[i] - northsM[i - 1]);
-    return Math.abs(((headingDeg - lineDeg + 540) % 360) - 180) > MAX_COURSE_SWING_DEG;
+    return (
+      Math.abs(((headingDeg - lineDeg + 540) % 360) - 180) >
+      MAX_SWING_DEG[courseDeg === null ? 'betweenFixes' : 'receiver']
+    );
   });
   return 2 * swinging.length < samples.length ? strayM : Infinity;
 }
 
-/** Up or down. */
+/** Up or down, less what noise could give. */
 function gradeOf(samples: readonly TrackSample[]): number {
   const heightsM = samples.map(({ heightM }) => heightM);
   const lengthM = haversineM(samples[0], samples[samples.length - 1]);
-  return ((max(heightsM) ?? 0) - (min(heightsM) ?? 0)) / lengthM;
+  return ((max(heightsM) ?? 0) - (min(heightsM) ?? 0) - samples[0].noiseM) / lengthM;
 }
 
 /** Windows begin in steps and stop short of where the cabin slows down, so a span is carried on to a halt close by. */

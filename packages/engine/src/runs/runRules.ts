@@ -6,7 +6,7 @@ import { heightAtM, type TrackSample } from '../track/trackSample';
 
 export const START_SPEED_MS = 2.5;
 const START_DROP_M = 15;
-export const START_WINDOW_MS = 30_000;
+const START_WINDOW_MS = 30_000;
 export const REST_MS = 45_000;
 export const MIN_RUN_MS = 30_000;
 export const MIN_VERTICAL_M = 30;

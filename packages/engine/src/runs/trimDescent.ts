@@ -1,3 +1,4 @@
+import { REST_SPEED_MS } from '../track/smoother';
 import { FIX_GAP_MS } from '../track/trackPoints';
 import { greatestFall, type TrackSample } from '../track/trackSample';
 
@@ -18,13 +19,30 @@ function movesBetween(samples: readonly TrackSample[], index: number, outward: O
   return next >= 0 && next < samples.length && samples[Math.max(index, next)].isMoving;
 }
 
+function ownSpeedMs(sample: TrackSample): number {
+  return sample.speedMs ?? sample.paceMs;
+}
+
 function slowestNear(samples: readonly TrackSample[], index: number): number {
-  const speedMs = (i: number): number => samples[i].speedMs ?? samples[i].paceMs;
   let slowest = index;
   for (let i = Math.max(0, index - HALT_FIXES); i < samples.length && i <= index + HALT_FIXES; i++) {
-    if (Math.abs(samples[i].t - samples[index].t) <= FIX_GAP_MS && speedMs(i) < speedMs(slowest)) slowest = i;
+    if (
+      Math.abs(samples[i].t - samples[index].t) <= FIX_GAP_MS &&
+      ownSpeedMs(samples[i]) < ownSpeedMs(samples[slowest])
+    )
+      slowest = i;
   }
   return slowest;
+}
+
+/** The station near `turning`. Where a long gap hides it, the descent is known only on the inner side of the gap. */
+function clearOfLift(samples: readonly TrackSample[], turning: number, outward: Outward): number {
+  const station = slowestNear(samples, turning);
+  for (let i = station; samples[i - outward] && ownSpeedMs(samples[i]) >= REST_SPEED_MS; i -= outward) {
+    if (Math.abs(samples[i].t - samples[station].t) > 2 * FIX_GAP_MS) break;
+    if (Math.abs(samples[i - outward].t - samples[i].t) > MAX_GLIDE_MS) return i - outward;
+  }
+  return station;
 }
 
 /** How much further `to` is along the descent than `from`: lower towards the end, higher towards the start. */
@@ -45,7 +63,7 @@ function followMovement(
     const gainedM = progressM(samples[turning], samples[edge], outward);
     if (gainedM > 0) turning = edge;
     if (-gainedM > samples[edge].noiseM || Math.abs(samples[edge].t - samples[turning].t) > MAX_GLIDE_MS) {
-      return { edge: slowestNear(samples, turning), isHalt: false };
+      return { edge: clearOfLift(samples, turning, outward), isHalt: false };
     }
   }
   return { edge, isHalt: true };

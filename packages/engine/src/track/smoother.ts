@@ -7,7 +7,7 @@ import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 
 /** Below this the rider is waiting. */
-const REST_SPEED_MS = 1.5;
+export const REST_SPEED_MS = 1.5;
 /** Wind and clothing move a pocketed barometer by a few metres. */
 const BAROMETER_NOISE_M = 5;
 /** A reading this many times the noise away from the median is a fault. */

@@ -14,7 +14,7 @@ const MAX_FIX_DELAY_MS = 120_000;
 /** A lift and a whole run fit into a longer gap, so the track is broken there. */
 const MAX_GAP_MS = 300_000;
 
-export interface TrackListener {
+interface TrackListener {
   /** Each usable fix as it arrives, in any order. */
   onArrival?(fix: Fix, barometerAltM: number | null): void;
   /** The settled track, in time order. */
@@ -23,7 +23,7 @@ export interface TrackListener {
   onBreak(): void;
 }
 
-export interface TrackStream {
+interface TrackStream {
   add(samples: Partial<RideSamples>): void;
   finish(): void;
   /** Every sample still to come has this time or a later one. */
