@@ -21,7 +21,7 @@ const CHOICES: { [Name in keyof TurnSettings]?: TurnSettings[Name][] } = {
   fusionWindowS: [6, 15, 30],
   maxHeadingWeight: [0.6, 0.8, 1],
   wobbleS: [0, 0.15, 0.3],
-  shakeS: [0.1, 0.25, 0.4],
+  shakeS: [0.1, 0.2, 0.3],
 };
 
 const folder = process.argv[2];

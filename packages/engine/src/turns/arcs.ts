@@ -5,7 +5,7 @@ import type { TurnSettings } from './settings';
 /** Beside a larger arc to the same side, one with less than this share of its area is only its tail. */
 const TAIL_SHARE = 0.3;
 /** An arc's ends lie at the sign changes, but at most this share of its length, and a frame, outside its core. */
-const EDGE_SHARE = 0.15;
+const EDGE_SHARE = 0.05;
 
 /** Frames over which the rider curves one way. `side` is 1 for left, and `to` is not included. */
 export interface Arc {

@@ -26,7 +26,7 @@ const MIN_LEAN_SHARE = 0.1;
 const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_000 };
 
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
-const FALL = { restMs: 1.5, tiltRad: (55 * Math.PI) / 180, spanFrames: 2 / FRAME_S };
+const FALL = { restMs: 1.5, tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };
 
 /** The share of the acceleration that the body shows, from its heading rate and its lean for each g. */
 function bodyShare(headingRadSPerG: number, leanPerG: number, speedMs: number): number {

@@ -33,7 +33,7 @@ export const TURN_SETTINGS: TurnSettings = {
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,
   wobbleS: 0.15,
-  shakeS: 0.25,
+  shakeS: 0.2,
   traverseShare: 0.1,
   traverseS: 3,
   minRadiusM: 2,
