@@ -41,7 +41,7 @@ test('the tabs and periods rank different runs, and a hidden rider is told so', 
   await registerWithRun(hidden, {}, endT);
   await openAndSignIn(page, hidden);
   await openBoard(page, country);
-  await chooseFilter(page, 'Season', seasonKeyOf(sharpRun.dayKey));
+  await chooseFilter(page, 'Period', seasonKeyOf(sharpRun.dayKey));
 
   await expect(values(page)).toHaveText([sharpRun, longRun].map((run) => run.gRank!.toFixed(1)));
   await expect(page.getByTestId('own-absence')).toHaveText('You are hidden from the boards.');
@@ -50,12 +50,11 @@ test('the tabs and periods rank different runs, and a hidden rider is told so', 
   const feet = (metres: number) => `${Math.round(metres / 0.3048).toLocaleString('en-GB')} ft`;
   await expect(values(page)).toHaveText([longRun, sharpRun].map((run) => feet(run.verticalM)));
 
-  await chooseFilter(page, 'Season', previousSeasonKey(seasonKeyOf(sharpRun.dayKey)));
+  await chooseFilter(page, 'Period', previousSeasonKey(seasonKeyOf(sharpRun.dayKey)));
   await expect(page.getByTestId('board-row')).toContainText([earlier.profile.displayName]);
-  await chooseFilter(page, 'Period', 'day');
-  await chooseFilter(page, 'Day', sharpRun.dayKey);
+  await chooseFilter(page, 'Period', sharpRun.dayKey);
   await expect(rowOf(page, sharp)).toBeVisible();
-  await chooseFilter(page, 'Day', dayKeyAt(endT - 2 * DAY_MS));
+  await chooseFilter(page, 'Period', dayKeyAt(endT - 2 * DAY_MS));
   await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
 });
 
@@ -71,7 +70,7 @@ test('a long board loads page by page, with the true rank pinned from the start'
   }
   await openAndSignIn(page, last);
   await openBoard(page, country);
-  await chooseFilter(page, 'Season', seasonKeyOf(dayKey));
+  await chooseFilter(page, 'Period', seasonKeyOf(dayKey));
   await expect(page.getByTestId('own-row').getByTestId('rider-rank')).toHaveText('56');
   await expect(rowOf(page, last)).toBeHidden();
 
@@ -98,7 +97,7 @@ test('a row opens its rider’s best track, and the map shows whose the others a
   const minorRun = await registerWithRun(minor, { peakLatG: 0.4, traverseMs: 1500 }, endT);
   await openAndSignIn(page, adult);
   await openBoard(page, country);
-  await chooseFilter(page, 'Season', seasonKeyOf(adultRun.dayKey));
+  await chooseFilter(page, 'Period', seasonKeyOf(adultRun.dayKey));
 
   await rowOf(page, minor).click();
   const selected = page.getByTestId('selected-track');

@@ -1,14 +1,15 @@
 import { AGE_GROUPS, BOARD_METRICS, BOARD_PERIODS, COUNTRY_NAMES, type AgeGroup, type BoardQuery } from '@ski/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
-import { periodKeys } from './boardRules';
+import { offeredPeriods } from './boardRules';
 import { ResortSheet } from './ResortSheet';
 
 const METRIC_LABELS = { grank: 'common.gRank', distance: 'common.distance', vertical: 'common.vertical' } as const;
+const RECENT_PERIODS = ['thisSeason', 'today', 'yesterday'] as const;
 const COUNTRIES = Object.entries(COUNTRY_NAMES)
   .map(([value, label]) => ({ value, label }))
   .sort((a, b) => a.label.localeCompare(b.label));
@@ -23,16 +24,40 @@ interface BoardFiltersProps {
   onChange: (change: Partial<BoardChoice>) => void;
 }
 
-export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): ReactElement {
-  const { metric, period, periodKey, resortName, country, ageGroup } = choice;
+function PeriodChip({
+  periodKey,
+  now,
+  onChange,
+}: Omit<BoardFiltersProps, 'choice'> & { periodKey: string }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const choices = useMemo(
+    () =>
+      offeredPeriods(now).map(({ period, periodKey: value }, place) => {
+        if (place < RECENT_PERIODS.length)
+          return { period, value, label: t(`boards.filters.${RECENT_PERIODS[place]}`) };
+        return { period, value, label: period === 'day' ? formats.day(value) : t('boards.filters.season', { value }) };
+      }),
+    [now, formats, t],
+  );
+  return (
+    <PickerField
+      isChip
+      label={t('boards.filters.period')}
+      choices={choices}
+      value={periodKey}
+      onChange={(value) =>
+        onChange({ periodKey: value, period: choices.find((choice) => choice.value === value)?.period })
+      }
+    />
+  );
+}
+
+export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): ReactElement {
+  const { metric, periodKey, resortName, country, ageGroup } = choice;
+  const { t } = useTranslation();
   const [isChoosingResort, setIsChoosingResort] = useState(false);
   const shownResort = resortName ?? t('boards.filters.allResorts');
-  const periodChoices = useMemo(
-    () => periodKeys(period, now).map((value) => ({ value, label: period === 'day' ? formats.day(value) : value })),
-    [period, now, formats],
-  );
   return (
     <View style={styles.frame}>
       <Segmented
@@ -41,29 +66,12 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
         value={metric}
         onChange={(value) => onChange({ metric: value })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bleed}
-        contentContainerStyle={styles.chips}
-      >
-        <PickerField
-          isChip
-          label={t('boards.filters.period')}
-          choices={BOARD_PERIODS.map((value) => ({ value, label: t(`boards.filters.periods.${value}`) }))}
-          value={period}
-          onChange={(value) => onChange({ period: value, periodKey: periodKeys(value, now)[0] })}
-        />
-        <PickerField
-          isChip
-          label={t(`boards.filters.periods.${period}`)}
-          choices={periodChoices}
-          value={periodKey}
-          onChange={(value) => onChange({ periodKey: value })}
-        />
+      <View style={styles.chips}>
+        <PeriodChip periodKey={periodKey} now={now} onChange={onChange} />
         <Touchable
           aria-label={t('boards.filters.resortLabel', { resort: shownResort })}
           onPress={() => setIsChoosingResort(true)}
+          style={styles.chip}
           testID="resort-filter"
         >
           <PickerFace isChip isActive={resortName !== undefined} text={shownResort} />
@@ -87,7 +95,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
           value={ageGroup ?? ''}
           onChange={(value) => onChange({ ageGroup: value || undefined })}
         />
-      </ScrollView>
+      </View>
       <Text variant="caption" tone="inkSoft">
         {t(`boards.ranks.${metric}`)}
       </Text>
@@ -105,8 +113,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
-  // A chip that is cut by the screen's edge shows that there are more.
-  bleed: { marginHorizontal: -SPACE.gutter },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
+  frame: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chip: { flexShrink: 1 },
 });

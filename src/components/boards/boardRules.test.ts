@@ -1,13 +1,14 @@
 import type { BoardQuery, ProfileFields } from '@ski/contract';
 import { expect, test } from 'vitest';
-import { joinPages, periodKeys, whyAbsent } from './boardRules';
+import { joinPages, offeredPeriods, whyAbsent } from './boardRules';
 
 const NOW = new Date(2025, 0, 1, 0, 30).getTime();
 
-test('the periods on offer go back from today, one by one', () => {
-  expect(periodKeys('season', NOW).slice(0, 2)).toEqual(['2024/25', '2023/24']);
-  const days = periodKeys('day', NOW);
-  expect([days[0], days[1], days.at(-1), new Set(days).size]).toEqual(['2025-01-01', '2024-12-31', '2024-01-02', 366]);
+test('the periods on offer begin with the likeliest, and hold every day of the last year', () => {
+  const periods = offeredPeriods(NOW);
+  const keys = periods.map(({ periodKey }) => periodKey);
+  expect(keys.slice(0, 4)).toEqual(['2024/25', '2025-01-01', '2024-12-31', '2023/24']);
+  expect([new Set(keys).size, periods.at(-1)]).toEqual([376, { period: 'day', periodKey: '2024-01-02' }]);
 });
 
 test('a rider who moved onto the next page between two requests is listed once', () => {

@@ -4,7 +4,6 @@ import {
   previousSeasonKey,
   seasonKeyOf,
   type BoardPage,
-  type BoardPeriod,
   type BoardQuery,
   type BoardRow,
   type ProfileFields,
@@ -14,12 +13,14 @@ import { subDays } from 'date-fns/subDays';
 const OFFERED_DAYS = 366;
 const OFFERED_SEASONS = 10;
 
-/** The days or seasons that can be chosen, newest first. */
-export function periodKeys(period: BoardPeriod, now: number): string[] {
-  if (period === 'day') return Array.from({ length: OFFERED_DAYS }, (_, ago) => dayKeyAt(subDays(now, ago).getTime()));
-  const seasonKeys = [seasonKeyOf(dayKeyAt(now))];
+/** This season, today and yesterday, then earlier seasons, then earlier days. */
+export function offeredPeriods(now: number): Pick<BoardQuery, 'period' | 'periodKey'>[] {
+  const dayKeys = Array.from({ length: OFFERED_DAYS }, (_, ago) => dayKeyAt(subDays(now, ago).getTime()));
+  const seasonKeys = [seasonKeyOf(dayKeys[0])];
   while (seasonKeys.length < OFFERED_SEASONS) seasonKeys.push(previousSeasonKey(seasonKeys[seasonKeys.length - 1]));
-  return seasonKeys;
+  const [thisSeason, ...seasons] = seasonKeys.map((periodKey) => ({ period: 'season' as const, periodKey }));
+  const [today, yesterday, ...days] = dayKeys.map((periodKey) => ({ period: 'day' as const, periodKey }));
+  return [thisSeason, today, yesterday, ...seasons, ...days];
 }
 
 /** A board can change between two pages, and a rider who is then on both is shown once. */

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardFilters, type BoardChoice } from '../../components/boards/BoardFilters';
 import { BoardList } from '../../components/boards/BoardList';
-import { periodKeys } from '../../components/boards/boardRules';
+import { offeredPeriods } from '../../components/boards/boardRules';
 import { OwnStanding } from '../../components/boards/OwnStanding';
 import { ServerMessage, useObstacle } from '../../components/boards/ServerMessage';
 import { IconButton, Screen } from '../../components/common';
@@ -16,11 +16,7 @@ import { showToast } from '../../stores/toasts';
 export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): ReactElement {
   const { t } = useTranslation();
   const [now, setNow] = useState(Date.now);
-  const [choice, setChoice] = useState<BoardChoice>(() => ({
-    metric: 'grank',
-    period: 'season',
-    periodKey: periodKeys('season', now)[0],
-  }));
+  const [choice, setChoice] = useState<BoardChoice>(() => ({ metric: 'grank', ...offeredPeriods(now)[0] }));
   const { resortName, ...query } = choice;
   const { metric, period, periodKey, resortId } = query;
   const board = useBoard(query);
