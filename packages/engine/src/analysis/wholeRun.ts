@@ -1,7 +1,8 @@
-import { median, range } from 'd3-array';
+import { range } from 'd3-array';
 
 import type { Turn } from '../results';
 import { scoreWindow, toGRank, WINDOW_TURNS } from '../score';
+import { median } from '../track/numbers';
 import { averageTurns } from './turnAverages';
 
 export interface WholeRun {
