@@ -15,6 +15,7 @@ draw() {
 draw icon.png 1024 940 '#050505' -alpha off
 # Launchers may crop all but a circle of 61 % of the width.
 draw adaptive-icon.png 1024 680 none
-draw splash.png 1024 1024 none
+# Orange under the transparency too, or scaling leaves a dark fringe.
+draw splash.png 1024 1024 none -fill '#FF7A33' -colorize 100 -define png:color-type=6
 draw status-icon.png 96 96 none -fill white -colorize 100 -define png:color-type=6
 draw favicon.png 96 96 '#050505'

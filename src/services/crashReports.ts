@@ -7,12 +7,12 @@ interface RejectionTracking {
 }
 
 /** Reporting must never be the next thing that fails. */
-function withCrashlytics(use: (firebase: typeof Firebase, crashlytics: Firebase.Crashlytics) => unknown): void {
+function withCrashlytics(call: (firebase: typeof Firebase, crashlytics: Firebase.Crashlytics) => unknown): void {
   if (Constants.expoConfig?.extra?.hasCrashReports !== true) return;
   try {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- a build without Firebase throws on loading it
     const firebase: typeof Firebase = require('@react-native-firebase/crashlytics');
-    Promise.resolve(use(firebase, firebase.getCrashlytics())).catch(() => undefined);
+    Promise.resolve(call(firebase, firebase.getCrashlytics())).catch(() => undefined);
   } catch {
     // The report is dropped.
   }

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { usePermissions, type PermissionsControl } from '../../hooks/usePermissions';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button, Card, Icon, Text } from '../common';
 import { obstacleIn, type Obstacle } from './obstacle';
-
-/** The two systems name their settings differently. */
-export const SYSTEM = Platform.OS === 'android' ? 'android' : 'ios';
+import { SYSTEM } from './system';
 
 const ICONS = { location: 'navigate', motion: 'pulse' } as const;
 
@@ -22,7 +20,7 @@ export function PermissionCard({ obstacle: { kind, state }, control }: Permissio
   const { t } = useTranslation();
   const problem = state === 'whileInUse' || state === 'approximate' ? state : kind;
   return (
-    <Card testID="permission-card">
+    <Card testID="permission-card" style={styles.card}>
       <View style={styles.header}>
         <View style={styles.disc}>
           <Icon name={ICONS[kind]} size={22} tone="brandInk" />
@@ -56,6 +54,7 @@ export function PermissionGate({ children }: { children: ReactNode }): ReactNode
 }
 
 const useStyles = themedStyles((palette) => ({
+  card: { marginBottom: SPACE.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   title: { flex: 1 },
   disc: {

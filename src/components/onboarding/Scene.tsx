@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
-import { DARK, usePalette, type Palette } from '../../theme';
+import { LIGHT, usePalette, type Palette } from '../../theme';
 import type { Step } from './steps';
 
 const ROUND = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -38,7 +38,7 @@ function location({ raised, muted, ink, brand }: Palette): ReactElement {
     <>
       <Path d="M-10 150 40 92l26 24 90 10 40-44 60 66v100H-10Z" fill={raised} />
       <Path d="M-10 220 56 122l18 8 46-88 28 48 14-4 92 130v30H-10Z" fill={muted} />
-      <Path d="m120 42 20 34-12-4-9 12-7-12-11 7Z" fill={DARK.ink} />
+      <Path d="m120 42 20 34-12-4-9 12-7-12-11 7Z" fill={LIGHT.card} />
       <Path d="M119 96c20 6 18 13-1 19s-28 16 0 24s34 18 0 27s-34 22 12 32" stroke={brand} strokeWidth={5} {...ROUND} />
       <Circle cx={134} cy={199} r={21} fill={brand} opacity={0.3} />
       <Circle cx={134} cy={199} r={9} fill={brand} stroke={ink} strokeWidth={3.5} />

@@ -4,13 +4,13 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Icon, Text } from '../common';
-import { SYSTEM } from './PermissionCard';
 import { Scene } from './Scene';
 import { STEPS, type Step } from './steps';
+import { SYSTEM } from './system';
 
 interface StepFrameProps {
   step: Step;
-  /** Takes the place of the explanation and the picture. */
+  /** Takes the place of the explanation and the tip. */
   blocker?: ReactNode;
   /** The buttons, which stay in view. */
   children: ReactNode;
@@ -30,27 +30,17 @@ function Progress({ step }: { step: Step }): ReactElement {
   );
 }
 
-function Explanation({ step }: { step: Step }): ReactElement {
+function Tip({ step }: { step: Step }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const namesSystemDialog = step === 'location' || step === 'motion';
   return (
-    <>
-      <Text tone="inkSoft">{t(`onboarding.${step}.body`)}</Text>
-      <View style={styles.stage}>
-        <View style={styles.picture}>
-          <View style={StyleSheet.absoluteFill}>
-            <Scene step={step} />
-          </View>
-        </View>
-      </View>
-      <View style={styles.tip}>
-        <Icon name="information-circle" size={20} tone="brandInk" />
-        <Text variant="caption" style={styles.fill}>
-          {namesSystemDialog ? t(`onboarding.${step}.tip.${SYSTEM}`) : t(`onboarding.${step}.tip`)}
-        </Text>
-      </View>
-    </>
+    <View style={styles.tip}>
+      <Icon name="information-circle" size={20} tone="brandInk" />
+      <Text variant="caption" style={styles.fill}>
+        {namesSystemDialog ? t(`onboarding.${step}.tip.${SYSTEM}`) : t(`onboarding.${step}.tip`)}
+      </Text>
+    </View>
   );
 }
 
@@ -68,7 +58,15 @@ export function StepFrame({ step, blocker, children }: StepFrameProps): ReactEle
         <Text variant="display" role="heading">
           {title}
         </Text>
-        {blocker ? <View style={styles.blocker}>{blocker}</View> : <Explanation step={step} />}
+        {!blocker && <Text tone="inkSoft">{t(`onboarding.${step}.body`)}</Text>}
+        <View style={styles.stage}>
+          <View style={styles.picture}>
+            <View style={StyleSheet.absoluteFill}>
+              <Scene step={step} />
+            </View>
+          </View>
+        </View>
+        {blocker ?? <Tip step={step} />}
       </ScrollView>
       <View style={styles.buttons}>{children}</View>
     </View>
@@ -83,8 +81,7 @@ const useStyles = themedStyles((palette) => ({
   reached: { backgroundColor: palette.brand },
   content: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.gutter, paddingBottom: SPACE.md },
   stage: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.sm },
-  picture: { flexGrow: 1, minHeight: 110, maxHeight: 300 },
-  blocker: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACE.sm },
+  picture: { flexGrow: 1, minHeight: 64, maxHeight: 300 },
   tip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,124 @@
+// Stand-ins for the native modules alone. Expo's JavaScript, the device layer and all above it are the real ones.
+import type { Device } from '../../src/device/types';
+
+export type System = 'ios' | 'android';
+
+export const NO_READINGS = { accelerometer: [], gyroscope: [], attitude: [], pressure: [], bootNs: 0, wallMs: 0 };
+
+/** A permission as expo-modules-core reports it. */
+export function answer(status: string, more = {}) {
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never', ...more };
+}
+
+/** What outlives the app's process. */
+export function systemState(system: System) {
+  const precise = system === 'ios' ? { ios: { accuracy: 'full' } } : { android: { accuracy: 'fine' } };
+  return {
+    foreground: answer('granted', precise),
+    background: answer('granted'),
+    motion: answer('granted'),
+    notifications: answer('granted'),
+    isLocationOn: true,
+    batteryLevel: 0.8,
+    /** The registered location task. */
+    task: null as { name: string; options: Record<string, unknown> } | null,
+  };
+}
+
+type SystemState = ReturnType<typeof systemState>;
+
+function nativeModules(system: System, state: SystemState, appState: { currentState: string }) {
+  const module = <T extends object>(members: T) =>
+    Object.assign(new globalThis.expo.NativeModule(), { __expo_module_name__: 'Fake' }, members);
+  const call = (body: (...args: any[]) => unknown = () => undefined) => jest.fn(async (...args) => body(...args));
+  return {
+    ExpoGo: null,
+    ExpoLocation: module({
+      getForegroundPermissionsAsync: call(() => state.foreground),
+      getBackgroundPermissionsAsync: call(() => state.background),
+      requestForegroundPermissionsAsync: call(() => state.foreground),
+      requestBackgroundPermissionsAsync: call(() => state.background),
+      hasServicesEnabledAsync: call(() => state.isLocationOn),
+      hasStartedLocationUpdatesAsync: call(() => state.task !== null),
+      startLocationUpdatesAsync: call((name, options) => {
+        if (system === 'android' && appState.currentState !== 'active') throw new Error('Not from the background');
+        state.task = { name, options };
+      }),
+      stopLocationUpdatesAsync: call(() => {
+        if (!state.task) throw new Error('Task not found');
+        state.task = null;
+      }),
+      watchPositionImplAsync: call(() => {
+        if (!state.foreground.granted) throw new Error('Not authorized');
+      }),
+      removeWatchAsync: call(),
+    }),
+    ExpoTaskManager: module({
+      EVENT_NAME: 'executeTask',
+      notifyTaskFinishedAsync: call(),
+      unregisterTaskAsync: call(),
+    }),
+    ExponentDeviceMotion: module({
+      setUpdateInterval: call(),
+      getPermissionsAsync: call(() => state.motion),
+      requestPermissionsAsync: call(() => state.motion),
+    }),
+    ExpoBarometer: module({}),
+    RideMotion: module({ start: call(), stop: call(() => NO_READINGS) }),
+    ExpoBattery: module({ getBatteryLevelAsync: call(() => state.batteryLevel) }),
+    ExpoNotificationPermissionsModule: module({
+      getPermissionsAsync: call(() => state.notifications),
+      requestPermissionsAsync: call(() => state.notifications),
+    }),
+    ExpoNotificationScheduler: module({ scheduleNotificationAsync: call(), cancelScheduledNotificationAsync: call() }),
+    ExpoNotificationPresenter: module({ dismissNotificationAsync: call() }),
+    ExpoNotificationChannelManager: module({ setNotificationChannelAsync: call() }),
+    ExpoNotificationsHandlerModule: module({ handleNotificationAsync: call() }),
+  };
+}
+
+/** Starts a new process of the app, as far as the device layer. */
+export function launch(system: System, state = systemState(system), currentState = 'active') {
+  jest.resetModules();
+  const core = jest.requireMock('expo-modules-core');
+  const { AppState, Platform } = jest.requireActual('react-native');
+  const select = (choices: Record<string, unknown>) => (system in choices ? choices[system] : choices.default);
+  for (const platform of [Platform, core.Platform]) Object.assign(platform, { OS: system, select });
+  const watchers = new Set<(state: string) => void>();
+  Object.assign(AppState, {
+    currentState,
+    addEventListener: (_: string, watcher: (state: string) => void) => {
+      watchers.add(watcher);
+      return { remove: () => watchers.delete(watcher) };
+    },
+  });
+
+  const native = nativeModules(system, state, AppState);
+  for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
+    const requireOther = core[name];
+    core[name] = (moduleName: keyof typeof native) =>
+      moduleName in native ? native[moduleName] : requireOther(moduleName);
+  }
+  // Jest resolves files as for iOS.
+  const channels = 'expo-notifications/build/setNotificationChannelAsync';
+  jest.doMock(channels, () => jest.requireActual(system === 'android' ? `${channels}.android` : channels));
+  jest.doMock('expo-notifications/build/NotificationChannelManager', () => native.ExpoNotificationChannelManager);
+
+  jest.requireActual('../../src/i18n');
+  const device: Device = jest.requireActual('../../src/device').device;
+  return {
+    device,
+    native,
+    state,
+    moveTo(nextState: string) {
+      AppState.currentState = nextState;
+      watchers.forEach((watcher) => watcher(nextState));
+    },
+    runTask(data: unknown, error: unknown = null) {
+      const executionInfo = { eventId: 'event', taskName: state.task?.name };
+      native.ExpoTaskManager.emit('executeTask', { data, error, executionInfo });
+    },
+  };
+}
+
+export type NativePhone = ReturnType<typeof launch>;

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { simulateRide } from '@ski/engine/simulator';
+import { getRunWithDetail } from '../../src/db/runs';
+import { runs } from '../../src/db/schema';
+import { createRecorder } from '../../src/recorder/recorder';
+import { settle } from '../support/fakePhone';
+import { memoryDatabase } from '../support/memoryDatabase';
+import { answer, launch, type NativePhone, type System } from './nativePhone';
+import { androidEvents, iosEvents, SOURCE_RATE_HZ, type NativeEvent } from './payloads';
+
+const SYSTEMS = ['ios', 'android'] as const;
+const { samples, truth } = simulateRide({
+  segments: [
+    { kind: 'rest', durationS: 10 },
+    { kind: 'descent', turns: 20 },
+    { kind: 'rest', durationS: 60 },
+    { kind: 'descent', turns: 30, level: 'expert' },
+    { kind: 'rest', durationS: 20 },
+  ],
+  sensors: { rateHz: SOURCE_RATE_HZ },
+});
+const EVENTS = { ios: iosEvents(samples, truth.startT), android: androidEvents(samples, truth.startT, truth.endT) };
+
+let now = 0;
+const realNow = Date.now;
+beforeAll(() => void (Date.now = () => now));
+afterAll(() => void (Date.now = realNow));
+
+function openApp(phone: NativePhone, database = memoryDatabase()) {
+  const errors: unknown[] = [];
+  const recorder = createRecorder({
+    device: phone.device,
+    database,
+    newId: randomUUID,
+    getProfileId: () => 'profile',
+    noticeFor: (kind) => ({ title: kind, body: kind }),
+    reportError: (error) => errors.push(error),
+  });
+  async function play(events: NativeEvent[]) {
+    for (const { at, send } of events) {
+      now = at;
+      send(phone);
+      await settle();
+    }
+  }
+  async function stop() {
+    phone.moveTo('active');
+    await recorder.stop();
+    expect(errors).toEqual([]);
+    return database.read(async (db) => {
+      const rows = await db.select().from(runs).orderBy(runs.startedAt);
+      return Promise.all(rows.map(async ({ id }) => (await getRunWithDetail(db, id))!));
+    });
+  }
+  return { phone, database, recorder, play, stop };
+}
+
+async function startAndPocket(system: System) {
+  now = truth.startT;
+  const app = openApp(launch(system));
+  expect(await app.recorder.start()).toBeNull();
+  app.phone.moveTo('background');
+  return app;
+}
+
+describe('one ride, as each system delivers it', () => {
+  const recorded = {} as Record<System, Awaited<ReturnType<ReturnType<typeof openApp>['stop']>>>;
+  beforeAll(async () => {
+    for (const system of SYSTEMS) {
+      const app = await startAndPocket(system);
+      await app.play(EVENTS[system]);
+      recorded[system] = await app.stop();
+    }
+  });
+
+  test('gives the same runs on both, with G-Rank within 0.5', () => {
+    expect(recorded.ios).toHaveLength(2);
+    expect(recorded.android).toHaveLength(2);
+    recorded.ios.forEach((ios, index) => {
+      const android = recorded.android[index];
+      expect(ios.gRank).toBeGreaterThan(0);
+      expect(Math.abs(ios.gRank! - android.gRank!)).toBeLessThanOrEqual(0.5);
+      expect(android.turnCount).toBe(ios.turnCount);
+      expect(Math.abs(ios.startedAt - android.startedAt)).toBeLessThanOrEqual(1000);
+      expect(Math.abs(ios.distanceM / android.distanceM - 1)).toBeLessThan(0.01);
+      expect(Math.abs(ios.verticalM / android.verticalM - 1)).toBeLessThan(0.01);
+    });
+  });
+
+  test.each(SYSTEMS)('gives each turn on %s at its true time, in its true direction', (system) => {
+    truth.descents.forEach((descent, index) => {
+      const { turns } = recorded[system][index];
+      const found = descent.turns.map(({ startT, endT }) => {
+        const middleT = (startT + endT) / 2;
+        return turns.find((turn) => Math.abs((turn.startT + turn.endT) / 2 - middleT) < 300)?.direction;
+      });
+      expect(found).toEqual(descent.turns.map(({ direction }) => direction));
+    });
+  });
+
+  test.each(SYSTEMS)('goes on when %s kills the app and starts it again with no screen', async (system) => {
+    const killedAt = truth.descents[1].startT - 12_000;
+    const before = await startAndPocket(system);
+    await before.play(EVENTS[system].filter(({ at }) => at < killedAt));
+
+    const after = openApp(launch(system, before.phone.state, 'background'), before.database);
+    await after.play(EVENTS[system].filter(({ at }) => at > killedAt + 3000 && at < truth.endT));
+    expect(after.phone.native.ExpoLocation.startLocationUpdatesAsync).not.toHaveBeenCalled();
+    expect(after.phone.native.RideMotion.start).toHaveBeenCalledTimes(system === 'android' ? 1 : 0);
+    expect(after.recorder.status().session?.motionRateHz).toBeCloseTo(50, -0.5);
+
+    const gRanks = (await after.stop()).map(({ gRank }) => gRank);
+    expect(gRanks).toEqual(recorded[system].map(({ gRank }) => expect.closeTo(gRank!, 0)));
+  });
+});
+
+test('iOS refusing location pauses the session and warns, and a passing loss of position does not', async () => {
+  const { phone, recorder } = await startAndPocket('ios');
+  phone.runTask(null, { code: 0, message: 'kCLErrorDomain Code=0' });
+  await settle();
+  expect(recorder.status().session?.state).toBe('recording');
+
+  phone.state.foreground = answer('denied');
+  phone.runTask(null, { code: 1, message: 'kCLErrorDomain Code=1' });
+  await settle();
+  expect(recorder.status().session?.state).toBe('paused');
+  expect(phone.state.task).toBeNull();
+  const { scheduleNotificationAsync } = phone.native.ExpoNotificationScheduler;
+  expect(scheduleNotificationAsync).toHaveBeenLastCalledWith('permission', expect.anything(), null);
+});
+
+test.each(SYSTEMS)('%s drops to 10 Hz on a low battery, and not on an unknown one', async (system) => {
+  const { phone, play } = await startAndPocket(system);
+  const [setPeriod, at50Hz, at10Hz] =
+    system === 'ios'
+      ? [phone.native.ExponentDeviceMotion.setUpdateInterval, 20, 100]
+      : [phone.native.RideMotion.start, 20_000, 100_000];
+  const between = (fromS: number, toS: number) =>
+    EVENTS[system].filter(({ at }) => at >= truth.startT + fromS * 1000 && at < truth.startT + toS * 1000);
+
+  phone.state.batteryLevel = -1;
+  await play(between(0, 15));
+  expect(setPeriod).toHaveBeenLastCalledWith(at50Hz);
+  phone.state.batteryLevel = 0.05;
+  await play(between(15, 30));
+  expect(setPeriod).toHaveBeenLastCalledWith(at10Hz);
+});
