@@ -10,7 +10,7 @@ import { Legend, type LegendEntry } from '../charts';
 import { Button, Card, IconButton, Segmented, Text } from '../common';
 import { ProgressChart, type ProgressDot } from './ProgressChart';
 
-const STEPS = ['dayBests', 'allRuns'] as const;
+const STEPS = ['allRuns', 'dayBests'] as const;
 
 interface SeasonProgressProps {
   /** With at least one run. */
@@ -24,7 +24,7 @@ export function SeasonProgress({ progress, onOpenRun }: SeasonProgressProps): Re
   const { t } = useTranslation();
   const formats = useFormats();
   const runName = useRunName();
-  const [step, setStep] = useState<(typeof STEPS)[number]>('dayBests');
+  const [step, setStep] = useState<(typeof STEPS)[number]>('allRuns');
   const [selectedId, setSelectedId] = useState<string>();
 
   const dots = useMemo(() => progress.runs.map((run, x): ProgressDot => ({ ...run, x })), [progress.runs]);

@@ -13,7 +13,7 @@ const FIT_PADDING = 40;
 const NO_MARKERS: readonly MapMarker[] = [];
 
 /** What is in view, in the form that supercluster's `getClusters` takes. */
-export interface MapViewport {
+interface MapViewport {
   bounds: Bounds;
   zoom: number;
 }

@@ -1,6 +1,6 @@
 export { MAX_ZOOM } from './camera';
 export { routeLines } from './lines';
 export { MapBadge } from './MarkerFace';
-export { RouteMap, type MapViewport } from './RouteMap';
+export { RouteMap } from './RouteMap';
 export { RouteThumbnail } from './RouteThumbnail';
 export type { MapLine, MapMarker } from './types';

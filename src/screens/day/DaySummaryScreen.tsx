@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton, Loaded, Screen, StateMessage } from '../../components/common';
 import { DayRuns } from '../../components/day/DayRuns';
 import { MissedDescents } from '../../components/day/MissedDescents';
@@ -32,10 +33,10 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
       return <StateMessage icon="snow-outline" title={t('day.empty.title')} body={t('day.empty.body')} />;
     }
     return (
-      <>
+      <View>
         <StateMessage icon="trail-sign-outline" title={t('day.missed.emptyTitle')} body={t('day.missed.emptyBody')} />
         <MissedDescents descents={day.missedDescents} />
-      </>
+      </View>
     );
   }
 

@@ -1,0 +1,113 @@
+import { expect, test, type Page } from '@playwright/test';
+import { openApp, openTab } from './support/app';
+import { recordRide, seedRuns } from './support/rides';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const bestOf = (runs: { gRank: number | null }[]) => Math.max(...runs.map((run) => run.gRank ?? 0));
+
+function descent(dayKey: string, peakLatG: number, turns = 12) {
+  return { dayKey, segments: [{ kind: 'descent' as const, turns, peakLatG, durationS: 60 }] };
+}
+
+async function openHistory(page: Page, rides: Parameters<typeof seedRuns>[1]) {
+  await openApp(page, { units: 'metric' });
+  const runs = await seedRuns(page, rides);
+  await openTab(page, 'history');
+  return runs;
+}
+
+test('History lists the chosen season’s days, newest first, under its totals', async ({ page }) => {
+  const [earlier, ...runs] = await openHistory(page, [
+    descent('2024-06-30', 0.4),
+    descent('2024-12-31', 0.5),
+    descent('2024-12-31', 0.7),
+    descent('2025-01-01', 0.5, 6),
+  ]);
+  const rows = page.getByTestId('day-row');
+  await expect(rows).toHaveText([/^Wed 1 Jan 2025.*1 run—/, /^Tue 31 Dec 2024.*2 runs/]);
+  await expect(page.getByTestId('season-days')).toHaveText('2');
+  await expect(page.getByTestId('season-runs')).toHaveText('3');
+  await expect(page.getByTestId('season-best-g-rank')).toHaveText(bestOf(runs).toFixed(1));
+
+  await page.getByLabel('Season', { exact: true }).selectOption('2023/24');
+  await expect(rows).toHaveText([/^Sun 30 Jun 2024/]);
+  await expect(page.getByTestId('season-best-g-rank')).toHaveText(bestOf([earlier]).toFixed(1));
+});
+
+test('a Day Summary adds up its runs, and opens them from the list, the map and the best run', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1500 });
+  const runs = await openHistory(page, [{ dayKey: '2025-01-15', runs: 3, seed: 2 }]);
+  await page.getByTestId('day-row').click();
+
+  const distanceKm = runs.reduce((sum, run) => sum + run.distanceM / 1000, 0);
+  await expect(page.getByTestId('day-distance')).toHaveText(`${distanceKm.toFixed(1)} km`);
+  await expect(page.getByTestId('day-best-g-rank')).toHaveText(bestOf(runs).toFixed(1));
+  await expect(page.getByTestId('run-row-g-rank')).toHaveText(runs.map((run) => run.gRank!.toFixed(1)));
+  await expect(page.getByTestId('day-chart')).toHaveAccessibleName(new RegExp(`best was ${bestOf(runs).toFixed(1)}`));
+
+  await page.getByTestId('run-row').nth(2).click();
+  await expect(heading(page, 'Run 3')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByTestId(`map-marker-${runs[1].id}`).click({ force: true });
+  await expect(heading(page, 'Run 2')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByTestId('best-run').click();
+  await expect(heading(page, `Run ${runs.findIndex((run) => run.gRank === bestOf(runs)) + 1}`)).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Export runs').click();
+  const download = page.waitForEvent('download');
+  await page.getByTestId('export-gpx').click();
+  expect((await download).suggestedFilename()).toBe('2025-01-15.gpx');
+});
+
+test('Compare Seasons says whether the score improved, for any two seasons', async ({ page }) => {
+  const [first, second, third] = await openHistory(page, [
+    descent('2023-02-01', 0.8),
+    descent('2024-02-01', 0.4),
+    descent('2025-02-01', 0.6),
+  ]);
+  await button(page, 'Compare Seasons').click();
+  await expect(page.getByTestId('season-change')).toContainText('Improved since 2023/24');
+  await expect(page.getByTestId('season-change-figure')).toHaveText(`+${(third.gRank! - second.gRank!).toFixed(1)}`);
+
+  await page.getByLabel('Earlier season').selectOption('2022/23');
+  await expect(page.getByTestId('season-change')).toContainText('Lower than in 2022/23');
+  await expect(page.getByTestId('earlier-best')).toHaveText(first.gRank!.toFixed(1));
+  await expect(page.getByTestId('later-average')).toHaveText(third.gRank!.toFixed(1));
+});
+
+test('Progress opens a run by its buttons, and by a tap on its point', async ({ page }) => {
+  const [first, second] = await openHistory(page, [descent('2025-02-01', 0.4), descent('2025-02-02', 0.7)]);
+  await button(page, 'Progress').click();
+  const selected = page.getByTestId('progress-selected');
+  await expect(selected).toContainText(second.gRank!.toFixed(1));
+  await expect(button(page, 'Next run')).toBeDisabled();
+  const point = (await page.getByTestId('progress-ring').boundingBox())!;
+
+  await button(page, 'Previous run').click();
+  await expect(selected).toContainText(first.gRank!.toFixed(1));
+  await button(page, 'Open run').click();
+  await expect(page.getByTestId('run-g-rank')).toHaveText(first.gRank!.toFixed(1));
+  await button(page, 'Back').click();
+
+  await expect(selected).toBeVisible();
+  await page.mouse.click(point.x + point.width / 2, point.y + point.height / 2);
+  await expect(page.getByTestId('run-g-rank')).toHaveText(second.gRank!.toFixed(1));
+});
+
+test('a recording on a nursery slope says which rule its descent missed', async ({ page }) => {
+  await openApp(page, { units: 'metric' });
+  await recordRide(page, {
+    segments: [
+      { kind: 'rest', durationS: 10 },
+      { kind: 'descent', level: 'beginner', verticalM: 22, speedMs: 4, grade: 0.16 },
+      { kind: 'rest', durationS: 60 },
+    ],
+  });
+  await expect(page.getByText('No descent counted as a run')).toBeVisible();
+  await expect(page.getByTestId('missed-descents')).toContainText('A run drops at least 30 m.');
+});
