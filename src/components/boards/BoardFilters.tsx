@@ -1,8 +1,9 @@
-import { AGE_GROUPS, BOARD_METRICS, BOARD_PERIODS, COUNTRY_NAMES, type AgeGroup, type BoardQuery } from '@ski/contract';
+import { AGE_GROUPS, BOARD_METRICS, BOARD_PERIODS, type AgeGroup, type BoardQuery } from '@ski/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { COUNTRIES } from '../../i18n/countries';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
 import { offeredPeriods } from './boardRules';
@@ -10,9 +11,6 @@ import { ResortSheet } from './ResortSheet';
 
 const METRIC_LABELS = { grank: 'common.gRank', distance: 'common.distance', vertical: 'common.vertical' } as const;
 const RECENT_PERIODS = ['thisSeason', 'today', 'yesterday'] as const;
-const COUNTRIES = Object.entries(COUNTRY_NAMES)
-  .map(([value, label]) => ({ value, label }))
-  .sort((a, b) => a.label.localeCompare(b.label));
 
 /** A board's query, with what is needed to show it. */
 export type BoardChoice = BoardQuery & { resortName?: string };

@@ -1,0 +1,54 @@
+import { displayNameSchema } from '@ski/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COUNTRIES } from '../../i18n/countries';
+import { useAccount } from '../../stores/account';
+import { useSettings } from '../../stores/settings';
+import { Card, PickerField, Section, SwitchField } from '../common';
+import { birthYearTextSchema } from './birthYearText';
+import { SavedField } from './SavedField';
+
+/** Who the rider is on the boards. Sync watches the settings, and sends each change. */
+export function ProfileSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, birthYear, country, publicOnBoards } = useSettings();
+  // Signed out there is no server to tell, and signing in brings the account's own choice.
+  const hasAccount = useAccount(({ account }) => Boolean(account));
+  return (
+    <Section title={t('settings.profile')}>
+      <Card>
+        <SavedField
+          label={t('account.signUp.displayName')}
+          hint={t('account.signUp.displayNameHint')}
+          autoComplete="nickname"
+          autoCorrect={false}
+          savedText={displayName}
+          schema={displayNameSchema}
+          onSave={(name) => useSettings.setState({ displayName: name })}
+        />
+        <SavedField
+          label={t('settings.birthYear')}
+          hint={t('settings.birthYearHint')}
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          savedText={String(birthYear ?? '')}
+          schema={birthYearTextSchema}
+          onSave={(year) => useSettings.setState({ birthYear: year })}
+        />
+        <PickerField
+          label={t('settings.country')}
+          choices={[{ value: '', label: t('settings.noCountry') }, ...COUNTRIES]}
+          value={country ?? ''}
+          onChange={(code) => useSettings.setState({ country: code || null })}
+        />
+        <SwitchField
+          label={t('account.signUp.visibility')}
+          hint={t(hasAccount ? 'settings.visibilityHint' : 'settings.visibilitySignedOut')}
+          disabled={!hasAccount}
+          value={hasAccount && publicOnBoards}
+          onChange={(isPublic) => useSettings.setState({ publicOnBoards: isPublic })}
+        />
+      </Card>
+    </Section>
+  );
+}
