@@ -1,5 +1,7 @@
 import { extent } from 'd3-array';
-import type { ScoredRun } from './results';
+import { FRAME_MS } from './motion/frames';
+import { createMotionBuffer, type MotionBuffer } from './motion/motionBuffer';
+import type { LateralTrace, ScoredRun } from './results';
 import { createRideEngine, type EngineOutput } from './rideEngine';
 import { scoreRun } from './runs/scoreRun';
 import { MOTION_STRIDE, type RideSamples } from './samples';
@@ -9,12 +11,17 @@ import { isTime } from './track/timeOrder';
 import type { TrackSample } from './track/trackSample';
 import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
-import { createTurnTracker, type TurnSignals, type TurnTracker } from './turns/turnTracker';
+import { findRunTurns } from './turns/runTurns';
 
-function trackerHolding({ motion }: RideSamples): TurnTracker {
-  const tracker = createTurnTracker();
-  tracker.addMotion(motion);
-  return tracker;
+/** One unbroken stretch of a run's filtered signals. Left is positive. */
+export interface TurnSignals extends LateralTrace {
+  headingRateDegS: number[];
+}
+
+function bufferOf({ motion }: RideSamples): MotionBuffer {
+  const buffer = createMotionBuffer();
+  buffer.add(motion);
+  return buffer;
 }
 
 /** The runs of a whole recording, found by the engine that the phone runs. */
@@ -39,10 +46,16 @@ export function analyzeSingleRun(samples: RideSamples): ScoredRun | null {
   const [firstT, lastT] = extent(times.filter(isTime));
   if (firstT === undefined) return null;
   const [startedAt, endedAt] = [Math.floor(firstT), Math.ceil(lastT)];
-  return scoreRun(startedAt, endedAt, toRunTrack(withoutDisplaced(kept), startedAt, endedAt), trackerHolding(samples));
+  return scoreRun(startedAt, endedAt, toRunTrack(withoutDisplaced(kept), startedAt, endedAt), bufferOf(samples));
 }
 
 /** The filtered signals that a run's turns were found in, for plots. */
 export function turnSignals(samples: RideSamples, run: ScoredRun): TurnSignals[] {
-  return trackerHolding(samples).finishRun(run.startedAt, run.endedAt, run.points).signals;
+  const { startedAt: startT, endedAt: endT, points } = run;
+  return findRunTurns(bufferOf(samples).between(startT, endT), { startT, endT, points }).signals.map((stretch) => ({
+    startT: stretch.startT,
+    stepMs: FRAME_MS,
+    latG: Array.from(stretch.latG),
+    headingRateDegS: Array.from(stretch.headingRateRadS, (rateRadS) => (rateRadS * 180) / Math.PI),
+  }));
 }

@@ -14,4 +14,3 @@ export { rankFixes, usableFix } from './track/usableFix';
 export { MAX_IMPLIED_SPEED_MS } from './track/jumps';
 export { measureTrack } from './track/measureTrack';
 export { pointsBetween, positionAt, speedAtMs, splitAtGaps } from './track/trackPoints';
-export type { TurnSignals } from './turns/turnTracker';

@@ -8,9 +8,8 @@ import { shakingOf } from './runs/shaking';
 import type { RideSamples } from './samples';
 import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
-import { createTurnTracker } from './turns/turnTracker';
 
-/** Filters look this far before the start of a run. */
+/** The track's medians look this far before the start of a run. */
 const WARM_UP_MS = 10_000;
 
 export interface EngineOutput {
@@ -20,7 +19,7 @@ export interface EngineOutput {
 
 /** Turns one unbroken recording into runs. After a pause, make a new one. */
 export interface RideEngine {
-  /** Takes samples as they arrive, in batches of any size, and returns what they finished. */
+  /** Takes samples as they arrive, in batches of any size, and returns what they finished. It keeps `motion`, uncopied. */
   add(samples: Partial<RideSamples>): EngineOutput;
   /** Ends the recording, and closes an open run. */
   finish(): EngineOutput;
@@ -30,7 +29,6 @@ export interface RideEngine {
 }
 
 export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
-  const tracker = createTurnTracker();
   const motionBuffer = createMotionBuffer();
   const meter = new LiveMeter(tuning);
   let found: EngineOutput = { runs: [], missedDescents: [] };
@@ -41,7 +39,7 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
     const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
     for (const verdict of judgeStretch(unjudged, tuning, (from, to) => shakingOf(motionBuffer.between(from, to)))) {
       if (verdict.reason !== null) found.missedDescents.push(verdict);
-      else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, tracker));
+      else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, motionBuffer));
       judgedUntilT = verdict.endedAt + 1;
     }
   });
@@ -62,14 +60,9 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
 
   return {
     add(samples) {
-      if (samples.motion) {
-        tracker.addMotion(samples.motion);
-        motionBuffer.add(samples.motion);
-      }
+      if (samples.motion) motionBuffer.add(samples.motion);
       track.add(samples);
-      if (finder.openRunT !== null) tracker.follow(finder.openRunT);
       const fromT = undecidedT();
-      tracker.forgetBefore(fromT - WARM_UP_MS);
       motionBuffer.forgetBefore(fromT);
       meter.settle(fromT);
       return takeFound();

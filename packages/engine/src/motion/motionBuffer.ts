@@ -6,7 +6,6 @@ export interface MotionBuffer {
   forgetBefore(t: number): void;
   /** A copy of the samples from `startT` to `endT`, in time order. */
   between(startT: number, endT: number): MotionBatch;
-  batches(): readonly MotionBatch[];
 }
 
 const FIRST_SWEEP_BATCHES = 16;
@@ -41,8 +40,6 @@ export function createMotionBuffer(): MotionBuffer {
       held = held.filter((batch) => reaches(batch, t));
       sweepAtBatches = Math.max(FIRST_SWEEP_BATCHES, 2 * held.length);
     },
-
-    batches: () => held,
 
     between(startT, endT) {
       const pieces: MotionBatch[] = [];

@@ -1,7 +1,7 @@
 import { dropUntil } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
-import { isAscending, meetsStartRule, REST_MS } from './runRules';
-import { LEAD_IN_MS, trimDescent } from './trimDescent';
+import { isAscending, REST_MS } from './runRules';
+import { LEAD_IN_MS } from './trimDescent';
 
 /** A rider who gets no lower for this long has left the slope, even without a rest or a lift. */
 const MAX_LEVEL_MS = 300_000;
@@ -10,8 +10,6 @@ const MAX_DESCENT_MS = 3_600_000;
 
 /** Cuts the track at rests and lifts, and passes on each stretch that falls by more than noise. */
 export class DescentFinder {
-  /** Where the open run began, as far as is known. Null until the start rule has held. */
-  openRunT: number | null = null;
   private samples: TrackSample[] = [];
   /** The highest sample before the fall and the lowest after it. */
   private span: { top: TrackSample; foot: TrackSample; hasFallen: boolean } | null = null;
@@ -44,13 +42,11 @@ export class DescentFinder {
     if (this.span?.hasFallen) this.pass(this.samples);
     this.samples = [];
     this.span = null;
-    this.openRunT = null;
   }
 
   private descend(sample: TrackSample, span: { top: TrackSample; foot: TrackSample }): void {
     const { samples } = this;
     if (sample.heightM < span.foot.heightM) span.foot = sample;
-    if (this.openRunT === null && meetsStartRule(samples, sample)) this.openRunT = trimDescent(samples)[0]?.t ?? null;
     if (isAscending(samples, span.foot)) this.restart(sample, span.foot);
     else if (sample.t - span.foot.t > MAX_LEVEL_MS || sample.t - span.top.t > MAX_DESCENT_MS) {
       this.restart(sample, sample);

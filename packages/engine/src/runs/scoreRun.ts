@@ -1,11 +1,15 @@
+import type { MotionBuffer } from '../motion/motionBuffer';
 import { ALGORITHM_VERSION, type ScoredRun } from '../results';
 import type { RunTrack } from '../track/runTrack';
-import type { TurnTracker } from '../turns/turnTracker';
+import { findRunTurns } from '../turns/runTurns';
 
 /** Adds a run's turns and G-Rank to its track. */
-export function scoreRun(startedAt: number, endedAt: number, track: RunTrack, tracker: TurnTracker): ScoredRun {
+export function scoreRun(startedAt: number, endedAt: number, track: RunTrack, motion: MotionBuffer): ScoredRun {
   const { points } = track;
-  const { turns, gRank, bestWindowStartTurn, bestWindowTrace, quality } = tracker.finishRun(startedAt, endedAt, points);
+  const { turns, gRank, bestWindowStartTurn, bestWindowTrace, quality } = findRunTurns(
+    motion.between(startedAt, endedAt),
+    { startT: startedAt, endT: endedAt, points },
+  );
   return {
     algorithmVersion: ALGORITHM_VERSION,
     startedAt,

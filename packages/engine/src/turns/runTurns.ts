@@ -4,6 +4,7 @@ import { MAX_STEP_MS, usableMotion } from '../motion/stretches';
 import type { LateralTrace, MotionQuality, NoGRankReason, SkippedTurns, Turn } from '../results';
 import { MOTION_STRIDE, type MotionBatch } from '../samples';
 import { bestWindow, bestWindowTurns, MAX_TURN_MS, MIN_PEAK_LAT_G, MIN_TURN_MS, turnScores } from '../score';
+import { roundTo } from '../track/numbers';
 import { TURN_SETTINGS, type TurnSettings } from './settings';
 import { findStretchTurns, type RunSpan, type SeenTurn, type StretchSignals } from './stretchTurns';
 
@@ -43,7 +44,7 @@ function coverage(
     coveredMs += lastTimeOf(stretch) - stretch[0];
   }
   return {
-    motionRateHz: steps > 0 ? Math.round((10_000 * steps) / coveredMs) / 10 : null,
+    motionRateHz: steps > 0 ? roundTo((1000 * steps) / coveredMs, 10) : null,
     motionGapCount: gapsMs.length,
     motionGapMs: Math.round(gapsMs.reduce((sumMs, gapMs) => sumMs + gapMs, 0)),
   };
@@ -57,8 +58,7 @@ function traceOver(turns: Turn[], signals: StretchSignals[]): LateralTrace {
   for (const stretch of signals) {
     const offset = first - frameOf(stretch.startT);
     for (let i = Math.max(0, -offset); i < latG.length && i + offset < stretch.latG.length; i++) {
-      // Adding 0 turns -0, which JSON cannot hold, into 0.
-      latG[i] = Math.round(100 * stretch.latG[i + offset]) / 100 + 0;
+      latG[i] = roundTo(stretch.latG[i + offset], 100);
     }
   }
   return { startT: (first + 0.5) * FRAME_MS, stepMs: FRAME_MS, latG };

@@ -3,6 +3,7 @@ import { riderMotion } from '../motion/riderMotion';
 import type { TrackPoint, Turn } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { MIN_PEAK_LAT_G } from '../score';
+import { roundTo } from '../track/numbers';
 import { edgeOf, findArcs, peakOver, sumOver } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody } from './lookalikes';
@@ -47,7 +48,7 @@ export function findStretchTurns(
     const endT = Math.min(run.endT, Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, 1)));
     const pace = paceAround(run.points, startT, endT);
     const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
-    const peakLatG = Math.round(1000 * Math.min(allowedG, peakOver(latG, arc))) / 1000;
+    const peakLatG = roundTo(Math.min(allowedG, peakOver(latG, arc)), 1000);
     if (
       peakLatG < FAINTEST_G ||
       lacksBody(motion, fused, arc, pace) ||
