@@ -1,21 +1,20 @@
 # Build from the repository's root: docker build -f backend/Dockerfile .
-FROM node:20-slim AS manifests
+FROM node:20-slim AS workspace
 WORKDIR /app
 COPY package.json package-lock.json .npmrc ./
 COPY backend/package.json backend/
-
-FROM manifests AS build
 COPY packages packages
+
+FROM workspace AS build
 RUN npm ci --ignore-scripts
 COPY backend backend
 RUN npm run build -w @ski/backend
 
-FROM manifests
-COPY packages/cli/package.json packages/cli/
-COPY packages/contract/package.json packages/contract/
-COPY packages/engine/package.json packages/engine/
-COPY packages/ride-files/package.json packages/ride-files/
-RUN npm ci --ignore-scripts --omit=dev -w @ski/backend && npm cache clean --force && install -d -o node /data
+FROM workspace
+# Without --legacy-peer-deps, Drizzle's optional peer expo-sqlite would bring the phone's whole toolchain along.
+RUN npm ci --ignore-scripts --omit=dev --legacy-peer-deps -w @ski/backend \
+  && npm cache clean --force \
+  && install -d -o node /data
 COPY backend/migrations backend/migrations
 COPY --from=build /app/backend/dist backend/dist
 USER node

@@ -1,10 +1,10 @@
 import type { LatLon, RunUpload } from '@ski/contract';
-import { ALGORITHM_VERSION, bestWindow, measureTrack, turnScores, type Turn } from '@ski/engine';
+import { ALGORITHM_VERSION, measureTrack } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
+import { paperRun, paperTurns } from '../../tests/support/paperRuns';
 import { newUpload } from '../src/services/newUpload';
 
 export const METRES_PER_DEGREE = 111_195;
-export const TURN_MS = 2000;
 export const IN_RESORT = { lat: SIMULATED_RESORT.centerLat, lon: SIMULATED_RESORT.centerLon };
 export const NO_RESORT = { lat: 10, lon: 10 };
 
@@ -16,7 +16,7 @@ interface Options {
   durationS?: number;
   speedMs?: number;
   sinkMs?: number;
-  /** One for each turn. They begin 10 s into the run. */
+  /** One for each turn of 2 s. They begin 10 s into the run. */
   peaksG?: number[];
 }
 
@@ -37,35 +37,8 @@ export function exactRun(options: Options = {}): RunUpload {
     hAccM: 5,
     speedMs,
   }));
-  const measures = peaksG.map((peakLatG) => ({ peakLatG, durationMs: TURN_MS }));
-  const scores = turnScores(measures);
-  const turns = measures.map((measure, index): Turn => {
-    const startT = startedAt + 10_000 + index * TURN_MS;
-    const direction = index % 2 ? 'right' : 'left';
-    return { ...measure, index, startT, endT: startT + TURN_MS, direction, angleDeg: 70, score: scores[index] };
-  });
-  const best = bestWindow(scores);
-  const upload = newUpload({
-    algorithmVersion: ALGORITHM_VERSION,
-    startedAt,
-    endedAt: startedAt + durationS * 1000,
-    ...measureTrack(points),
-    turnCount: turns.length,
-    gRank: best?.gRank ?? null,
-    bestWindowStartTurn: best?.startTurn ?? null,
-    points,
-    turns,
-    bestWindowTrace: null,
-    quality: {
-      motionRateHz: 50,
-      motionGapCount: 0,
-      motionGapMs: 0,
-      skippedTurns: { tooLong: 0, tooShort: 0, tooGentle: 0 },
-      noGRankReason: best ? null : 'tooFewTurns',
-      altitudeSource: 'barometer',
-      fixGapMs: 0,
-      mocked: false,
-    },
-  });
-  return { ...upload, dayKey };
+  const turns = paperTurns(peaksG, undefined, startedAt + 10_000);
+  const endedAt = startedAt + durationS * 1000;
+  const run = { ...paperRun(turns, startedAt), algorithmVersion: ALGORITHM_VERSION, endedAt, points };
+  return { ...newUpload({ ...run, ...measureTrack(points), bestWindowTrace: null }), dayKey };
 }

@@ -64,7 +64,12 @@ test.each<[string, RunUpload, string]>([
   ['less than 30 s', exactRun({ durationS: 29 }), 'impossible'],
   ['less than 30 m of vertical', exactRun({ sinkMs: 0.4 }), 'impossible'],
   ['50 m/s', exactRun({ speedMs: 50 }), 'impossible'],
-  ['a free fall', exactRun({ speedMs: 20, sinkMs: 30 }), 'impossible'],
+  ['a free fall', exactRun({ speedMs: 25, sinkMs: 45 }), 'impossible'],
+  [
+    '1,000 positions a second',
+    changed({ points: Array.from({ length: 30_000 }, (_, i) => ({ ...honest.points[0], t: honest.startedAt + i })) }),
+    'impossible',
+  ],
   ['no track', changed({ points: [] }), 'impossible'],
   ['points out of order', changed({ points: [...honest.points].reverse() }), 'impossible'],
   ['a track longer than the run', changed({ endedAt: honest.endedAt - 20_000 }), 'impossible'],

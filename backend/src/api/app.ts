@@ -29,6 +29,15 @@ export interface LogStream {
   write(line: string): void;
 }
 
+/** A connection that was busy when shutdown began would otherwise be kept alive, and hold the shutdown up. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => void (isClosing = true));
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
+}
+
 export async function buildApp(context: Context, logStream?: LogStream): Promise<FastifyInstance> {
   const { db, settings } = context;
   const app = Fastify({
@@ -49,6 +58,7 @@ export async function buildApp(context: Context, logStream?: LogStream): Promise
     if (schema?.response) Object.assign(schema.response, { default: errorBodySchema });
   });
   logAnswers(app);
+  hangUpWhenClosing(app);
 
   await app.register(cors, {
     origin: [LOCAL_PREVIEW_ORIGIN, ...settings.CORS_ORIGINS],

@@ -1,25 +1,34 @@
 // Checks that hold for every algorithm version. Each returns the fault, or null. A rejection is final, so every bound
 // lies well beyond what a rider or a poor receiver can produce.
 import type { RunUpload } from '@ski/contract';
-import { bestWindowTurns, haversineM, RHYTHM_POINTS, turnPoints, WINDOW_TURNS } from '@ski/engine';
+import {
+  bestWindowTurns,
+  haversineM,
+  MAX_IMPLIED_SPEED_MS,
+  MIN_RUN_MS,
+  MIN_VERTICAL_M,
+  RHYTHM_POINTS,
+  turnPoints,
+  WINDOW_TURNS,
+} from '@ski/engine';
 import { TRACK_FIGURES, type TrackFigures } from './agreement';
-
-const MIN_RUN_MS = 30_000;
-const MIN_RUN_VERTICAL_M = 30;
-const MAX_FIX_SPEED_MS = 45;
 
 const HOUR_MS = 3_600_000;
 /** Local time runs from 12 hours behind UTC to 14 ahead, and a day lasts 24. */
 const DAY_START_HOURS = { earliest: -14, latest: 36 };
 const MAX_RUN_MS = 12 * HOUR_MS;
-/** How far a point or a turn may lie outside the run, and the run beyond its track. */
+/** How far a point or a turn may lie outside the run. */
 const EDGE_SLACK_MS = 2000;
 const MAX_DISTANCE_M = 100_000;
 const MAX_VERTICAL_M = 8000;
 const ALTITUDE_M = { lowest: -1000, highest: 9000 };
-const MAX_MEAN_SINK_MS = 25;
-/** A receiver that was wrong for a while comes back to the true position in one step. */
-const JUMP_SLACK_M = 500;
+const MAX_MEAN_SINK_MS = 35;
+/** For a single step. The mean speed has no such slack. */
+const JUMP_SLACK_M = 100;
+/** The speed skiing record is 71 m/s. */
+const MAX_TOP_SPEED_MS = 75;
+/** No receiver comes near it, and the time that max speed takes to work out grows with it. */
+const MAX_POINTS_PER_S = 100;
 /** Hard carving peaks near 2 g. */
 const MAX_PEAK_LAT_G = 5;
 /** What another algorithm version may claim beyond today's reading of the same track and turns. */
@@ -35,24 +44,27 @@ export function timeFault({ startedAt, endedAt, dayKey, points }: RunUpload): st
   if (points.length < 2 || points.some(({ t }, i) => i > 0 && t <= points[i - 1].t)) {
     return 'The track needs two points or more, in time order.';
   }
-  const edgesMs = [points[0].t - startedAt, points[points.length - 1].t - endedAt];
-  return edgesMs.some((ms) => Math.abs(ms) > EDGE_SLACK_MS) ? 'The track does not start and end with the run.' : null;
+  if (points.some(({ t }, i) => i >= MAX_POINTS_PER_S && t - points[i - MAX_POINTS_PER_S].t < 1000)) {
+    return `No receiver gives over ${MAX_POINTS_PER_S} positions a second.`;
+  }
+  const isInside = points[0].t >= startedAt - EDGE_SLACK_MS && points[points.length - 1].t <= endedAt + EDGE_SLACK_MS;
+  return isInside ? null : 'The track reaches outside the run.';
 }
 
 export function trackFault(run: RunUpload, measured: TrackFigures): string | null {
   const { points } = run;
-  const durationS = (run.endedAt - run.startedAt) / 1000;
-  if (run.verticalM < MIN_RUN_VERTICAL_M) return `A run drops ${MIN_RUN_VERTICAL_M} m or more.`;
+  const durationS = (points[points.length - 1].t - points[0].t) / 1000;
+  if (run.verticalM < MIN_VERTICAL_M) return `A run drops ${MIN_VERTICAL_M} m or more.`;
   if (measured.distanceM > MAX_DISTANCE_M || measured.verticalM > MAX_VERTICAL_M) return 'No run is that long.';
   if (points.some(({ altM }) => altM < ALTITUDE_M.lowest || altM > ALTITUDE_M.highest)) {
     return 'No slope lies at that altitude.';
   }
   const jumps = points.some(
     (to, i) =>
-      i > 0 && haversineM(points[i - 1], to) > (MAX_FIX_SPEED_MS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
+      i > 0 && haversineM(points[i - 1], to) > (MAX_IMPLIED_SPEED_MS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
   );
-  if (jumps || Math.max(run.maxSpeedMs, measured.distanceM / durationS) > MAX_FIX_SPEED_MS) {
-    return `The run is faster than ${MAX_FIX_SPEED_MS} m/s.`;
+  if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MS) {
+    return 'No rider is that fast.';
   }
   const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MS * durationS, 2 * measured.distanceM);
   return isFall ? 'The track drops faster or more steeply than a slope allows.' : null;

@@ -8,17 +8,17 @@ import {
 } from '@ski/contract';
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { riders } from '../src/models/riders';
-import { BOARD_PAGE_ROWS } from '../src/services/boards';
-import { addDemoRiders, removeDemoRiders } from '../src/services/demoRiders';
-import { readResortFile } from '../src/services/resortFile';
-import { importResorts } from '../src/services/resortImport';
-import { uploadRun } from '../src/services/runs';
-import { PROFILE, signUpRider, type Rider } from './client';
-import { evenTurns, exactRun, METRES_PER_DEGREE, NO_RESORT } from './exactRun';
-import { featureCollection, squareResort } from './resortFeatures';
-import { startTestServer, type TestServer } from './support';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { riders } from '../../src/models/riders';
+import { BOARD_PAGE_ROWS } from '../../src/services/boards';
+import { addDemoRiders, removeDemoRiders } from '../../src/services/demoRiders';
+import { readResortFile } from '../../src/services/resortFile';
+import { importResorts } from '../../src/services/resortImport';
+import { uploadRun } from '../../src/services/runs';
+import { PROFILE, signUpRider, type Rider } from '../client';
+import { evenTurns, exactRun, METRES_PER_DEGREE, NO_RESORT } from '../exactRun';
+import { featureCollection, squareResort } from '../resortFeatures';
+import { server } from './sharedServer';
 
 const YEAR = new Date().getFullYear();
 const SEASON = { period: 'season', periodKey: '2024/25' };
@@ -28,15 +28,10 @@ const HILL = { lat: 40, lon: 40 };
 /** The hill ends this far south of its middle. */
 const HILL_REACH_M = 200;
 
-let server: TestServer;
 beforeAll(async () => {
-  server = await startTestServer({ TOKEN_DAYS: '1000' });
   const hill = squareResort('hill', HILL.lat, HILL.lon, HILL_REACH_M / METRES_PER_DEGREE);
   await importResorts(server.db, readResortFile(featureCollection([hill])).outlines, false);
 });
-beforeEach(async () => void (await server.db.delete(riders)));
-afterEach(() => void vi.useRealTimers());
-afterAll(() => server.close());
 
 /** Even turns of these peaks have G-Ranks of 60, 80 and 100. */
 const [G_60, G_80, G_100] = [0.5, 0.85, 1.2].map((peakG) => evenTurns(peakG));

@@ -1,20 +1,12 @@
 import { errorBodySchema } from '@ski/contract';
 import { sql } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { buildApp } from '../src/api/app';
-import { readSettings, type Settings } from '../src/core/settings';
-import { call, PASSWORD, PROFILE, signUpRider } from './client';
-import { exactRun } from './exactRun';
-import { dumpRows, startTestServer, type TestServer } from './support';
-
-let server: TestServer;
-const log: string[] = [];
-beforeAll(async () => {
-  const env = { LOG_LEVEL: 'info', ATTEMPTS_PER_ACCOUNT: '3', CORS_ORIGINS: 'https://ski.example' };
-  server = await startTestServer(env, { write: (line) => log.push(line) });
-});
-afterAll(() => server.close());
-afterEach(() => void vi.useRealTimers());
+import { describe, expect, test, vi } from 'vitest';
+import { buildApp } from '../../src/api/app';
+import { readSettings, type Settings } from '../../src/core/settings';
+import { call, PASSWORD, PROFILE, signUpRider } from '../client';
+import { exactRun } from '../exactRun';
+import { dumpRows } from '../support';
+import { log, server } from './sharedServer';
 
 const post = (path: string, body: unknown) => call(server.url, `POST ${path}`, { body });
 const signIn = (email: string, password: string) => post('/auth/sign-in', { email, password });
@@ -208,6 +200,17 @@ test('logs hold no token, email or position, even when a query fails', async () 
   for (const secret of [rider.token, rider.email, PASSWORD, '46.54321']) {
     expect(log.join() + JSON.stringify(failure.body)).not.toContain(secret);
   }
+});
+
+test('a shutdown answers the request under way, and then hangs up', async () => {
+  const app = await instance();
+  let closed: Promise<undefined> | undefined;
+  app.addHook('preHandler', async () => void (closed = app.close()));
+  const { status, headers } = await call(await app.listen({ host: '127.0.0.1', port: 0 }), 'POST /auth/sign-up', {
+    body: { email: 'last@example.com', password: PASSWORD, profile: PROFILE },
+  });
+  expect([status, headers.get('connection')]).toEqual([200, 'close']);
+  await closed;
 });
 
 test('settings default to loopback with no proxy, and a wrong one is named', () => {

@@ -1,17 +1,14 @@
 import type { RunChanges } from '@ski/contract';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { readResortFile } from '../src/services/resortFile';
-import { importResorts } from '../src/services/resortImport';
-import { MAX_PAGE_BYTES } from '../src/services/runChanges';
-import { signUpRider } from './client';
-import { exactRun, NO_RESORT } from './exactRun';
-import { featureCollection, squareResort } from './resortFeatures';
-import { dumpRows, startTestServer, type TestServer } from './support';
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+import { describe, expect, test } from 'vitest';
+import { readResortFile } from '../../src/services/resortFile';
+import { importResorts } from '../../src/services/resortImport';
+import { MAX_PAGE_BYTES } from '../../src/services/runChanges';
+import { signUpRider } from '../client';
+import { exactRun, NO_RESORT } from '../exactRun';
+import { featureCollection, squareResort } from '../resortFeatures';
+import { dumpRows } from '../support';
+import { server } from './sharedServer';
 
 const newRider = () => signUpRider(server.url);
 const runsOf = (changes: RunChanges) => changes.runs.map(({ run }) => run);

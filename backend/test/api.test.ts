@@ -1,0 +1,12 @@
+// One file, and so one server, because a new embedded database takes seconds to start.
+import { afterAll, afterEach, beforeEach, describe, vi } from 'vitest';
+import { riders } from '../src/models/riders';
+import { server } from './api/sharedServer';
+
+beforeEach(async () => void (await server.db.delete(riders)));
+afterEach(() => void vi.useRealTimers());
+afterAll(() => server.close());
+
+describe('access', async () => void (await import('./api/access')));
+describe('runs', async () => void (await import('./api/runs')));
+describe('boards', async () => void (await import('./api/boards')));
