@@ -14,7 +14,7 @@ export interface NativeEvent {
   send(phone: NativePhone): void;
 }
 
-function rowsOf({ motion }: RideSamples, phase: number): number[][] {
+export function rowsOf({ motion }: RideSamples, phase: number): number[][] {
   const rows = [];
   for (let at = phase * MOTION_STRIDE; at < motion.length; at += (SOURCE_RATE_HZ / 50) * MOTION_STRIDE) {
     rows.push([...motion.subarray(at, at + MOTION_STRIDE)]);

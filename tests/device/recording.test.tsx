@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { joinSamples, MOTION_STRIDE, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { getRunWithDetail } from '../../src/db/runs';
 import { runs } from '../../src/db/schema';
@@ -6,7 +7,7 @@ import { createRecorder } from '../../src/recorder/recorder';
 import { settle } from '../support/fakePhone';
 import { memoryDatabase } from '../support/memoryDatabase';
 import { answer, launch, type NativePhone, type System } from './nativePhone';
-import { androidEvents, iosEvents, SOURCE_RATE_HZ, type NativeEvent } from './payloads';
+import { androidEvents, iosEvents, rowsOf, SOURCE_RATE_HZ, type NativeEvent } from './payloads';
 
 const SYSTEMS = ['ios', 'android'] as const;
 const { samples, truth } = simulateRide({
@@ -112,6 +113,31 @@ describe('one ride, as each system delivers it', () => {
     const gRanks = (await after.stop()).map(({ gRank }) => gRank);
     expect(gRanks).toEqual(recorded[system].map(({ gRank }) => expect.closeTo(gRank!, 0)));
   });
+});
+
+// The runs above come out the same with the force negated, so its sign needs a test of its own.
+test.each([
+  ['ios', 0],
+  ['android', 1],
+] as const)('%s delivers the force that was felt, dated within 10 ms', async (system, phase) => {
+  const phone = launch(system);
+  const delivered: Partial<RideSamples>[] = [];
+  phone.device.setSampleListener({ onSamples: async (part) => void delivered.push(part), onLocationDenied: jest.fn() });
+  await phone.device.startSampling(50);
+  for (const { at, send } of EVENTS[system].filter((event) => event.at < truth.startT + 30_000)) {
+    now = at;
+    send(phone);
+  }
+  const { motion } = joinSamples(delivered);
+  const felt = rowsOf(samples, phase).slice(0, 1400);
+  const missing = felt.filter(([t, ...force], index) => {
+    // A reading that was overtaken at the end of a batch is one place out.
+    const nearby = [index - 1, index, index + 1].map((row) => motion.subarray(row * MOTION_STRIDE));
+    return !nearby.some(
+      (row) => Math.abs(row[0] - t) <= 10 && [0, 1, 2].every((axis) => Math.abs(row[axis + 1] - force[axis]) < 1e-4),
+    );
+  });
+  expect(missing).toHaveLength(0);
 });
 
 test('iOS refusing location pauses the session and warns, and a passing loss of position does not', async () => {
