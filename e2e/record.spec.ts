@@ -3,9 +3,13 @@ import { expect, test } from '@playwright/test';
 import { openApp, openTab } from './support/app';
 import { descentOf, finishRide, recordRide, startRide } from './support/rides';
 
-test.beforeEach(({ page }) => openApp(page));
+test.beforeEach(async ({ page }) => {
+  // In the evening, so that a replay in the past hours still falls on today.
+  await page.clock.setSystemTime('2025-01-15T20:00+01:00');
+  await openApp(page);
+});
 
-test('a day is recorded through a pause and a reload, and Stop opens its summary', async ({ page }) => {
+test('a day is recorded through a pause and a reload, and its totals reach Home', async ({ page }) => {
   await expect(page.getByTestId('gps')).toContainText('±');
   await expect(page.getByTestId('today-runs')).toHaveText('0');
   await startRide(page, { runs: 2, seed: 3 }, '60');
@@ -22,7 +26,9 @@ test('a day is recorded through a pause and a reload, and Stop opens its summary
   await page.getByTestId('resume').click();
   await finishRide(page);
   await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
-  await expect(page.getByText('Run 2').first()).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('today-runs')).toHaveText('2');
+  await expect(page.getByTestId('today-g-rank')).toHaveText(/\d+\.\d/);
 });
 
 test('the tabs, the last run and the day stay within reach while recording', async ({ page }) => {

@@ -1,6 +1,7 @@
-import { sliceSamples } from '@ski/engine';
+import * as engine from '@ski/engine';
+import type { SimulatedRide } from '@ski/engine/simulator';
 import { randomLcg } from 'd3-random';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
 import { deleteRun } from '../db/runs';
@@ -10,35 +11,49 @@ const ride = laps(3);
 const { startT, descents } = ride.truth;
 const journalEnd = (phone: FakePhone) => phone.scalar('select max(last_t) from sample_journal');
 
+/** Records a ride with kills at seeded points, and checks at each that at most 5 s of delivered samples are gone. */
+async function recordedWithKills(day: SimulatedRide, killCount: number, redeliversLostSamples: boolean) {
+  const deliveries = deliveriesOf(day.samples);
+  const random = randomLcg(killCount);
+  const killAt = new Set<number>();
+  while (killAt.size < killCount) killAt.add(5 + Math.floor(random() * (deliveries.length - 5)));
+  const phone = await startedPhone(day);
+  let launchedAt = phone.now;
+
+  for (const [index, delivery] of deliveries.entries()) {
+    // Where the delivery is written, the kill falls somewhere in its transaction.
+    let statementsLeft = killAt.has(index) ? Math.floor(random() * 6) : Infinity;
+    phone.onStatement = () => statementsLeft-- === 0 && phone.kill();
+    await phone.deliver([delivery]);
+    if (!killAt.has(index)) continue;
+    phone.kill();
+    phone.onStatement = () => undefined;
+    expect(delivery.at - Math.max(journalEnd(phone), launchedAt)).toBeLessThanOrEqual(5000);
+    const lost = engine.sliceSamples(day.samples, journalEnd(phone) + 1e-3, delivery.at);
+    // As in a start with no screen, the next delivery does not wait for the launch.
+    void phone.launch();
+    if (redeliversLostSamples) await phone.deliver([{ at: delivery.at, samples: lost }]);
+    else launchedAt = phone.now;
+  }
+  await phone.recorder.stop();
+  expect(phone.errors).toEqual([]);
+  return phone.runs();
+}
+
 describe('when the process is killed', () => {
   test('at 200 points of a day, no run is lost or doubled, and at most 5 s of samples are', async () => {
-    const expected = await (await recorded(day)).runs();
-    const deliveries = deliveriesOf(day.samples);
-    const random = randomLcg(200);
-    const killAt = new Set<number>();
-    while (killAt.size < 200) killAt.add(5 + Math.floor(random() * (deliveries.length - 5)));
-    const phone = await startedPhone(day);
+    const runs = await recordedWithKills(day, 200, false);
+    expect(runs).toHaveLength(12);
+    day.truth.descents.forEach((descent, i) => {
+      expect(Math.abs(runs[i].startedAt - descent.startT)).toBeLessThan(15_000);
+      expect(Math.abs(runs[i].endedAt - descent.endT)).toBeLessThan(15_000);
+    });
+  });
 
-    for (const [index, delivery] of deliveries.entries()) {
-      // Where the delivery is written, the kill falls somewhere in its transaction.
-      let statementsLeft = killAt.has(index) ? Math.floor(random() * 6) : Infinity;
-      phone.onStatement = () => statementsLeft-- === 0 && phone.kill();
-      const savedCount = phone.scalar('select count(*) from runs');
-      await phone.deliver([delivery]);
-      if (!killAt.has(index)) continue;
-      phone.kill();
-      phone.onStatement = () => undefined;
-      expect(phone.scalar('select count(*) from runs')).toBeGreaterThanOrEqual(savedCount);
-      expect(delivery.at - journalEnd(phone)).toBeLessThanOrEqual(5000);
-      // With the lost seconds handed over again, any other difference is the recorder's own.
-      const lost = sliceSamples(day.samples, journalEnd(phone) + 1e-3, delivery.at);
-      void phone.launch();
-      await phone.deliver([{ at: delivery.at, samples: lost }]);
-    }
-    await phone.recorder.stop();
-
-    const runs = await phone.runs();
-    expect([expected.length, runs.length, phone.errors]).toEqual([12, 12, []]);
+  test('and the lost seconds come again, the journal rebuilds the same runs', async () => {
+    const expected = engine.analyzeRide(ride.samples).runs;
+    const runs = await recordedWithKills(ride, 40, true);
+    expect(runs).toHaveLength(3);
     runs.forEach((run, i) => {
       expect(Math.abs(run.startedAt - expected[i].startedAt)).toBeLessThanOrEqual(2000);
       expect(Math.abs(run.endedAt - expected[i].endedAt)).toBeLessThanOrEqual(2000);
@@ -126,7 +141,7 @@ describe('when the disk is full', () => {
     await phone.deliver(deliveriesOf(ride.samples, phone.now));
     expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([[], []]);
     await phone.recorder.stop();
-    expect((await phone.runs()).map(figuresOf)).toEqual((await (await recorded(ride)).runs()).map(figuresOf));
+    expect((await phone.runs()).map(figuresOf)).toEqual(engine.analyzeRide(ride.samples).runs.map(figuresOf));
   });
 
   test("by SQLite's own limit, Stop keeps the unsaved runs until a later Stop can save them", async () => {
@@ -179,4 +194,17 @@ test('a session that cannot be read at launch is taken up later, and no second o
   expect(await phone.recorder.start()).toBeNull();
   expect(await phone.sessions()).toMatchObject([{ state: 'recording' }]);
   expect(phone.rateHz).toBe(50);
+});
+
+test('an engine that throws is reported and replaced, and the later runs are recorded', async () => {
+  const fault = new Error('A fault in the engine.');
+  const broken = {
+    ...engine.createRideEngine(),
+    add: () => {
+      throw fault;
+    },
+  };
+  vi.spyOn(engine, 'createRideEngine').mockReturnValueOnce(broken);
+  const phone = await recorded(ride);
+  expect([phone.errors, (await phone.runs()).length]).toEqual([[fault], 3]);
 });

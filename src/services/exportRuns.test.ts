@@ -47,6 +47,14 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
   });
 });
 
+test('a straight, steady descent, known from a gondola only by its shaking, is still a run in its ride log', async () => {
+  const straight = { kind: 'descent', turns: 0, durationS: 100, speedMs: 8, grade: 0.15 } as const;
+  const phone = await recorded(laps(1, { segments: [straight] }));
+  const runs = await phone.runs();
+  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, idsOf(runs)))).runs;
+  expect([runs.length, again.length]).toEqual([1, 1]);
+});
+
 test('a run that has no samples, as one restored from the server, exports its track', async () => {
   const phone = await recorded(laps(1));
   phone.sqlite.exec('delete from run_samples');

@@ -6,7 +6,7 @@ import { thinMotion } from './thinMotion';
 
 const FORMAT = 1;
 /** Motion at 10 Hz has half the rows and no averaging to hide the rounding, so it is rounded this much more finely. */
-const SLOW_FINENESS = 8;
+const SLOW_FINENESS = 10;
 const SLOW_STEP_MS = 75;
 const UNKNOWN = 0;
 /** A safe integer takes at most this many groups of 7 bits. */
@@ -14,8 +14,8 @@ const MAX_CODE_BYTES = 8;
 
 /** Steps per unit, for each column of each table. */
 function stepsFor(fineness: number): number[][] {
-  // 0.01 g, 0.6 °/s and 0.1°
-  const [force, rate, attitude] = [10 * fineness, 100 * fineness, 1000 * fineness];
+  // 0.02 g, 1.4 °/s and 0.1°
+  const [force, rate, attitude] = [5 * fineness, 40 * fineness, 1000 * fineness];
   return [
     // ms, 1 cm of latitude, longitude and altitude, both accuracies, speed, course, mocked
     [1, 1e7, 1e7, 100, 10, 10, 100, 10, 1],

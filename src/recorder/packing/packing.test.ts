@@ -16,7 +16,7 @@ const samples: RideSamples = {
   pressure: [{ t: T, pressureHpa: 741.234 }],
   motion: Float64Array.from(
     [
-      [T, -78.5, 0, 9.7, 0.25, -30, 0, 0.5, -0.5, 0.5, 0.5],
+      [T, -78.4, 0, 9.8, 0.25, -30, 0, 0.5, -0.5, 0.5, 0.5],
       [T + 100, 1, 2, 3, ...Array(7).fill(NaN)],
     ].flat(),
   ),

@@ -1,5 +1,13 @@
 // Thins motion to two rows for each of the engine's frames, such that the engine finds the same frames in them.
-import { FRAME_MS, MAX_STEP_MS, MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '@ski/engine';
+import {
+  FRAME_MS,
+  MAX_STEP_MS,
+  MOTION_ACC,
+  MOTION_GYRO,
+  MOTION_QUAT,
+  MOTION_STRIDE,
+  type MotionBatch,
+} from '@ski/engine';
 
 const STEP_MS = FRAME_MS / 2;
 
@@ -37,6 +45,14 @@ function fillMeans(ticks: MotionBatch, firstTick: number, widthMs: number, rows:
   }
 }
 
+/** A frame's ends take the force as it was measured, since a mean hides the shaking that tells snow from a cabin. */
+function keepShaking(ticks: MotionBatch, rows: MotionBatch): void {
+  for (let tick = 0, row = 0; tick < ticks.length; tick += 2 * MOTION_STRIDE) {
+    while (rows[row] < ticks[tick]) row += MOTION_STRIDE;
+    for (let i = MOTION_ACC; i < MOTION_GYRO; i++) ticks[tick + i] = rows[row + i];
+  }
+}
+
 function fillAttitudes(ticks: MotionBatch, rows: MotionBatch): void {
   for (let tick = 0, a = 0; tick < ticks.length; tick += MOTION_STRIDE) {
     while (rows[a + MOTION_STRIDE] < ticks[tick]) a += MOTION_STRIDE;
@@ -67,6 +83,7 @@ function thinStretch(stretch: MotionBatch): MotionBatch {
   fillAttitudes(ticks, rows);
   fillMeans(ticks, 0, STEP_MS, rows);
   fillMeans(ticks, 1, FRAME_MS, rows);
+  keepShaking(ticks, rows);
   // A frame's middle row makes up for its two ends, so that straight lines through the three have the frame's mean.
   for (let middle = MOTION_STRIDE; middle < ticks.length; middle += 2 * MOTION_STRIDE) {
     for (let i = middle + 1; i < middle + MOTION_QUAT; i++) {
