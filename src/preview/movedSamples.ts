@@ -1,18 +1,21 @@
 import { joinSamples, MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
 import { spanOf } from '../recorder/sampleOrder';
 
-/** Whole milliseconds that hold every sample. */
+/** The engine's time steps are tied to the clock, so only a move by whole seconds leaves every score as it was. */
+const MOVE_STEP_MS = 1000;
+
+/** The time that holds every sample after a move. */
 export function lengthMs(samples: RideSamples): number {
   const { firstT, lastT } = spanOf(samples);
-  return Math.floor(lastT - firstT) + 1;
+  return Math.ceil(lastT - firstT) + MOVE_STEP_MS;
 }
 
-/** A copy of a recording that begins at `startT`. */
+/** A copy of a recording that begins within a second after `startT`. */
 export function movedTo(samples: RideSamples, startT: number): RideSamples {
-  const { firstT } = spanOf(samples);
+  const moveMs = Math.ceil((startT - spanOf(samples).firstT) / MOVE_STEP_MS) * MOVE_STEP_MS;
   const { fixes, motion, pressure } = joinSamples([samples]);
-  const moved = <T extends { t: number }>(sample: T): T => ({ ...sample, t: sample.t - firstT + startT });
-  for (let row = 0; row < motion.length; row += MOTION_STRIDE) motion[row] = motion[row] - firstT + startT;
+  const moved = <T extends { t: number }>(sample: T): T => ({ ...sample, t: sample.t + moveMs });
+  for (let row = 0; row < motion.length; row += MOTION_STRIDE) motion[row] += moveMs;
   return { fixes: fixes.map(moved), motion, pressure: pressure.map(moved) };
 }
 
