@@ -47,7 +47,10 @@ export function SyncStatusRow(): ReactElement {
         <Text variant="caption" tone="inkSoft">
           {syncedAt === null
             ? t('account.status.never')
-            : t('account.status.last', { day: formats.day(dayKeyAt(syncedAt)), time: formats.timeOfDay(syncedAt) })}
+            : t('account.status.last', {
+                day: formats.shortDay(dayKeyAt(syncedAt)),
+                time: formats.timeOfDay(syncedAt),
+              })}
         </Text>
       </View>
     </View>

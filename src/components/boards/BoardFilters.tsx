@@ -1,4 +1,4 @@
-import { AGE_GROUPS, BOARD_METRICS, BOARD_PERIODS, type AgeGroup, type BoardQuery } from '@ski/contract';
+import { AGE_GROUPS, BOARD_METRICS, type AgeGroup, type BoardQuery } from '@ski/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+import { AGE_GROUPS } from '@ski/contract';
+import { chooseFilter, field, openAndSignUp, openBoard, registerWithRun, rowOf, test } from '../support/accounts';
+import { openTab } from '../support/app';
+import { descentOf, recordRide } from '../support/rides';
+
+const country = 'FI';
+
+async function setBirthYear(page: Page, year: string) {
+  await openTab(page, 'settings');
+  await field(page, 'Birth year').fill(year);
+  await field(page, 'Birth year').press('Enter');
+}
+
+test('8. Age filter', async ({ page, newRider }) => {
+  const [ada, bea] = [newRider('Ada', { country }), newRider('Bea', { country, birthYear: 1950 })];
+  await registerWithRun(bea);
+  await openAndSignUp(page, ada);
+  await recordRide(page, descentOf(10));
+
+  await setBirthYear(page, '1990');
+  await openBoard(page, country);
+  await expect(rowOf(page, bea)).toBeVisible();
+  await chooseFilter(page, 'Age group', '30-44');
+  await expect(page.getByTestId('own-row')).toContainText(ada.profile.displayName);
+  await expect(rowOf(page, ada)).toBeVisible();
+  await expect(rowOf(page, bea)).toBeHidden();
+
+  await setBirthYear(page, '');
+  await openTab(page, 'boards');
+  for (const ageGroup of ['30-44', ...AGE_GROUPS]) {
+    await chooseFilter(page, 'Age group', ageGroup);
+    await expect(page.getByTestId('own-absence')).toHaveText('Add your birth year to be ranked in an age group.');
+    await expect(rowOf(page, ada)).toBeHidden();
+  }
+  await expect(rowOf(page, bea)).toBeVisible();
+
+  await chooseFilter(page, 'Age group', '');
+  await expect(page.getByTestId('own-row')).toContainText(ada.profile.displayName);
+});
