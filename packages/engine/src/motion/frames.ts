@@ -1,6 +1,11 @@
 import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
 import { vectors, type Vectors } from './vectors';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
+const ACC = MOTION_ACC;
+const QUAT = MOTION_QUAT;
+
 /** Turns are found at 10 Hz, whatever the phone's rate. Averaging down to it removes most of the shaking. */
 export const FRAME_MS = 100;
 export const FRAME_S = FRAME_MS / 1000;
@@ -21,31 +26,31 @@ export interface Frames {
 export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
   // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
   const originT = Math.floor(rows[0] / FRAME_MS) * FRAME_MS;
-  const count = Math.max(1, Math.ceil((rows[rows.length - MOTION_STRIDE] - originT) / FRAME_MS));
+  const count = Math.max(1, Math.ceil((rows[rows.length - STRIDE] - originT) / FRAME_MS));
   const forceMs2 = vectors(count);
   const rateRadS = vectors(count);
   const attitudes = new Float64Array(4 * count);
   const [forceX, forceY, forceZ] = forceMs2;
   const [rateX, rateY, rateZ] = rateRadS;
 
-  let lastW = rows[MOTION_QUAT];
-  let lastX = rows[MOTION_QUAT + 1];
-  let lastY = rows[MOTION_QUAT + 2];
-  let lastZ = rows[MOTION_QUAT + 3];
+  let lastW = rows[QUAT];
+  let lastX = rows[QUAT + 1];
+  let lastY = rows[QUAT + 2];
+  let lastZ = rows[QUAT + 3];
   let lastFx = 0;
   let lastFy = 0;
   let lastFz = 0;
   let from = (rows[0] - originT) / FRAME_MS;
   let frame = 0;
   let posed = 0;
-  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
-    const ax = rows[i + MOTION_ACC];
-    const ay = rows[i + MOTION_ACC + 1];
-    const az = rows[i + MOTION_ACC + 2];
-    const w = rows[i + MOTION_QUAT];
-    const x = rows[i + MOTION_QUAT + 1];
-    const y = rows[i + MOTION_QUAT + 2];
-    const z = rows[i + MOTION_QUAT + 3];
+  for (let i = 0, end = rows.length; i < end; i += STRIDE) {
+    const ax = rows[i + ACC];
+    const ay = rows[i + ACC + 1];
+    const az = rows[i + ACC + 2];
+    const w = rows[i + QUAT];
+    const x = rows[i + QUAT + 1];
+    const y = rows[i + QUAT + 2];
+    const z = rows[i + QUAT + 3];
 
     const cx = y * az - z * ay;
     const cy = z * ax - x * az;
@@ -63,7 +68,7 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
     const ry = toRate * (y * lastW - w * lastY - z * lastX + x * lastZ);
     const rz = toRate * (z * lastW - w * lastZ - x * lastY + y * lastX);
 
-    for (const isLast = i + MOTION_STRIDE === end; posed + 0.5 <= to || (isLast && posed < count); posed++) {
+    for (const isLast = i + STRIDE === end; posed + 0.5 <= to || (isLast && posed < count); posed++) {
       const before = posed + 0.5 > from && posed + 0.5 < to ? (to - posed - 0.5) / (to - from) : 0;
       attitudes[4 * posed] = w + before * (sign * lastW - w);
       attitudes[4 * posed + 1] = x + before * (sign * lastX - x);

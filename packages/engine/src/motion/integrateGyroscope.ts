@@ -1,5 +1,10 @@
 import { MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
+const GYRO = MOTION_GYRO;
+const QUAT = MOTION_QUAT;
+
 /**
  * Fills in the attitude of a stretch from its rotation rates alone. The result is relative to how the phone lay at the
  * first sample, and drifts slowly; `riderMotion` finds the vertical in it. The usual pull towards the accelerometer is
@@ -10,13 +15,13 @@ export function integrateGyroscope(rows: MotionBatch): void {
   let x = 0;
   let y = 0;
   let z = 0;
-  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
-    const before = i === 0 ? 0 : i - MOTION_STRIDE;
+  for (let i = 0, end = rows.length; i < end; i += STRIDE) {
+    const before = i === 0 ? 0 : i - STRIDE;
     // Half the angle turned at the mean of the two rates.
     const scale = (rows[i] - rows[before]) / 4000;
-    const hx = scale * (rows[i + MOTION_GYRO] + rows[before + MOTION_GYRO]);
-    const hy = scale * (rows[i + MOTION_GYRO + 1] + rows[before + MOTION_GYRO + 1]);
-    const hz = scale * (rows[i + MOTION_GYRO + 2] + rows[before + MOTION_GYRO + 2]);
+    const hx = scale * (rows[i + GYRO] + rows[before + GYRO]);
+    const hy = scale * (rows[i + GYRO + 1] + rows[before + GYRO + 1]);
+    const hz = scale * (rows[i + GYRO + 2] + rows[before + GYRO + 2]);
     // The first terms of h / tan(h).
     const hw = 1 - (hx * hx + hy * hy + hz * hz) / 3;
     const nw = w * hw - x * hx - y * hy - z * hz;
@@ -24,9 +29,9 @@ export function integrateGyroscope(rows: MotionBatch): void {
     const ny = y * hw + w * hy + z * hx - x * hz;
     const nz = z * hw + w * hz + x * hy - y * hx;
     const norm = Math.sqrt(nw * nw + nx * nx + ny * ny + nz * nz);
-    rows[i + MOTION_QUAT] = w = nw / norm;
-    rows[i + MOTION_QUAT + 1] = x = nx / norm;
-    rows[i + MOTION_QUAT + 2] = y = ny / norm;
-    rows[i + MOTION_QUAT + 3] = z = nz / norm;
+    rows[i + QUAT] = w = nw / norm;
+    rows[i + QUAT + 1] = x = nx / norm;
+    rows[i + QUAT + 2] = y = ny / norm;
+    rows[i + QUAT + 3] = z = nz / norm;
   }
 }

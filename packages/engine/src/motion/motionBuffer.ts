@@ -1,5 +1,8 @@
 import { MOTION_STRIDE, type MotionBatch } from '../samples';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
+
 /** Recent batches, held as they came and not copied: most of a day's motion is from lifts, and is never read. */
 export interface MotionBuffer {
   add(batch: MotionBatch): void;
@@ -12,16 +15,16 @@ const FIRST_SWEEP_BATCHES = 16;
 
 /** Looks at both ends, so that one wild timestamp cannot hide a batch. */
 function reaches(batch: MotionBatch, t: number): boolean {
-  const last = batch.length - MOTION_STRIDE;
-  return batch[last] >= t || batch[last - MOTION_STRIDE] >= t || batch[0] >= t;
+  const last = batch.length - STRIDE;
+  return batch[last] >= t || batch[last - STRIDE] >= t || batch[0] >= t;
 }
 
 function sortByTime(rows: MotionBatch): MotionBatch {
-  const offsets = Array.from({ length: rows.length / MOTION_STRIDE }, (_, row) => row * MOTION_STRIDE);
+  const offsets = Array.from({ length: rows.length / STRIDE }, (_, row) => row * STRIDE);
   const sorted = new Float64Array(rows.length);
   offsets
     .sort((a, b) => rows[a] - rows[b] || a - b)
-    .forEach((offset, row) => sorted.set(rows.subarray(offset, offset + MOTION_STRIDE), row * MOTION_STRIDE));
+    .forEach((offset, row) => sorted.set(rows.subarray(offset, offset + STRIDE), row * STRIDE));
   return sorted;
 }
 
@@ -48,12 +51,12 @@ export function createMotionBuffer(): MotionBuffer {
       let isOrdered = true;
       for (const batch of held) {
         const end = batch.length;
-        for (let i = 0; i < end; i += MOTION_STRIDE) {
+        for (let i = 0; i < end; i += STRIDE) {
           const from = i;
           for (let t = batch[i]; t >= startT && t <= endT; t = batch[i]) {
             if (t < lastT) isOrdered = false;
             lastT = t;
-            i += MOTION_STRIDE;
+            i += STRIDE;
             if (i === end) break;
           }
           if (i > from) pieces.push(i - from === end ? batch : batch.subarray(from, i));

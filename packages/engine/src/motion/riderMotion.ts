@@ -39,10 +39,11 @@ function localMeans(values: Vectors, weights: Float64Array, ...windowsS: number[
 
 function withoutSpins(rateRadS: Float64Array): Float64Array {
   const kept = rateRadS.slice();
+  const spinSum = SPIN_RAD / FRAME_S;
   let sum = 0;
   for (let i = 0, count = rateRadS.length; i < count; i++) {
     sum += rateRadS[i] - (i < SPIN_FRAMES ? 0 : rateRadS[i - SPIN_FRAMES]);
-    if (Math.abs(sum) * FRAME_S > SPIN_RAD) kept.fill(0, Math.max(0, i - SPIN_FRAMES), i + 1);
+    if (sum > spinSum || sum < -spinSum) kept.fill(0, Math.max(0, i - SPIN_FRAMES), i + 1);
   }
   return kept;
 }
@@ -72,9 +73,10 @@ export function riderMotion({ isLevel, forceMs2, rateRadS, attitudes }: Frames, 
 
   const rawLean = dot(body, left);
   const shakeG = dot(accelerationMs2, left);
+  const gPerMs2 = 1 / STANDARD_GRAVITY_MS2;
   for (let i = 0; i < count; i++) {
     rawLean[i] /= uprightness[i] > MIN_UPRIGHTNESS ? uprightness[i] : MIN_UPRIGHTNESS;
-    shakeG[i] /= STANDARD_GRAVITY_MS2;
+    shakeG[i] *= gPerMs2;
   }
   const lateralG = lowPass(shakeG, cutoff);
   for (let i = 0; i < count; i++) shakeG[i] -= lateralG[i];

@@ -1,5 +1,11 @@
 import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
+const ACC = MOTION_ACC;
+const GYRO = MOTION_GYRO;
+const QUAT = MOTION_QUAT;
+
 /** A longer silence is a gap: the shortest turn could hide in it. */
 export const MAX_STEP_MS = 600;
 /** Far beyond the range of any phone's sensors (16 g and 35 rad/s an axis), so a larger reading is corrupt. */
@@ -17,8 +23,8 @@ export interface UsableMotion {
 
 function mostHaveAttitude(rows: MotionBatch): boolean {
   let count = 0;
-  for (let i = MOTION_QUAT, end = rows.length; i < end; i += MOTION_STRIDE) if (rows[i] <= 2) count++;
-  return count * MOTION_STRIDE > ATTITUDE_SHARE * rows.length;
+  for (let i = QUAT, end = rows.length; i < end; i += STRIDE) if (rows[i] <= 2) count++;
+  return count * STRIDE > ATTITUDE_SHARE * rows.length;
 }
 
 /** Drops repeated and corrupt samples from `rows`, in place, and splits the rest at gaps. */
@@ -28,12 +34,12 @@ export function usableMotion(rows: MotionBatch): UsableMotion {
   let from = 0;
   let kept = 0;
   let lastT = -Infinity;
-  for (let i = 0, end = rows.length; i < end; i += MOTION_STRIDE) {
+  for (let i = 0, end = rows.length; i < end; i += STRIDE) {
     const t = rows[i];
-    const fx = rows[i + MOTION_ACC];
-    const fy = rows[i + MOTION_ACC + 1];
-    const fz = rows[i + MOTION_ACC + 2];
-    const at = i + (hasAttitude ? MOTION_QUAT : MOTION_GYRO);
+    const fx = rows[i + ACC];
+    const fy = rows[i + ACC + 1];
+    const fz = rows[i + ACC + 2];
+    const at = i + (hasAttitude ? QUAT : GYRO);
     const a = rows[at];
     const b = rows[at + 1];
     const c = rows[at + 2];
@@ -49,8 +55,8 @@ export function usableMotion(rows: MotionBatch): UsableMotion {
       stretches.push(rows.subarray(from, kept));
       from = kept;
     }
-    if (kept < i) rows.copyWithin(kept, i, i + MOTION_STRIDE);
-    kept += MOTION_STRIDE;
+    if (kept < i) rows.copyWithin(kept, i, i + STRIDE);
+    kept += STRIDE;
     lastT = t;
   }
   if (kept > from) stretches.push(rows.subarray(from, kept));
