@@ -19,21 +19,21 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
   const { t } = useTranslation();
   const isPaused = session.state !== 'recording';
   const runs = today.data?.runs;
+  // The permission card stands in for these, and for no other warning.
   const health = (
     <>
       <PillRow>
         <GpsPill fix={fix} />
         {!isPaused && <MotionPill rateHz={session.motionRateHz} />}
       </PillRow>
-      {session.warnings.map((warning) => (
-        <WarningCard key={warning} warning={warning} />
-      ))}
+      {session.warnings.includes('permission') && <WarningCard warning="permission" />}
     </>
   );
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
         {isPaused ? <PermissionGate>{health}</PermissionGate> : health}
+        {session.warnings.map((warning) => warning !== 'permission' && <WarningCard key={warning} warning={warning} />)}
         <LiveFigures session={session} />
         {session.lastRun && <LastRunToast key={session.lastRun.id} run={session.lastRun} />}
         {runs?.length ? (
