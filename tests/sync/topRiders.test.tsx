@@ -1,0 +1,45 @@
+import '../../src/i18n';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { queryClient } from '../../src/hooks/useDbQuery';
+import { TopRidersScreen } from '../../src/screens/boards/TopRidersScreen';
+import { cloud } from '../../src/services/sync/appCloud';
+import { refreshAccount } from '../../src/stores/account';
+
+jest.mock('../../src/services/tokenStore', () => jest.requireActual('../../src/services/tokenStore.web'));
+jest.mock('../../src/services/ridersApi', () => {
+  const server = jest.requireActual('../../src/services/ridersApiMemory').createMemoryRidersApi();
+  return { server, ridersApiFor: server.apiFor };
+});
+
+const { server } = jest.requireMock('../../src/services/ridersApi');
+const Stack = createNativeStackNavigator();
+
+afterAll(() => queryClient.clear());
+
+test('a board that failed comes back on Retry, with the own rank pinned in the rider’s units', async () => {
+  const profile = { displayName: 'Ada', birthYear: null, country: null, units: 'imperial', publicOnBoards: true };
+  await cloud.signUp({ email: 'ada@example.com', password: 'powder day', profile });
+  await refreshAccount();
+  server.script.board.own = { rank: 1204, profileId: 'ada', displayName: 'Ada', value: 304.8, resort: null };
+  server.script.fail = () => 'internal';
+  render(
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="TopRiders" component={TopRidersScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>,
+  );
+  fireEvent.press(screen.getByRole('tab', { name: 'Vertical' }));
+  const retry = await screen.findByRole('button', { name: 'Retry' }, { timeout: 30_000 });
+  expect(screen.queryByTestId('own-row')).toBeNull();
+
+  server.script.fail = undefined;
+  fireEvent.press(retry);
+  const own = await screen.findByTestId('own-row', {}, { timeout: 30_000 });
+  expect(own).toHaveAccessibleName('Rank 1,204, Ada, 1,000 ft, You · Unknown area');
+});
