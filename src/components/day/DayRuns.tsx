@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day, DayTotals } from '../../db/days';
+import { EarnedBadges } from '../cards/EarnedBadges';
 import { Button, Card, Section, StatGrid } from '../common';
 import { BestRun } from './BestRun';
 import { DayChart } from './DayChart';
@@ -43,6 +44,7 @@ export function DayRuns({
           <DayMap runs={runs} resortNames={totals.resortNames} onOpenRun={onOpenRun} />
           <Card>
             <StatGrid columns={2} stats={[stats.runs, stats.distance, stats.vertical, stats.maxSpeed]} />
+            <EarnedBadges firstDayKey={totals.dayKey} lastDayKey={totals.dayKey} testID="day-badges" />
           </Card>
           {bestRun && <DayChart runs={runs} bestRun={bestRun} onOpenRun={onOpenRun} />}
           <Section title={t('common.runs')}>{null}</Section>

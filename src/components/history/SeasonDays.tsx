@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { seasonDays } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Season } from '../../db/seasons';
+import { EarnedBadges } from '../cards/EarnedBadges';
 import { Card, Section, StateMessage, StatGrid } from '../common';
 import { BestGRank } from '../day/BestGRank';
 import { listStyles, SHOWS_NEW_ROWS } from '../day/listStyles';
@@ -31,6 +33,7 @@ export function SeasonDays({ season: { totals, days }, onOpenDay }: SeasonDaysPr
           <Card>
             <BestGRank gRank={totals.bestGRank} testID="season-best-g-rank" />
             <StatGrid columns={2} stats={[stats.days, stats.runs, stats.distance, stats.vertical]} />
+            <EarnedBadges {...seasonDays(totals.seasonKey)} testID="season-badges" />
           </Card>
           {days.length > 0 && (
             <>

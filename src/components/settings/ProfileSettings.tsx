@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { displayNameSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { SavedField } from './SavedField';
 /** Who the rider is on the boards. Sync watches the settings, and sends each change. */
 export function ProfileSettings(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { displayName, birthYear, country, publicOnBoards } = useSettings();
   // Signed out there is no server to tell, and signing in brings the account's own choice.
   const hasAccount = useAccount(({ account }) => Boolean(account));
@@ -44,9 +46,10 @@ export function ProfileSettings(): ReactElement {
         <SwitchField
           label={t('account.signUp.visibility')}
           hint={t(hasAccount ? 'settings.visibilityHint' : 'settings.visibilitySignedOut')}
-          disabled={!hasAccount}
           value={hasAccount && publicOnBoards}
-          onChange={(isPublic) => useSettings.setState({ publicOnBoards: isPublic })}
+          onChange={(isPublic) =>
+            hasAccount ? useSettings.setState({ publicOnBoards: isPublic }) : navigation.navigate('SignIn')
+          }
         />
       </Card>
     </Section>

@@ -1,0 +1,51 @@
+import { seasonKeyOf } from '@ski/contract';
+import { useTranslation } from 'react-i18next';
+import type { CardContent } from '../../db/cards';
+import { useFormats } from '../../hooks/useFormats';
+import { useRunName } from '../../hooks/useRunName';
+import type { Stat } from '../common';
+import { useResortNames } from '../day/useResortNames';
+import { useTotalsStats } from '../day/useTotalsStats';
+
+const MOST_RESORTS_NAMED = 2;
+
+export interface CardWords {
+  kind: string;
+  title: string;
+  subtitle: string;
+  gRankLabel: string;
+  gRank: string;
+  gRankSource: string;
+  stats: Stat[];
+}
+
+/** Everything that a card says, in the rider's units. */
+export function useCardWords({ kind, leadRun, totals, resortNames }: CardContent): CardWords {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const runName = useRunName();
+  const nameResorts = useResortNames();
+  const stats = useTotalsStats(totals, 'card');
+  const day = formats.day(leadRun.dayKey);
+  const { title, detail, lastStat } = {
+    run: { title: runName(leadRun), detail: day, lastStat: stats.maxSpeed },
+    day: { title: day, detail: null, lastStat: stats.runs },
+    season: {
+      title: t('cards.seasonTitle', { seasonKey: seasonKeyOf(leadRun.dayKey) }),
+      detail: t('common.runCount', { count: totals.runCount }),
+      lastStat: stats.days,
+    },
+  }[kind];
+  const count = resortNames.length;
+  const place = count > MOST_RESORTS_NAMED ? t('cards.resortCount', { count }) : count > 0 && nameResorts(resortNames);
+  const source = { turnCount: leadRun.turnCount, number: leadRun.numberInDay, day: formats.shortDay(leadRun.dayKey) };
+  return {
+    kind: t(`cards.kinds.${kind}`),
+    title,
+    subtitle: [place, detail].filter(Boolean).join(' · '),
+    gRankLabel: t(kind === 'run' ? 'common.gRank' : 'common.bestGRank'),
+    gRank: formats.gRank(totals.bestGRank),
+    gRankSource: totals.bestGRank === null ? t('cards.notScored') : t(`cards.gRankSource.${kind}`, source),
+    stats: [stats.distance, stats.vertical, lastStat],
+  };
+}
