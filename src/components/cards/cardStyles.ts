@@ -3,7 +3,7 @@ import { FONT } from '../../theme';
 import { CARD_GRID, type CardTheme } from '../../theme/cardThemes';
 
 const LARGEST_TITLE = 28;
-/** Over the root of a title's length, this is the size at which even the widest letters take about two lines. */
+/** Over the root of a title's length, this is the size at which even the widest letters leave room for the rest. */
 const TITLE_ROOM = 124;
 
 type CardStyles = Record<'card' | 'top' | 'head' | 'middle' | 'score' | 'route' | 'stats', ViewStyle> &

@@ -71,5 +71,5 @@ export function CardBuilderScreen({ route, navigation }: ScreenProps<'CardBuilde
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
 });
