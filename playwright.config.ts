@@ -1,5 +1,10 @@
 import { execSync } from 'node:child_process';
+import { resolve } from 'node:path';
 import { defineConfig } from '@playwright/test';
+
+const APP_URL = 'http://localhost:8081';
+/** Outside CI, the tests use the servers of `npm start` where those are running. */
+const reuseExistingServer = !process.env.CI;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -9,8 +14,30 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
+  forbidOnly: !reuseExistingServer,
+  projects: [
+    { name: 'acceptance', testMatch: 'acceptance/*.spec.ts' },
+    { name: 'browser', testIgnore: 'acceptance/**' },
+  ],
+  webServer: [
+    {
+      command: 'npm run -s start -w @ski/backend',
+      url: 'http://localhost:8787/api/v1/health',
+      // Playwright empties this folder before each run.
+      env: { DATA_DIR: resolve('test-results/server'), DATABASE_URL: '', PORT: '8787', LOG_LEVEL: 'error' },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      reuseExistingServer,
+    },
+    {
+      command: 'npx expo export --platform web --output-dir dist/web && npx expo serve dist/web --port 8081',
+      url: APP_URL,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
+      timeout: 600_000,
+      reuseExistingServer,
+    },
+  ],
   use: {
-    baseURL: process.env.E2E_APP_URL ?? 'http://localhost:8081',
+    baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Zurich',
