@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTransaction, type SqlConnection } from './connection';
 import { migrate } from './migrate';
+import { createSerialQueue } from './serialQueue';
 
 /** What query functions take. */
 export type Db = SqliteRemoteDatabase;
@@ -22,7 +23,7 @@ export interface Database {
 
 export function createDatabase(connect: () => Promise<SqlConnection>): Database {
   let opened: { connection: SqlConnection; db: Db } | null = null;
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = createSerialQueue();
   const listeners = new Set<() => void>();
 
   async function open(): Promise<{ connection: SqlConnection; db: Db }> {
@@ -36,12 +37,10 @@ export function createDatabase(connect: () => Promise<SqlConnection>): Database 
   }
 
   function takeTurn<T>(work: (db: Db, connection: SqlConnection) => Promise<T>): Promise<T> {
-    const turn = lastTurn.then(async () => {
+    return inTurn(async () => {
       opened ??= await open();
       return work(opened.db, opened.connection);
     });
-    lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   return {

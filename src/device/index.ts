@@ -7,17 +7,22 @@ import { createAndroidMotion } from './motion/androidMotion';
 import { createIosMotion } from './motion/iosMotion';
 import { cancelNotification, notify } from './notifications';
 import { getPermissions, requestPermission } from './permissions';
+import { createRecordingClock } from './recordingClock';
 import type { Device, SampleListener } from './types';
 
 let listener: SampleListener | undefined;
 
 const deliver: SampleListener['onSamples'] = async (samples) => listener?.onSamples(samples);
-const motion = Platform.OS === 'android' ? createAndroidMotion(deliver) : createIosMotion(deliver);
+const clock = createRecordingClock();
+const motion = (Platform.OS === 'android' ? createAndroidMotion : createIosMotion)((samples) => {
+  clock.noteAwake();
+  return deliver(samples);
+}, clock.now);
 
-defineLocationTask({ onSamples: deliver, onLocationDenied: async () => listener?.onLocationDenied() });
+defineLocationTask({ onSamples: deliver, onLocationDenied: async () => listener?.onLocationDenied() }, clock.now);
 
 export const device: Device = {
-  now: () => Date.now(),
+  now: clock.now,
 
   getPermissions,
   requestPermission,
@@ -27,6 +32,7 @@ export const device: Device = {
     listener = newListener;
   },
   prepareSession: async () => undefined,
+  keepClockFrom: clock.hold,
   async startSampling(rateHz) {
     try {
       // First, since it is the location task that keeps a locked phone's process running.
@@ -41,7 +47,7 @@ export const device: Device = {
     try {
       await motion.stop();
     } finally {
-      await stopLocation();
+      await stopLocation(deliver).finally(clock.release);
     }
   },
   watchPosition,

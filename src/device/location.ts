@@ -4,7 +4,9 @@ import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { LIGHT } from '../theme/palette';
+import { createFixClock } from './fixClock';
 import { androidFix, iosFix } from './fixes';
+import { createRuntimeHold } from './runtimeHold';
 import { LocationOffError, type SampleListener } from './types';
 
 const TASK = 'location';
@@ -17,11 +19,16 @@ const IOS_DENIED = 1;
 const isAndroid = Platform.OS === 'android';
 const toFix = isAndroid ? androidFix : iosFix;
 
+const fixClock = createFixClock();
+const runtimeHold = createRuntimeHold();
+
 /** Call as the bundle loads: the system may start the app with no screen, and drops a task that is not defined. */
-export function defineLocationTask(listener: SampleListener): void {
+export function defineLocationTask(listener: SampleListener, now: () => number): void {
   defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
-    if (!error) return listener.onSamples({ fixes: data.locations.flatMap((location) => toFix(location) ?? []) });
-    if (error.code === IOS_DENIED) return listener.onLocationDenied();
+    if (error) return error.code === IOS_DENIED ? listener.onLocationDenied() : undefined;
+    const fixes = data.locations.flatMap((location) => toFix(location) ?? []);
+    await listener.onSamples({ fixes: fixClock.add(fixes, now(), isAndroid && AppState.currentState !== 'active') });
+    await runtimeHold.take();
   });
 }
 
@@ -57,7 +64,10 @@ export async function startLocation(): Promise<void> {
   });
 }
 
-export async function stopLocation(): Promise<void> {
+export async function stopLocation(deliver: SampleListener['onSamples']): Promise<void> {
+  runtimeHold.release();
+  const fixes = fixClock.flush();
+  if (fixes.length > 0) await deliver({ fixes });
   if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
 }
 

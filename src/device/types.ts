@@ -39,6 +39,8 @@ export interface Device {
   setSampleListener(listener: SampleListener): void;
   /** A new session is about to read `now()` for its start. The preview places its replay in time here. */
   prepareSession(): Promise<void>;
+  /** From now until sampling stops, `now()` runs on evenly if the phone's clock is set, and is never before `t`. */
+  keepClockFrom(t: number): void;
   /** Starts location, motion and pressure, also for a locked phone. Safe to repeat. Throws `LocationOffError`. */
   startSampling(rateHz: MotionRateHz): Promise<void>;
   setMotionRate(rateHz: MotionRateHz): Promise<void>;

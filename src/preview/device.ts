@@ -33,6 +33,7 @@ export const previewDevice: Device = {
     listener = newListener;
   },
   prepareSession: () => player.prepare(),
+  keepClockFrom: () => undefined,
   async startSampling(rateHz) {
     player.rateHz = rateHz;
     player.play();

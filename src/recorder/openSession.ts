@@ -5,7 +5,7 @@ import type { Session } from '../db/schema';
 import { getSessionRuns, type SessionRun } from '../db/sessions';
 import { unpackExactly } from './packing/exactSamples';
 import { mergeSamples, spanOf } from './sampleOrder';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../db/serialQueue';
 import { writeCheckpoint, type FinishedRun } from './sessionWriter';
 import { Stretch } from './stretch';
 import type { RecorderParts } from './types';
@@ -59,11 +59,11 @@ export class OpenSession {
   ) {}
 
   /** Picks up the stretch that was recording when the process died. */
-  replay(journal: JournalEntry[], now: number): void {
+  replay(journal: JournalEntry[]): void {
     this.stretch = new Stretch(this.row.replayFromT, this.parts.reportError);
     if (journal.length === 0) return;
     const samples = mergeSamples(journal.map((entry) => unpackExactly(entry.samples)));
-    this.collect(this.stretch, this.stretch.add(samples, now, true));
+    this.collect(this.stretch, this.stretch.add(samples, journal[journal.length - 1].lastT, true));
     this.unsavedFromT = this.stretch.lastSampleT();
   }
 

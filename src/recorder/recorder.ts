@@ -1,6 +1,6 @@
 import { dayKeyAt } from '@ski/contract';
 import type { RideSamples } from '@ski/engine';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../db/serialQueue';
 import { SessionControl } from './sessionControl';
 import { sessionStatus } from './sessionStatus';
 import type { Recorder, RecorderParts } from './types';

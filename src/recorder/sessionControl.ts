@@ -7,7 +7,7 @@ import type { RecorderParts, Refusal } from './types';
 
 /** Longer than any lunch. Climbing on skins counts as moving. */
 const IDLE_MS = 3 * 60 * 60_000;
-/** After a longer death the rider could be anywhere, so it counts as a pause. */
+/** After a longer death the rider could be anywhere, so the open run is closed and recording begins afresh. */
 const MAX_OUTAGE_MS = 2 * 60_000;
 
 /** The steps of a session's life. The caller runs them one at a time, and samples may arrive during any of them. */
@@ -33,15 +33,16 @@ export class SessionControl {
     session.savedRuns = stored.savedRuns;
     if (stored.row.state === 'recording') {
       const isAllowed = await this.sampling.isAllowed();
-      const now = this.now();
-      session.replay(stored.journal, now);
+      session.replay(stored.journal);
       const lastSampleT = session.lastSampleT();
+      const outageMs = Math.abs(this.now() - lastSampleT);
+      this.parts.device.keepClockFrom(lastSampleT);
       if (!isAllowed) {
         session.pause(lastSampleT, 'permission');
         await this.alerts.show('permission');
-      } else if (Math.abs(now - lastSampleT) > MAX_OUTAGE_MS) {
+      } else if (outageMs > MAX_OUTAGE_MS) {
         session.pause(lastSampleT, null);
-        session.resume(now);
+        session.resume(this.now());
       }
     }
     this.session = session;
@@ -72,8 +73,9 @@ export class SessionControl {
   async pause(reason: 'rider' | 'permission'): Promise<void> {
     const { session } = this;
     if (!session || !this.isRecording()) return;
+    const pressedAt = this.now();
     await this.silence();
-    const t = reason === 'rider' ? this.now() : session.lastSampleT();
+    const t = reason === 'rider' ? pressedAt : session.lastSampleT();
     session.pause(t, reason);
     session.note({ activeAt: t });
     await this.save(session);
@@ -83,8 +85,9 @@ export class SessionControl {
   async stop(endedAt?: number): Promise<string | null> {
     const { session } = this;
     if (!session) return null;
+    // Before the sensors stop, since the clock then goes back to the phone's.
+    endedAt ??= Math.max(this.now(), session.row.activeAt);
     await this.silence();
-    endedAt ??= this.now();
     session.pause(endedAt, 'rider');
     const isSaved = await session.finish(endedAt);
     await this.alerts.track('saveFailed', !isSaved);
@@ -135,6 +138,7 @@ export class SessionControl {
 
   /** The stretch opens before the sensors start, which may deliver at once, and is undone if they refuse. */
   private async record(session: OpenSession): Promise<Refusal | null> {
+    this.parts.device.keepClockFrom(session.row.activeAt);
     const [sessionBefore, { pauseReason }, now] = [this.session, session.row, this.now()];
     session.resume(now);
     this.session = session;

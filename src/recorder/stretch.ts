@@ -85,7 +85,7 @@ export class Stretch {
     const unwritten = this.held.filter(({ isJournalled }) => !isJournalled);
     const samples = mergeSamples(unwritten.map((delivery) => delivery.samples));
     return {
-      entry: unwritten.length > 0 ? { lastT: Math.ceil(spanOf(samples).lastT), samples: packExactly(samples) } : null,
+      entry: unwritten.length > 0 ? { lastT: Math.ceil(this.newestT), samples: packExactly(samples) } : null,
       trimBeforeT,
       confirm: () => unwritten.forEach((delivery) => (delivery.isJournalled = true)),
     };

@@ -104,11 +104,14 @@ describe('sampling', () => {
     const phone = launch('android');
     const onSamples = listenTo(phone);
     await phone.device.startSampling(50);
-    const unsent = { ...NO_READINGS, accelerometer: [4e9, 0, 0, 9.8], bootNs: 4e9, wallMs: 7000 };
+    const wallMs = Date.now();
+    const unsent = { ...NO_READINGS, accelerometer: [4e9, 0, 0, 9.8], bootNs: 4e9, wallMs };
     phone.native.RideMotion.stop.mockResolvedValueOnce(unsent);
     await phone.device.stopSampling();
     await phone.device.stopSampling();
-    expect(onSamples.mock.calls.map(([{ motion }]) => [...motion.subarray(0, 4)])).toEqual([[7000, 0, 0, 9.8]]);
+    expect(onSamples.mock.calls.map(([{ motion }]) => [...motion.subarray(0, 4)])).toEqual([
+      [expect.closeTo(wallMs, -2), 0, 0, 9.8],
+    ]);
   });
 
   test('motion that fails to start is reported, and fixes are still recorded', async () => {
@@ -127,8 +130,9 @@ describe('sampling', () => {
     const phone = launch(system);
     const onSamples = listenTo(phone);
     await phone.device.startSampling(50);
-    phone.runTask({ locations: [locationOf(FIX, unknown)] });
-    expect(onSamples.mock.calls).toEqual([[{ fixes: [FIX] }]]);
+    const fix = { ...FIX, t: Date.now() };
+    phone.runTask({ locations: [locationOf(fix, unknown)] });
+    expect(onSamples.mock.calls).toEqual([[{ fixes: [fix] }]]);
   });
 });
 

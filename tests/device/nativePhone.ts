@@ -106,6 +106,7 @@ export function launch(system: System, state = systemState(system), currentState
 
   jest.requireActual('../../src/i18n');
   const device: Device = jest.requireActual('../../src/device').device;
+  let eventCount = 0;
   return {
     device,
     native,
@@ -114,8 +115,10 @@ export function launch(system: System, state = systemState(system), currentState
       AppState.currentState = nextState;
       watchers.forEach((watcher) => watcher(nextState));
     },
+    /** Android ends the JavaScript of a start with no screen 2 s after this has fallen to 0. */
+    unfinishedTaskCount: () => eventCount - native.ExpoTaskManager.notifyTaskFinishedAsync.mock.calls.length,
     runTask(data: unknown, error: unknown = null) {
-      const executionInfo = { eventId: 'event', taskName: state.task?.name };
+      const executionInfo = { eventId: `event ${eventCount++}`, taskName: state.task?.name };
       native.ExpoTaskManager.emit('executeTask', { data, error, executionInfo });
     },
   };

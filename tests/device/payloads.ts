@@ -1,5 +1,6 @@
 // A simulated ride as each system's native code hands it over. This shares no arithmetic with src/device.
 import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
+import { clocks } from './nativeApp';
 import { NO_READINGS, type NativePhone } from './nativePhone';
 
 /** The rate to simulate at, so that each sensor can take its own instants out of it at 50 Hz. */
@@ -35,6 +36,10 @@ export function locationOf(fix: Fix, unknown: number) {
   return { coords, timestamp: fix.t };
 }
 
+function stamped(fix: Fix, unknown: number) {
+  return locationOf({ ...fix, t: fix.t + (clocks.stampsFixes ? clocks.errorAtMs(fix.t) : 0) }, unknown);
+}
+
 export function deviceMotionOf([, fx, fy, fz, rx, ry, rz, w, x, y, z]: number[], timestamp: number) {
   const degrees = (radians: number) => (radians * 180) / Math.PI;
   return {
@@ -66,7 +71,7 @@ export function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
     })),
     ...ride.fixes.map((fix) => ({
       at: fix.t + 150,
-      send: (phone: NativePhone) => phone.runTask({ locations: [{ ...locationOf(fix, -1), timestamp: fix.t + 0.3 }] }),
+      send: (phone: NativePhone) => phone.runTask({ locations: [stamped({ ...fix, t: fix.t + 0.3 }, -1)] }),
     })),
   ];
   return events
@@ -89,19 +94,20 @@ export function androidEvents(ride: RideSamples, startT: number, endT: number): 
   const latencyMs = { accelerometer: 0, gyroscope: 12, attitude: 70, pressure: 30 };
   const events: NativeEvent[] = [];
   for (let t = startT + 1003; t < endT; t += 1003) {
-    const readings: Record<string, unknown> = { ...NO_READINGS, bootNs: sinceBootNs(t + 0.4), wallMs: t };
+    const readings: Record<string, unknown> = { ...NO_READINGS, bootNs: sinceBootNs(t + 0.4) };
     for (const [name, rows] of Object.entries(streams)) {
       const due = rows.splice(0, rows.filter(([rowT]) => rowT + latencyMs[name as keyof typeof streams] <= t).length);
       readings[name] = due.flatMap(([rowT, ...values]) => [sinceBootNs(rowT), ...values.map(Math.fround)]);
     }
-    events.push({ at: t + 5, send: ({ native }) => native.RideMotion.emit('onReadings', readings) });
+    const send = ({ native }: NativePhone) =>
+      native.RideMotion.emit('onReadings', { ...readings, wallMs: t + clocks.errorAtMs(t) });
+    events.push({ at: t + 5, send });
   }
   for (let job = 0; job * 10 < ride.fixes.length; job++) {
-    const locations = ride.fixes
-      .slice(job * 10, job * 10 + 10)
-      .map((fix) => ({ ...locationOf(fix, 0), mocked: false }));
-    const at = locations[locations.length - 1].timestamp + (job % 3 === 1 ? 14_000 : 400);
-    events.push({ at, send: (phone) => phone.runTask({ locations }) });
+    const fixes = ride.fixes.slice(job * 10, job * 10 + 10);
+    const at = fixes[fixes.length - 1].t + (job % 3 === 1 ? 14_000 : 400);
+    const locations = () => fixes.map((fix) => ({ ...stamped(fix, 0), mocked: false }));
+    events.push({ at, send: (phone) => phone.runTask({ locations: locations() }) });
   }
   return events.sort((a, b) => a.at - b.at);
 }

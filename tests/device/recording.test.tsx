@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { joinSamples, MOTION_STRIDE, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
-import { getRunWithDetail } from '../../src/db/runs';
-import { runs } from '../../src/db/schema';
-import { createRecorder } from '../../src/recorder/recorder';
+import type { RunWithDetail } from '../../src/db/runs';
 import { settle } from '../support/fakePhone';
-import { memoryDatabase } from '../support/memoryDatabase';
-import { answer, launch, type NativePhone, type System } from './nativePhone';
-import { androidEvents, iosEvents, rowsOf, SOURCE_RATE_HZ, type NativeEvent } from './payloads';
+import { clocks, relaunch, startAndPocket, SYSTEMS, fakeTheClocks } from './nativeApp';
+import { answer, launch, type System } from './nativePhone';
+import { androidEvents, iosEvents, locationOf, rowsOf, SOURCE_RATE_HZ } from './payloads';
 
-const SYSTEMS = ['ios', 'android'] as const;
 const { samples, truth } = simulateRide({
   segments: [
     { kind: 'rest', durationS: 10 },
@@ -22,53 +18,13 @@ const { samples, truth } = simulateRide({
 });
 const EVENTS = { ios: iosEvents(samples, truth.startT), android: androidEvents(samples, truth.startT, truth.endT) };
 
-let now = 0;
-const realNow = Date.now;
-beforeAll(() => void (Date.now = () => now));
-afterAll(() => void (Date.now = realNow));
-
-function openApp(phone: NativePhone, database = memoryDatabase()) {
-  const errors: unknown[] = [];
-  const recorder = createRecorder({
-    device: phone.device,
-    database,
-    newId: randomUUID,
-    getProfileId: () => 'profile',
-    noticeFor: (kind) => ({ title: kind, body: kind }),
-    reportError: (error) => errors.push(error),
-  });
-  async function play(events: NativeEvent[]) {
-    for (const { at, send } of events) {
-      now = at;
-      send(phone);
-      await settle();
-    }
-  }
-  async function stop() {
-    phone.moveTo('active');
-    await recorder.stop();
-    expect(errors).toEqual([]);
-    return database.read(async (db) => {
-      const rows = await db.select().from(runs).orderBy(runs.startedAt);
-      return Promise.all(rows.map(async ({ id }) => (await getRunWithDetail(db, id))!));
-    });
-  }
-  return { phone, database, recorder, play, stop };
-}
-
-async function startAndPocket(system: System) {
-  now = truth.startT;
-  const app = openApp(launch(system));
-  expect(await app.recorder.start()).toBeNull();
-  app.phone.moveTo('background');
-  return app;
-}
+fakeTheClocks();
 
 describe('one ride, as each system delivers it', () => {
-  const recorded = {} as Record<System, Awaited<ReturnType<ReturnType<typeof openApp>['stop']>>>;
+  const recorded = {} as Record<System, RunWithDetail[]>;
   beforeAll(async () => {
     for (const system of SYSTEMS) {
-      const app = await startAndPocket(system);
+      const app = await startAndPocket(system, truth.startT);
       await app.play(EVENTS[system]);
       recorded[system] = await app.stop();
     }
@@ -101,10 +57,10 @@ describe('one ride, as each system delivers it', () => {
 
   test.each(SYSTEMS)('goes on when %s kills the app and starts it again with no screen', async (system) => {
     const killedAt = truth.descents[1].startT - 12_000;
-    const before = await startAndPocket(system);
+    const before = await startAndPocket(system, truth.startT);
     await before.play(EVENTS[system].filter(({ at }) => at < killedAt));
 
-    const after = openApp(launch(system, before.phone.state, 'background'), before.database);
+    const after = relaunch(system, before, killedAt + 3000);
     await after.play(EVENTS[system].filter(({ at }) => at > killedAt + 3000 && at < truth.endT));
     expect(after.phone.native.ExpoLocation.startLocationUpdatesAsync).not.toHaveBeenCalled();
     expect(after.phone.native.RideMotion.start).toHaveBeenCalledTimes(system === 'android' ? 1 : 0);
@@ -123,9 +79,10 @@ test.each([
   const phone = launch(system);
   const delivered: Partial<RideSamples>[] = [];
   phone.device.setSampleListener({ onSamples: async (part) => void delivered.push(part), onLocationDenied: jest.fn() });
+  clocks.trueT = truth.startT;
   await phone.device.startSampling(50);
   for (const { at, send } of EVENTS[system].filter((event) => event.at < truth.startT + 30_000)) {
-    now = at;
+    clocks.trueT = at;
     send(phone);
   }
   const { motion } = joinSamples(delivered);
@@ -140,8 +97,44 @@ test.each([
   expect(missing).toHaveLength(0);
 });
 
+describe('Android, started by the system with no screen after 10 minutes dead,', () => {
+  async function restarted() {
+    const before = await startAndPocket('android', truth.startT - 600_000);
+    return relaunch('android', before, truth.startT);
+  }
+
+  test('never lets the system end its JavaScript, and so records the rest with a G-Rank', async () => {
+    const app = await restarted();
+    await app.play(EVENTS.android, 0, truth.startT + 10_000);
+    expect(app.phone.unfinishedTaskCount()).toBe(1);
+    await app.play(EVENTS.android, truth.startT + 10_000);
+    expect(app.phone.unfinishedTaskCount()).toBe(1);
+    expect(await app.stop()).toMatchObject([{ gRank: expect.any(Number) }, { gRank: expect.any(Number) }]);
+  });
+
+  test.each(['is opened', 'stops recording'])('lets go once the app %s', async (ending) => {
+    const app = await restarted();
+    await app.play(EVENTS.android, 0, truth.startT + 10_000);
+    if (ending === 'is opened') app.phone.moveTo('active');
+    else app.phone.state.background = answer('denied');
+    await app.play(EVENTS.android, truth.startT + 10_000, truth.startT + 40_000);
+    expect(app.phone.unfinishedTaskCount()).toBe(0);
+  });
+
+  test('warns if the system withholds motion', async () => {
+    const app = await restarted();
+    for (const fix of samples.fixes.filter((_, second) => second % 30 === 0)) {
+      clocks.trueT = fix.t;
+      app.phone.runTask({ locations: [locationOf(fix, 0)] });
+      await settle();
+    }
+    const { scheduleNotificationAsync } = app.phone.native.ExpoNotificationScheduler;
+    expect(scheduleNotificationAsync.mock.calls.map(([id]) => id)).toContain('noMotion');
+  });
+});
+
 test('iOS refusing location pauses the session and warns, and a passing loss of position does not', async () => {
-  const { phone, recorder } = await startAndPocket('ios');
+  const { phone, recorder } = await startAndPocket('ios', truth.startT);
   phone.runTask(null, { code: 0, message: 'kCLErrorDomain Code=0' });
   await settle();
   expect(recorder.status().session?.state).toBe('recording');
@@ -156,7 +149,7 @@ test('iOS refusing location pauses the session and warns, and a passing loss of 
 });
 
 test.each(SYSTEMS)('%s drops to 10 Hz on a low battery, and not on an unknown one', async (system) => {
-  const { phone, play } = await startAndPocket(system);
+  const { phone, play } = await startAndPocket(system, truth.startT);
   const [setPeriod, at50Hz, at10Hz] =
     system === 'ios'
       ? [phone.native.ExponentDeviceMotion.setUpdateInterval, 20, 100]

@@ -35,6 +35,14 @@ export function settle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
+/** The kept runs, in the order ridden. */
+export function readRuns(database: Database): Promise<RunWithDetail[]> {
+  return database.read(async (db) => {
+    const rows = await db.select().from(runs).orderBy(runs.startedAt);
+    return (await Promise.all(rows.map(({ id }) => getRunWithDetail(db, id)))).filter((run) => run !== null);
+  });
+}
+
 /** What outlives the app's process: the clock, the disk, the system's settings and its notifications. */
 export class FakePhone {
   permission: Permissions['location'] = 'granted';
@@ -115,10 +123,7 @@ export class FakePhone {
   }
 
   runs(): Promise<RunWithDetail[]> {
-    return this.database.read(async (db) => {
-      const rows = await db.select().from(runs).orderBy(runs.startedAt);
-      return (await Promise.all(rows.map(({ id }) => getRunWithDetail(db, id)))).filter((run) => run !== null);
-    });
+    return readRuns(this.database);
   }
 
   sessions(): Promise<Session[]> {
@@ -137,6 +142,7 @@ export class FakePhone {
       requestPermission: nothing,
       openSettings: nothing,
       prepareSession: nothing,
+      keepClockFrom: () => undefined,
       setSampleListener: (listener) => (this.listener = listener),
       startSampling: async (rateHz) => {
         await this.onStartSampling();

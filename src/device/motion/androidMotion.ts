@@ -1,19 +1,27 @@
-import { requireRideMotion } from '../../../modules/ride-motion';
+import { requireRideMotion, type RawReadings } from '../../../modules/ride-motion';
 import type { SampleListener } from '../types';
 import { createReadingsJoiner } from './androidRows';
 import type { MotionSource } from './types';
 
 const US_PER_S = 1_000_000;
+/** A batch that seems to have waited longer may have been sent before the phone's clock was set. */
+const MAX_WAIT_MS = 5000;
 
 /** expo-sensors stops when an Android phone is locked, so the app has a module of its own. */
-export function createAndroidMotion(deliver: SampleListener['onSamples']): MotionSource {
+export function createAndroidMotion(deliver: SampleListener['onSamples'], now: () => number): MotionSource {
   const native = requireRideMotion();
   let join = createReadingsJoiner();
-  native.addListener('onReadings', (readings) => void deliver(join(readings)));
+
+  function onOurClock(readings: RawReadings): RawReadings {
+    const waitedMs = Date.now() - readings.wallMs;
+    return { ...readings, wallMs: now() - (waitedMs >= 0 && waitedMs < MAX_WAIT_MS ? waitedMs : 0) };
+  }
+
+  native.addListener('onReadings', (readings) => void deliver(join(onOurClock(readings))));
   return {
     start: (rateHz) => native.start(US_PER_S / rateHz),
     async stop() {
-      const samples = join(await native.stop(), true);
+      const samples = join(onOurClock(await native.stop()), true);
       join = createReadingsJoiner();
       if (samples.motion.length > 0) await deliver(samples);
     },

@@ -7,7 +7,7 @@ import type { MotionSource } from './types';
 const BATCH_MS = 1000;
 
 /** Returns the function that ends it. */
-function followMotion(deliver: SampleListener['onSamples']): () => Promise<void> {
+function followMotion(deliver: SampleListener['onSamples'], now: () => number): () => Promise<void> {
   const clock = createBootClock();
   let readings: DeviceMotionMeasurement[] = [];
   let openedAt = 0;
@@ -23,14 +23,14 @@ function followMotion(deliver: SampleListener['onSamples']): () => Promise<void>
   }
 
   const subscription = DeviceMotion.addListener((reading) => {
-    const now = Date.now();
+    const arrivedT = now();
     // By arrival, so that a backlog lands in one batch with the prompt readings that date it.
-    if (Math.abs(now - openedAt) >= BATCH_MS) {
+    if (Math.abs(arrivedT - openedAt) >= BATCH_MS) {
       void flush();
-      openedAt = now;
+      openedAt = arrivedT;
     }
     readings.push(reading);
-    leastOffsetMs = Math.min(leastOffsetMs, now - sensorTimeMs(reading));
+    leastOffsetMs = Math.min(leastOffsetMs, arrivedT - sensorTimeMs(reading));
   });
   return () => {
     subscription.remove();
@@ -39,22 +39,22 @@ function followMotion(deliver: SampleListener['onSamples']): () => Promise<void>
 }
 
 /** A phone without a barometer never calls back. */
-function followPressure(deliver: SampleListener['onSamples']): () => void {
+function followPressure(deliver: SampleListener['onSamples'], now: () => number): () => void {
   const clock = createBootClock();
   const subscription = Barometer.addListener(({ pressure, timestamp }) => {
     const sinceBootMs = timestamp * 1000;
-    void deliver({ pressure: [{ t: sinceBootMs + clock(Date.now() - sinceBootMs), pressureHpa: pressure }] });
+    void deliver({ pressure: [{ t: sinceBootMs + clock(now() - sinceBootMs), pressureHpa: pressure }] });
   });
   return () => subscription.remove();
 }
 
 /** expo-sensors goes on for as long as the process runs, and the location task keeps it running. */
-export function createIosMotion(deliver: SampleListener['onSamples']): MotionSource {
+export function createIosMotion(deliver: SampleListener['onSamples'], now: () => number): MotionSource {
   let stops: (() => unknown)[] | null = null;
   return {
     async start(rateHz) {
       DeviceMotion.setUpdateInterval(1000 / rateHz);
-      stops ??= [followPressure(deliver), followMotion(deliver)];
+      stops ??= [followPressure(deliver, now), followMotion(deliver, now)];
     },
     async stop() {
       const stopping = stops?.map((stop) => stop()) ?? [];
