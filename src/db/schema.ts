@@ -116,6 +116,8 @@ export const accounts = sqliteTable('accounts', {
   state: text('state', { enum: ['signedIn', 'expired', 'signedOut'] }).notNull(),
   /** How far the server's list of changed runs has been applied. */
   runCursor: integer('run_cursor').notNull().default(0),
+  /** The account's `timesHidden`, as last heard. */
+  timesHidden: integer('times_hidden').notNull().default(0),
   /** The profile fields that the rider changed here, and that the server has yet to hear of. */
   profileEdits: text('profile_edits', { mode: 'json' }).$type<Partial<ProfileFields>>().notNull().default({}),
 });

@@ -3,6 +3,7 @@ CREATE TABLE `accounts` (
 	`email` text NOT NULL,
 	`state` text NOT NULL,
 	`run_cursor` integer DEFAULT 0 NOT NULL,
+	`times_hidden` integer DEFAULT 0 NOT NULL,
 	`profile_edits` text DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
