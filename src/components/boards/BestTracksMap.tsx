@@ -91,7 +91,7 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
         fitKey={fit.key}
         onLinePress={setSelectedId}
         onMarkerPress={openGroup}
-        onViewportChange={(viewport) => setZoom(Math.floor(viewport.zoom))}
+        onZoomChange={(level) => setZoom(Math.floor(level))}
         style={styles.map}
       />
       <View style={styles.panel} aria-live="polite" testID="selected-track">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DayRun } from '../../db/days';
 import { Section } from '../common';
-import { RouteMap } from '../map';
+import { groupByArea, RouteMap } from '../map';
 import { dayMapShapes } from './dayMapShapes';
 import { useResortNames } from './useResortNames';
 
@@ -13,20 +13,27 @@ interface DayMapProps {
   onOpenRun: (runId: string) => void;
 }
 
+/** The day's runs, on one map for each area that was ridden. */
 export function DayMap({ runs, resortNames, onOpenRun }: DayMapProps): ReactElement | null {
   const { t } = useTranslation();
   const placeName = useResortNames()(resortNames);
-  const shapes = useMemo(() => dayMapShapes(runs), [runs]);
-  if (shapes.lines.length === 0) return null;
+  const areas = useMemo(
+    () => groupByArea(runs, (run) => run.stretches[0]?.[0]).map((area) => ({ area, shapes: dayMapShapes(area) })),
+    [runs],
+  );
+  if (areas.length === 0) return null;
   return (
     <Section title={placeName}>
-      <RouteMap
-        {...shapes}
-        testID="day-map"
-        label={t('day.mapLabel', { count: runs.length })}
-        onLinePress={onOpenRun}
-        style={styles.map}
-      />
+      {areas.map(({ area, shapes }) => (
+        <RouteMap
+          key={area[0].id}
+          {...shapes}
+          testID="day-map"
+          label={t('day.mapLabel', { count: area.length })}
+          onLinePress={onOpenRun}
+          style={styles.map}
+        />
+      ))}
     </Section>
   );
 }

@@ -9,11 +9,13 @@ import type { MapLine, MapMarker } from '../map/types';
 const LINE_WIDTH = 3;
 /** How many places along a route are tried for its number. */
 const BADGE_PLACES = 30;
+/** The part of a route that they span. Different pistes meet at their ends, where a number could mean any of them. */
+const BADGE_SPAN = { from: 0.08, length: 0.8 };
 
 /** The place on a route that is farthest from the badges so far, since laps of one piste share their start. */
 function badgePlace(route: readonly LatLon[], taken: readonly MapMarker[]): LatLon {
   const places = range(BADGE_PLACES).map(
-    (place) => route[Math.floor(((place + 1) * route.length) / (BADGE_PLACES + 1))],
+    (place) => route[Math.floor((BADGE_SPAN.from + (BADGE_SPAN.length * place) / BADGE_PLACES) * route.length)],
   );
   return greatest(places, (place) => min(taken, ({ position }) => haversineM(place, position)) ?? 0) ?? route[0];
 }

@@ -102,14 +102,13 @@ describe('on map tiles', () => {
   });
 
   test('a pinch is reported and left alone, until the rider recentres', () => {
-    const onViewportChange = jest.fn();
-    show({ isInteractive: true, onViewportChange });
+    const onZoomChange = jest.fn();
+    show({ isInteractive: true, onZoomChange });
     const region = tiles().props.initialRegion;
     const halved = { ...region, latitudeDelta: region.latitudeDelta / 2, longitudeDelta: region.longitudeDelta / 2 };
     fireEvent(tiles(), 'regionChangeComplete', halved);
-    const [[before], [after]] = onViewportChange.mock.calls;
-    expect(after.zoom - before.zoom).toBeCloseTo(1, 2);
-    expect(after.bounds[2] - after.bounds[0]).toBeCloseTo(halved.longitudeDelta, 5);
+    const [[before], [after]] = onZoomChange.mock.calls;
+    expect(after - before).toBeCloseTo(1, 2);
     expect(mockAnimateToRegion).not.toHaveBeenCalled();
     fireEvent.press(screen.getByLabelText('Recentre the map'));
     expect(mockAnimateToRegion.mock.calls[0][0]).toEqual(region);
@@ -142,14 +141,14 @@ describe('on Android', () => {
   });
 
   test('without a key two fingers zoom, and lifting them is no tap', () => {
-    const [onViewportChange, onPress] = [jest.fn(), jest.fn()];
-    showOnAndroid(false, { isInteractive: true, onViewportChange, onPress });
+    const [onZoomChange, onPress] = [jest.fn(), jest.fn()];
+    showOnAndroid(false, { isInteractive: true, onZoomChange, onPress });
     touch('responderGrant', [125, 150]);
     touch('responderStart', [125, 150], [175, 150]);
     touch('responderMove', [100, 150], [200, 150]);
     touch('responderRelease', [100, 150]);
-    const [[before], [after]] = onViewportChange.mock.calls;
-    expect(after.zoom - before.zoom).toBeCloseTo(1);
+    const [[before], [after]] = onZoomChange.mock.calls;
+    expect(after - before).toBeCloseTo(1);
     expect(onPress).not.toHaveBeenCalled();
   });
 });

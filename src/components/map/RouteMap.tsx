@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import { IconButton } from '../common';
-import { boundsOf, cameraFitting, visibleBounds, zoomed, type Bounds, type Camera, type Size } from './camera';
+import { mainAreaBounds } from './areas';
+import { boundsOf, cameraFitting, zoomed, type Camera, type Size } from './camera';
 import { shapeNear, type Shape } from './lines';
 import { Surface } from './Surface';
 import type { MapLine, MapMarker } from './types';
@@ -12,17 +13,11 @@ import type { MapLine, MapMarker } from './types';
 const FIT_PADDING = 40;
 const NO_MARKERS: readonly MapMarker[] = [];
 
-/** What is in view, in the form that supercluster's `getClusters` takes. */
-interface MapViewport {
-  bounds: Bounds;
-  zoom: number;
-}
-
 export interface RouteMapProps {
   /** Memoise them: a line is drawn again only when its object changes. */
   lines: readonly MapLine[];
   markers?: readonly MapMarker[];
-  /** What the view holds: by default, every line. The view moves whenever their bounds change. */
+  /** What the view holds: by default, the lines of the busiest area. The view moves whenever their bounds change. */
   fitTo?: readonly LatLon[];
   /** Change it to return to unchanged bounds that the rider has moved away from. */
   fitKey?: string | number;
@@ -35,7 +30,7 @@ export interface RouteMapProps {
   /** A marker with a line's id counts as that line and comes first, which tells apart lines that overlap. */
   onLinePress?: (id: string) => void;
   onMarkerPress?: (id: string) => void;
-  onViewportChange?: (viewport: MapViewport) => void;
+  onZoomChange?: (zoom: number) => void;
   /** Must give it a size: a height, an aspect ratio or flex. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -62,11 +57,11 @@ export function RouteMap({ style, testID = 'route-map', ...props }: RouteMapProp
 
 function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
   const { size, lines, markers = NO_MARKERS, fitTo, fitKey, label, isInteractive = false } = props;
-  const { onPress, onLinePress, onMarkerPress, onViewportChange } = props;
+  const { onPress, onLinePress, onMarkerPress, onZoomChange } = props;
   const styles = useStyles();
   const { t } = useTranslation();
 
-  const bounds = useMemo(() => boundsOf(fitTo ?? lines.flatMap((line) => line.coordinates)), [fitTo, lines]);
+  const bounds = useMemo(() => (fitTo ? boundsOf(fitTo) : mainAreaBounds(lines)), [fitTo, lines]);
   const [west, south, east, north] = bounds;
   const fitted = useMemo(
     () => cameraFitting([west, south, east, north], size, FIT_PADDING),
@@ -78,8 +73,8 @@ function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
   const camera = view.moved ?? fitted;
   const moveTo = (moved: Camera): void => setView({ fit, moved });
 
-  const reportViewport = useEffectEvent((viewport: MapViewport) => onViewportChange?.(viewport));
-  useEffect(() => reportViewport({ bounds: visibleBounds(camera, size), zoom: camera.zoom }), [camera, size]);
+  const reportZoom = useEffectEvent((zoom: number) => onZoomChange?.(zoom));
+  useEffect(() => reportZoom(camera.zoom), [camera.zoom]);
 
   // What was tapped is found here, since the map's own targets are too thin for a glove.
   function onTap(position: LatLon): void {

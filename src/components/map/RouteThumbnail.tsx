@@ -2,7 +2,8 @@ import { decodePolyline } from '@ski/contract';
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { MAP_INK } from '../../theme/mapColors';
-import { boundsOf, cameraFitting, type Size } from './camera';
+import { mainAreaBounds } from './areas';
+import { cameraFitting, type Size } from './camera';
 import { SvgLines } from './SvgLines';
 
 interface RouteThumbnailProps extends Size {
@@ -30,7 +31,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
     color: typeof color === 'string' ? color : color[index],
     width: lineWidth,
   }));
-  const camera = cameraFitting(boundsOf(lines.flatMap((line) => line.coordinates)), size, lineWidth + 4);
+  const camera = cameraFitting(mainAreaBounds(lines), size, lineWidth + 4);
   return (
     <Svg {...size} aria-hidden>
       <SvgLines camera={camera} size={size} lines={lines} casingColor={casingColor} />

@@ -1,3 +1,4 @@
+export { groupByArea } from './areas';
 export { MAX_ZOOM } from './camera';
 export { routeLines } from './lines';
 export { MapBadge } from './MarkerFace';

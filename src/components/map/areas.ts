@@ -1,0 +1,27 @@
+import type { LatLon } from '@ski/contract';
+import { haversineM } from '@ski/engine';
+import { greatest } from 'd3-array';
+import { boundsOf, type Bounds } from './camera';
+import type { MapLine } from './types';
+
+/** Wider than any linked ski area. Routes farther apart than this would be specks on one map. */
+const AREA_REACH_M = 30_000;
+
+/** Groups routes that can share a map, in their own order. Those with no position are left out. */
+export function groupByArea<T>(routes: readonly T[], startOf: (route: T) => LatLon | undefined): T[][] {
+  const areas: { anchor: LatLon; routes: T[] }[] = [];
+  for (const route of routes) {
+    const start = startOf(route);
+    if (!start) continue;
+    const area = areas.find(({ anchor }) => haversineM(anchor, start) <= AREA_REACH_M);
+    if (area) area.routes.push(route);
+    else areas.push({ anchor: start, routes: [route] });
+  }
+  return areas.map((area) => area.routes);
+}
+
+/** The bounds of the area that has most of the lines. */
+export function mainAreaBounds(lines: readonly MapLine[]): Bounds {
+  const areas = groupByArea(lines, (line) => line.coordinates[0]);
+  return boundsOf(greatest(areas, (area) => area.length)?.flatMap((line) => line.coordinates) ?? []);
+}
