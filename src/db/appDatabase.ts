@@ -1,17 +1,25 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from './connection';
 import { createDatabase, type Database } from './database';
 
+/** Well above the number of different statements that the app repeats. */
+const MAX_KEPT_STATEMENTS = 200;
+
 async function connect(): Promise<SqlConnection> {
   const sqlite = await openDatabaseAsync('rides.db');
+  // Preparing and finalising each cost a trip to a native thread. A statement leaves this map while it runs.
+  const kept = new Map<string, SQLiteStatement>();
   return {
     async query(sql, params = []) {
-      const statement = await sqlite.prepareAsync(sql);
+      const statement = kept.get(sql) ?? (await sqlite.prepareAsync(sql));
+      kept.delete(sql);
       try {
         const result = await statement.executeForRawResultAsync(params);
-        return (await result.getAllAsync()) as SqlValue[][];
+        const rows = (await result.getAllAsync()) as SqlValue[][];
+        if (kept.size < MAX_KEPT_STATEMENTS && !kept.has(sql)) kept.set(sql, statement);
+        return rows;
       } finally {
-        await statement.finalizeAsync();
+        if (kept.get(sql) !== statement) await statement.finalizeAsync();
       }
     },
   };

@@ -45,6 +45,21 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
     await phone.recorder.stop();
     await expectSameRunsFromRideLog(phone, await phone.runs());
   });
+
+  test('for each of two runs that only a short pause separates', async () => {
+    const ride = laps(1, { segments: [{ kind: 'descent', durationS: 150 }] });
+    const deliveries = deliveriesOf(ride.samples);
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveries.slice(0, 70));
+    await phone.recorder.pause();
+    phone.now += 10_000;
+    await phone.recorder.resume();
+    await phone.deliver(deliveries.slice(80));
+    await phone.recorder.stop();
+    const runs = await phone.runs();
+    expect(runs).toHaveLength(2);
+    for (const run of runs) await expectSameRunsFromRideLog(phone, [run]);
+  });
 });
 
 test('a straight, steady descent, known from a gondola only by its shaking, is still a run in its ride log', async () => {

@@ -1,46 +1,46 @@
-import type { RideSamples } from '@ski/engine';
+import { MOTION_STRIDE, type RideSamples } from '@ski/engine';
 import type { RawReadings } from '../../../modules/ride-motion';
 import { createBootClock } from './bootClock';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
 const NS_PER_MS = 1e6;
 /** Three readings at the lowest rate. Across a longer silence a sensor's value is unknown. */
-const MAX_SILENCE_MS = 300;
+const MAX_SILENCE_NS = 300 * NS_PER_MS;
 /** How long a reading of the accelerometer waits for the other sensors, which are delivered separately. */
-const MAX_WAIT_MS = 500;
-const UNKNOWN = [NaN, NaN, NaN, NaN];
+const MAX_WAIT_NS = 500 * NS_PER_MS;
+const UNKNOWN = [NaN, NaN, NaN, NaN, NaN];
 
-interface Reading {
-  /** Since boot. */
-  t: number;
-  values: number[];
-}
+/** Nanoseconds since boot, and then the values. */
+type Reading = number[];
 
-function readingsOf(rows: readonly number[], width: number): Reading[] {
-  return Array.from({ length: rows.length / (width + 1) }, (_, index) => {
-    const at = index * (width + 1);
-    return { t: rows[at] / NS_PER_MS, values: rows.slice(at + 1, at + 1 + width) };
-  });
+function enqueue(queue: Reading[], rows: readonly number[], valueCount: number): Reading[] {
+  for (let at = 0; at < rows.length; at += 1 + valueCount) queue.push(rows.slice(at, at + 1 + valueCount));
+  return queue;
 }
 
 /** Reads one sensor at the rising times of another, and forgets what it has passed. */
-function valuesAt(queue: Reading[], t: number, blend: typeof mix): number[] {
-  while (queue.length > 1 && queue[1].t <= t) queue.shift();
-  const [before, after] = queue;
-  if (before?.t === t) return before.values;
-  if (!after || before.t > t || after.t - before.t > MAX_SILENCE_MS) return UNKNOWN;
-  return blend(before.values, after.values, (t - before.t) / (after.t - before.t));
+function readingAt(queue: Reading[], ns: number, blend: typeof mix): Reading {
+  while (queue.length > 1 && queue[1][0] <= ns) queue.shift();
+  const before = queue[0];
+  const after = queue[1];
+  if (before?.[0] === ns) return before;
+  if (!after || before[0] > ns || after[0] - before[0] > MAX_SILENCE_NS) return UNKNOWN;
+  const share = (ns - before[0]) / (after[0] - before[0]);
+  return blend(before, 1 - share, after, share);
 }
 
-function mix(from: number[], to: number[], share: number): number[] {
-  return from.map((value, index) => value + (to[index] - value) * share);
+function mix(a: Reading, aShare: number, b: Reading, bShare: number): Reading {
+  const mixed = [NaN, 0, 0, 0, 0];
+  for (let i = 1; i < a.length; i++) mixed[i] = aShare * a[i] + bShare * b[i];
+  return mixed;
 }
 
 /** A quaternion and its negative are the same attitude, and Android switches between them. */
-function mixAttitudes(from: number[], to: number[], share: number): number[] {
-  const isFlipped = from.reduce((dot, value, index) => dot + value * to[index], 0) < 0;
-  const mixed = mix(from, isFlipped ? to.map((value) => -value) : to, share);
-  const length = Math.hypot(...mixed);
-  return mixed.map((value) => value / length);
+function mixAttitudes(a: Reading, aShare: number, b: Reading, bShare: number): Reading {
+  const dot = a[1] * b[1] + a[2] * b[2] + a[3] * b[3] + a[4] * b[4];
+  const length = Math.sqrt(aShare * aShare + bShare * bShare + 2 * aShare * bShare * Math.abs(dot));
+  return mix(a, aShare / length, b, (dot < 0 ? -bShare : bShare) / length);
 }
 
 /** `isLast` gives up waiting. */
@@ -57,22 +57,26 @@ export function createReadingsJoiner(): ReadingsJoiner {
   const attitudes: Reading[] = [];
 
   return (raw, isLast = false) => {
-    const bootMs = raw.bootNs / NS_PER_MS;
-    const offsetMs = clock(raw.wallMs - bootMs);
-    forces.push(...readingsOf(raw.accelerometer, 3));
-    rates.push(...readingsOf(raw.gyroscope, 3));
-    attitudes.push(...readingsOf(raw.attitude, 4));
+    const offsetMs = clock(raw.wallMs - raw.bootNs / NS_PER_MS);
+    enqueue(forces, raw.accelerometer, 3);
+    enqueue(rates, raw.gyroscope, 3);
+    enqueue(attitudes, raw.attitude, 4);
 
-    const completeT = Math.min(...[rates, attitudes].map((queue) => queue[queue.length - 1]?.t ?? Infinity));
-    const readyT = isLast ? Infinity : Math.max(completeT, bootMs - MAX_WAIT_MS);
-    const rows = forces.splice(0, forces.filter(({ t }) => t <= readyT).length).flatMap(({ t, values }) => {
-      const [rateX, rateY, rateZ] = valuesAt(rates, t, mix);
-      const [x, y, z, w] = valuesAt(attitudes, t, mixAttitudes);
-      return [t + offsetMs, ...values, rateX, rateY, rateZ, w, x, y, z];
+    const completeNs = Math.min(...[rates, attitudes].map((queue) => queue[queue.length - 1]?.[0] ?? Infinity));
+    const readyNs = isLast ? Infinity : Math.max(completeNs, raw.bootNs - MAX_WAIT_NS);
+    const ready = forces.splice(0, forces.filter((force) => force[0] <= readyNs).length);
+    const motion = new Float64Array(ready.length * STRIDE);
+    ready.forEach((f, index) => {
+      const r = readingAt(rates, f[0], mix);
+      // Android puts w last.
+      const q = readingAt(attitudes, f[0], mixAttitudes);
+      const t = f[0] / NS_PER_MS + offsetMs;
+      motion.set([t, f[1], f[2], f[3], r[1], r[2], r[3], q[4], q[1], q[2], q[3]], index * STRIDE);
     });
-    return {
-      motion: new Float64Array(rows),
-      pressure: readingsOf(raw.pressure, 1).map(({ t, values }) => ({ t: t + offsetMs, pressureHpa: values[0] })),
-    };
+    const pressure = enqueue([], raw.pressure, 1).map(([ns, pressureHpa]) => ({
+      t: ns / NS_PER_MS + offsetMs,
+      pressureHpa,
+    }));
+    return { motion, pressure };
   };
 }

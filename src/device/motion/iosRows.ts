@@ -1,6 +1,8 @@
-import type { MotionBatch } from '@ski/engine';
+import { MOTION_STRIDE, type MotionBatch } from '@ski/engine';
 import type { DeviceMotionMeasurement } from 'expo-sensors';
 
+// Metro reads an import through a getter, which is too slow for a loop over every sample.
+const STRIDE = MOTION_STRIDE;
 const RAD_PER_DEG = Math.PI / 180;
 
 /** Since boot. */
@@ -8,11 +10,24 @@ export function sensorTimeMs(reading: DeviceMotionMeasurement): number {
   return reading.accelerationIncludingGravity.timestamp * 1000;
 }
 
-/** Core Motion turns the device by yaw about z, then pitch about its x, then roll about its y. */
-function attitudeOf({ alpha: yaw, beta: pitch, gamma: roll }: DeviceMotionMeasurement['rotation']): number[] {
-  const [cx, cy, cz] = [Math.cos(pitch / 2), Math.cos(roll / 2), Math.cos(yaw / 2)];
-  const [sx, sy, sz] = [Math.sin(pitch / 2), Math.sin(roll / 2), Math.sin(yaw / 2)];
+function rowOf(reading: DeviceMotionMeasurement, offsetMs: number): number[] {
+  const { accelerationIncludingGravity: force, rotationRate: rate, rotation } = reading;
+  // Core Motion turns the device by yaw (alpha) about z, then pitch (beta) about its x, then roll (gamma) about its y.
+  const cx = Math.cos(rotation.beta / 2);
+  const sx = Math.sin(rotation.beta / 2);
+  const cy = Math.cos(rotation.gamma / 2);
+  const sy = Math.sin(rotation.gamma / 2);
+  const cz = Math.cos(rotation.alpha / 2);
+  const sz = Math.sin(rotation.alpha / 2);
   return [
+    sensorTimeMs(reading) + offsetMs,
+    // iOS reports the opposite of specific force, and calls the rate about x gamma and that about z alpha.
+    -force.x,
+    -force.y,
+    -force.z,
+    (rate?.gamma ?? NaN) * RAD_PER_DEG,
+    (rate?.beta ?? NaN) * RAD_PER_DEG,
+    (rate?.alpha ?? NaN) * RAD_PER_DEG,
     cx * cy * cz - sx * sy * sz,
     sx * cy * cz - cx * sy * sz,
     cx * sy * cz + sx * cy * sz,
@@ -20,16 +35,10 @@ function attitudeOf({ alpha: yaw, beta: pitch, gamma: roll }: DeviceMotionMeasur
   ];
 }
 
-function rowOf(reading: DeviceMotionMeasurement, offsetMs: number): number[] {
-  // iOS reports the opposite of specific force, and calls the rate about x gamma and that about z alpha.
-  const { x, y, z } = reading.accelerationIncludingGravity;
-  const { alpha = NaN, beta = NaN, gamma = NaN } = reading.rotationRate ?? {};
-  const rate = [gamma * RAD_PER_DEG, beta * RAD_PER_DEG, alpha * RAD_PER_DEG];
-  return [sensorTimeMs(reading) + offsetMs, -x, -y, -z, ...rate, ...attitudeOf(reading.rotation)];
-}
-
 /** Readings come from a concurrent queue, so they are put in order first. */
 export function iosMotionBatch(readings: readonly DeviceMotionMeasurement[], offsetMs: number): MotionBatch {
-  const inOrder = [...readings].sort((a, b) => sensorTimeMs(a) - sensorTimeMs(b));
-  return new Float64Array(inOrder.flatMap((reading) => rowOf(reading, offsetMs)));
+  const rows = readings.map((reading) => rowOf(reading, offsetMs)).sort((a, b) => a[0] - b[0]);
+  const motion = new Float64Array(rows.length * STRIDE);
+  rows.forEach((row, index) => motion.set(row, index * STRIDE));
+  return motion;
 }

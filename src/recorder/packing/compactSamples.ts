@@ -9,6 +9,7 @@ const FORMAT = 1;
 const SLOW_FINENESS = 10;
 const SLOW_STEP_MS = 75;
 const UNKNOWN = 0;
+const MAX_VALUE = 2 ** 50;
 /** A safe integer takes at most this many groups of 7 bits. */
 const MAX_CODE_BYTES = 8;
 
@@ -49,9 +50,9 @@ export function packCompactly(samples: RideSamples): Uint8Array {
     write(table.length);
     steps.forEach((stepsPerUnit, column) => {
       let last = 0;
-      for (let i = column; i < table.length; i += steps.length) {
+      for (let i = column, end = table.length, stride = steps.length; i < end; i += stride) {
         const value = Math.round(table[i] * stepsPerUnit);
-        if (Math.abs(value) < 2 ** 50) {
+        if (value < MAX_VALUE && value > -MAX_VALUE) {
           write(value >= last ? 2 * (value - last) + 1 : 2 * (last - value));
           last = value;
         } else write(UNKNOWN);
