@@ -65,10 +65,13 @@ test('a rider who refuses location can still open History, and is asked the rest
   await expect(page.getByTestId('start')).toBeVisible();
 });
 
-test('a permission withdrawn later puts the card in the place of Start', async ({ page }) => {
+test('a permission withdrawn later puts the card in the place of Start, and leaves today’s totals', async ({
+  page,
+}) => {
   await openApp(page);
   await expect(page.getByTestId('start')).toBeVisible();
   await setPermission(page, 'motion', 'denied');
   await expect(card(page)).toContainText('Motion is not allowed');
   await expect(page.getByTestId('start')).toBeHidden();
+  await expect(page.getByTestId('today-runs')).toBeVisible();
 });

@@ -46,11 +46,17 @@ export function PermissionCard({ obstacle: { kind, state }, control }: Permissio
 }
 
 /** Shows the card in place of its children for as long as recording is not allowed. */
-export function PermissionGate({ children }: { children: ReactNode }): ReactNode {
+export function PermissionGate({ children, belowCard }: { children: ReactNode; belowCard?: ReactNode }): ReactNode {
   const control = usePermissions();
   if (control.isLoading) return null;
   const obstacle = control.permissions && obstacleIn(control.permissions);
-  return obstacle ? <PermissionCard obstacle={obstacle} control={control} /> : children;
+  if (!obstacle) return children;
+  return (
+    <>
+      <PermissionCard obstacle={obstacle} control={control} />
+      {belowCard}
+    </>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

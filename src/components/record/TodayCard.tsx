@@ -3,17 +3,27 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../db/days';
-import { useFormats } from '../../hooks/useFormats';
+import type { Totals } from '../../db/totals';
 import { MAP_INK, runColor } from '../../theme/mapColors';
 import { Card, Icon, StatGrid, Text, Touchable } from '../common';
+import { BestGRank } from '../day/BestGRank';
+import { useTotalsStats } from '../day/useTotalsStats';
 import { RouteThumbnail } from '../map';
 
 const THUMBNAIL = { width: 96, height: 64 };
+const NO_TOTALS: Totals = {
+  dayCount: 0,
+  runCount: 0,
+  distanceM: 0,
+  verticalM: 0,
+  maxSpeedMs: 0,
+  bestGRank: null,
+  averageGRank: null,
+};
 
 /** Today's totals, which open the Day Summary once there is something in it. */
 export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
   const navigation = useNavigation();
   const { totals, runs, missedDescents } = day;
   const routes = useMemo(
@@ -21,30 +31,22 @@ export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactE
     [runs],
   );
   const canOpen = totals !== null || missedDescents.length > 0;
-  const bestGRank = totals?.bestGRank ?? null;
+  const stats = useTotalsStats(totals ?? NO_TOTALS, 'today');
   const card = (
     <Card>
-      <View>
-        <View style={styles.row}>
-          <Text variant="section" tone="inkSoft" style={styles.lead}>
-            {t('record.bestToday')}
-          </Text>
-          {canOpen && <Icon name="chevron-forward" size={18} tone="inkSoft" />}
-        </View>
-        <View style={styles.row}>
-          <Text variant="hero" tone={bestGRank === null ? 'inkSoft' : 'ink'} style={styles.lead} testID="today-g-rank">
-            {formats.gRank(bestGRank)}
-          </Text>
-          {totals && <RouteThumbnail {...routes} {...THUMBNAIL} casingColor={MAP_INK.casing} />}
-        </View>
+      <View style={styles.row}>
+        <Text variant="label" style={styles.lead}>
+          {t('record.today')}
+        </Text>
+        {canOpen && <Icon name="chevron-forward" size={18} tone="inkSoft" />}
       </View>
-      <StatGrid
-        stats={[
-          { label: t('common.runs'), value: formats.number(runs.length), testID: 'today-runs' },
-          { label: t('common.distance'), ...formats.distance(totals?.distanceM ?? 0), testID: 'today-distance' },
-          { label: t('common.vertical'), ...formats.vertical(totals?.verticalM ?? 0), testID: 'today-vertical' },
-        ]}
-      />
+      <View style={styles.row}>
+        <View style={styles.lead}>
+          <BestGRank gRank={totals?.bestGRank ?? null} testID="today-g-rank" />
+        </View>
+        {totals && <RouteThumbnail {...routes} {...THUMBNAIL} casingColor={MAP_INK.casing} />}
+      </View>
+      <StatGrid stats={[stats.runs, stats.distance, stats.vertical]} />
     </Card>
   );
   if (!canOpen) return card;

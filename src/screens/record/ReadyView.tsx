@@ -11,6 +11,7 @@ import { StartDisc } from '../../components/record/StartDisc';
 import { TodayCard } from '../../components/record/TodayCard';
 import type { Commands } from '../../components/record/useCommands';
 import type { Day } from '../../db/days';
+import { NewerDatabaseError } from '../../db/migrate';
 import { SPACE } from '../../theme';
 
 export interface HomeViewProps {
@@ -23,13 +24,16 @@ export interface HomeViewProps {
 /** Home before Start. */
 export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): ReactElement {
   const { t } = useTranslation();
+  const totals = <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>;
+  // Nothing can be recorded until the app is updated, which the message says.
+  if (today.error instanceof NewerDatabaseError) return totals;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <PermissionGate>
+      <PermissionGate belowCard={<View style={styles.blockedTotals}>{totals}</View>}>
         <PillRow>
           <GpsPill fix={fix} />
         </PillRow>
-        <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>
+        {totals}
         <View style={styles.stage}>
           <View style={styles.ridge}>
             <Ridge />
@@ -46,6 +50,7 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  blockedTotals: { paddingBottom: SPACE.md },
   stage: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACE.lg },
   ridge: { position: 'absolute', top: 0, bottom: SPACE.xxl, left: -SPACE.gutter, right: -SPACE.gutter },
   hint: { paddingVertical: SPACE.md },
