@@ -1,4 +1,11 @@
-import { WINDOW_TURNS, type MissedDescent, type NoGRankReason, type ScoredRun } from '@ski/engine';
+import {
+  MIN_RUN_MS,
+  MIN_VERTICAL_M,
+  WINDOW_TURNS,
+  type MissedDescent,
+  type NoGRankReason,
+  type ScoredRun,
+} from '@ski/engine';
 
 export const NO_G_RANK = '—';
 
@@ -11,8 +18,8 @@ export const NO_G_RANK_CAUSES: Record<NoGRankReason, string> = {
 
 export const MISSED_RULES: Record<MissedDescent['reason'], string> = {
   tooSlow: 'too slow to start a run',
-  tooShort: 'shorter than 30 s',
-  tooLittleVertical: 'less than 30 m of vertical',
+  tooShort: `shorter than ${MIN_RUN_MS / 1000} s`,
+  tooLittleVertical: `less than ${MIN_VERTICAL_M} m of vertical`,
   ride: 'a ride down by lift or road',
 };
 

@@ -4,8 +4,9 @@ import { DescentFinder } from './runs/descentFinder';
 import { judgeStretch } from './runs/judgeStretch';
 import { LiveMeter } from './runs/liveMeter';
 import { scoreRun } from './runs/scoreRun';
-import { shakingOf } from './runs/shaking';
+import { shakingMs2 } from './runs/shaking';
 import type { RideSamples } from './samples';
+import { AirScale } from './track/airScale';
 import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
 
@@ -31,13 +32,16 @@ export interface RideEngine {
 export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const motionBuffer = createMotionBuffer();
   const meter = new LiveMeter(tuning);
+  const airScale = new AirScale();
+  const shakingMs2Between = (startT: number, endT: number): number | null =>
+    shakingMs2(motionBuffer.between(startT, endT));
   let found: EngineOutput = { runs: [], missedDescents: [] };
   let judgedUntilT = 0;
 
   const finder = new DescentFinder((stretch) => {
     // Two stretches share the foot of a lift, but two runs never overlap.
     const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
-    for (const verdict of judgeStretch(unjudged, tuning, (from, to) => shakingOf(motionBuffer.between(from, to)))) {
+    for (const verdict of judgeStretch(unjudged, { tuning, airScale: airScale.read(), shakingMs2Between })) {
       if (verdict.reason !== null) found.missedDescents.push(verdict);
       else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, motionBuffer));
       judgedUntilT = verdict.endedAt + 1;
@@ -45,7 +49,10 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   });
   const track = createTrackStream(tuning, {
     onArrival: (fix, barometerAltM) => meter.add(fix, barometerAltM),
-    onSample: (sample) => finder.add(sample),
+    onSample: (sample) => {
+      airScale.add(sample);
+      finder.add(sample);
+    },
     onBreak: () => finder.close(),
   });
 

@@ -91,6 +91,25 @@ describe.each([
     expect(ride([{ kind: 'descent', turns: 0, durationS: 90 }], withMotion).runs).toHaveLength(1);
   });
 
+  it('tells a slow, straight glide from a chair by the shaking', () => {
+    expect(ride([{ kind: 'descent', turns: 0, verticalM: 60, speedMs: 4, grade: 0.16 }], withMotion).runs).toHaveLength(
+      1,
+    );
+  });
+
+  it('reports a straight nursery descent as too small, and not as a ride', () => {
+    const nursery: Segment = { kind: 'descent', turns: 0, verticalM: 22, speedMs: 4, grade: 0.16 };
+    expect(reasons(ride([rest(20), nursery, rest(60)], noMotion))).toEqual(['tooLittleVertical']);
+  });
+
+  it.each([
+    [71, 0.755],
+    [89, 0.895],
+  ])('cuts no ride out of gentle turns (seed %i)', (seed, form) => {
+    const found = analyzeRide(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
+    expect([found.runs.length, found.missedDescents]).toEqual([4, []]);
+  });
+
   it('tells linked turns down the fall line from a gondola by positions alone', () => {
     const { samples } = ride([descent(120)], noMotion);
     const fixes = samples.fixes.map((fix) => ({ ...fix, speedMs: null, courseDeg: null }));

@@ -67,11 +67,21 @@ it('20 s without fixes leave the turns and the G-Rank as they were', () => {
 });
 
 describe('as time passes', () => {
-  it('a run is returned within 90 s of its end', () => {
+  it('a run is returned within 55 s of its end', () => {
     const delaysMs: number[] = [];
     feed(seconds, (_, { runs }, i) => delaysMs.push(...runs.map((run) => truth.startT + i * 1000 - run.endedAt)));
     expect(delaysMs).toHaveLength(2);
-    expect(Math.max(...delaysMs)).toBeLessThan(90_000);
+    expect(Math.max(...delaysMs)).toBeLessThan(55_000);
+  });
+
+  it('a rider who steps straight onto the lift has the run within 35 s', () => {
+    const lap = ride([{ kind: 'descent' }, { kind: 'lift', durationS: 60 }], { sensors: { rateHz: 10 } });
+    const delaysMs: number[] = [];
+    feed(inBatches(lap, 1000), (_, { runs }, i) =>
+      delaysMs.push(...runs.map((run) => lap.truth.startT + i * 1000 - run.endedAt)),
+    );
+    expect(delaysMs).toHaveLength(1);
+    expect(delaysMs[0]).toBeLessThan(35_000);
   });
 
   it('the live totals follow the open run, and are 0 once it is returned', () => {

@@ -1,7 +1,7 @@
 // Measures turn detection on labelled clips: npm run validate:turns -- DATA_FOLDER
 import { join } from 'node:path';
-import { greatest, median, sum } from 'd3-array';
-import { analyzeSingleRun, type TurnDirection } from '../src';
+import { greatest, median, rollup, sum } from 'd3-array';
+import { analyzeSingleRun, MOTION_QUAT, MOTION_STRIDE, type RideSamples, type TurnDirection } from '../src';
 import { findRunTurns } from '../src/turns/runTurns';
 import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
 import { f1Of, matchTurns, type KnownTurn, type TurnMatch } from './matchTurns';
@@ -30,20 +30,27 @@ if (!folder) {
   process.exit(2);
 }
 
-const clips = readIndexed<LabelledClip>(join(folder, 'turns')).flatMap(({ style, turns, samples }) => {
+const allClips = readIndexed<LabelledClip>(join(folder, 'turns')).flatMap(({ style, turns, samples }) => {
   const run = analyzeSingleRun(samples);
-  if (!run || style.startsWith('chest')) return [];
-  return {
-    day: new Date(run.startedAt).toISOString().slice(0, 10),
-    motion: samples.motion,
-    span: { startT: run.startedAt, endT: run.endedAt, points: run.points },
-    labels: turns.map(({ start, end, ...label }) => ({ startT: start, endT: end, ...label })),
-  };
+  if (!run) return [];
+  const labels = turns.map(({ start, end, ...label }) => ({ startT: start, endT: end, ...label }));
+  return { day: new Date(run.startedAt).toISOString().slice(0, 10), style, samples, run, labels };
 });
+/** Those recorded by phones. */
+const clips = allClips.filter(({ style }) => !style.startsWith('chest'));
 
 function matchAll(settings: TurnSettings): Match[] {
-  return clips.map(({ motion, span, labels }) =>
-    matchTurns(labels, findRunTurns(motion.slice(), span, settings).turns),
+  return clips.map(({ samples, run: { startedAt, endedAt, points }, labels }) =>
+    matchTurns(
+      labels,
+      findRunTurns(samples.motion.slice(), { startT: startedAt, endT: endedAt, points }, settings).turns,
+    ),
+  );
+}
+
+function matchWithout(change: (samples: RideSamples) => Partial<RideSamples>): Match[] {
+  return clips.map(({ samples, labels }) =>
+    matchTurns(labels, analyzeSingleRun({ ...samples, ...change(samples) })?.turns ?? []),
   );
 }
 
@@ -80,5 +87,24 @@ console.table(
 console.table({
   'shipped settings': figures(shipped),
   'leaving one day out': figures(days.flatMap(({ leftOut }) => leftOut)),
+  'no GPS': figures(matchWithout(() => ({ fixes: [] }))),
+  'no attitude': figures(
+    matchWithout(({ motion }) => ({
+      motion: motion.map((value, i) => (i % MOTION_STRIDE < MOTION_QUAT ? value : NaN)),
+    })),
+  ),
 });
+const byStyle = rollup(
+  allClips,
+  (alike) => ({
+    ...figures(alike.map(({ labels, run }) => matchTurns(labels, run.turns))),
+    'peak g': median(
+      alike.flatMap(({ run }) => run.turns),
+      ({ peakLatG }) => peakLatG,
+    )?.toFixed(2),
+    'G-Rank': median(alike, ({ run }) => run.gRank)?.toFixed(1),
+  }),
+  ({ style }) => style.split('_')[0],
+);
+console.table(Object.fromEntries(byStyle));
 console.log(`Median F1 over all ${grid.length} settings tried: ${median(matchesBySettings, f1Of)?.toFixed(3)}`);

@@ -16,6 +16,8 @@ export interface Frames {
   startT: number;
   /** True where the attitude is the phone's own, whose z is close to up. */
   isLevel: boolean;
+  /** The mean time between the samples. */
+  sampleStepMs: number;
   forceMs2: Vectors;
   rateRadS: Vectors;
   /** At the middle of each frame: w, x, y, z in turn. */
@@ -40,6 +42,8 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
   let lastFx = 0;
   let lastFy = 0;
   let lastFz = 0;
+  // The frame being filled. It is summed here and stored once, since typed arrays are slow on Hermes.
+  let [sumFx, sumFy, sumFz, sumRx, sumRy, sumRz] = [0, 0, 0, 0, 0, 0];
   let from = (rows[0] - originT) / FRAME_MS;
   let frame = 0;
   let posed = 0;
@@ -68,7 +72,8 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
     const ry = toRate * (y * lastW - w * lastY - z * lastX + x * lastZ);
     const rz = toRate * (z * lastW - w * lastZ - x * lastY + y * lastX);
 
-    for (const isLast = i + STRIDE === end; posed + 0.5 <= to || (isLast && posed < count); posed++) {
+    const isLast = i + STRIDE === end;
+    for (; posed + 0.5 <= to || (isLast && posed < count); posed++) {
       const before = posed + 0.5 > from && posed + 0.5 < to ? (to - posed - 0.5) / (to - from) : 0;
       attitudes[4 * posed] = w + before * (sign * lastW - w);
       attitudes[4 * posed + 1] = x + before * (sign * lastX - x);
@@ -76,16 +81,24 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
       attitudes[4 * posed + 3] = z + before * (sign * lastZ - z);
     }
     while (from < to) {
-      if (from >= frame + 1) frame++;
       const until = to < frame + 1 ? to : frame + 1;
       const share = until - from;
-      forceX[frame] += share * (fx + lastFx);
-      forceY[frame] += share * (fy + lastFy);
-      forceZ[frame] += share * (fz + lastFz);
-      rateX[frame] += share * rx;
-      rateY[frame] += share * ry;
-      rateZ[frame] += share * rz;
+      sumFx += share * (fx + lastFx);
+      sumFy += share * (fy + lastFy);
+      sumFz += share * (fz + lastFz);
+      sumRx += share * rx;
+      sumRy += share * ry;
+      sumRz += share * rz;
       from = until;
+      if (until < frame + 1 && !isLast) break;
+      forceX[frame] = sumFx;
+      forceY[frame] = sumFy;
+      forceZ[frame] = sumFz;
+      rateX[frame] = sumRx;
+      rateY[frame] = sumRy;
+      rateZ[frame] = sumRz;
+      sumFx = sumFy = sumFz = sumRx = sumRy = sumRz = 0;
+      frame++;
     }
     lastW = w;
     lastX = x;
@@ -95,5 +108,6 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
     lastFy = fy;
     lastFz = fz;
   }
-  return { startT: originT + FRAME_MS / 2, isLevel, forceMs2, rateRadS, attitudes };
+  const sampleStepMs = (rows[rows.length - STRIDE] - rows[0]) / (rows.length / STRIDE - 1);
+  return { startT: originT + FRAME_MS / 2, isLevel, sampleStepMs, forceMs2, rateRadS, attitudes };
 }

@@ -48,14 +48,51 @@ function withoutSpins(rateRadS: Float64Array): Float64Array {
   return kept;
 }
 
-export function riderMotion({ isLevel, forceMs2, rateRadS, attitudes }: Frames, settings: MotionSettings): RiderMotion {
+/** The acceleration and the body's lean along the level part of `left`. Only `up` has length 1. One pass, for speed. */
+function towardsLeft(
+  [accX, accY, accZ]: Vectors,
+  [bodyX, bodyY, bodyZ]: Vectors,
+  [leftX, leftY, leftZ]: Vectors,
+  [upX, upY, upZ]: Vectors,
+): { leftG: Float64Array; lean: Float64Array } {
+  const count = accX.length;
+  const leftG = new Float64Array(count);
+  const lean = new Float64Array(count);
+  const gPerMs2 = 1 / STANDARD_GRAVITY_MS2;
+  for (let i = 0; i < count; i++) {
+    const ux = upX[i];
+    const uy = upY[i];
+    const uz = upZ[i];
+    let lx = leftX[i];
+    let ly = leftY[i];
+    let lz = leftZ[i];
+    const upward = lx * ux + ly * uy + lz * uz;
+    lx -= upward * ux;
+    ly -= upward * uy;
+    lz -= upward * uz;
+    const length = Math.sqrt(lx * lx + ly * ly + lz * lz) || 1;
+    const bx = bodyX[i];
+    const by = bodyY[i];
+    const bz = bodyZ[i];
+    const upright = bx * ux + by * uy + bz * uz;
+    const leastUpright = MIN_UPRIGHTNESS * Math.sqrt(bx * bx + by * by + bz * bz) || 1;
+    leftG[i] = (gPerMs2 * (accX[i] * lx + accY[i] * ly + accZ[i] * lz)) / length;
+    lean[i] = (bx * lx + by * ly + bz * lz) / length / (upright > leastUpright ? upright : leastUpright);
+  }
+  return { leftG, lean };
+}
+
+export function riderMotion(frames: Frames, settings: MotionSettings): RiderMotion {
+  const { isLevel, sampleStepMs, forceMs2, rateRadS, attitudes } = frames;
   const count = forceMs2[0].length;
   const cutoff = settings.cutoffHz * FRAME_S;
   const weights = taper(count);
 
   // A rider's velocity is bounded, so over several turns the accelerations cancel and the mean force points up.
   // That corrects a phone's attitude, which tilts in hard turns, and a gyroscope's drift alike.
-  const up = normalize(localMeans(forceMs2, weights, settings.verticalWindowS));
+  const { verticalWindowS } =
+    !isLevel && sampleStepMs > settings.slowGyroscope.stepMs ? settings.slowGyroscope : settings;
+  const up = normalize(localMeans(forceMs2, weights, verticalWindowS));
   const accelerationMs2 = horizontal(forceMs2, up);
   // A few degrees of tilt hardly change a rotation, so a phone's own vertical serves for the heading as it is.
   const twistRadS = withoutSpins(isLevel ? rateRadS[2] : dot(rateRadS, up));
@@ -64,21 +101,14 @@ export function riderMotion({ isLevel, forceMs2, rateRadS, attitudes }: Frames, 
   // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
   // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.
   const leftOfPhone = localMeans(toPhoneAxes(accelerationMs2, attitudes), headingRateRadS, ...settings.leftWindowsS);
-  const left = normalize(horizontal(toGroundAxes(leftOfPhone, attitudes), up));
+  const left = toGroundAxes(leftOfPhone, attitudes);
 
   // A balanced rider feels the force along the body, so its mean in the phone's axes is the body's own axis.
   const feltMs2 = toPhoneAxes(forceMs2, attitudes);
-  const body = normalize(toGroundAxes(localMeans(feltMs2, weights, settings.postureWindowS), attitudes));
-  const uprightness = dot(body, up);
+  const body = toGroundAxes(localMeans(feltMs2, weights, settings.postureWindowS), attitudes);
 
-  const rawLean = dot(body, left);
-  const shakeG = dot(accelerationMs2, left);
-  const gPerMs2 = 1 / STANDARD_GRAVITY_MS2;
-  for (let i = 0; i < count; i++) {
-    rawLean[i] /= uprightness[i] > MIN_UPRIGHTNESS ? uprightness[i] : MIN_UPRIGHTNESS;
-    shakeG[i] *= gPerMs2;
-  }
+  const { leftG: shakeG, lean } = towardsLeft(accelerationMs2, body, left, up);
   const lateralG = lowPass(shakeG, cutoff);
   for (let i = 0; i < count; i++) shakeG[i] -= lateralG[i];
-  return { lateralG, shakeG, lean: lowPass(rawLean, cutoff), headingRateRadS, feltMs2 };
+  return { lateralG, shakeG, lean: lowPass(lean, cutoff), headingRateRadS, feltMs2 };
 }

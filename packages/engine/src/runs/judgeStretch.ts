@@ -6,53 +6,66 @@ import type { Tuning } from '../track/tuning';
 import { findCableSpans, isShortCableRide } from './cableRides';
 import { isRoadRide } from './roadRides';
 import { meetsStartRule, MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS } from './runRules';
-import type { Shaking } from './shaking';
 import { trimDescent } from './trimDescent';
 
 /** Fewer moving fixes show that the rider got lower, but not how: a cabin without reception does the same. */
 const MIN_MOVING_FIXES = 5;
+/** Twice the shaking of standing about, and under half of that of the gentlest snowplough. */
+const MAX_CABIN_SHAKING_MS2 = 0.4;
 
 export type Verdict = MissedDescent | { startedAt: number; endedAt: number; reason: null; track: RunTrack };
 
-type ShakingBetween = (startT: number, endT: number) => Shaking;
+/** What a stretch is judged by, besides its own samples. */
+interface Evidence {
+  tuning: Tuning;
+  /** True metres for each metre that the barometer reads. */
+  airScale: number;
+  shakingMs2Between(startT: number, endT: number): number | null;
+}
 
-function missedRule(descent: readonly TrackSample[], track: RunTrack): MissedDescent['reason'] | null {
-  if (!descent.some(({ paceMs }) => paceMs > START_SPEED_MS)) return 'tooSlow';
-  if (track.figures.verticalM < MIN_VERTICAL_M) return 'tooLittleVertical';
-  if (descent[descent.length - 1].t - descent[0].t < MIN_RUN_MS) return 'tooShort';
+function couldBeCabin(shakingMs2: number | null): boolean {
+  return shakingMs2 === null || shakingMs2 <= MAX_CABIN_SHAKING_MS2;
+}
+
+function missedRule(
+  descent: readonly TrackSample[],
+  track: RunTrack,
+  { tuning, shakingMs2Between }: Evidence,
+): MissedDescent['reason'] | null {
+  const [startT, endT] = [descent[0].t, descent[descent.length - 1].t];
+  const isFastEnough = descent.some(({ paceMs }) => paceMs > START_SPEED_MS);
+  // A straight glide down a nursery slope moves like a cabin, and is no run either way.
+  if (track.figures.verticalM < MIN_VERTICAL_M) return isFastEnough ? 'tooLittleVertical' : 'tooSlow';
+  const shakingMs2 = (): number | null => shakingMs2Between(startT, endT);
+  if (isRoadRide(descent, shakingMs2)) return 'ride';
+  if (isShortCableRide(descent, tuning.cableStrayM) && couldBeCabin(shakingMs2())) return 'ride';
+  if (isFastEnough && endT - startT < MIN_RUN_MS) return 'tooShort';
   return descent.some((sample) => meetsStartRule(descent, sample)) ? null : 'tooSlow';
 }
 
-function judgeOnSnow(part: readonly TrackSample[], tuning: Tuning, shakingBetween: ShakingBetween): Verdict[] {
+function judgeOnSnow(part: readonly TrackSample[], evidence: Evidence): Verdict[] {
   const descent = trimDescent(part);
   if (descent.filter(({ isMoving }) => isMoving).length < MIN_MOVING_FIXES) return [];
   const [startedAt, endedAt] = [descent[0].t, descent[descent.length - 1].t];
-  const track = toRunTrack(descent, startedAt, endedAt);
+  const track = toRunTrack(descent, startedAt, endedAt, evidence.airScale);
   if (track.figures.verticalM <= descent[0].noiseM) return [];
-  const shaking = (): Shaking => shakingBetween(startedAt, endedAt);
-  const isRide =
-    isRoadRide(descent, shaking) || (isShortCableRide(descent, tuning.cableStrayM) && shaking() !== 'shaken');
-  const reason = isRide ? 'ride' : missedRule(descent, track);
+  const reason = missedRule(descent, track, evidence);
   return [reason === null ? { startedAt, endedAt, reason, track } : { startedAt, endedAt, reason }];
 }
 
 /** The runs and missed descents in a stretch between rests and lifts, in order. */
-export function judgeStretch(
-  stretch: readonly TrackSample[],
-  tuning: Tuning,
-  shakingBetween: ShakingBetween,
-): Verdict[] {
+export function judgeStretch(stretch: readonly TrackSample[], evidence: Evidence): Verdict[] {
   const samples = withoutDisplaced(stretch);
   const verdicts: Verdict[] = [];
   let next = 0;
-  for (const { from, to } of findCableSpans(samples, tuning.cableStrayM)) {
+  for (const { from, to } of findCableSpans(samples, evidence.tuning.cableStrayM)) {
     const [startedAt, endedAt] = [samples[from].t, samples[to].t];
-    if (shakingBetween(startedAt, endedAt) === 'shaken') continue;
-    verdicts.push(...judgeOnSnow(samples.slice(next, from + 1), tuning, shakingBetween));
+    if (!couldBeCabin(evidence.shakingMs2Between(startedAt, endedAt))) continue;
+    verdicts.push(...judgeOnSnow(samples.slice(next, from + 1), evidence));
     if (greatestFall(samples.slice(from, to + 1)).fallM >= MIN_VERTICAL_M) {
       verdicts.push({ startedAt, endedAt, reason: 'ride' });
     }
     next = to;
   }
-  return [...verdicts, ...judgeOnSnow(samples.slice(next), tuning, shakingBetween)];
+  return [...verdicts, ...judgeOnSnow(samples.slice(next), evidence)];
 }

@@ -1,13 +1,12 @@
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { FIX_GAP_MS } from '../track/trackPoints';
 import type { TrackSample } from '../track/trackSample';
-import type { Shaking } from './shaking';
 
 /** Mountain roads are rarely steeper over their length. Pistes nearly always are. */
 const USUAL_ROAD_GRADE = 0.1;
 const STEEPEST_ROAD_GRADE = 0.15;
-/** At this speed any snow shakes the phone. */
-const RATTLING_SPEED_MS = 7;
+/** At this speed any snow shakes the phone by more than this. */
+const RATTLING = { speedMs: 7, shakingMs2: 0.55 };
 /** A waxed ski on hard snow, and a rider in a crouch: the least that friction and air take. */
 const SNOW_FRICTION = 0.03;
 const DRAG_PER_M = 0.0025;
@@ -17,7 +16,7 @@ const MIN_POWERED_M = 1000;
 const LONG_ROAD = { distanceM: 5000, speedMs: 8 };
 
 /** Whether a descent was driven: too smooth for snow, too gentle for its speed, or too long and fast for a cat track. */
-export function isRoadRide(descent: readonly TrackSample[], shaking: () => Shaking): boolean {
+export function isRoadRide(descent: readonly TrackSample[], shakingMs2: () => number | null): boolean {
   let [distanceM, dropM, lostM, movingS] = [0, 0, 0, 0];
   for (let i = 1; i < descent.length; i++) {
     const { t, paceMs, heightM, isMoving } = descent[i];
@@ -30,7 +29,7 @@ export function isRoadRide(descent: readonly TrackSample[], shaking: () => Shaki
   }
   if (distanceM < MIN_POWERED_M || dropM > STEEPEST_ROAD_GRADE * distanceM) return false;
   const speedMs = distanceM / movingS;
-  if (speedMs > RATTLING_SPEED_MS && shaking() === 'calm') return true;
+  if (speedMs > RATTLING.speedMs && (shakingMs2() ?? Infinity) <= RATTLING.shakingMs2) return true;
   if (dropM > USUAL_ROAD_GRADE * distanceM) return false;
   return lostM > dropM || (distanceM > LONG_ROAD.distanceM && speedMs > LONG_ROAD.speedMs);
 }

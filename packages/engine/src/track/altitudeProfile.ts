@@ -39,10 +39,10 @@ function withoutNoise(samples: readonly TrackSample[]): number[] {
 }
 
 /** The altitude of each sample of a run. One offset ties the whole run to GPS, so the tie adds no vertical. */
-export function altitudeProfileM(samples: readonly TrackSample[]): number[] {
+export function altitudeProfileM(samples: readonly TrackSample[], scale: number): number[] {
   const offsetM =
-    median(samples.map(({ altM, heightM }) => (altM ?? NaN) - heightM)) ??
-    median(samples.map(({ barometerAltM, heightM }) => (barometerAltM ?? NaN) - heightM)) ??
+    median(samples.map(({ altM, heightM }) => (altM ?? NaN) - scale * heightM)) ??
+    median(samples.map(({ barometerAltM, heightM }) => (barometerAltM ?? NaN) - scale * heightM)) ??
     0;
-  return withoutNoise(samples).map((heightM) => heightM + offsetM);
+  return withoutNoise(samples).map((heightM) => scale * heightM + offsetM);
 }

@@ -15,9 +15,10 @@ export interface RunTrack {
   quality: Omit<RunQuality, keyof MotionQuality>;
 }
 
-/** Turns samples into points as they are stored. The run lasts from `startT` to `endT`. */
-export function toRunTrack(samples: readonly TrackSample[], startT: number, endT: number): RunTrack {
-  const altsM = altitudeProfileM(samples);
+/** Turns samples into points as they are stored. The run lasts from `startT` to `endT`. See `AirScale`. */
+export function toRunTrack(samples: readonly TrackSample[], startT: number, endT: number, airScale = 1): RunTrack {
+  const isBarometric = 2 * samples.filter(({ barometerAltM }) => barometerAltM !== null).length > samples.length;
+  const altsM = altitudeProfileM(samples, isBarometric ? airScale : 1);
   const believed = new Set<TrackSample>(withoutBursts(reportedSpeeds(samples)));
   const points = samples.map((sample, i) => ({
     t: sample.t,
@@ -28,12 +29,11 @@ export function toRunTrack(samples: readonly TrackSample[], startT: number, endT
     speedMs: believed.has(sample) ? sample.speedMs : null,
   }));
   const stepsMs = pairs([startT, ...points.map(({ t }) => t), endT], (fromT, toT) => toT - fromT);
-  const barometric = samples.filter(({ barometerAltM }) => barometerAltM !== null);
   return {
     points,
     figures: measureTrack(points),
     quality: {
-      altitudeSource: 2 * barometric.length > samples.length ? 'barometer' : 'gps',
+      altitudeSource: isBarometric ? 'barometer' : 'gps',
       fixGapMs: sum(stepsMs.filter((stepMs) => stepMs > FIX_GAP_MS)),
       mocked: samples.some(({ mocked }) => mocked),
     },

@@ -7,8 +7,12 @@ import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 import { rankFixes, usableFix } from './usableFix';
 
-/** A fix is held until one this much newer has come. Android delivers 10 s at a time, so three batches may swap. */
+/** The longest that a fix waits for earlier ones. Android delivers 10 s at a time, so three batches may swap. */
 const REORDER_MS = 30_000;
+/** Fixes come once a second, so none is missing between two that are this close. */
+const UNBROKEN_STEP_MS = 1500;
+/** Such a fix waits only this long, for a more accurate one of the same time. */
+const UNBROKEN_WAIT_MS = 2000;
 /** How far fixes may trail motion and pressure. */
 const MAX_FIX_DELAY_MS = 120_000;
 /** A lift and a whole run fit into a longer gap, so the track is broken there. */
@@ -30,17 +34,24 @@ interface TrackStream {
   settledT(): number;
 }
 
+/** How far a sensor has come. One that has never been heard from is not waited for. */
+function passedT({ nowT }: StreamClock): number {
+  return nowT === -Infinity ? Infinity : nowT;
+}
+
 /** Orders, filters and smooths fixes. What comes out depends on the samples alone, and not on their batches. */
 export function createTrackStream(tuning: Tuning, listener: TrackListener): TrackStream {
   const barometer = new Barometer();
   const smoother = new Smoother(tuning, listener.onSample);
   const held: Fix[] = [];
   const fixClock = new StreamClock();
-  const sensorClock = new StreamClock();
+  const motionClock = new StreamClock();
+  const pressureClock = new StreamClock();
   /** The sensors' time when a fix last came. Silence is timed from it, since the two clocks may disagree. */
   let heardT = -Infinity;
   let releasedT = -Infinity;
   let keptT = Infinity;
+  let settledT = -Infinity;
 
   const gate = createJumpGate<Fix>((fix) => {
     breakIfSilentUntil(fix.t);
@@ -63,6 +74,12 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
     dropUntil(held, t);
   }
 
+  /** Releases the fixes that have nothing left to wait for, so that a run is scored soon after its end. */
+  function releaseUnbroken(): void {
+    const untilT = Math.min(fixClock.nowT - UNBROKEN_WAIT_MS, passedT(motionClock), passedT(pressureClock));
+    while (held.length > 0 && held[0].t < untilT && held[0].t - releasedT <= UNBROKEN_STEP_MS) releaseUntil(held[0].t);
+  }
+
   function addFix(reported: Fix): void {
     if (!isTime(reported.t)) return;
     fixClock.see(reported.t);
@@ -75,37 +92,36 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   }
 
   /** No fix up to this time is still on its way. */
-  function completeT(): number {
-    if (fixClock.nowT === -Infinity) return sensorClock.nowT - MAX_FIX_DELAY_MS;
-    const silentMs = heardT === -Infinity ? 0 : sensorClock.nowT - Math.max(heardT, fixClock.nowT);
+  function completeT(sensorT: number): number {
+    if (fixClock.nowT === -Infinity) return sensorT - MAX_FIX_DELAY_MS;
+    const silentMs = heardT === -Infinity ? 0 : sensorT - Math.max(heardT, fixClock.nowT);
     return fixClock.nowT + Math.max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
-  }
-
-  function settledT(): number {
-    return Math.min(smoother.waitingFromT(), held[0]?.t ?? Infinity, completeT());
   }
 
   return {
     add({ fixes = [], motion, pressure = [] }) {
       for (const reading of pressure) {
         barometer.add(reading);
-        sensorClock.see(reading.t);
+        pressureClock.see(reading.t);
       }
       const rows = Math.floor((motion?.length ?? 0) / MOTION_STRIDE);
-      for (let row = Math.max(0, rows - 2); motion && row < rows; row++) sensorClock.see(motion[row * MOTION_STRIDE]);
+      for (let row = Math.max(0, rows - 2); motion && row < rows; row++) motionClock.see(motion[row * MOTION_STRIDE]);
+      const sensorT = Math.max(motionClock.nowT, pressureClock.nowT);
       const beforeT = fixClock.nowT;
       for (const fix of fixes) addFix(fix);
-      if (fixClock.nowT !== beforeT || heardT === -Infinity) heardT = sensorClock.nowT;
+      if (fixClock.nowT !== beforeT || heardT === -Infinity) heardT = sensorT;
 
-      const untilT = completeT();
+      const untilT = completeT(sensorT);
       releaseUntil(untilT);
+      releaseUnbroken();
       breakIfSilentUntil(untilT);
-      barometer.forgetBefore(settledT());
+      settledT = Math.min(smoother.waitingFromT(), held[0]?.t ?? Infinity, Math.max(untilT, releasedT));
+      barometer.forgetBefore(settledT);
     },
     finish() {
       releaseUntil(Infinity);
       breakIfSilentUntil(Infinity);
     },
-    settledT,
+    settledT: () => settledT,
   };
 }

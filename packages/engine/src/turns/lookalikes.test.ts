@@ -39,6 +39,12 @@ describe.each([50, 10])('at %i Hz', (rateHz) => {
     expect(turns.length).toBeGreaterThanOrEqual(26);
   });
 
+  test('without GPS, a fall is no turn, but a turn in which the phone slips over is one', () => {
+    const turnsOf = ({ samples }) => analyzeSingleRun({ ...samples, fixes: [] }).turns;
+    expect(turnsOf(simulate([STRAIGHT, { kind: 'fall' }, STRAIGHT]))).toEqual([]);
+    expect(turnsOf(simulate([TURNING], { slipAtS: 20 }))).toHaveLength(TURNING.turns);
+  });
+
   test('a loose pocket does not raise the G-Rank of the same ride by more than 5', () => {
     const gRankWith = (vibration) =>
       analyzeSingleRun(simulate([{ kind: 'descent', turns: 40 }], { vibration }).samples).gRank;

@@ -1,10 +1,12 @@
 // Movements that swing the lateral acceleration as a turn does, and are not one.
+import { deviation } from 'd3-array';
 import { vec3 } from 'gl-matrix';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
 import type { Vectors } from '../motion/vectors';
 import type { TrackPoint } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { REST_SPEED_MS } from '../track/smoother';
 import { positionAt } from '../track/trackPoints';
 import { peakOver, sumOver, type Arc } from './arcs';
 import type { Fused } from './fusion';
@@ -26,7 +28,9 @@ const MIN_LEAN_SHARE = 0.1;
 const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_000 };
 
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
-const FALL = { restMs: 1.5, tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };
+const FALL = { tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };
+/** Where GPS cannot show the rest, the felt force must stay this steady from 2 to 4 s after the tumble. */
+const LYING = { fromFrames: 2 / FRAME_S, toFrames: 4 / FRAME_S, deviationMs2: 0.3 };
 
 /** The share of the acceleration that the body shows, from its heading rate and its lean for each g. */
 function bodyShare(headingRadSPerG: number, leanPerG: number, speedMs: number): number {
@@ -46,7 +50,9 @@ export function lacksBody(
 ): boolean {
   const i = (arc.from + arc.to) >> 1;
   const speedMs = pace?.highestMs ?? USUAL_SPEED_MS;
-  const isTwisting = Math.sqrt(hh[i] / gg[i]) * speedMs > MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
+  // A slow rider's heading swings far, so neither a gap nor a jump in the track nearby may count as speed.
+  const isTwisting =
+    Math.sqrt(hh[i] / gg[i]) * Math.max(pace?.middleMs ?? 0, SLOWEST_MS) > MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
   const around = bodyShare(isTwisting ? 0 : gh[i] / gg[i], gl[i] / gg[i], speedMs);
   const area = Math.abs(sumOver(latG, arc));
   const within = bodyShare(sumOver(headingRateRadS, arc) / area, sumOver(lean, arc) / area, speedMs);
@@ -57,6 +63,19 @@ export function lacksBody(
   return !(around >= MIN_BODY_SHARE && within >= (isFaint ? around : MIN_BODY_SHARE) / 2) || isUpright;
 }
 
+/**
+ * A chest stays facing downhill while the skis brake across the slope, so a stop can look like more of the last turn.
+ * Where the rider comes to rest, the turn ends once its acceleration has died away.
+ */
+export function withoutBraking(latG: Float64Array, arc: Arc, pace: Pace | null, traverseShare: number): Arc {
+  if (!pace || pace.lowestMs > REST_SPEED_MS) return arc;
+  const peakG = peakOver(latG, arc);
+  let to = arc.from;
+  while (to < arc.to && arc.side * latG[to] < peakG) to++;
+  while (to < arc.to && arc.side * latG[to] > traverseShare * peakG) to++;
+  return { ...arc, to };
+}
+
 export function isSkating(points: readonly TrackPoint[], startT: number, endT: number, pace: Pace | null): boolean {
   if (!pace || pace.highestMs >= SKATING.belowMs || endT - startT >= SKATING.strideMs) return false;
   const fromT = Math.max(points[0].t, startT - SKATING.gradeSpanMs / 2);
@@ -65,8 +84,15 @@ export function isSkating(points: readonly TrackPoint[], startT: number, endT: n
   return dropM < (SKATING.belowGrade * pace.highestMs * (toT - fromT)) / 1000;
 }
 
+function liesStillAfter(feltMs2: Vectors, frame: number): boolean {
+  return feltMs2.every(
+    (axis) =>
+      (deviation(axis.subarray(frame + LYING.fromFrames, frame + LYING.toFrames)) ?? Infinity) < LYING.deviationMs2,
+  );
+}
+
 export function isFall(feltMs2: Vectors, { from, to }: Arc, pace: Pace | null): boolean {
-  if (pace && pace.lowestMs > FALL.restMs) return false;
+  if (pace ? pace.lowestMs > REST_SPEED_MS : !liesStillAfter(feltMs2, to)) return false;
   const meanOver = (first: number, end: number): vec3 =>
     feltMs2.map((axis) => sumOver(axis, { side: 1, from: Math.max(0, first), to: Math.min(axis.length, end) })) as vec3;
   return vec3.angle(meanOver(from - FALL.spanFrames, from + 1), meanOver(to - 1, to + FALL.spanFrames)) > FALL.tiltRad;

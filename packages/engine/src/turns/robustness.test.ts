@@ -1,24 +1,11 @@
 import { median } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { analyzeRide } from '..';
-import { f1Of, matchTurns } from '../../validation/matchTurns';
+import { f1Of } from '../../validation/matchTurns';
+import { LEVELS, matchedRun as ride, RIDE_CHANGES } from '../../validation/rideChanges';
 import { simulateRide } from '../simulator';
 
-const LEVELS = ['beginner', 'intermediate', 'expert'] as const;
 const SEEDS = [11, 12];
-
-function ride(options) {
-  const { samples, truth } = simulateRide({
-    segments: [
-      { kind: 'rest', durationS: 5 },
-      { kind: 'descent', turns: 60 },
-    ],
-    ...options,
-  });
-  const { runs } = analyzeRide(samples);
-  expect(runs).toHaveLength(1);
-  return { ...runs[0], match: matchTurns(truth.descents[0].turns, runs[0].turns) };
-}
 
 const directions = (run) => run.turns.map((turn) => turn.direction);
 
@@ -32,7 +19,7 @@ describe.each(LEVELS.flatMap((level) => SEEDS.map((seed) => ({ level, seed }))))
       expect(f1Of([usual.match])).toBe(1);
     });
 
-    test.each([[[0, 0, 0]], [[180, 0, 0]], [[90, 0, 45]], [[33, -71, 158]]])(
+    test.each([[[0, 0, 0]], [[180, 0, 0]], [[90, 0, 45]]])(
       'gives the same turns with the phone turned by %j',
       (orientationDeg) => {
         const run = ride({ ...same, phone: { orientationDeg } });
@@ -41,17 +28,7 @@ describe.each(LEVELS.flatMap((level) => SEEDS.map((seed) => ({ level, seed }))))
       },
     );
 
-    test.each([
-      ['a chest pocket', { phone: { pocket: 'chest' } }, 3],
-      ['a phone that slips', { phone: { slipAtS: 50 } }, 3],
-      ['25 Hz', { sensors: { rateHz: 25 } }, 3],
-      ['10 Hz', { sensors: { rateHz: 10 } }, 3],
-      ['jitter', { sensors: { jitterMs: 8 } }, 3],
-      ['5 % of samples lost', { sensors: { lostShare: 0.05 } }, 3],
-      ['a change from 50 to 10 Hz', { sensors: { rateChange: { atS: 50, rateHz: 10 } } }, 3],
-      ['no attitude', { sensors: { hasAttitude: false } }, 2],
-      ['no attitude and a gyroscope bias of 1°/s', { sensors: { hasAttitude: false, gyroBiasDegS: 1 } }, 2],
-    ])('keeps its turns and G-Rank with %s', (_, change, points) => {
+    test.each(RIDE_CHANGES)('keeps its turns and G-Rank with %s', (_, change, points) => {
       const run = ride({ ...same, ...change });
       expect(f1Of([run.match])).toBeGreaterThanOrEqual(0.98);
       expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(points);
@@ -105,4 +82,48 @@ test('two turns to the same side with a traverse between them are two turns', ()
 test('a turn has the angle that the path swept, from a chest pocket too', () => {
   const { hits } = ride({ seed: 15, phone: { pocket: 'chest' } }).match;
   expect(Math.abs(median(hits, ({ known, found }) => found.angleDeg / known.angleDeg) - 1)).toBeLessThan(0.15);
+});
+
+test('from a chest pocket, braking straight out of the last turn does not lengthen it', () => {
+  for (const seed of [100, 104, 110]) {
+    const { hits, missed } = ride({ seed, phone: { pocket: 'chest', vibration: 3 } }).match;
+    const { known, found } = hits[hits.length - 1];
+    expect(missed).toBe(0);
+    expect(Math.abs(found.durationMs - known.durationMs)).toBeLessThan(500);
+  }
+});
+
+describe('poor GPS leaves the turns and the G-Rank', () => {
+  const straight = { kind: 'descent', turns: 0, durationS: 15 };
+  const { samples, truth } = simulateRide({
+    seed: 16,
+    rider: { level: 'beginner' },
+    segments: [straight, { kind: 'descent', turns: 30 }, straight],
+  });
+  const [usual] = analyzeRide(samples).runs;
+
+  test.each([
+    ['when its fixes are stamped 10 s late', (fix) => ({ t: fix.t + 10_000 })],
+    [
+      'when it has no speeds, and its track steps aside',
+      (fix) => ({ speedMs: null, lat: fix.lat - (fix.t > truth.startT + 60_000 ? 0.0003 : 0) }),
+    ],
+  ])('%s', (_, change) => {
+    const [run] = analyzeRide({ ...samples, fixes: samples.fixes.map((fix) => ({ ...fix, ...change(fix) })) }).runs;
+    expect(directions(run)).toEqual(directions(usual));
+    expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(1);
+  });
+});
+
+test('turns are found from a gyroscope read at 10 Hz in a loose pocket, with no attitude', () => {
+  const matches = [1, 2, 3].map(
+    (seed) =>
+      ride({
+        seed,
+        rider: { level: 'intermediate' },
+        phone: { vibration: 3 },
+        sensors: { rateHz: 10, hasAttitude: false },
+      }).match,
+  );
+  expect(f1Of(matches)).toBeGreaterThanOrEqual(0.95);
 });

@@ -4,9 +4,9 @@ import type { TrackPoint, Turn } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { MIN_PEAK_LAT_G } from '../score';
 import { roundTo } from '../track/numbers';
-import { edgeOf, findArcs, peakOver, sumOver } from './arcs';
+import { edgeOf, findArcs, peakOver, sumOver, type Arc } from './arcs';
 import { fuse } from './fusion';
-import { isFall, isSkating, lacksBody } from './lookalikes';
+import { isFall, isSkating, lacksBody, withoutBraking } from './lookalikes';
 import { paceAround } from './pace';
 import type { TurnSettings } from './settings';
 
@@ -43,10 +43,13 @@ export function findStretchTurns(
   const turns: SeenTurn[] = [];
   let lastEndT = run.startT;
 
-  for (const arc of findArcs(fused, settings)) {
-    const startT = Math.max(lastEndT, Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, -1)));
-    const endT = Math.min(run.endT, Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, 1)));
-    const pace = paceAround(run.points, startT, endT);
+  const edgeT = (arc: Arc, step: 1 | -1): number => Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, step));
+
+  for (const whole of findArcs(fused, settings)) {
+    const startT = Math.max(lastEndT, edgeT(whole, -1));
+    const pace = paceAround(run.points, startT, Math.min(run.endT, edgeT(whole, 1)));
+    const arc = withoutBraking(latG, whole, pace, settings.traverseShare);
+    const endT = Math.min(run.endT, edgeT(arc, 1));
     const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
     const peakLatG = roundTo(Math.min(allowedG, peakOver(latG, arc)), 1000);
     if (
