@@ -115,6 +115,7 @@ test("a run that waits at sign-out is not offered to the next rider's account", 
   await context.setOffline(true);
   await seedRuns(page, [descentOf(10)]);
   await signOut(page);
+  await expect(field(page, 'Display name')).toHaveValue('');
   await context.setOffline(false);
 
   await button(page, 'Sign in').click();
@@ -158,7 +159,28 @@ for (const [choice, runCount] of [
   });
 }
 
-test('turning visibility off takes the rider off the boards, and it cannot be turned on offline', async ({
+test('the runs of an account that was deleted on another phone are offered to a new one', async ({
+  page,
+  newRider,
+}) => {
+  const [ada, again] = [newRider('Ada', { birthYear: 1990 }), newRider('Again')];
+  await registerWithRun(ada);
+  await openAndSignIn(page, ada);
+  await expect((await openLatestDay(page)).getByTestId('sync-state')).toHaveText('Synced');
+  await (await apiOf(ada)).deleteAccount();
+  await page.reload();
+  await expect(page.getByText('If you have deleted this account')).toBeVisible();
+  await button(page, 'Create account').click();
+  await expect(field(page, 'Birth year')).toHaveValue('1990');
+  await submitSignIn(page, again);
+  await button(page, 'I have saved it').click();
+  await button(page, 'Add to my account').click();
+  const api = await apiOf(again);
+  await expect.poll(async () => (await api.getRunChanges(0)).runs.length).toBe(1);
+  expect((await api.getAccount()).profile.birthYear).toBe(1990);
+});
+
+test('turning visibility off takes the rider off the boards, and turning it on offline waits for a signal', async ({
   page,
   context,
   newRider,
@@ -174,9 +196,11 @@ test('turning visibility off takes the rider off the boards, and it cannot be tu
 
   await button(page, 'Settings').click();
   await context.setOffline(true);
-  await page.getByRole('switch').click();
-  await expect(page.getByRole('alert')).toContainText('You are still hidden');
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  await page.getByRole('switch').check();
+  await expect(syncStatus(page)).toContainText('1 change waiting');
+  await context.setOffline(false);
+  await openTab(page, 'boards');
+  await expect(page.getByTestId('own-row')).toBeVisible();
 });
 
 test('Home asks for the resort once, with no token, and then knows it with no server', async ({ page }) => {

@@ -115,3 +115,14 @@ test('a row opens its rider’s best track, and the map shows whose the others a
   await page.getByTestId('listed-track').filter({ hasText: minor.profile.displayName }).click();
   await expect(selected).toContainText(minor.profile.displayName);
 });
+
+test('a rider who may be under 18 is told why they are on no day board', async ({ page, newRider }) => {
+  const minor = newRider('Minor', { birthYear: new Date().getFullYear() - 14 });
+  const { dayKey } = await registerWithRun(minor);
+  await openAndSignIn(page, minor);
+  await chooseFilter(page, 'Age group', 'under18');
+  await expect(page.getByTestId('own-row')).toBeVisible();
+  await chooseFilter(page, 'Period', dayKey);
+  await expect(page.getByTestId('own-absence')).toContainText('ranked by season only');
+  await expect(page.getByText('Choose a season to see this age group.')).toBeVisible();
+});

@@ -39,6 +39,7 @@ CREATE TABLE "riders" (
 	"country" text,
 	"units" text NOT NULL,
 	"public_on_boards" boolean NOT NULL,
+	"times_hidden" integer DEFAULT 0 NOT NULL,
 	"last_change" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "riders_email_unique" UNIQUE("email")

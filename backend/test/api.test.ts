@@ -10,3 +10,4 @@ afterAll(() => server.close());
 describe('access', async () => void (await import('./api/access')));
 describe('runs', async () => void (await import('./api/runs')));
 describe('boards', async () => void (await import('./api/boards')));
+describe('settings', async () => void (await import('./api/settings')));

@@ -12,6 +12,10 @@ test('reads the plain shape', () => {
   ]);
 });
 
+test('reads a file that an editor saved with a byte order mark', () => {
+  expect(readResortFile(`\ufeff${featureCollection([plain])}`).outlines).toHaveLength(1);
+});
+
 test("reads OpenSkiMap's shape, and skips areas that nobody can ski down in", () => {
   const area = (id: string, change: object = {}) =>
     squareResort(id, 46, 8, 1, {

@@ -22,12 +22,13 @@ export async function markSignedOut(db: Db): Promise<void> {
 }
 
 /** Returns the edits that were left unsent when the account was last signed in here. */
-export async function markSignedIn(db: Db, { id, email }: Account): Promise<ProfileEdits> {
+export async function markSignedIn(db: Db, { id, email, timesHidden }: Account): Promise<ProfileEdits> {
   await markSignedOut(db);
   const fields = { email, state: 'signedIn' } as const;
   await db
     .insert(accounts)
-    .values({ id, ...fields })
+    .values({ id, timesHidden, ...fields })
+    // A stored `timesHidden` stays, since it dates the edits that are still unsent.
     .onConflictDoUpdate({ target: accounts.id, set: fields });
   return getProfileEdits(db, id);
 }
@@ -39,21 +40,38 @@ export async function markExpired(db: Db, accountId: string): Promise<void> {
     .where(and(eq(accounts.id, accountId), eq(accounts.state, 'signedIn')));
 }
 
-export async function getProfileEdits(db: Db, accountId: string): Promise<ProfileEdits> {
+async function getProfileEdits(db: Db, accountId: string): Promise<ProfileEdits> {
   const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
   return account?.profileEdits ?? {};
 }
 
-export async function changeProfileEdits(
-  db: Db,
-  accountId: string,
-  change: (edits: ProfileEdits) => ProfileEdits,
-): Promise<void> {
-  const profileEdits = change(await getProfileEdits(db, accountId));
-  await db.update(accounts).set({ profileEdits }).where(eq(accounts.id, accountId));
+export function hasProfileEdits({ profileEdits }: StoredAccount): boolean {
+  return Object.keys(profileEdits).length > 0;
 }
 
-/** The runs that were recorded while nobody was signed in. */
+/** Returns the id of the account that the edits now wait for, if there is one. */
+export async function addProfileEdits(db: Db, edits: ProfileEdits): Promise<string | undefined> {
+  const account = await getCurrentAccount(db);
+  if (!account) return undefined;
+  const profileEdits = { ...account.profileEdits, ...edits };
+  await db.update(accounts).set({ profileEdits }).where(eq(accounts.id, account.id));
+  return account.id;
+}
+
+/** A field that was edited again while `sent` was on its way stays pending. */
+export async function settleProfileEdits(db: Db, { id, timesHidden }: Account, sent: ProfileEdits): Promise<void> {
+  const edits = Object.entries(await getProfileEdits(db, id));
+  const profileEdits = Object.fromEntries(
+    edits.filter(([field, value]) => value !== sent[field as keyof ProfileEdits]),
+  );
+  await db.update(accounts).set({ profileEdits, timesHidden }).where(eq(accounts.id, id));
+}
+
+export async function listSignedOutAccountIds(db: Db): Promise<string[]> {
+  return (await db.select().from(accounts).where(eq(accounts.state, 'signedOut'))).map(({ id }) => id);
+}
+
+/** The runs that were recorded while nobody was signed in, or whose account has been deleted. */
 export async function countUnownedRuns(db: Db): Promise<number> {
   const [{ runCount }] = await db.select({ runCount: count() }).from(runs).where(isNull(runs.accountId));
   return runCount;

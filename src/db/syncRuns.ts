@@ -1,10 +1,12 @@
-import type { ResortSummary, RunChanges, RunUpload, UploadResult } from '@ski/contract';
-import { and, asc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import type { RejectionReason, ResortSummary, RunChanges, RunUpload, UploadResult } from '@ski/contract';
+import { and, asc, between, eq, gt, inArray, lt, notBetween, or, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { rememberResort } from './resorts';
 import { insertRun } from './runs';
 import { accounts, runs, type Run } from './schema';
-import { getCurrentAccount, getSignedInAccount } from './syncAccounts';
+import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from './syncAccounts';
+
+const EARLY_RUN_RETRY_MS = 3_600_000;
 
 export type UnsentRun = Pick<Run, 'id' | 'syncState' | 'deleted'>;
 
@@ -31,7 +33,7 @@ export function listUnsentRuns(db: Db, accountId: string): Promise<UnsentRun[]> 
 export async function countUnsentChanges(db: Db): Promise<number> {
   const account = await getCurrentAccount(db);
   if (!account) return 0;
-  return (await listUnsentRuns(db, account.id)).length + Math.min(1, Object.keys(account.profileEdits).length);
+  return (await listUnsentRuns(db, account.id)).length + Number(hasProfileEdits(account));
 }
 
 /** From here on the server may hold these runs, so deleting one has to tell it. */
@@ -47,8 +49,31 @@ export async function getOwnRun(db: Db, accountId: string, runId: string): Promi
   return run ?? null;
 }
 
+async function listRejectedIds(db: Db, accountId: string, reason: RejectionReason, ...which: SQL[]): Promise<string[]> {
+  const rejected = await db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(and(eq(runs.accountId, accountId), eq(runs.rejectionReason, reason), ...which));
+  return rejected.map(({ id }) => id);
+}
+
+/** The runs that a fast clock dated in the future, and that the server may take by now. */
+export function listEarlyRunIds(db: Db, accountId: string, now: number): Promise<string[]> {
+  const hasWaited = notBetween(runs.updatedAt, now - EARLY_RUN_RETRY_MS, now);
+  return listRejectedIds(db, accountId, 'inFuture', lt(runs.endedAt, now), hasWaited);
+}
+
+export async function queueRunsAgain(db: Db, runIds: string[]): Promise<void> {
+  await db.update(runs).set({ syncState: 'queued', rejectionReason: null }).where(inArray(runs.id, runIds));
+}
+
+/** A run that was rejected for overlapping this one gets another try: it may be the copy that the rider chose to keep. */
 export async function purgeRun(db: Db, accountId: string, runId: string): Promise<void> {
-  await db.delete(runs).where(ownRun(accountId, runId));
+  const run = await getOwnRun(db, accountId, runId);
+  if (!run) return;
+  await db.delete(runs).where(eq(runs.id, runId));
+  const overlaps = [lt(runs.startedAt, run.endedAt), gt(runs.endedAt, run.startedAt)];
+  await queueRunsAgain(db, await listRejectedIds(db, accountId, 'overlapsRun', ...overlaps));
 }
 
 async function syncedFields(db: Db, resort: ResortSummary | null): Promise<Pick<Run, 'syncState' | 'resortId'>> {
@@ -61,8 +86,14 @@ export async function applyUploadResult(db: Db, accountId: string, runId: string
   const fields =
     result.status === 'accepted'
       ? await syncedFields(db, result.resort)
-      : { syncState: 'rejected' as const, rejectionReason: result.reason };
+      : { syncState: 'rejected' as const, rejectionReason: result.reason, updatedAt: Date.now() };
   await db.update(runs).set(fields).where(ownRun(accountId, runId));
+  if (result.status !== 'accepted' || !result.cursorStep) return;
+  const { from, to } = result.cursorStep;
+  await db
+    .update(accounts)
+    .set({ runCursor: to })
+    .where(and(eq(accounts.id, accountId), between(accounts.runCursor, from, to)));
 }
 
 /** A name typed while `sentName` was on its way stays pending. */

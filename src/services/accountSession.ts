@@ -2,6 +2,7 @@ import type { PasswordReset, RidersApi, SignedIn, SignIn, SignUp } from '@ski/co
 import type { Database } from '../db/database';
 import {
   getCurrentAccount,
+  listSignedOutAccountIds,
   markExpired,
   markSignedIn,
   markSignedOut,
@@ -32,13 +33,18 @@ export interface AccountSession {
   signIn(request: SignIn): Promise<void>;
   /** Resolves with the next recovery code. */
   resetPassword(request: PasswordReset): Promise<string>;
-  /** Works offline. The account's runs stay on the phone, and stay its own. */
+  /** Works offline. The account's runs stay on the phone, and stay its own. Its profile goes. */
   signOut(): Promise<void>;
   /** The account's runs stay on the phone, and become local. */
   deleteAccount(accountId: string): Promise<void>;
+  /** Makes local the runs of accounts that were deleted on other phones. `accountId` is who asks the server. */
+  releaseDeletedAccounts(accountId: string): Promise<void>;
   /** Calls the server with this account's token and no other. A 401 marks its session as expired. */
   callAs<T>(accountId: string, call: (api: RidersApi) => Promise<T>): Promise<T>;
 }
+
+/** What must not pass to the next rider of this phone. */
+const NOBODY: ProfileEdits = { displayName: '', birthYear: null, country: null, publicOnBoards: false };
 
 function tokenKey(accountId: string): string {
   return `token.${accountId}`;
@@ -52,6 +58,8 @@ export function createAccountSession({ database, tokens, apiFor, applyProfile }:
     await tokens.setItem(tokenKey(account.id), token);
     const unsentEdits = await database.write((db) => markSignedIn(db, account));
     applyProfile({ ...account.profile, ...unsentEdits });
+    // Now, so that those runs are in the offer to adopt that follows. If this fails, the next sync asks again.
+    await releaseDeletedAccounts(account.id).catch(() => undefined);
     return answer;
   }
 
@@ -60,6 +68,7 @@ export function createAccountSession({ database, tokens, apiFor, applyProfile }:
     if (!account) return;
     const token = await tokens.getItem(tokenKey(account.id));
     await database.write(markSignedOut);
+    applyProfile(NOBODY);
     await tokens.removeItem(tokenKey(account.id));
     // A token that cannot be revoked now is held by nobody, and expires by itself.
     apiFor(token)
@@ -80,12 +89,20 @@ export function createAccountSession({ database, tokens, apiFor, applyProfile }:
     }
   }
 
+  async function releaseDeletedAccounts(accountId: string): Promise<void> {
+    for (const otherId of await database.read(listSignedOutAccountIds)) {
+      const exists = await callAs(accountId, (api) => api.accountExists(otherId));
+      if (!exists) await database.write((db) => releaseAccount(db, otherId));
+    }
+  }
+
   return {
     signUp: async (request) => (await begin(await apiFor(null).signUp(request))).recoveryCode,
     signIn: async (request) => void (await begin(await apiFor(null).signIn(request))),
     resetPassword: async (request) => (await begin(await apiFor(null).resetPassword(request))).recoveryCode,
     signOut,
     callAs,
+    releaseDeletedAccounts,
     async deleteAccount(accountId) {
       await callAs(accountId, (api) => api.deleteAccount());
       await database.write((db) => releaseAccount(db, accountId));

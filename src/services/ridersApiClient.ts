@@ -2,7 +2,9 @@ import { errorBodySchema } from '@ski/contract';
 import type { ZodType } from 'zod';
 import { ApiError } from './ridersApiError';
 
-export const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 30_000;
+/** A long run gets longer, or it would never get through a weak signal. This is 80 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 10;
 const NO_CONTENT = 204;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
@@ -45,9 +47,10 @@ export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
   const readsInFlight = new Map<string, Promise<Answer>>();
 
   async function exchange(request: ApiRequest): Promise<Answer> {
-    const { method, token, body } = request;
+    const { method, token } = request;
+    const body: string | undefined = JSON.stringify(request.body);
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS + (body?.length ?? 0) / SLOWEST_BYTES_PER_MS);
     try {
       const response = await send(root + pathWithQuery(request), {
         method,
@@ -55,7 +58,7 @@ export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
           ...(token !== null && { authorization: `Bearer ${token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
-        body: JSON.stringify(body),
+        body,
         signal: timeout.signal,
       });
       const json: unknown = await response.json().catch((error: unknown) => {

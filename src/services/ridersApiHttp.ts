@@ -1,4 +1,5 @@
 import {
+  accountCheckSchema,
   accountSchema,
   bestTracksSchema,
   boardPageSchema,
@@ -36,6 +37,7 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
       getAccount: () => get('/profile', {}, accountSchema),
       putProfile: (body) => ask({ method: 'PUT', path: '/profile', body, token }, accountSchema),
       deleteAccount: () => tell({ method: 'DELETE', path: '/account', token }),
+      accountExists: async (accountId) => (await get(`/accounts/${accountId}`, {}, accountCheckSchema)).exists,
 
       uploadRun: (run) => post('/runs', run, uploadResultSchema),
       renameRun: (runId, name) => tell({ method: 'PATCH', path: `/runs/${runId}`, body: { name }, token }),

@@ -58,13 +58,17 @@ export function createMemoryRidersApi(): MemoryRidersApi {
   const script: Script = { resorts: [], board: { rows: [], own: null, nextCursor: null }, bestTracks: [] };
   const calls: Call[] = [];
   const riders = new Map<string, Rider>();
-  const emailsByToken = new Map<string | null, string>();
+  const idsByToken = new Map<string | null, string>();
   let serial = 0;
 
   function signedIn({ account, recoveryCode }: Rider): SignedInWithCode {
     const token = `token-${++serial}`;
-    emailsByToken.set(token, account.email);
+    idsByToken.set(token, account.id);
     return { token, account, recoveryCode };
+  }
+
+  function riderWithId(id: string | undefined): Rider | undefined {
+    return [...riders.values()].find(({ account }) => account.id === id);
   }
 
   function resortOf({ points: [start] }: RunUpload): ResortSummary | null {
@@ -72,12 +76,12 @@ export function createMemoryRidersApi(): MemoryRidersApi {
   }
 
   function answersFor(token: string | null): RidersApi {
-    const me = (): Rider => riders.get(emailsByToken.get(token) ?? '') ?? refuse('unauthorized');
+    const me = (): Rider => riderWithId(idsByToken.get(token)) ?? refuse('unauthorized');
     const store = (id: string, run: RunUpload | null): void => void me().runs.set(id, { change: ++serial, run });
     return {
       async signUp({ email, password, profile }) {
         if (riders.has(email)) refuse('emailTaken');
-        const account = { id: `account-${++serial}`, email, profile };
+        const account = { id: `account-${++serial}`, email, profile, timesHidden: 0 };
         const rider = { account, password, recoveryCode: `code-${serial}`, runs: new Map() };
         riders.set(email, rider);
         return signedIn(rider);
@@ -91,18 +95,30 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         if (rider?.recoveryCode !== recoveryCode) refuse('wrongCredentials');
         return signedIn(Object.assign(rider, { password, recoveryCode: `code-${++serial}` }));
       },
-      signOut: async () => void emailsByToken.delete(token),
+      signOut: async () => void idsByToken.delete(token),
       getAccount: async () => me().account,
-      putProfile: async (profile) => (me().account = { ...me().account, profile }),
+      async putProfile({ timesHidden: heardOf, ...fields }) {
+        const { account } = me();
+        const publicOnBoards =
+          fields.publicOnBoards && (heardOf === account.timesHidden || account.profile.publicOnBoards);
+        return (me().account = {
+          ...account,
+          profile: { ...account.profile, ...fields, publicOnBoards: publicOnBoards ?? account.profile.publicOnBoards },
+          timesHidden: account.timesHidden + Number(fields.publicOnBoards === false),
+        });
+      },
       deleteAccount: async () => void riders.delete(me().account.email),
+      accountExists: async (id) => riderWithId(id) !== undefined,
 
       async uploadRun(run) {
         const stored = me().runs.get(run.id);
         if (stored?.run === null) return { status: 'deleted' };
         const reason = script.reject?.(run);
         if (reason) return { status: 'rejected', reason, detail: reason };
-        if (!stored) store(run.id, run);
-        return { status: 'accepted', resort: resortOf(run) };
+        if (stored) return { status: 'accepted', resort: resortOf(run) };
+        const from = Math.max(0, ...[...me().runs.values()].map(({ change }) => change));
+        store(run.id, run);
+        return { status: 'accepted', resort: resortOf(run), cursorStep: { from, to: serial } };
       },
       renameRun: async (id, name) => store(id, { ...(me().runs.get(id)?.run ?? refuse('notFound')), name }),
       deleteRun: async (id) => store(id, null),
@@ -145,5 +161,5 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         },
     });
 
-  return { apiFor, script, calls, riders, revokeTokens: () => emailsByToken.clear() };
+  return { apiFor, script, calls, riders, revokeTokens: () => idsByToken.clear() };
 }

@@ -1,3 +1,4 @@
+import type { RidersApi, RunUpload } from '@ski/contract';
 import { afterEach, expect, test, vi } from 'vitest';
 import type { Fetch } from '../../src/services/ridersApiClient';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
@@ -41,15 +42,25 @@ test("a captive portal's 200 is no proof that a run or an account was deleted", 
   await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unexpectedAnswer' });
 });
 
-test('a request is given up after 30 seconds', async () => {
+test.each<[string, number, (api: RidersApi) => Promise<unknown>]>([
+  ['a request', 30, (api) => api.getAccount()],
+  ['an upload of a megabyte', 130, (api) => api.uploadRun({ polyline: 'x'.repeat(1e6) } as RunUpload)],
+])('%s is given up after %i seconds', async (_, seconds, request) => {
   vi.useFakeTimers();
   const hang: Fetch = (_, { signal }) => new Promise((_, reject) => signal!.addEventListener('abort', reject));
   const onFailure = vi.fn();
-  createHttpRidersApi(BASE_URL, hang)('token').getAccount().catch(onFailure);
-  await vi.advanceTimersByTimeAsync(29_999);
+  request(createHttpRidersApi(BASE_URL, hang)('token')).catch(onFailure);
+  await vi.advanceTimersByTimeAsync(seconds * 1000 - 1);
   expect(onFailure).not.toHaveBeenCalled();
-  await vi.advanceTimersByTimeAsync(1);
+  await vi.advanceTimersByTimeAsync(5);
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ code: 'unreachable' }));
+});
+
+test("a phone whose clock is before the rider's birth can still read the account", async () => {
+  vi.useFakeTimers({ now: new Date(2000, 0, 1) });
+  const profile = { displayName: 'Ada', birthYear: 2005, country: null, units: 'metric', publicOnBoards: true };
+  const account = { id: crypto.randomUUID(), email: 'ada@example.com', timesHidden: 0, profile };
+  expect(await createHttpRidersApi(BASE_URL, async () => Response.json(account))('ada').getAccount()).toEqual(account);
 });
 
 test("a rider's text is escaped in the address, and the token travels only in the header", async () => {

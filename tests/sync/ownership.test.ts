@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { listResorts, rememberResort } from '../../src/db/resorts';
 import { adoptUnownedRuns, clearUnownedRides } from '../../src/db/syncAccounts';
 import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
-import { callNames, createPhone, holdAnswer, runsOnServer, signedInPhone, type Phone } from './phone';
+import { callNames, createPhone, holdAnswer, runsOnServer, secondPhone, signedInPhone, type Phone } from './phone';
 import { resortAround } from './resorts';
 
 const BEA = 'bea@example.com';
@@ -117,6 +117,42 @@ test("a deleted account's runs become local, even one in flight, and a new accou
   await phone.signUp(BEA);
   await adopt(phone);
   expect(runsOnServer(server, BEA)).toHaveLength(2);
+});
+
+test.each(['ada@example.com', BEA])(
+  'the runs of an account that was deleted on another phone can go to a new account for %s',
+  async (email) => {
+    const { server, phone } = await signedInPhone();
+    await phone.record();
+    await phone.settle();
+    await deleteAccount(await secondPhone(server));
+    await phone.record();
+    await phone.settle();
+    expect(await phone.account()).toMatchObject({ state: 'expired' });
+
+    phone.isOnline = false;
+    await phone.signUp(email);
+    expect([await phone.states(), runsOnServer(server, email)]).toEqual([['local', 'local'], []]);
+    phone.isOnline = true;
+    await adopt(phone);
+    expect(runsOnServer(server, email)).toHaveLength(2);
+  },
+);
+
+test("a signed-out account's runs are let go only once the server says that it has been deleted", async () => {
+  const { server, phone } = await signedInPhone();
+  await phone.record();
+  const owners = async () => (await phone.runs()).map((run) => run.accountId);
+  const adas = await owners();
+  await phone.signUp(BEA);
+  await deleteAccount(await secondPhone(server));
+  server.script.fail = ({ name }) => (name === 'accountExists' ? 'notFound' : undefined);
+  await phone.cloud.syncNow();
+  expect(await owners()).toEqual(adas);
+
+  server.script.fail = undefined;
+  await phone.cloud.syncNow();
+  expect(await owners()).toEqual([null]);
 });
 
 test('a deletion of the account that fails changes nothing', async () => {

@@ -81,7 +81,7 @@ export async function createPhone(apiFor: RidersApiFor) {
       Object.assign(phone, launch());
     },
     async signUp(email = 'ada@example.com') {
-      await phone.cloud.signUp({ email, password: PASSWORD, profile: state.profile });
+      await phone.cloud.signUp({ email, password: PASSWORD, profile: PROFILE });
       await phone.cloud.syncNow();
     },
     async signIn(email = 'ada@example.com') {

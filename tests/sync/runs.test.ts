@@ -31,6 +31,37 @@ test('a rejected run stays, with its reason, and is not sent again', async () =>
   expect(callNames(server)).toEqual(['uploadRun', 'getAccount', 'getRunChanges']);
 });
 
+test('of two recordings of one descent, the rejected one is sent again if the rider deletes the other', async () => {
+  const { server, phone } = await signedInPhone();
+  server.script.reject = () => (runsOnServer(server).length > 0 ? 'overlapsRun' : undefined);
+  const first = await phone.record();
+  await phone.settle();
+  const [{ startedAt, endedAt }] = await phone.runs();
+  const second = await phone.record({ startedAt: startedAt + 1000, endedAt });
+  await phone.settle();
+  expect(await phone.states()).toEqual(['synced', 'rejected']);
+  await phone.remove(first);
+  await phone.settle();
+  expect([await phone.states(), runsOnServer(server)]).toMatchObject([['synced'], [{ id: second }]]);
+});
+
+test("a phone does not fetch its own uploads back, and still gets another phone's from between them", async () => {
+  const { server, phone } = await signedInPhone();
+  const other = await secondPhone(server);
+  const api = server.apiFor([...phone.keychain.values()][0]);
+  await phone.record();
+  await phone.record();
+  await phone.settle();
+  expect((await api.getRunChanges((await phone.account())!.runCursor)).runs).toEqual([]);
+
+  for (const recorder of [other, phone]) {
+    await recorder.record();
+    await recorder.settle();
+  }
+  await phone.cloud.syncNow();
+  expect(await phone.runs()).toHaveLength(4);
+});
+
 test('a deleted run is purged only once the server knows', async () => {
   const { server, phone } = await signedInPhone();
   const id = await phone.record();

@@ -4,6 +4,16 @@ import { OperatorError } from './errors';
 
 const limitSchema = z.coerce.number().int().positive();
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const originSchema = z
+  .string()
+  .refine(
+    (text) => URL.canParse(text) && new URL(text).origin === text,
+    'Expected an origin such as https://ski.example',
+  );
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected an address, a CIDR range, loopback, linklocal or uniquelocal',
+);
 
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -11,8 +21,8 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   DATABASE_POOL_SIZE: limitSchema.default(10),
   DATA_DIR: z.string().transform(fromCallersFolder).default(DEFAULT_DATA_DIR),
-  CORS_ORIGINS: listSchema.default([]),
-  TRUSTED_PROXIES: listSchema.optional(),
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)).default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   TOKEN_DAYS: limitSchema.max(3650).default(365),
   MAX_UPLOAD_BYTES: limitSchema.default(4 * 2 ** 20),

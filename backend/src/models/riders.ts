@@ -13,6 +13,7 @@ export const riders = pgTable('riders', {
   country: text(),
   units: text().$type<Units>().notNull(),
   publicOnBoards: boolean().notNull(),
+  timesHidden: integer().notNull().default(0),
   /** The number given to the newest change of this rider's runs. */
   lastChange: integer().notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),

@@ -1,4 +1,4 @@
-import type { Account, ProfileFields } from '@ski/contract';
+import type { Account, ProfileChange } from '@ski/contract';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { notSignedIn } from '../core/errors';
@@ -13,17 +13,29 @@ const BOARD_FIELDS = ['publicOnBoards', 'country', 'birthYear'] as const;
 export async function getAccount(db: Database, riderId: string): Promise<Account> {
   const [rider] = await db.select().from(riders).where(eq(riders.id, riderId));
   if (!rider?.email) throw notSignedIn();
-  const { id, email, displayName, birthYear, country, units, publicOnBoards } = rider;
-  return { id, email, profile: { displayName, birthYear, country, units, publicOnBoards } };
+  const { id, email, timesHidden, displayName, birthYear, country, units, publicOnBoards } = rider;
+  return { id, email, timesHidden, profile: { displayName, birthYear, country, units, publicOnBoards } };
 }
 
-export function putProfile(db: Database, riderId: string, profile: ProfileFields): Promise<Account> {
+export async function accountExists(db: Database, riderId: string): Promise<boolean> {
+  return (await db.$count(riders, eq(riders.id, riderId))) > 0;
+}
+
+export function putProfile(db: Database, riderId: string, change: ProfileChange): Promise<Account> {
   return db.transaction(async (tx) => {
     await beginChange(tx, riderId);
     const before = await getAccount(tx, riderId);
-    await tx.update(riders).set(profile).where(eq(riders.id, riderId));
+    const { timesHidden: heardOf = before.timesHidden, ...fields } = change;
+    // A request can wait on a phone for days, and must not undo a hiding that came after it.
+    if (fields.publicOnBoards && heardOf !== before.timesHidden) delete fields.publicOnBoards;
+    const profile = { ...before.profile, ...fields };
+    const timesHidden = before.timesHidden + Number(fields.publicOnBoards === false);
+    await tx
+      .update(riders)
+      .set({ ...profile, timesHidden })
+      .where(eq(riders.id, riderId));
     if (BOARD_FIELDS.some((field) => profile[field] !== before.profile[field])) await rebuildEntries(tx, riderId);
-    return { ...before, profile };
+    return { ...before, profile, timesHidden };
   });
 }
 

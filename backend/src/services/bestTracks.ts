@@ -1,13 +1,12 @@
 import type { BestTrack, BestTracksQuery } from '@ski/contract';
-import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { boardEntries } from '../models/boardEntries';
 import { riders } from '../models/riders';
 import { runs } from '../models/runs';
-import { BEST_FIRST, onBoard } from './boards';
+import { BEST_FIRST, mayBeMinor, onBoard } from './boards';
 
 const MAX_BEST_TRACKS = 200;
-const ADULT_AGE = 18;
 
 /** The tracks behind a resort's G-Rank board, best first: the top ones, or that of one rider. */
 export function readBestTracks(
@@ -16,14 +15,12 @@ export function readBestTracks(
   query: BestTracksQuery,
   profileId?: string,
 ): Promise<BestTrack[]> {
-  // Someone who turns 18 this year may not have done so yet.
-  const mayBeMinor = sql`coalesce(${boardEntries.birthYear} >= ${new Date().getFullYear() - ADULT_AGE}, false)`;
   return db
     .select({
       profileId: riders.id,
       displayName: riders.displayName,
       gRank: boardEntries.value,
-      dayKey: sql<string | null>`case when not ${mayBeMinor} then ${runs.dayKey} end`,
+      dayKey: sql<string | null>`case when not ${mayBeMinor()} then ${runs.dayKey} end`,
       polyline: sql<string>`${runs.bestTrack}`,
     })
     .from(boardEntries)
@@ -34,8 +31,6 @@ export function readBestTracks(
         onBoard({ ...query, metric: 'grank', resortId }),
         isNotNull(runs.bestTrack),
         profileId ? eq(boardEntries.riderId, profileId) : undefined,
-        // A track among one day's tracks would give its date away.
-        query.period === 'day' ? not(mayBeMinor) : undefined,
       ),
     )
     .orderBy(...BEST_FIRST)

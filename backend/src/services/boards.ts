@@ -1,5 +1,5 @@
-import { AGE_RANGES, type BoardPage, type BoardQuery, type BoardRow } from '@ski/contract';
-import { and, between, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
+import { AGE_RANGES, firstMinorBirthYear, type BoardPage, type BoardQuery, type BoardRow } from '@ski/contract';
+import { and, between, desc, eq, gt, gte, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
 import { ApiError } from '../core/errors';
@@ -13,6 +13,10 @@ export const BEST_FIRST: SQL[] = [desc(boardEntries.value), desc(boardEntries.ri
 
 type UnrankedRow = Omit<BoardRow, 'rank'>;
 
+export function mayBeMinor(): SQL {
+  return sql`coalesce(${boardEntries.birthYear} >= ${firstMinorBirthYear(Date.now())}, false)`;
+}
+
 /** The condition that picks the entries of one board. */
 export function onBoard(query: BoardQuery): SQL | undefined {
   const ages = query.ageGroup && AGE_RANGES[query.ageGroup];
@@ -21,6 +25,8 @@ export function onBoard(query: BoardQuery): SQL | undefined {
     eq(boardEntries.boardId, boardId(query.resortId ?? EVERYWHERE, query.periodKey, query.metric)),
     query.country ? eq(boardEntries.country, query.country) : undefined,
     ages && between(boardEntries.birthYear, year - ages[1], year - ages[0]),
+    // A row or a track among one day's would tell strangers where a child was on that day.
+    query.period === 'day' ? not(mayBeMinor()) : undefined,
   );
 }
 

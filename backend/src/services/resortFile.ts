@@ -46,7 +46,8 @@ function refuse(problem: string): never {
 
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    // Trimming removes a byte order mark.
+    return JSON.parse(text.trimStart());
   } catch {
     return refuse('The file is not JSON.');
   }

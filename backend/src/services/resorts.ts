@@ -6,6 +6,8 @@ import { ApiError } from '../core/errors';
 import { resorts } from '../models/resorts';
 
 const MAX_SEARCH_RESULTS = 20;
+/** Maps and keyboards disagree on these: Val d’Isère or d'Isere, St. or St, Saint-Gervais or Saint Gervais. */
+const BETWEEN_WORDS = /[\s\p{Pd}'‘’`.,/]+/u;
 
 export const RESORT_SUMMARY = {
   id: resorts.id,
@@ -41,7 +43,7 @@ export async function getResort(db: Database, resortId: string): Promise<ResortS
 
 /** Resorts whose names hold every word, those that begin with the first one ahead, and then the largest. */
 export function searchResorts(db: Database, text: string): Promise<ResortSummary[]> {
-  const words = foldForSearch(text).split(/\s+/);
+  const words = foldForSearch(text).split(BETWEEN_WORDS);
   return db
     .select(RESORT_SUMMARY)
     .from(resorts)

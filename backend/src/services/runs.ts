@@ -14,7 +14,7 @@ export function isRun(riderId: string, runId: string): SQL | undefined {
   return and(eq(runs.riderId, riderId), eq(runs.id, runId));
 }
 
-type History = { isDeleted: boolean; isStored: boolean; overlaps: boolean };
+type History = { isDeleted: boolean; isStored: boolean; overlaps: boolean; lastChange: number };
 
 async function compareWithHistory(tx: Database, riderId: string, run: RunUpload): Promise<History> {
   const { rows } = await tx.execute<History>(sql`
@@ -23,7 +23,12 @@ async function compareWithHistory(tx: Database, riderId: string, run: RunUpload)
       exists (select from runs where rider_id = ${riderId} and id = ${run.id}) as "isStored",
       exists (
         select from runs where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
-      ) as overlaps`);
+      ) as overlaps,
+      greatest(
+        0,
+        (select max(change) from runs where rider_id = ${riderId}),
+        (select max(change) from deleted_runs where rider_id = ${riderId})
+      ) as "lastChange"`);
   return rows[0];
 }
 
@@ -41,7 +46,7 @@ export function uploadRun(db: Database, riderId: string, run: RunUpload): Promis
   const rejection = checkRun(run, Date.now());
   return db.transaction(async (tx): Promise<UploadResult> => {
     const change = await beginChange(tx, riderId);
-    const { isDeleted, isStored, overlaps } = await compareWithHistory(tx, riderId, run);
+    const { isDeleted, isStored, overlaps, lastChange } = await compareWithHistory(tx, riderId, run);
     if (isDeleted) return { status: 'deleted' };
     if (isStored) return { status: 'accepted', resort: await storedResort(tx, riderId, run.id) };
     if (rejection) return { status: 'rejected', ...rejection };
@@ -71,7 +76,7 @@ export function uploadRun(db: Database, riderId: string, run: RunUpload): Promis
       uploadBytes: Buffer.byteLength(uploadJson),
     });
     await enterRuns(tx, isRun(riderId, run.id));
-    return { status: 'accepted', resort };
+    return { status: 'accepted', resort, cursorStep: { from: lastChange, to: change } };
   });
 }
 

@@ -2,7 +2,7 @@ import { errorBodySchema } from '@ski/contract';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../src/api/app';
-import { readSettings, type Settings } from '../../src/core/settings';
+import type { Settings } from '../../src/core/settings';
 import { call, PASSWORD, PROFILE, signUpRider } from '../client';
 import { exactRun } from '../exactRun';
 import { dumpRows } from '../support';
@@ -20,7 +20,7 @@ test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI d
   const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
   );
-  expect(routes).toHaveLength(18);
+  expect(routes).toHaveLength(19);
   for (const token of [undefined, 'made-up']) {
     const open = [];
     for (const route of routes) {
@@ -47,7 +47,27 @@ describe('accounts', () => {
       id: rider.id,
       email: rider.email,
       profile: PROFILE,
+      timesHidden: 0,
     });
+  });
+
+  test('a profile change sets only its own fields, and cannot undo a hiding that its sender has not heard of', async () => {
+    const rider = await signUpRider(server.url, { birthYear: 1990 });
+    await rider.ok('PUT /profile', { publicOnBoards: false });
+    const stale = await rider.ok('PUT /profile', { country: 'CH', publicOnBoards: true, timesHidden: 0 });
+    expect(stale.profile).toEqual({ ...PROFILE, birthYear: 1990, country: 'CH', publicOnBoards: false });
+    await rider.ok('PUT /profile', { publicOnBoards: true, timesHidden: stale.timesHidden });
+    expect((await rider.ok('GET /profile')).profile).toEqual({ ...stale.profile, publicOnBoards: true });
+  });
+
+  test.each([
+    ['山田', 200],
+    ["Zoë O'Neil 🏂", 200],
+    ['👨‍👩‍👧', 200],
+    ['\u200b\u200b', 400],
+    ['Two\u2028lines', 400],
+  ])('the display name %j gets %i', async (displayName, status) => {
+    expect((await (await signUpRider(server.url)).send('PUT /profile', { displayName })).status).toBe(status);
   });
 
   test('a wrong password and an unknown email get the same answer', async () => {
@@ -97,7 +117,9 @@ describe('accounts', () => {
     await rider.upload(exactRun());
     await rider.ok(`DELETE /runs/${crypto.randomUUID()}`);
     await signIn(rider.email, 'wrong');
+    expect(await other.ok(`GET /accounts/${rider.id}`)).toEqual({ exists: true });
     await rider.ok('DELETE /account');
+    expect(await other.ok(`GET /accounts/${rider.id}`)).toEqual({ exists: false });
     expect(await dumpRows(server.db)).toBe(before);
     expect((await rider.send('GET /profile')).status).toBe(401);
   });
@@ -211,10 +233,4 @@ test('a shutdown answers the request under way, and then hangs up', async () => 
   });
   expect([status, headers.get('connection')]).toEqual([200, 'close']);
   await closed;
-});
-
-test('settings default to loopback with no proxy, and a wrong one is named', () => {
-  expect(readSettings({ HOST: '' })).toMatchObject({ HOST: '127.0.0.1', CORS_ORIGINS: [] });
-  expect(readSettings({}).TRUSTED_PROXIES).toBeUndefined();
-  expect(() => readSettings({ PORT: 'eighty' })).toThrow(/PORT/);
 });

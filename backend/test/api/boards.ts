@@ -119,7 +119,7 @@ describe('boards', () => {
     expect(await groups()).toEqual(['30-44']);
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(YEAR + 1, 0, 1) });
     expect(await groups()).toEqual(['45-59']);
-    await rider.ok('PUT /profile', { ...rider.profile, birthYear: null, displayName: 'Ageless' });
+    await rider.ok('PUT /profile', { birthYear: null, displayName: 'Ageless' });
     expect(await groups()).toEqual([]);
     expect(table(await rider.board(G_RANK))).toEqual([[1, 'Ageless', 60]]);
   });
@@ -165,9 +165,12 @@ describe('what others see', () => {
     ];
     const hidden = [1, 1, 1, undefined, undefined];
     expect(await seen()).toEqual(hidden);
-    await shy.ok('PUT /profile', { ...shy.profile, publicOnBoards: true });
+    await shy.ok('PUT /profile', { publicOnBoards: true });
     expect(await seen()).toEqual([2, 2, 2, 100, 1]);
-    await Promise.all([shy.upload(exactRun({ start: HILL, hour: 15 })), shy.ok('PUT /profile', shy.profile)]);
+    await Promise.all([
+      shy.upload(exactRun({ start: HILL, hour: 15 })),
+      shy.ok('PUT /profile', { publicOnBoards: false }),
+    ]);
     expect(await seen()).toEqual(hidden);
   });
 
@@ -201,5 +204,17 @@ describe('what others see', () => {
     expect((await tracksSeenBy(adult)).map(({ dayKey }) => dayKey)).toEqual([null, '2025-01-15']);
     expect((await tracksSeenBy(adult, DAY)).map(({ profileId }) => profileId)).toEqual([adult.id]);
     expect(await trackOf(young, adult, DAY)).toBeNull();
+  });
+
+  test('a rider who may be under 18 is ranked by season, and has no row or rank on any day', async () => {
+    const child = await riderWith({ displayName: 'Child', birthYear: YEAR - 12 }, { start: HILL, peaksG: G_100 });
+    await riderWith({ displayName: 'Turning 18', birthYear: YEAR - 18 }, { start: HILL, peaksG: G_80 });
+    await riderWith({ displayName: 'Adult', birthYear: YEAR - 19 }, { start: HILL });
+    expect(table(await child.board({ ...G_RANK, ageGroup: 'under18' }))).toEqual([[1, 'Child', 100]]);
+    for (const filter of [{}, { resortId: 'hill' }, { ageGroup: '18-29' }]) {
+      const page = await child.board({ ...G_RANK, ...DAY, ...filter });
+      expect([table(page), page.own]).toEqual([[[1, 'Adult', 60]], null]);
+    }
+    expect((await child.board({ ...G_RANK, ...DAY, ageGroup: 'under18' })).rows).toEqual([]);
   });
 });

@@ -20,8 +20,23 @@ export const passwordResetSchema = z.object({
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
-export const accountSchema = z.object({ id: z.uuid(), email: z.string(), profile: profileFieldsSchema });
+export const accountSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  // An answer is not judged by the phone's clock, which may be years behind.
+  profile: profileFieldsSchema.extend({ birthYear: z.int().nullable() }),
+  /** How many requests have turned visibility off. */
+  timesHidden: z.int(),
+});
 export type Account = z.infer<typeof accountSchema>;
+
+export const profileChangeSchema = profileFieldsSchema.partial().extend({
+  /** As the sender last heard it. If the rider has hidden since, the change does not turn visibility on. */
+  timesHidden: z.int().optional(),
+});
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const accountCheckSchema = z.object({ exists: z.boolean() });
 
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;

@@ -9,3 +9,8 @@ export const AGE_RANGES: Record<AgeGroup, readonly [youngest: number, oldest: nu
   '45-59': [45, 59],
   '60+': [60, 200],
 };
+
+/** Riders born in this year or later may be under 18, since someone who turns 18 this year may not have done so yet. */
+export function firstMinorBirthYear(now: number): number {
+  return new Date(now).getFullYear() - AGE_RANGES['18-29'][0];
+}

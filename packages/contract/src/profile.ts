@@ -17,10 +17,10 @@ export function lineOfText(minLength: number, maxLength: number, lengthCode: str
     .trim()
     .normalize()
     .refine((text) => [...text].length >= minLength && [...text].length <= maxLength, lengthCode)
-    .refine((text) => !/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u.test(text), 'controlCharacters');
+    .refine((text) => !/[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u.test(text), 'controlCharacters');
 }
 
-export const displayNameSchema = lineOfText(2, 24, 'displayNameLength');
+export const displayNameSchema = lineOfText(2, 24, 'displayNameLength').regex(/[^\p{Cf}\s]/u, 'displayNameLength');
 export const birthYearSchema = z
   .int('birthYearRange')
   .refine((year) => year >= MIN_BIRTH_YEAR && year <= new Date().getFullYear(), 'birthYearRange');

@@ -1,6 +1,5 @@
-import type { Account, PasswordReset, SignedIn, SignedInWithCode, SignIn, SignUp } from './account';
+import type { Account, PasswordReset, ProfileChange, SignedIn, SignedInWithCode, SignIn, SignUp } from './account';
 import type { BestTrack, BestTracks, BestTracksQuery, BoardPage, BoardQuery } from './boards';
-import type { ProfileFields } from './profile';
 import type { LatLon, Resort, ResortSummary } from './resort';
 import type { RunChanges, RunUpload, UploadResult } from './run';
 
@@ -16,10 +15,12 @@ export interface RidersApi {
   signOut(): Promise<void>;
   /** GET /profile */
   getAccount(): Promise<Account>;
-  /** PUT /profile */
-  putProfile(profile: ProfileFields): Promise<Account>;
+  /** PUT /profile. Fields that it leaves out stay as they are. */
+  putProfile(change: ProfileChange): Promise<Account>;
   /** DELETE /account */
   deleteAccount(): Promise<void>;
+  /** GET /accounts/:id. Tells a phone whether the owner of runs that it holds has been deleted. */
+  accountExists(accountId: string): Promise<boolean>;
 
   /** POST /runs. Safe to repeat: a repeat changes nothing, not even the name. */
   uploadRun(run: RunUpload): Promise<UploadResult>;

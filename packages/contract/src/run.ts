@@ -78,7 +78,12 @@ export const REJECTION_REASONS = [
 export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 export const uploadResultSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('accepted'), resort: resortSummarySchema.nullable() }),
+  z.object({
+    status: z.literal('accepted'),
+    resort: resortSummarySchema.nullable(),
+    /** Only this run lies between these cursors, so a phone that has reached `from` need not fetch it. Not on a repeat. */
+    cursorStep: z.object({ from: z.int(), to: z.int() }).optional(),
+  }),
   z.object({ status: z.literal('rejected'), reason: z.enum(REJECTION_REASONS), detail: z.string() }),
   /** The rider has already deleted this run, and a deletion beats a late upload. */
   z.object({ status: z.literal('deleted') }),

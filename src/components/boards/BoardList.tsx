@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { BoardMetric, BoardRow } from '@ski/contract';
+import type { BoardQuery, BoardRow } from '@ski/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoardResult } from '../../hooks/useServerQuery';
@@ -11,18 +11,20 @@ import { ServerMessage, type Obstacle } from './ServerMessage';
 
 interface BoardListProps {
   board: BoardResult;
-  metric: BoardMetric;
+  query: BoardQuery;
   obstacle: Obstacle | null;
   header: ReactElement;
   onRowPress: (row: BoardRow) => void;
 }
 
-export function BoardList({ board, metric, obstacle, header, onRowPress }: BoardListProps): ReactElement {
+export function BoardList({ board, query, obstacle, header, onRowPress }: BoardListProps): ReactElement {
+  const { metric, period, ageGroup } = query;
   const { t } = useTranslation();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = board;
   const [isPulled, setIsPulled] = useState(false);
   const rows = useMemo(() => (data && !obstacle ? joinPages(data.pages) : []), [data, obstacle]);
   const ownId = data?.pages[0].own?.profileId;
+  const whyEmpty = period === 'day' && ageGroup === 'under18' ? 'noMinors' : 'empty';
 
   function footer(): ReactElement | null {
     if (obstacle || !hasNextPage) return null;
@@ -44,7 +46,11 @@ export function BoardList({ board, metric, obstacle, header, onRowPress }: Board
         obstacle ? (
           <ServerMessage obstacle={obstacle} />
         ) : (
-          <StateMessage icon="podium-outline" title={t('boards.empty.title')} body={t('boards.empty.body')} />
+          <StateMessage
+            icon="podium-outline"
+            title={t(`boards.${whyEmpty}.title`)}
+            body={t(`boards.${whyEmpty}.body`)}
+          />
         )
       }
       onEndReached={() => {

@@ -22,6 +22,9 @@ test('a rider who moved onto the next page between two requests is listed once',
 
 test.each<[string, Partial<ProfileFields>, Partial<BoardQuery>]>([
   ['hidden', { publicOnBoards: false }, { ageGroup: '60+' }],
+  ['mayBeMinor', { birthYear: 2007 }, { period: 'day' }],
+  ['noScore', { birthYear: 2006 }, { period: 'day' }],
+  ['noScore', { birthYear: 2010 }, { ageGroup: 'under18' }],
   ['noBirthYear', { birthYear: null }, { ageGroup: '30-44' }],
   ['otherAgeGroup', { birthYear: 1996 }, { ageGroup: '30-44' }],
   ['noScore', { birthYear: 1995 }, { ageGroup: '30-44', country: 'CH' }],

@@ -1,6 +1,7 @@
 import {
   AGE_RANGES,
   dayKeyAt,
+  firstMinorBirthYear,
   previousSeasonKey,
   seasonKeyOf,
   type BoardPage,
@@ -29,11 +30,14 @@ export function joinPages(pages: readonly BoardPage[]): BoardRow[] {
   return pages.flatMap((page) => page.rows).filter(({ profileId }) => !seen.has(profileId) && seen.add(profileId));
 }
 
-export type Absence = 'hidden' | 'noBirthYear' | 'otherAgeGroup' | 'noCountry' | 'otherCountry' | 'noScore' | 'noRun';
+export type Absence =
+  'hidden' | 'mayBeMinor' | 'noBirthYear' | 'otherAgeGroup' | 'noCountry' | 'otherCountry' | 'noScore' | 'noRun';
 
 /** Why a board has no row for the rider. */
-export function whyAbsent(profile: ProfileFields, { metric, ageGroup, country }: BoardQuery, now: number): Absence {
+export function whyAbsent(profile: ProfileFields, query: BoardQuery, now: number): Absence {
+  const { metric, period, ageGroup, country } = query;
   if (!profile.publicOnBoards) return 'hidden';
+  if (period === 'day' && (profile.birthYear ?? 0) >= firstMinorBirthYear(now)) return 'mayBeMinor';
   if (ageGroup) {
     if (profile.birthYear === null) return 'noBirthYear';
     const age = new Date(now).getFullYear() - profile.birthYear;

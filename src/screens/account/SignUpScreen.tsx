@@ -1,23 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { signUpSchema } from '@ski/contract';
+import { profileFieldsSchema, signUpSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
-import { FormField, SwitchField } from '../../components/common';
+import { FormField, PickerField, SwitchField } from '../../components/common';
+import { birthYearTextSchema } from '../../components/settings/birthYearText';
+import { COUNTRIES } from '../../i18n/countries';
 import { cloud } from '../../services/sync/appCloud';
 import { useSettings } from '../../stores/settings';
 
+const formSchema = signUpSchema.extend({ profile: profileFieldsSchema.extend({ birthYear: birthYearTextSchema }) });
+
+/** Shows all that others could learn of the new rider, since the settings that fill it may be somebody else's. */
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const { displayName, birthYear, country, units } = useSettings();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       email: '',
       password: '',
-      profile: { displayName, birthYear, country, units, publicOnBoards: false },
+      profile: { displayName, birthYear: String(birthYear ?? ''), country, units, publicOnBoards: false },
     },
   });
   return (
@@ -38,6 +43,26 @@ export function SignUpScreen(): ReactElement {
             label={t('account.signUp.displayName')}
             hint={t('account.signUp.displayNameHint')}
             autoComplete="nickname"
+          />
+          <FormField
+            control={control}
+            name="profile.birthYear"
+            label={t('settings.birthYear')}
+            hint={t('account.signUp.birthYearHint')}
+            inputMode="numeric"
+            autoComplete="birthdate-year"
+          />
+          <Controller
+            control={control}
+            name="profile.country"
+            render={({ field: { value, onChange } }) => (
+              <PickerField
+                label={t('settings.country')}
+                choices={[{ value: '', label: t('settings.noCountry') }, ...COUNTRIES]}
+                value={value ?? ''}
+                onChange={(code) => onChange(code || null)}
+              />
+            )}
           />
           <Controller
             control={control}

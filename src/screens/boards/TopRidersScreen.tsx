@@ -18,7 +18,7 @@ export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): React
   const [now, setNow] = useState(Date.now);
   const [choice, setChoice] = useState<BoardChoice>(() => ({ metric: 'grank', ...offeredPeriods(now)[0] }));
   const { resortName, ...query } = choice;
-  const { metric, period, periodKey, resortId } = query;
+  const { period, periodKey, resortId } = query;
   const board = useBoard(query);
   const obstacle = useObstacle({ isPending: board.isPending, hasFailed: board.isError && !board.isFetchNextPageError });
   useFocusEffect(
@@ -56,7 +56,7 @@ export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): React
       }
     >
       <BoardList
-        {...{ board, metric, obstacle }}
+        {...{ board, query, obstacle }}
         header={<BoardFilters choice={choice} now={now} onChange={(change) => setChoice({ ...choice, ...change })} />}
         onRowPress={openTrack}
       />

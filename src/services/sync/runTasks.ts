@@ -10,7 +10,7 @@ type RunTask = (accountId: string, runId: string) => Promise<void>;
 /** Each task is safe to repeat, and reads its run afresh: the rider may have changed it since it was queued. */
 export function createRunTasks(
   database: Database,
-  { callAs }: AccountSession,
+  { callAs, releaseDeletedAccounts }: AccountSession,
 ): Record<'upload' | 'rename' | 'delete' | 'pull', RunTask> {
   return {
     async upload(accountId, runId) {
@@ -35,6 +35,7 @@ export function createRunTasks(
     },
 
     async pull(accountId) {
+      await releaseDeletedAccounts(accountId);
       for (;;) {
         const account = await database.read((db) => getSignedInAccount(db, accountId));
         if (!account) return;

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database';
-import { getCurrentAccount, getSignedInAccount } from '../../db/syncAccounts';
-import { listUnsentRuns, queueLocalRuns } from '../../db/syncRuns';
+import type { StoredAccount } from '../../db/schema';
+import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from '../../db/syncAccounts';
+import { listEarlyRunIds, listUnsentRuns, queueLocalRuns, queueRunsAgain } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
 import { ApiError, isApiError } from '../ridersApiError';
 import type { ProfileSync } from './profileSync';
@@ -68,9 +69,8 @@ export function createSyncer(parts: SyncerParts): Syncer {
         putOff(task);
       } else {
         try {
-          // A rider who asked to be hidden gets no new entry on a board until the server knows.
-          if (task.kind === 'upload' && account.profileEdits.publicOnBoards === false)
-            await profile.exchange(accountId);
+          // A rider who asked to be hidden, or gave a child's birth year, gets no new entry until the server knows.
+          if (task.kind === 'upload' && hasProfileEdits(account)) await profile.exchange(accountId);
           await perform[task.kind](accountId, task.id);
           hasProgressed = true;
         } catch (error) {
@@ -83,14 +83,16 @@ export function createSyncer(parts: SyncerParts): Syncer {
     return left;
   }
 
-  async function plan(queue: Queue, hasProfileEdits: boolean): Promise<Task[]> {
+  async function plan(queue: Queue, account: StoredAccount): Promise<Task[]> {
     const isAfresh = startsAfresh;
     startsAfresh = false;
+    const earlyRunIds = isAfresh ? await database.read((db) => listEarlyRunIds(db, account.id, Date.now())) : [];
+    if (earlyRunIds.length > 0) await database.write((db) => queueRunsAgain(db, earlyRunIds));
     const unsentRuns = await database.read((db) => listUnsentRuns(db, queue.accountId));
     if (unsentRuns.some((run) => run.syncState === 'local')) {
       await database.write((db) => queueLocalRuns(db, queue.accountId));
     }
-    return planTasks(queue, { unsentRuns, hasProfileEdits }, isAfresh);
+    return planTasks(queue, { unsentRuns, hasProfileEdits: hasProfileEdits(account) }, isAfresh);
   }
 
   // The queue can be rebuilt, so sync goes on without it.
@@ -103,7 +105,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
     const queue = await loadQueue(storage, account.id);
     if (account.state !== 'signedIn' || !canSync()) return onStatus({ ...IDLE, syncedAt: queue.syncedAt });
 
-    queue.tasks = await plan(queue, Object.keys(account.profileEdits).length > 0);
+    queue.tasks = await plan(queue, account);
     if (queue.tasks.some((task) => waitMs(task, Date.now()) === 0)) {
       onStatus({ isSyncing: true, syncedAt: queue.syncedAt, retryAt: null });
       await keep(queue);

@@ -1,5 +1,6 @@
-import { accountSchema, profileFieldsSchema } from '@ski/contract';
-import { deleteAccount, getAccount, putProfile } from '../../services/accounts';
+import { accountCheckSchema, accountSchema, profileChangeSchema } from '@ski/contract';
+import { z } from 'zod';
+import { accountExists, deleteAccount, getAccount, putProfile } from '../../services/accounts';
 import type { Routes } from '../context';
 import { NO_CONTENT } from './noContent';
 
@@ -10,12 +11,25 @@ export const accountRoutes: Routes = async (app, { db }) => {
   });
 
   app.put('/profile', {
-    schema: { summary: 'Replace the own profile', body: profileFieldsSchema, response: { 200: accountSchema } },
+    schema: {
+      summary: 'Set some fields of the own profile',
+      body: profileChangeSchema,
+      response: { 200: accountSchema },
+    },
     handler: ({ riderId, body }) => putProfile(db, riderId, body),
   });
 
   app.delete('/account', {
     schema: { summary: 'Delete the own account and all that it holds', response: NO_CONTENT },
     handler: async ({ riderId }, reply) => reply.status(204).send(await deleteAccount(db, riderId)),
+  });
+
+  app.get('/accounts/:id', {
+    schema: {
+      summary: 'Check whether an account still exists',
+      params: z.object({ id: z.uuid() }),
+      response: { 200: accountCheckSchema },
+    },
+    handler: async ({ params }) => ({ exists: await accountExists(db, params.id) }),
   });
 };
