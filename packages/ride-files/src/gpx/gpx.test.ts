@@ -30,6 +30,15 @@ describe('reading GPX', () => {
     expect(readRideFile(gpx(trkpt('2025-01-15T09:00:00Z', more))).fixes[0].speedMs).toBe(7.5);
   });
 
+  it('takes a speed of 0 on every point as unknown, and on some as standing still', () => {
+    const speedsOf = (...speeds: number[]) =>
+      readRideFile(gpx(...speeds.map((speed) => trkpt('2025-01-15T09:00:00Z', `<speed>${speed}</speed>`)))).fixes.map(
+        (fix) => fix.speedMs,
+      );
+    expect(speedsOf(0, 0)).toEqual([null, null]);
+    expect(speedsOf(0, 3)).toEqual([0, 3]);
+  });
+
   it('joins tracks in time order', () => {
     const { fixes } = readRideFile(gpx(trkpt('2025-01-15T09:00:01Z'), trkpt('2025-01-15T09:00:00Z')));
     expect(fixes.map((fix) => fix.t)).toEqual([T, T + 1000]);

@@ -85,6 +85,10 @@ function readFixes(text: string): Fix[] {
   }
   const fixes = points.flatMap((point, index) => (textOf(point.time) ? toFix(point, index) : []));
   if (fixes.every((fix) => fix.altM === null)) throw new RideFileError('the GPX has no elevations, which runs need');
+  // Some apps write 0 for what they do not measure, and a rider who is always at rest makes no run.
+  for (const name of ['speedMs', 'courseDeg'] as const) {
+    if (fixes.every((fix) => !fix[name])) for (const fix of fixes) fix[name] = null;
+  }
   return fixes.sort((a, b) => a.t - b.t);
 }
 
