@@ -2,7 +2,7 @@ import * as engine from '@ski/engine';
 import type { SimulatedRide } from '@ski/engine/simulator';
 import { randomLcg } from 'd3-random';
 import { describe, expect, test, vi } from 'vitest';
-import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
+import { deliveriesOf, FakePhone, inBulk, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
 import { deleteRun } from '../db/runs';
 
@@ -77,7 +77,7 @@ describe('when the process is killed', () => {
 
   test.each(['in saving a finished run', 'in Stop'])('before any statement %s, the run is saved once', async (when) => {
     const lap = laps(when === 'in Stop' ? 1 : 2);
-    const deliveries = deliveriesOf(lap.samples, startT, descents[1].startT);
+    const deliveries = inBulk(deliveriesOf(lap.samples, startT, descents[1].startT));
     for (let statement = 0, wasKilled = true; wasKilled; statement++) {
       const phone = await startedPhone(lap);
       let count = -Infinity;
@@ -148,7 +148,7 @@ describe('when the disk is full', () => {
     const phone = await FakePhone.at(startT);
     phone.sqlite.exec('pragma max_page_count = 1');
     expect(await phone.recorder.start()).toBeNull();
-    await phone.deliver(deliveriesOf(ride.samples));
+    await phone.deliver(inBulk(deliveriesOf(ride.samples)));
     expect(await phone.recorder.stop()).toBeNull();
     expect(phone.recorder.status().session).toMatchObject({ state: 'paused', runCount: 3, warnings: ['saveFailed'] });
 
@@ -171,7 +171,7 @@ describe('when the disk is full', () => {
   test('for half an hour, only the last minutes of raw samples are held', async () => {
     const phone = await startedPhone(day);
     const free = fill(phone);
-    await phone.deliver(deliveriesOf(day.samples));
+    await phone.deliver(inBulk(deliveriesOf(day.samples)));
     free();
     await phone.recorder.refresh();
     const heldShare = phone.scalar('select sum(length(samples)) from sample_journal') / day.samples.motion.byteLength;

@@ -31,7 +31,10 @@ describe('a recording', () => {
   });
 
   test('gives the runs that analysing its samples in one piece gives', async () => {
-    const runs = await (await recorded(ride)).runs();
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveriesOf(ride.samples));
+    await phone.recorder.stop();
+    const runs = await phone.runs();
     expect(runs).toHaveLength(2);
     expect(runs.map(figuresOf)).toEqual(analyzeRide(ride.samples).runs.map(figuresOf));
   });

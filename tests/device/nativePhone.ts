@@ -118,7 +118,8 @@ export function launch(system: System, state = systemState(system), currentState
     /** Android ends the JavaScript of a start with no screen 2 s after this has fallen to 0. */
     unfinishedTaskCount: () => eventCount - native.ExpoTaskManager.notifyTaskFinishedAsync.mock.calls.length,
     runTask(data: unknown, error: unknown = null) {
-      const executionInfo = { eventId: `event ${eventCount++}`, taskName: state.task?.name };
+      if (!state.task) return;
+      const executionInfo = { eventId: `event ${eventCount++}`, taskName: state.task.name };
       native.ExpoTaskManager.emit('executeTask', { data, error, executionInfo });
     },
   };

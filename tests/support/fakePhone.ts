@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sliceSamples, type RideSamples } from '@ski/engine';
+import { joinSamples, sliceSamples, type RideSamples } from '@ski/engine';
+import { range } from 'd3-array';
 import type { Database as Sqlite } from 'sql.js';
 import type { SqlConnection } from '../../src/db/connection';
 import { createDatabase, type Database } from '../../src/db/database';
@@ -28,6 +29,14 @@ export function deliveriesOf(ride: RideSamples, fromT?: number, toT?: number): D
     }
   }
   return deliveries;
+}
+
+/** The same deliveries, ten at a time: for the stretches of a test in which the seconds do not matter. */
+export function inBulk(deliveries: readonly Delivery[]): Delivery[] {
+  return range(0, deliveries.length, 10).map((first) => {
+    const some = deliveries.slice(first, first + 10);
+    return { at: some[some.length - 1].at, samples: joinSamples(some.map(({ samples }) => samples)) };
+  });
 }
 
 /** Lets all work that is under way run to its end. None of it waits for a timer. */
@@ -69,9 +78,9 @@ export class FakePhone {
     readonly sqlite: Sqlite,
   ) {}
 
-  /** A new phone, with the app open. */
-  static async at(now: number): Promise<FakePhone> {
-    const phone = new FakePhone(now, await openSqlJs());
+  /** A phone with the app open, on a new database or the given one. */
+  static async at(now: number, databaseFile?: Uint8Array): Promise<FakePhone> {
+    const phone = new FakePhone(now, await openSqlJs(databaseFile));
     await phone.launch();
     return phone;
   }

@@ -1,6 +1,6 @@
 import type { RunFigures } from '@ski/engine';
 import { simulateRide, type RideOptions, type Segment, type SimulatedRide } from '@ski/engine/simulator';
-import { deliveriesOf, FakePhone } from './fakePhone';
+import { deliveriesOf, FakePhone, inBulk } from './fakePhone';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -31,7 +31,7 @@ export async function startedPhone({ truth }: SimulatedRide): Promise<FakePhone>
 /** A phone that has recorded a whole ride, undisturbed. */
 export async function recorded(ride: SimulatedRide): Promise<FakePhone> {
   const phone = await startedPhone(ride);
-  await phone.deliver(deliveriesOf(ride.samples));
+  await phone.deliver(inBulk(deliveriesOf(ride.samples)));
   await phone.recorder.stop();
   return phone;
 }
