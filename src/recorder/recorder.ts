@@ -1,5 +1,6 @@
 import { dayKeyAt } from '@ski/contract';
 import type { RideSamples } from '@ski/engine';
+import { NewerDatabaseError } from '../db/migrate';
 import { createSerialQueue } from '../db/serialQueue';
 import { SessionControl } from './sessionControl';
 import { sessionStatus } from './sessionStatus';
@@ -38,6 +39,8 @@ export function createRecorder(parts: RecorderParts): Recorder {
         isTakenUp = true;
         return await step();
       } catch (error) {
+        // No screen could stop what a newer release was recording.
+        if (error instanceof NewerDatabaseError) await control.sampling.stop();
         reportError(error);
         return onFailure;
       } finally {
