@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { openApp, openTab } from './support/app';
-import { recordRide, seedRuns } from './support/rides';
+import { descentOf, holdStop, recordRide, seedRuns, startRide } from './support/rides';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -110,4 +110,24 @@ test('a recording on a nursery slope says which rule its descent missed', async 
   });
   await expect(page.getByText('No descent counted as a run')).toBeVisible();
   await expect(page.getByTestId('missed-descents')).toContainText('A run drops at least 30 m.');
+});
+
+test('a day ridden on two continents has a map for each', async ({ page }) => {
+  const rockies = { lat: 39.6, lon: -106.3, altM: 3200 };
+  await openHistory(page, [descent('2025-01-15', 0.5), { ...descent('2025-01-15', 0.6), origin: rockies }]);
+  await page.getByTestId('day-row').click();
+  await expect(page.getByTestId('day-map')).toHaveCount(2);
+  for (const map of await page.getByTestId('day-map').all()) {
+    await expect(map.getByTestId('map-marker-end')).toBeVisible();
+  }
+});
+
+test('from History, Home’s tab says that a recording is going on', async ({ page }) => {
+  await openApp(page);
+  await startRide(page, descentOf(12), '1');
+  await openTab(page, 'history');
+  await expect(page.getByTestId('tab-home')).toHaveAccessibleName('Home, recording');
+  await openTab(page, 'home');
+  await holdStop(page);
+  await expect(page.getByTestId('tab-home')).toHaveAccessibleName('Home');
 });

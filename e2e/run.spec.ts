@@ -149,3 +149,12 @@ test('a run is deleted once that is confirmed', async ({ page }) => {
   await expect(page.getByTestId('run-g-rank')).toHaveCount(0);
   await expect(page.getByTestId('run-row')).toHaveCount(0);
 });
+
+test('on the smallest phone, the turn panel leaves the whole chart in view', async ({ page }) => {
+  await openRun(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByTestId('turn-chart').click();
+  await expect(page.getByTestId('turn-panel')).toBeVisible();
+  await expect(page.getByTestId('turn-chart')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('turn-overview')).toBeInViewport({ ratio: 1 });
+});

@@ -70,7 +70,9 @@ export function createFormats(units: Units, locale: string, t: TFunction): Forma
       return hours > 0 ? `${hours}:${pad(minutes)}:${pad(seconds % 60)}` : `${minutes}:${pad(seconds % 60)}`;
     },
     timeOfDay: (time) =>
-      (timeFormat ??= new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' })).format(time),
+      (timeFormat ??= new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }))
+        .format(time)
+        .replace(' ', '\u00a0'),
     day: (dayKey) => format(parseISO(dayKey), t('common.dayPattern')),
     shortDay: (dayKey) => format(parseISO(dayKey), t('common.shortDayPattern')),
   };

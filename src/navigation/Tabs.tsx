@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionStrip } from '../components/account/ConnectionStrip';
 import { Icon } from '../components/common';
 import { haptics } from '../device/haptics';
+import { useRecording } from '../stores/recording';
 import { FONT, usePalette } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabStack } from './TabStack';
@@ -18,11 +19,17 @@ const TABS = [
   { name: 'BoardsTab', firstScreen: 'TopRiders', label: 'boards', icon: 'trophy' },
   { name: 'SettingsTab', firstScreen: 'Settings', label: 'settings', icon: 'person-circle' },
 ] as const;
+/** While a session is open, Home's tab says so from every other screen. */
+const SESSION_ICONS = {
+  recording: { name: 'radio-button-on', tone: 'bad' },
+  paused: { name: 'pause-circle', tone: 'caution' },
+} as const;
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const sessionState = useRecording(({ session }) => (session?.state === 'finished' ? undefined : session?.state));
   return (
     <Tab.Navigator
       tabBar={(props) => (
@@ -37,27 +44,36 @@ export function Tabs(): ReactElement {
         freezeOnBlur: true,
         tabBarActiveTintColor: palette.ink,
         tabBarInactiveTintColor: palette.inkSoft,
+        // Four labels share the width, and would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: FONT.bold, fontSize: 11, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: palette.page },
       }}
     >
-      {TABS.map(({ name, firstScreen, label, icon }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          options={{
-            title: t(`common.tabs.${label}`),
-            tabBarAccessibilityLabel: t(`common.tabs.${label}`),
-            tabBarButtonTestID: `tab-${label}`,
-            tabBarIcon: ({ focused }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'ink' : 'inkSoft'} />
-            ),
-          }}
-        >
-          {() => <TabStack firstScreen={firstScreen} />}
-        </Tab.Screen>
-      ))}
+      {TABS.map(({ name, firstScreen, label, icon }) => {
+        const title = t(`common.tabs.${label}`);
+        const state = name === 'HomeTab' ? sessionState : undefined;
+        return (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarAccessibilityLabel: state ? t(`common.tabs.${state}`) : title,
+              tabBarButtonTestID: `tab-${label}`,
+              tabBarIcon: ({ focused }) =>
+                state ? (
+                  <Icon {...SESSION_ICONS[state]} />
+                ) : (
+                  <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'ink' : 'inkSoft'} />
+                ),
+            }}
+          >
+            {() => <TabStack firstScreen={firstScreen} />}
+          </Tab.Screen>
+        );
+      })}
     </Tab.Navigator>
   );
 }

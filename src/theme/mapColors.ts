@@ -1,5 +1,11 @@
 /** Drawn over map tiles, which may be snow or forest in either theme, so these never change. */
-export const MAP_INK = { route: '#FFD600', casing: '#111111', ring: '#FFFFFF', start: '#34D399' } as const;
+export const MAP_INK = {
+  route: '#FFD600',
+  ownRoute: '#4DB8FF',
+  casing: '#111111',
+  ring: '#FFFFFF',
+  start: '#34D399',
+} as const;
 
 /** What stands in for tiles. */
 export const MAP_GROUND = {

@@ -1,7 +1,7 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
-import type { TextStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { Inter_500Medium, Inter_700Bold, Inter_900Black };
 export const FONT = { medium: 'Inter_500Medium', bold: 'Inter_700Bold', black: 'Inter_900Black' } as const;
@@ -29,5 +29,10 @@ export const TYPE = {
   caption: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 18 },
   section: { fontFamily: FONT.bold, fontSize: 13, lineHeight: 18, letterSpacing: 0.8, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
+
+/** Whether the system's text is so large that things side by side should be stacked. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.25;
+}
 
 export type TypeVariant = keyof typeof TYPE;

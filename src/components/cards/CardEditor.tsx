@@ -27,18 +27,6 @@ export function CardEditor({ content, themeName, onChooseTheme, onChooseRun }: C
   const [width, setWidth] = useState(0);
   return (
     <>
-      {content.kind === 'run' && content.dayRuns.length > 1 && (
-        <PickerField
-          isChip
-          label={t('cards.kinds.run')}
-          choices={content.dayRuns.map((run) => ({
-            value: run.id,
-            label: t('cards.runChoice', { name: runName(run), gRank: formats.gRank(run.gRank) }),
-          }))}
-          value={content.leadRun.id}
-          onChange={onChooseRun}
-        />
-      )}
       <View
         style={styles.stage}
         testID="card-preview"
@@ -57,13 +45,25 @@ export function CardEditor({ content, themeName, onChooseTheme, onChooseRun }: C
         value={themeName}
         onChange={onChooseTheme}
       />
+      {content.kind === 'run' && content.dayRuns.length > 1 && (
+        <PickerField
+          isChip
+          label={t('cards.kinds.run')}
+          choices={content.dayRuns.map((run) => ({
+            value: run.id,
+            label: t('cards.runChoice', { name: runName(run), gRank: formats.gRank(run.gRank) }),
+          }))}
+          value={content.leadRun.id}
+          onChange={onChooseRun}
+        />
+      )}
     </>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   // The card takes the room that the controls leave, so that both are in view on most phones.
-  stage: { flexGrow: 1, minHeight: 280, alignItems: 'center', justifyContent: 'center' },
+  stage: { flexGrow: 1, minHeight: 230, alignItems: 'center', justifyContent: 'center' },
   preview: { position: 'absolute', borderRadius: RADIUS.card, overflow: 'hidden' },
   outline: {
     position: 'absolute',

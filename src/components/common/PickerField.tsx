@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
+import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, useHasLargeText } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { Choice, ChoiceProps } from './Segmented';
@@ -48,13 +48,26 @@ type PickerFaceProps = Pick<PickerFieldProps<string>, 'isChip' | 'isActive'> & {
 /** The look of a picker, also for a choice that is made some other way. */
 export function PickerFace({ text, isChip, isActive, isOpen }: PickerFaceProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const tone = isActive ? 'onBrand' : 'ink';
   return (
     <View
       aria-hidden
-      style={[styles.face, isChip ? styles.chip : styles.box, isActive && styles.active, isOpen && styles.open]}
+      style={[
+        styles.face,
+        isChip ? styles.chip : styles.box,
+        isChip && hasLargeText && styles.snug,
+        isActive && styles.active,
+        isOpen && styles.open,
+      ]}
     >
-      <Text variant={isChip ? 'label' : 'body'} tone={tone} numberOfLines={1} style={styles.value}>
+      <Text
+        variant={isChip ? 'label' : 'body'}
+        tone={tone}
+        numberOfLines={isChip ? 1 : 2}
+        isTight={isChip}
+        style={styles.value}
+      >
         {text}
       </Text>
       <Icon name="chevron-down" size={18} tone={tone} />
@@ -118,8 +131,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.inset,
   },
-  box: { minHeight: 52, borderRadius: RADIUS.md },
+  box: { minHeight: 52, paddingVertical: SPACE.sm, borderRadius: RADIUS.md },
   chip: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.pill },
+  snug: { gap: 0, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   active: { borderColor: palette.brand, backgroundColor: palette.brand },
   open: { borderColor: palette.ink },
   value: { flexShrink: 1 },

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from '../../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { useKeptInView, type PartLayout } from './useKeptInView';
+
+/** A browser captures a share card from a copy of the whole page, and this leaves the screens out of that copy. */
+const UNCAPTURED = Platform.select({ web: { dataSet: { html2canvasIgnore: true } } });
 
 interface ScreenProps {
   title: string;
@@ -18,6 +22,8 @@ interface ScreenProps {
   scrolls?: boolean;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** The layout of a child that a footer must not cover when it appears. */
+  keptInView?: PartLayout;
   children: ReactNode;
 }
 
@@ -29,22 +35,24 @@ export function Screen({
   actions,
   scrolls = true,
   footer,
+  keptInView,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const scrollProps = useKeptInView(keptInView);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={styles.page} {...UNCAPTURED}>
       <View style={[styles.header, isTabRoot && styles.rootHeader, { marginTop: top }]}>
         {!isTabRoot && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
         <View style={styles.fill}>
-          <Text variant={isTabRoot ? 'display' : 'heading'} role="heading" numberOfLines={2}>
+          <Text variant={isTabRoot ? 'display' : 'heading'} role="heading" numberOfLines={2} isTight>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="inkSoft" numberOfLines={2}>
+            <Text variant="caption" tone="inkSoft" numberOfLines={2} isTight>
               {subtitle}
             </Text>
           ) : null}
@@ -52,7 +60,7 @@ export function Screen({
         {actions}
       </View>
       {scrolls ? (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" {...scrollProps}>
           {children}
         </ScrollView>
       ) : (

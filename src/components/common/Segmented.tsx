@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,7 @@ export interface ChoiceProps<T extends string> {
 /** A choice among a few, all in view. `label` is spoken, not shown. */
 export function Segmented<T extends string>({ label, choices, value, onChange }: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.track} role="tablist" aria-label={label}>
       {choices.map((choice) => {
@@ -28,10 +29,10 @@ export function Segmented<T extends string>({ label, choices, value, onChange }:
             key={choice.value}
             role="tab"
             aria-selected={isChosen}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, hasLargeText ? styles.fitted : styles.equal, isChosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >
-            <Text variant="label" tone={isChosen ? 'page' : 'inkSoft'} centered>
+            <Text variant="label" tone={isChosen ? 'page' : 'inkSoft'} centered isTight>
               {choice.label}
             </Text>
           </Touchable>
@@ -43,6 +44,8 @@ export function Segmented<T extends string>({ label, choices, value, onChange }:
 
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.md, backgroundColor: palette.inset },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  segment: { justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md },
   chosen: { backgroundColor: palette.ink },
 }));

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, useHasLargeText } from '../../theme';
 import { Text } from './Text';
+
+/** A figure cannot wrap, and any larger would not fit half of the narrowest phone. */
+const MAX_FIGURE_SCALE = 1.35;
 
 export interface Stat {
   label: string;
@@ -17,8 +20,7 @@ interface StatGridProps {
 
 /** Heavy figures over small captions. Large system text gets two columns. */
 export function StatGrid({ stats, columns = 3 }: StatGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = `${100 / (fontScale > 1.25 ? Math.min(columns, 2) : columns)}%` as const;
+  const width = `${100 / (useHasLargeText() ? Math.min(columns, 2) : columns)}%` as const;
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, unit, testID }) => (
@@ -28,7 +30,7 @@ export function StatGrid({ stats, columns = 3 }: StatGridProps): ReactElement {
           accessible
           aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
         >
-          <Text variant="figure" testID={testID}>
+          <Text variant="figure" maxFontSizeMultiplier={MAX_FIGURE_SCALE} testID={testID}>
             {value}
             {unit ? <Text variant="caption" tone="inkSoft">{` ${unit}`}</Text> : null}
           </Text>

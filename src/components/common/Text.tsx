@@ -6,16 +6,18 @@ export interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
   tone?: keyof Palette;
   centered?: boolean;
+  /** For text with no room to wrap, which grows only a little with the system's text size. */
+  isTight?: boolean;
 }
 
 /** Type this large is legible already, and would leave the screen if it doubled. */
 const LARGE_TYPE = 28;
 
-export function Text({ variant = 'body', tone = 'ink', centered, style, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'body', tone = 'ink', centered, isTight, style, ...props }: TextProps): ReactElement {
   const color = usePalette()[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={(TYPE[variant].fontSize ?? 0) >= LARGE_TYPE ? 1.2 : 2}
+      maxFontSizeMultiplier={isTight || (TYPE[variant].fontSize ?? 0) >= LARGE_TYPE ? 1.2 : 2}
       style={[TYPE[variant], { color }, centered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -10,7 +10,7 @@ export function BestGRank({ gRank, testID }: { gRank: number | null; testID: str
   const formats = useFormats();
   return (
     <View accessible>
-      <Text variant="section" tone="inkSoft">
+      <Text variant="section" tone="inkSoft" isTight>
         {t('common.bestGRank')}
       </Text>
       <Text variant="hero" tone={gRank === null ? 'inkSoft' : 'ink'} testID={testID}>

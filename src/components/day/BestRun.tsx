@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { DayRun } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
 import { Icon, Text, Touchable } from '../common';
 import { BestGRank } from './BestGRank';
 
@@ -19,8 +19,9 @@ export function BestRun({ run, onOpenRun }: BestRunProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const runName = useRunName();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.stack : styles.row}>
       <BestGRank gRank={run?.gRank ?? null} testID="day-best-g-rank" />
       {run ? (
         <Touchable testID="best-run" style={styles.link} onPress={() => onOpenRun(run.id)}>
@@ -48,10 +49,12 @@ export function BestRun({ run, onOpenRun }: BestRunProps): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.lg },
+  stack: { gap: SPACE.sm },
   link: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACE.sm,
     paddingVertical: SPACE.sm,
     paddingLeft: SPACE.lg,
@@ -60,5 +63,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.brandTint,
   },
   words: { flexShrink: 1 },
-  reason: { flex: 1 },
+  reason: { flexShrink: 1 },
 }));

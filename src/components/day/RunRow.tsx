@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { DayRun } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
 import { runColor } from '../../theme/mapColors';
 import { SyncBadge } from '../account/SyncBadge';
 import { Text } from '../common';
@@ -26,6 +26,8 @@ export function RunRow({ run, isBest, onOpenRun }: RunRowProps): ReactElement {
   const runName = useRunName();
   const polylines = useMemo(() => [run.polyline], [run.polyline]);
   const color = runColor(run.numberInDay);
+  const badge = <MapBadge text={String(run.numberInDay)} color={color} />;
+  const hasLargeText = useHasLargeText();
   return (
     <ScoreRow
       testID="run-row"
@@ -36,12 +38,14 @@ export function RunRow({ run, isBest, onOpenRun }: RunRowProps): ReactElement {
       isBest={isBest}
       onPress={() => onOpenRun(run.id)}
       leading={
-        <View style={styles.thumbnail} aria-hidden>
-          <RouteThumbnail polylines={polylines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} color={color} />
-          <View style={styles.number}>
-            <MapBadge text={String(run.numberInDay)} color={color} />
+        hasLargeText ? (
+          <View aria-hidden>{badge}</View>
+        ) : (
+          <View style={styles.thumbnail} aria-hidden>
+            <RouteThumbnail polylines={polylines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} color={color} />
+            <View style={styles.number}>{badge}</View>
           </View>
-        </View>
+        )
       }
     >
       <Text variant="caption" tone="inkSoft">

@@ -32,7 +32,7 @@ export function ScoreRow(props: ScoreRowProps): ReactElement {
             <Text variant="label" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" tone="inkSoft" numberOfLines={2}>
+            <Text variant="caption" tone="inkSoft" numberOfLines={3}>
               {subtitle}
             </Text>
           </View>
@@ -40,7 +40,7 @@ export function ScoreRow(props: ScoreRowProps): ReactElement {
             <Text variant="figure" tone={isBest ? 'brandInk' : 'ink'} testID={`${testID}-g-rank`}>
               {formats.gRank(gRank)}
             </Text>
-            <Text variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'}>
+            <Text variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'} isTight>
               {gRankLabel}
             </Text>
           </View>

@@ -112,7 +112,7 @@ export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }
             x2={plot.x(selected.x)}
             y1={plot.y(selected.gRank) + 8}
             y2={plot.bottom}
-            stroke={palette.ink}
+            stroke={palette.muted}
           />
           <Circle
             testID="progress-ring"

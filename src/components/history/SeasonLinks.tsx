@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { View } from 'react-native';
+import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
 import { Icon, Text, Touchable } from '../common';
 
 interface SeasonLinksProps {
@@ -16,7 +16,7 @@ export function SeasonLinks({ seasonKey, dayKey }: SeasonLinksProps): ReactEleme
   const styles = useStyles();
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const links = [
     { icon: 'trending-up', label: t('history.progress.title'), open: () => navigate('Progress', { seasonKey }) },
     {
@@ -31,7 +31,7 @@ export function SeasonLinks({ seasonKey, dayKey }: SeasonLinksProps): ReactEleme
     },
   ] as const;
   return (
-    <View style={[styles.links, fontScale > 1.25 && styles.stacked]}>
+    <View style={[styles.links, hasLargeText && styles.stacked]}>
       {links.map(({ icon, label, open }) => (
         <Touchable key={icon} style={styles.link} onPress={open}>
           <Icon name={icon} size={20} tone="brandInk" />

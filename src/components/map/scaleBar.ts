@@ -13,7 +13,8 @@ export interface ScaleBar {
 /** A round length in the rider's units that is about a thumb wide on the map. */
 export function scaleBarFor(metresPerPoint: number, units: Units): ScaleBar {
   const idealM = metresPerPoint * IDEAL_POINTS;
-  const format = idealM >= UNIT_SIZES[units].distance / 2 ? 'distance' : 'vertical';
+  // From here on, the length rounds up to a whole kilometre or mile.
+  const format = idealM >= UNIT_SIZES[units].distance * Math.SQRT1_2 ? 'distance' : 'vertical';
   const unitM = UNIT_SIZES[units][format];
   return { lengthM: tickStep(0, idealM / unitM, 1) * unitM, format };
 }

@@ -70,7 +70,7 @@ export function HoldToStop({ onStop, onTap }: HoldToStopProps): ReactElement {
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.sweep, { transform: [{ scaleX }] }]} />
       <Icon name="stop" size={20} tone="page" />
-      <Text variant="heading" tone="page" centered selectable={false} style={styles.label}>
+      <Text variant="heading" tone="page" centered isTight selectable={false} style={styles.label}>
         {t('record.holdToStop')}
       </Text>
     </Pressable>

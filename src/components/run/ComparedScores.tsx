@@ -21,7 +21,7 @@ function Score({ run, role, isSecond }: ComparedRun & { isSecond?: boolean }): R
   const align = isSecond && styles.second;
   return (
     <View style={styles.column} accessible testID={isSecond ? 'compared-other' : 'compared-run'}>
-      <Text variant="caption" tone="inkSoft" style={align}>
+      <Text variant="caption" tone="inkSoft" isTight style={align}>
         {role}
       </Text>
       <Text variant="figureLarge" tone={isSecond ? 'ink' : 'brandInk'} style={align}>

@@ -30,10 +30,10 @@ export function GRankHero({ run, deltas, rival }: RunReport): ReactElement {
   return (
     <View style={styles.hero}>
       <View accessible aria-label={spoken}>
-        <Text variant="section" tone="inkSoft">
+        <Text variant="section" tone="inkSoft" isTight>
           {t('common.gRank')}
         </Text>
-        <Text variant="hero" testID="run-g-rank">
+        <Text variant="hero" tone={run.gRank === null ? 'inkSoft' : 'ink'} testID="run-g-rank">
           {gRank}
         </Text>
       </View>

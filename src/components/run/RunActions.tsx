@@ -9,7 +9,6 @@ import { DeleteRun } from './DeleteRun';
 
 export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
   const { t } = useTranslation();
-
   const [isExporting, setIsExporting] = useState(false);
   return (
     <View style={styles.actions}>

@@ -21,7 +21,7 @@ import { useSelectedTurnIndex, type TurnSelection } from './turnSelection';
 import type { RunViewProps } from './types';
 import { endsOf, turnRangeOf } from './windowRange';
 
-const ROUTE_WIDTH = 3;
+const ROUTE_WIDTH = 4;
 const BEST_WIDTH = 7;
 /** Under this share of the run's time, the best 8 are a dot on the whole route, and get a badge. */
 const SMALL_SHARE = 0.1;
@@ -31,7 +31,7 @@ type Framing = 'run' | 'best';
 /** Close up, each turn is a line of its own, since a fix a second is too coarse to show where one ends. */
 function linesOf(points: TrackPoint[], spans: { startT: number; endT: number }[], bestColor: string): MapLine[] {
   return [
-    ...routeLines('run', splitAtGaps(points), MAP_INK.ring, ROUTE_WIDTH),
+    ...routeLines('run', splitAtGaps(points), MAP_INK.ownRoute, ROUTE_WIDTH),
     ...spans.flatMap(({ startT, endT }) =>
       routeLines('best', splitAtGaps(pointsBetween(points, startT, endT)), bestColor, BEST_WIDTH),
     ),

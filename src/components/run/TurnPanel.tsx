@@ -12,9 +12,6 @@ import { useSelectedTurnIndex } from './turnSelection';
 import type { RunViewProps } from './types';
 import { useSpokenTurn } from './useSpokenTurn';
 
-/** Any larger, and the panel would cover the chart that it belongs to. */
-const MAX_TEXT_SCALE = 1.3;
-
 /** The selected turn's figures. It is docked under the page, so that it is in view wherever the turn was picked. */
 export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElement | null {
   const styles = useStyles();
@@ -58,10 +55,10 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
     <View style={styles.panel} testID="turn-panel">
       <View style={styles.head}>
         <View style={styles.words}>
-          <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="label" role="heading">
+          <Text isTight variant="label" role="heading">
             {t('run.panel.title', { number: turnNumber(turnIndex), total: formats.number(run.turns.length) })}
           </Text>
-          <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'}>
+          <Text isTight variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'}>
             {isBest ? t('run.panel.inBest', { side: side(turn.direction) }) : side(turn.direction)}
           </Text>
         </View>
@@ -77,10 +74,10 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
       <View style={styles.figures}>
         {figures.map(([label, value]) => (
           <View key={label} style={styles.figure} accessible aria-label={`${label}: ${value}`}>
-            <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="figure">
+            <Text isTight variant="figure">
               {value}
             </Text>
-            <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="caption" tone="inkSoft">
+            <Text isTight variant="caption" tone="inkSoft">
               {label}
             </Text>
           </View>
@@ -106,6 +103,6 @@ const useStyles = themedStyles((palette) => ({
   words: { flex: 1 },
   step: { backgroundColor: palette.raised },
   close: { marginLeft: -SPACE.xs, marginRight: -SPACE.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, minWidth: '19%', paddingRight: SPACE.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
+  figure: { flexGrow: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { SPACE } from '../../theme';
 import { Card, IconButton } from '../common';
 import { CardHeader } from './CardHeader';
@@ -11,11 +11,11 @@ import type { RunViewProps } from './types';
 import { turnRangeOf } from './windowRange';
 
 /** The G-Rank chart: the score of each turn, with the best 8 in orange. */
-export function TurnsCard(view: RunViewProps): ReactElement {
+export function TurnsCard({ onLayout, ...view }: RunViewProps & Pick<ViewProps, 'onLayout'>): ReactElement {
   const { t } = useTranslation();
   const { run, analysis, selection } = view;
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} onLayout={onLayout}>
       <CardHeader
         title={analysis.window ? t('run.turns.title', turnRangeOf(analysis.window)) : t('run.turns.titleUnranked')}
         hint={t('run.turns.hint', { count: run.turns.length })}

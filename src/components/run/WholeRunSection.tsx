@@ -84,8 +84,8 @@ export function WholeRunSection(view: WindowViewProps): ReactElement {
           stats={[
             { label: t('run.wholeRun.median'), value: number(wholeRun.medianScore, 1) },
             { label: t('run.wholeRun.rate'), value: number(wholeRun.turnsPerMinute) },
-            { label: t('run.wholeRun.topThird'), value: number(wholeRun.topThirdScore, 1) },
-            { label: t('run.wholeRun.bottomThird'), value: number(wholeRun.bottomThirdScore, 1) },
+            { label: t('run.wholeRun.firstThird'), value: number(wholeRun.topThirdScore, 1) },
+            { label: t('run.wholeRun.lastThird'), value: number(wholeRun.bottomThirdScore, 1) },
           ]}
         />
       </Card>

@@ -11,9 +11,6 @@ import type { TurnSelection } from './turnSelection';
 import type { WindowViewProps } from './types';
 import { useSpokenTurn } from './useSpokenTurn';
 
-/** Four columns share the width, so their text grows less than the rest. */
-const MAX_TEXT_SCALE = 1.3;
-
 function TurnRow({
   turn,
   selection,
@@ -28,7 +25,7 @@ function TurnRow({
   const { seconds, side, turnNumber } = useTurnFormats();
   const spokenTurn = useSpokenTurn();
   const isSelected = useStore(selection.store, ({ turnIndex }) => turnIndex === turn.index);
-  const figure = { variant: 'figureSmall', maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
+  const figure = { variant: 'figureSmall', isTight: true } as const;
   return (
     <Touchable
       testID="best-turn-row"
@@ -41,7 +38,7 @@ function TurnRow({
         <Text {...figure} style={styles.number} testID="turn-number">
           {turnNumber(turn.index)}
         </Text>
-        <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="turn-side">
+        <Text variant="caption" tone="inkSoft" isTight testID="turn-side">
           {side(turn.direction)}
         </Text>
       </View>
@@ -98,7 +95,7 @@ const useStyles = themedStyles((palette) => ({
   headings: { paddingVertical: SPACE.xs },
   striped: { backgroundColor: palette.inset },
   selected: { borderColor: palette.ink },
-  name: { flex: 1.9, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  name: { flex: 1.7, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   number: { minWidth: 20 },
   cell: { flex: 1, textAlign: 'right' },
 }));

@@ -12,7 +12,7 @@ import { TodayCard } from '../../components/record/TodayCard';
 import type { Commands } from '../../components/record/useCommands';
 import type { Day } from '../../db/days';
 import { NewerDatabaseError } from '../../db/migrate';
-import { SPACE } from '../../theme';
+import { SPACE, useHasLargeText } from '../../theme';
 
 export interface HomeViewProps {
   dayKey: string;
@@ -24,16 +24,18 @@ export interface HomeViewProps {
 /** Home before Start. */
 export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): ReactElement {
   const { t } = useTranslation();
+  // Large text makes the totals tall enough to push Start out of view, so they then come after it.
+  const isStartFirst = useHasLargeText();
   const totals = <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>;
   // Nothing can be recorded until the app is updated, which the message says.
   if (today.error instanceof NewerDatabaseError) return totals;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <PermissionGate belowCard={<View style={styles.blockedTotals}>{totals}</View>}>
+      <PermissionGate belowCard={<View style={styles.lastTotals}>{totals}</View>}>
         <PillRow>
           <GpsPill fix={fix} />
         </PillRow>
-        {totals}
+        {!isStartFirst && totals}
         <View style={styles.stage}>
           <View style={styles.ridge}>
             <Ridge />
@@ -43,6 +45,7 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
         <Text variant="caption" tone="inkSoft" centered style={styles.hint}>
           {t('record.startHint')}
         </Text>
+        {isStartFirst && <View style={styles.lastTotals}>{totals}</View>}
       </PermissionGate>
     </ScrollView>
   );
@@ -50,7 +53,7 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
-  blockedTotals: { paddingBottom: SPACE.md },
+  lastTotals: { paddingBottom: SPACE.md },
   stage: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACE.lg },
   ridge: { position: 'absolute', top: 0, bottom: SPACE.xxl, left: -SPACE.gutter, right: -SPACE.gutter },
   hint: { paddingVertical: SPACE.md },

@@ -1,6 +1,7 @@
 import { explainRun } from '@ski/engine';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutRectangle } from 'react-native';
 import { IconButton, Screen } from '../../components/common';
 import { GRankHero } from '../../components/run/GRankHero';
 import { NoGRankCard } from '../../components/run/NoGRankCard';
@@ -15,7 +16,6 @@ import { SidesSection } from '../../components/run/SidesSection';
 import { TurnPanel } from '../../components/run/TurnPanel';
 import { TurnsCard } from '../../components/run/TurnsCard';
 import { createTurnSelection } from '../../components/run/turnSelection';
-
 import { WholeRunSection } from '../../components/run/WholeRunSection';
 import { WhyCard } from '../../components/run/WhyCard';
 import { WindowSection } from '../../components/run/WindowSection';
@@ -35,6 +35,7 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
     () => createTurnSelection(turnCount, run.bestWindowStartTurn),
     [turnCount, run.bestWindowStartTurn],
   );
+  const turnsLayout = useRef<LayoutRectangle>(null);
   const view = { run, analysis, selection };
   const best = analysis.window;
   return (
@@ -48,10 +49,13 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
         </>
       }
       footer={<TurnPanel {...view} />}
+      keptInView={turnsLayout}
     >
       <GRankHero run={run} deltas={deltas} rival={rival} />
       {!best && <NoGRankCard {...view} />}
-      {turnCount > 0 && <TurnsCard {...view} />}
+      {turnCount > 0 && (
+        <TurnsCard {...view} onLayout={({ nativeEvent }) => (turnsLayout.current = nativeEvent.layout)} />
+      )}
       {best && <WhyCard {...view} best={best} />}
       <RunNotes {...view} />
       <RouteSection {...view} />
