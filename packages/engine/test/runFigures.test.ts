@@ -65,6 +65,23 @@ describe('faults in a 20 m/s run', () => {
     }
   });
 
+  it.each([6, 20, 999])(
+    'altitudes 2,000 m too low for %i fixes add nothing, and each step costs under 10 s of descent',
+    (count) => {
+      const tenSecondsM = (10_000 * clean.verticalM) / (clean.endedAt - clean.startedAt);
+      for (const from of [22, 60, 110]) {
+        const run = onlyRun(changeFixes(samples, from, count, ({ altM }) => ({ altM: altM! - 2000 })));
+        expect(run.verticalM).toBeLessThanOrEqual(1.01 * clean.verticalM);
+        expect(run.verticalM).toBeGreaterThanOrEqual(clean.verticalM - 2 * tenSecondsM);
+      }
+    },
+  );
+
+  it('a stretch of altitudes that read 0 adds no vertical', () => {
+    const run = onlyRun(changeFixes(samples, 60, 20, () => ({ altM: 0 })));
+    expectWithin(run.verticalM, clean.verticalM, 0.01);
+  });
+
   it('fixes without an altitude are kept, and leave the totals as they were', () => {
     const run = onlyRun(changeFixes(samples, 60, 15, () => ({ altM: null })));
     expect(run.points).toHaveLength(clean.points.length);

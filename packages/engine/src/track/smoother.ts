@@ -83,7 +83,7 @@ export class Smoother {
       window[next].barometerAltM === null ||
       window[next + 1].barometerAltM === null;
     const gpsAltM = needsGps ? this.medianAround(centre, reach, gpsAltOf) : null;
-    sample.heightM = this.height.next(gpsAltM, barometerAltM);
+    sample.heightM = this.height.next(sample, gpsAltM, barometerAltM);
     sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
     const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
     sample.ownHeightM = sample.heightM + (Math.abs(offM) > FAULT_NOISES * sample.noiseM ? 0 : offM);

@@ -21,7 +21,8 @@ export function usableFix(fix: Fix): Fix | null {
     t: Math.round(fix.t),
     lat: roundTo(fix.lat, 1e6),
     lon: roundTo(fix.lon, 1e6),
-    altM: within(fix.altM, LOWEST_ALT_M, HIGHEST_ALT_M),
+    // Receivers and GPX writers put exactly 0 for an altitude that they do not know.
+    altM: fix.altM === 0 ? null : within(fix.altM, LOWEST_ALT_M, HIGHEST_ALT_M),
     hAccM: hAccM === null ? null : roundTo(hAccM, 10),
     vAccM: null,
     speedMs: speedMs === null ? null : roundTo(speedMs, 100),
