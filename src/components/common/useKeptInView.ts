@@ -1,13 +1,14 @@
 import { useRef, type RefObject } from 'react';
 import type { LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 
-export type PartLayout = RefObject<LayoutRectangle | null>;
+/** Null while nothing needs to be kept in view. */
+export type PartLayout = () => LayoutRectangle | null;
 
 /** Props for a scroll view, which keep the foot of one of its children in view when a footer takes part of its height. */
-export function useKeptInView(part?: PartLayout): ScrollViewProps & { ref?: RefObject<ScrollView | null> } {
+export function useKeptInView(layoutOfPart?: PartLayout): ScrollViewProps & { ref?: RefObject<ScrollView | null> } {
   const ref = useRef<ScrollView>(null);
   const view = useRef({ top: 0, height: 0 });
-  if (!part) return {};
+  if (!layoutOfPart) return {};
   return {
     ref,
     scrollEventThrottle: 50,
@@ -19,8 +20,9 @@ export function useKeptInView(part?: PartLayout): ScrollViewProps & { ref?: RefO
       if (layout.height === 0) return;
       const { top, height } = view.current;
       view.current.height = layout.height;
-      if (!part.current || layout.height >= height) return;
-      const wantedTop = part.current.y + part.current.height - layout.height;
+      const part = layoutOfPart();
+      if (!part || layout.height >= height) return;
+      const wantedTop = part.y + part.height - layout.height;
       if (wantedTop > top) ref.current?.scrollTo({ y: wantedTop });
     },
   };

@@ -49,7 +49,7 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
         </>
       }
       footer={<TurnPanel {...view} />}
-      keptInView={turnsLayout}
+      keptInView={() => (selection.store.getState().turnIndex === null ? null : turnsLayout.current)}
     >
       <GRankHero run={run} deltas={deltas} rival={rival} />
       {!best && <NoGRankCard {...view} />}
