@@ -68,13 +68,13 @@ test('a pause holds the replay, and a reload takes it up where it was', async ({
   await page.reload();
   await expect(page.getByTestId('preview-status')).toHaveText('Replaying at 10×');
   await finishRide(page);
-  await expect(page.getByTestId('run-row')).toHaveText([/24 turns/]);
+  await expect(page.getByTestId('run-row')).toHaveText([/24\sturns/]);
 });
 
 test('a picked ride log is replayed into a scored run', async ({ page }) => {
   await openApp(page);
   await recordFile(page, rideLog);
-  await expect(page.getByTestId('run-row')).toHaveText([/20 turns/]);
+  await expect(page.getByTestId('run-row')).toHaveText([/20\sturns/]);
   await expect(page.getByTestId('run-row-g-rank')).toHaveText(/^\d\d\.\d$/);
 });
 
