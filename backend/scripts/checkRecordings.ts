@@ -6,7 +6,7 @@ import { analyzeRide } from '@ski/engine';
 import { readRideFile } from '@ski/ride-files';
 import { fromCallersFolder } from '../src/paths';
 import { newUpload } from '../src/services/newUpload';
-import { checkRun } from '../src/services/runChecks/checkRun';
+import { checkRun, OVERLAP } from '../src/services/runChecks/checkRun';
 
 const files: string[] = process.argv
   .slice(2)
@@ -17,9 +17,11 @@ const files: string[] = process.argv
 let runCount = 0;
 let rejectedCount = 0;
 for (const file of files) {
-  for (const [i, run] of analyzeRide(readRideFile(readFileSync(file, 'utf8'))).runs.entries()) {
+  const { runs } = analyzeRide(readRideFile(readFileSync(file, 'utf8')));
+  for (const [i, run] of runs.entries()) {
     const asReceived = runUploadSchema.parse(JSON.parse(JSON.stringify(newUpload(run))));
-    const rejection = checkRun(asReceived, Date.now());
+    const overlaps = i > 0 && run.startedAt < runs[i - 1].endedAt;
+    const rejection = checkRun(asReceived, Date.now()) ?? (overlaps ? OVERLAP : null);
     runCount++;
     if (!rejection) continue;
     rejectedCount++;

@@ -11,3 +11,4 @@ describe('access', async () => void (await import('./api/access')));
 describe('runs', async () => void (await import('./api/runs')));
 describe('boards', async () => void (await import('./api/boards')));
 describe('settings', async () => void (await import('./api/settings')));
+describe('phones on a faulty network', async () => void (await import('../../tests/sync/chaos')));

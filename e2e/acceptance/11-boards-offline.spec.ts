@@ -19,7 +19,14 @@ test('11. Boards offline', async ({ page, context, newRider }) => {
 
   // One bar of signal: connected, but nothing gets through.
   await page.route('**/api/v1/**', (route) => route.abort());
+  await openTab(page, 'settings');
   await context.setOffline(false);
+  // The end of a sync fetches the board too, so it is waited out to leave that to Retry.
+  await expect(page.getByTestId('sync-status')).toContainText('Trying again');
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().includes('/leaderboard')),
+    openTab(page, 'boards'),
+  ]);
   await expect(page.getByText('The server could not be reached')).toBeVisible();
 
   await page.unroute('**/api/v1/**');

@@ -70,7 +70,7 @@ export const test = base.extend<Fixtures>({
 export async function submitSignIn(page: Page, { email, password }: Rider) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
-  await page.getByTestId('account-submit').click();
+  await page.getByTestId('account-submit').last().click();
 }
 
 /** Opens the app on a phone with no rides, and signs in. Ends on Top Riders. */

@@ -7,7 +7,7 @@ import { deletedRuns, runs } from '../models/runs';
 import { enterRuns } from './boardEntries';
 import { resolveResort, RESORT_SUMMARY } from './resorts';
 import { beginChange } from './riderLock';
-import { checkRun } from './runChecks/checkRun';
+import { checkRun, OVERLAP } from './runChecks/checkRun';
 import { placeRun } from './runPlacement';
 
 export function isRun(riderId: string, runId: string): SQL | undefined {
@@ -50,7 +50,7 @@ export function uploadRun(db: Database, riderId: string, run: RunUpload): Promis
     if (isDeleted) return { status: 'deleted' };
     if (isStored) return { status: 'accepted', resort: await storedResort(tx, riderId, run.id) };
     if (rejection) return { status: 'rejected', ...rejection };
-    if (overlaps) return { status: 'rejected', reason: 'overlapsRun', detail: 'Another run covers the same time.' };
+    if (overlaps) return { status: 'rejected', ...OVERLAP };
 
     const [start] = run.points;
     const resort = await resolveResort(tx, start);

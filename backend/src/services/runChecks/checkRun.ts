@@ -11,6 +11,8 @@ export interface Rejection {
   detail: string;
 }
 
+export const OVERLAP: Rejection = { reason: 'overlapsRun', detail: 'Another run covers the same time.' };
+
 function rejectAs(reason: RejectionReason, detail: string | null): Rejection | null {
   return detail === null ? null : { reason, detail };
 }

@@ -1,19 +1,16 @@
+// Run by backend/test/api.test.ts, whose server it shares.
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { RidersApi, RunUpload } from '@ski/contract';
 import { shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../backend/test/support';
+import { expect, test } from 'vitest';
+import { server } from '../../backend/test/api/sharedServer';
 import type { Fetch } from '../../src/services/ridersApiClient';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
 import { createPhone, PASSWORD, type Phone } from './phone';
 
 const STEPS = 90;
 const BOARD = { metric: 'grank', period: 'season', periodKey: '2024/25' } as const;
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 /** A network on which half of all requests go wrong, until it is calmed. */
 function faultyNetwork(random: () => number) {
