@@ -37,9 +37,10 @@ export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, s
     ss: localMean(shakeG, shakeG, width),
   };
   const { gg, gh, gl, hh, ll, ss } = moments;
-  const leanDoubt = settings.leanShakeShare ** 2;
+  const scaleGl = localMean(lateralG, lean, settings.leanScaleWindowS / FRAME_S);
+  const scaleLl = localMean(lean, lean, settings.leanScaleWindowS / FRAME_S);
   const headingDoubt = settings.headingShakeShare ** 2;
-  const { maxHeadingWeight } = settings;
+  const { maxHeadingWeight, passedShakeShare } = settings;
   const count = lateralG.length;
   const latG = new Float64Array(count);
   const turningG = new Float64Array(count);
@@ -50,9 +51,13 @@ export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, s
     const power = gg[i];
     const shake = ss[i];
     let estimateG = lateralG[i];
-    if (gl[i] > 0 && ll[i] > 0 && power > 0) {
-      const weight = (gl[i] / Math.sqrt(power * ll[i])) * (shake / (shake + leanDoubt * power));
-      estimateG += weight * ((gl[i] / ll[i]) * lean[i] - estimateG);
+    if (gl[i] > 0 && scaleGl[i] > 0 && ll[i] > 0 && power > 0) {
+      const gPerLean = scaleGl[i] / scaleLl[i];
+      const agreement = (gl[i] * gl[i]) / (ll[i] * power);
+      // What the lean leaves unexplained is shaking, or force that it misses. It takes over as far as that is shaking.
+      const shakenShare = (passedShakeShare * shake) / (power - gPerLean * (2 * gl[i] - gPerLean * ll[i]));
+      const weight = shakenShare >= 0 && shakenShare < agreement ? shakenShare : agreement;
+      estimateG += weight * (gPerLean * lean[i] - estimateG);
     }
     const headingG = gh[i] > 0 && hh[i] > 0 ? (gh[i] / hh[i]) * headingRateRadS[i + ahead < count ? i + ahead : i] : 0;
     const headingWeight = shake > 0 ? (maxHeadingWeight * shake) / (shake + headingDoubt * power) : 0;

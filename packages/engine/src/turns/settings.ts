@@ -3,9 +3,11 @@ import { MOTION_SETTINGS, type MotionSettings } from '../motion/settings';
 export interface TurnSettings extends MotionSettings {
   /** The signals are compared and weighed over this long: several turns. */
   fusionWindowS: number;
-  /** The lean gets half its full weight where the shaking is this share of the lateral acceleration. */
-  leanShakeShare: number;
-  /** The same for the heading, which marks the change of edge more sharply than it measures the force. */
+  /** How far a rider leans for each g changes slowly, and a long mean of it holds little of the shaking. */
+  leanScaleWindowS: number;
+  /** The power of the shaking that passes the low-pass, as a share of what it stops. */
+  passedShakeShare: number;
+  /** The heading gets half its full weight where the shaking is this share of the lateral acceleration. */
   headingShakeShare: number;
   /** The acceleration always keeps a say, so that twisting alone never makes a turn. */
   maxHeadingWeight: number;
@@ -28,7 +30,8 @@ export interface TurnSettings extends MotionSettings {
 export const TURN_SETTINGS: TurnSettings = {
   ...MOTION_SETTINGS,
   fusionWindowS: 15,
-  leanShakeShare: 0.25,
+  leanScaleWindowS: 60,
+  passedShakeShare: 0.5,
   headingShakeShare: 0.12,
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,

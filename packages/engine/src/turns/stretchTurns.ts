@@ -14,6 +14,8 @@ import type { TurnSettings } from './settings';
 const MIN_ANGLE_SPEED_MS = 2;
 /** Half of the gentlest valid turn. Less is the ordinary wander of a straight line, not a turn that was too gentle. */
 const FAINTEST_G = MIN_PEAK_LAT_G / 2;
+/** A turn this gentle needs no lean, so it stands where both the accelerometer and the heading show it. */
+const NO_LEAN_G = 0.2;
 
 export interface RunSpan {
   startT: number;
@@ -51,7 +53,11 @@ export function findStretchTurns(
     const arc = withoutBraking(latG, whole, pace, settings.traverseShare);
     const endT = Math.min(run.endT, edgeT(arc, 1));
     const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
-    const peakLatG = roundTo(Math.min(allowedG, peakOver(latG, arc)), 1000);
+    const seenG = Math.max(
+      peakOver(latG, arc),
+      Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)),
+    );
+    const peakLatG = roundTo(Math.min(allowedG, seenG), 1000);
     if (
       peakLatG < FAINTEST_G ||
       lacksBody(motion, fused, arc, pace) ||
