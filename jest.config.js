@@ -8,6 +8,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/tests/support/jestSetup.js'],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -3,6 +3,9 @@ import { resolve } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const APP_URL = 'http://localhost:8081';
+const TIME_ZONE = 'Europe/Zurich';
+// The tests work out day keys too, and must agree with the browser on the date.
+process.env.TZ = TIME_ZONE;
 /** Outside CI, the tests use the servers of `npm start` where those are running. */
 const reuseExistingServer = !process.env.CI;
 
@@ -40,7 +43,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Europe/Zurich',
+    timezoneId: TIME_ZONE,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
       args: [
