@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import {
   apiOf,
-  button,
-  field,
   openAndSignIn,
   openAndSignUp,
   register,
@@ -11,7 +9,7 @@ import {
   test,
   type Rider,
 } from './support/accounts';
-import { openApp, openTab } from './support/app';
+import { button, field, openApp, openTab } from './support/app';
 import { descentOf, seedRuns } from './support/rides';
 
 const PAST_DAY = '2022-01-15';

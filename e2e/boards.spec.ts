@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { dayKeyAt, previousSeasonKey, seasonKeyOf } from '@ski/contract';
 import { format, parseISO, subYears } from 'date-fns';
 import { newUpload } from '../backend/src/services/newUpload';
+import { DAY_MS } from '../tests/support/units';
 import {
-  button,
   chooseFilter,
   chooseResort,
   openAndSignIn,
@@ -13,9 +13,7 @@ import {
   rowOf,
   test,
 } from './support/accounts';
-import { openApp, openTab } from './support/app';
-
-const DAY_MS = 86_400_000;
+import { button, openApp, openTab } from './support/app';
 
 const values = (page: Page) => page.getByTestId('board-row').getByTestId('rider-value');
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { button } from './support/accounts';
-import { openApp, openTab } from './support/app';
+import {} from './support/accounts';
+import { button, openApp, openTab } from './support/app';
 import { chooseTab, downloadCard, onCard } from './support/cards';
 import { descentOf, seedRuns } from './support/rides';
 

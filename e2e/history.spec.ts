@@ -1,8 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openApp, openTab } from './support/app';
+import { button, openApp, openTab } from './support/app';
 import { descentOf, holdStop, recordRide, seedRuns, startRide } from './support/rides';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const bestOf = (runs: { gRank: number | null }[]) => Math.max(...runs.map((run) => run.gRank ?? 0));
 

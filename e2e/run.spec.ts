@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { SeededRide } from '../src/preview/seedRuns';
-import { openApp, openTab } from './support/app';
+import { button, openApp, openTab } from './support/app';
 import { descentOf, recordRide, seedRuns } from './support/rides';
 
 const rideOf = (dayKey: string, peakLatG: number, turns = 30): SeededRide => ({
@@ -24,7 +24,6 @@ async function openRun(page: Page, rides = [rideOf('2025-01-15', 0.6)]) {
   return runs;
 }
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const figure = async (page: Page, testId: string) =>
   Number((await page.getByTestId(testId).textContent()).replace('−', '-').replace('±', ''));
 const selectedTurn = async (page: Page) =>

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
-import { field } from './support/accounts';
-import { openApp, openTab } from './support/app';
+import {} from './support/accounts';
+import { field, openApp, openTab } from './support/app';
 import { onCard } from './support/cards';
 import { descentOf, seedRuns } from './support/rides';
 

@@ -4,7 +4,7 @@ import { OperatorError } from './core/errors';
 import type { Settings } from './core/settings';
 import { addSimulatedResort } from './services/resortImport';
 
-export interface RunningServer extends OpenDatabase {
+interface RunningServer extends OpenDatabase {
   url: string;
 }
 

@@ -1,11 +1,11 @@
 import type { LatLon, RunUpload } from '@ski/contract';
 import { ALGORITHM_VERSION, measureTrack } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { paperRun, paperTurns } from '../../tests/support/paperRuns';
+import { paperRun, paperTrack, paperTurns } from '../../tests/support/paperRuns';
+import { HOUR_MS } from '../../tests/support/units';
 import { newUpload } from '../src/services/newUpload';
 
-export const METRES_PER_DEGREE = 111_195;
-export const IN_RESORT = { lat: SIMULATED_RESORT.centerLat, lon: SIMULATED_RESORT.centerLon };
+const IN_RESORT = { lat: SIMULATED_RESORT.centerLat, lon: SIMULATED_RESORT.centerLon };
 export const NO_RESORT = { lat: 10, lon: 10 };
 
 interface Options {
@@ -28,15 +28,8 @@ export function evenTurns(peakG: number, count = 8) {
 export function exactRun(options: Options = {}): RunUpload {
   const { dayKey = '2025-01-15', hour = 10, start = IN_RESORT, durationS = 60 } = options;
   const { speedMs = 10, sinkMs = 2, peaksG = evenTurns(0.5) } = options;
-  const startedAt = Date.parse(dayKey) + Math.round(hour * 3_600_000);
-  const points = Array.from({ length: durationS + 1 }, (_, s) => ({
-    t: startedAt + s * 1000,
-    lat: start.lat - (s * speedMs) / METRES_PER_DEGREE,
-    lon: start.lon,
-    altM: 4000 - s * sinkMs,
-    hAccM: 5,
-    speedMs,
-  }));
+  const startedAt = Date.parse(dayKey) + Math.round(hour * HOUR_MS);
+  const points = paperTrack(durationS, startedAt, { ...start, altM: 4000, speedMs, sinkMs });
   const turns = paperTurns(peaksG, undefined, startedAt + 10_000);
   const endedAt = startedAt + durationS * 1000;
   const run = { ...paperRun(turns, startedAt), algorithmVersion: ALGORITHM_VERSION, endedAt, points };

@@ -51,7 +51,6 @@ export async function startTestServer(env: Record<string, string> = {}, logStrea
     },
   };
 }
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Every row of every table, as text in a fixed order. */
 export async function dumpRows(db: Database) {

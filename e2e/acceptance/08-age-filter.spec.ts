@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { AGE_GROUPS } from '@ski/contract';
-import { chooseFilter, field, openAndSignUp, openBoard, registerWithRun, rowOf, test } from '../support/accounts';
-import { openTab } from '../support/app';
+import { chooseFilter, openAndSignUp, openBoard, registerWithRun, rowOf, test } from '../support/accounts';
+import { field, openTab } from '../support/app';
 import { descentOf, recordRide } from '../support/rides';
 
 const country = 'FI';

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { button } from '../support/accounts';
-import { openApp } from '../support/app';
+import {} from '../support/accounts';
+import { button, openApp } from '../support/app';
 import { chooseTab, downloadCard, inkInPng, onCard } from '../support/cards';
 import { descentOf, recordRide } from '../support/rides';
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { button, openAndSignIn, registerWithRun, test } from '../support/accounts';
-import { openTab } from '../support/app';
+import { openAndSignIn, registerWithRun, test } from '../support/accounts';
+import { button, openTab } from '../support/app';
 
 test('11. Boards offline', async ({ page, context, newRider }) => {
   const crashes: Error[] = [];

@@ -6,7 +6,7 @@ import { simulateRide, type Descent } from '@ski/engine/simulator';
 import { newUpload } from '../../backend/src/services/newUpload';
 import { API_URL } from '../../src/config/api';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
-import { openApp, openTab } from './app';
+import { button, field, openApp, openTab } from './app';
 
 export interface Rider {
   email: string;
@@ -15,9 +15,6 @@ export interface Rider {
 }
 
 const apiFor = createHttpRidersApi(API_URL, fetch);
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 /** The API as this rider, past the app. */
 export async function apiOf({ email, password }: Rider): Promise<RidersApi> {

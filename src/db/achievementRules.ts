@@ -10,15 +10,15 @@ const SEASON_DAY_COUNT = 10;
 /** Figures that add up to a threshold on paper can fall this far short of it in floating point. */
 const ROUNDING_M = 1e-6;
 
-export type CountedRun = Pick<Run, 'id' | 'dayKey' | 'endedAt' | 'distanceM' | 'verticalM' | 'gRank'>;
+type CountedRun = Pick<Run, 'id' | 'dayKey' | 'endedAt' | 'distanceM' | 'verticalM' | 'gRank'>;
 
 /** The rider's record before a season. */
-export interface EarlierRuns {
+interface EarlierRuns {
   runCount: number;
   bestGRank: number | null;
 }
 
-export interface Earning {
+interface Earning {
   code: AchievementCode;
   run: CountedRun;
 }

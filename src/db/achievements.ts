@@ -8,7 +8,7 @@ import { runs } from './schema';
 
 const ID_NAMESPACE = '6f1d0c52-8b7e-4a39-9c64-2e5a7d3b91f8';
 
-export interface Achievement {
+interface Achievement {
   /** The same on every reading, and on every phone. */
   id: string;
   profileId: string;

@@ -17,7 +17,7 @@ export interface RunReport {
 }
 
 export type RunOrder = 'best' | 'recent';
-export type RunChoice = Pick<Run, 'id' | 'name' | 'dayKey' | 'gRank'> & {
+type RunChoice = Pick<Run, 'id' | 'name' | 'dayKey' | 'gRank'> & {
   numberInDay: number;
   resortName: string | null;
 };

@@ -1,4 +1,4 @@
-export type SerialQueue = <T>(work: () => Promise<T>) => Promise<T>;
+type SerialQueue = <T>(work: () => Promise<T>) => Promise<T>;
 
 /** Runs work one piece after another, whether or not the piece before failed. */
 export function createSerialQueue(): SerialQueue {

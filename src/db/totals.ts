@@ -25,8 +25,8 @@ export const totalsColumns = {
   averageGRank: sql<number | null>`${avg(runs.gRank)}`,
 };
 
-/** Totals of one day, or of the days up to and including `lastDayKey`. */
-export async function getTotals(db: Db, firstDayKey: string, lastDayKey: string = firstDayKey): Promise<Totals> {
+/** Both ends are included. */
+export async function getTotals(db: Db, firstDayKey: string, lastDayKey: string): Promise<Totals> {
   const [totals] = await db
     .select(totalsColumns)
     .from(runs)

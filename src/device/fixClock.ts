@@ -21,7 +21,7 @@ interface Series {
  * A fix may carry the satellites' time, and motion has the phone's. This moves fixes onto the clock of their arrival.
  * One that seems too old or too new waits until later ones show whether it was late or is on another clock.
  */
-export interface FixClock {
+interface FixClock {
   /** Returns the fixes whose time is now known. */
   add(fixes: readonly Fix[], now: number, isScheduled: boolean): Fix[];
   /** Returns those that still wait. */

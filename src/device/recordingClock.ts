@@ -7,7 +7,7 @@ const AWAKE_MS = 5000;
  * The phone's clock, except that it runs on evenly when the phone's is set during a recording. Otherwise a run would
  * be torn apart, and after a step back the new samples would pass for ones already seen.
  */
-export interface RecordingClock {
+interface RecordingClock {
   now(): number;
   /** Ignores steps from now until `release`, and moves up to `notBeforeT` if it is behind that. */
   hold(notBeforeT: number): void;

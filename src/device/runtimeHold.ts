@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
  * When Android starts the app with no screen, it ends the JavaScript 2 s after the last task has finished, and with it
  * the motion sensors. So one task is left unfinished for as long as such a start is recording.
  */
-export interface RuntimeHold {
+interface RuntimeHold {
   /** For each task to await. It is pending for the first one only, until the app is opened or `release` is called. */
   take(): Promise<void> | undefined;
   release(): void;

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { reportError } from '../services/crashReports';
 import { ApiError } from '../services/ridersApiError';
 
-export interface Action<Input> {
+interface Action<Input> {
   run(input: Input): void;
   isBusy: boolean;
   /** Why the last try failed, in words for the rider. */
   failure: string | undefined;
 }
 
-/** Something that the rider asks of the account, which takes a moment and can fail. */
+/** Something that the rider asks for, which takes a moment and can fail. */
 export function useAction<Input = void>(work: (input: Input) => Promise<void>): Action<Input> {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
     mutationFn: work,
-    // By default it would wait for a connection in silence, and keep the typed password for minutes.
-    networkMode: 'always',
+    // By default it would keep the typed password for minutes.
     gcTime: 0,
     onError: (cause) => cause instanceof ApiError || reportError(cause),
   });

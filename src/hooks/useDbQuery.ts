@@ -2,7 +2,10 @@ import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { appDatabase } from '../db/appDatabase';
 import type { Db } from '../db/database';
 
-export const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
+// By default, queries and mutations would wait for a connection in silence.
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+});
 
 appDatabase.onChange(() => void queryClient.invalidateQueries({ queryKey: ['db'] }));
 

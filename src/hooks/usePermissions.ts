@@ -22,8 +22,6 @@ export function usePermissions(): PermissionsControl {
   const asking = useMutation({
     mutationFn: (kind: keyof Permissions) => device.requestPermission(kind).catch(reportError),
     onSettled: () => refetch(),
-    // By default it would wait for a connection.
-    networkMode: 'always',
   });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refetch());

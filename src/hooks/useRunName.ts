@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-export interface NamedRun {
+interface NamedRun {
   name: string | null;
   numberInDay: number;
 }

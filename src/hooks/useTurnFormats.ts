@@ -10,7 +10,7 @@ const SIDES = {
   goofy: { left: 'toe', right: 'heel' },
 } as const;
 
-export interface TurnFormats {
+interface TurnFormats {
   g(latG: number, decimals?: number): string;
   seconds(durationMs: number, decimals?: number): string;
   /** Turns are numbered from 1. */

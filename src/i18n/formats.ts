@@ -1,4 +1,5 @@
 import type { Units } from '@ski/contract';
+import { durationText } from '@ski/engine';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
@@ -63,12 +64,7 @@ export function createFormats(units: Units, locale: string, t: TFunction): Forma
       const sign = Math.sign(Number(value.toFixed(decimals)));
       return `${sign > 0 ? '+' : sign < 0 ? '−' : '±'}${number(Math.abs(value), decimals)}`;
     },
-    elapsed(durationMs) {
-      const seconds = Math.max(0, Math.floor(durationMs / 1000));
-      const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-      const pad = (part: number): string => String(part).padStart(2, '0');
-      return hours > 0 ? `${hours}:${pad(minutes)}:${pad(seconds % 60)}` : `${minutes}:${pad(seconds % 60)}`;
-    },
+    elapsed: (durationMs) => durationText(Math.max(0, Math.floor(durationMs / 1000))),
     timeOfDay: (time) =>
       (timeFormat ??= new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }))
         .format(time)

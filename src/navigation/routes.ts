@@ -1,4 +1,4 @@
-import type { BestTracksQuery } from '@ski/contract';
+import type { BoardPeriod } from '@ski/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -14,7 +14,7 @@ export type StackRoutes = {
   CompareSeasons: { seasonKey: string };
   CardBuilder: { kind: 'run' | 'day' | 'season'; dayKey: string; runId?: string };
   TopRiders: undefined;
-  BestTracks: BestTracksQuery & { resortId: string; profileId?: string };
+  BestTracks: BoardPeriod & { resortId: string; profileId?: string };
   Settings: undefined;
   SignIn: undefined;
   SignUp: undefined;

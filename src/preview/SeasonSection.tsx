@@ -16,7 +16,6 @@ export function SeasonSection(): ReactElement {
   const isAdding = useIsMutating({ mutationKey }) > 0;
   const { mutate } = useMutation({
     mutationKey,
-    networkMode: 'always',
     mutationFn: () => seedRuns(simulatedSeason()),
     onSuccess: (runs) => showToast(t('preview.season.added', { count: runs.length }), 'good'),
     onError(error) {

@@ -4,10 +4,10 @@ import { simulateDay } from '@ski/engine/simulator';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { memoryDatabase } from '../../tests/support/memoryDatabase';
+import { MINUTE_MS } from '../../tests/support/units';
 import { insertRun } from '../db/runs';
 import { findFreeStart } from './placement';
 
-const MINUTE_MS = 60_000;
 const [run] = analyzeRide(simulateDay({ runs: 1, sensors: { hasMotion: false } }).samples).runs;
 const at = (day: number, hour: number, minute = 0) => new Date(2026, 0, day, hour, minute).getTime();
 

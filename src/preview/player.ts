@@ -1,4 +1,4 @@
-import { sliceSamples, type RideSamples } from '@ski/engine';
+import { clamp, sliceSamples, type RideSamples } from '@ski/engine';
 import type { Database } from '../db/database';
 import { getOpenSession } from '../db/sessions';
 import type { MotionRateHz } from '../device/types';
@@ -82,7 +82,7 @@ export class Player {
     let wasSilent = false;
     let deliveredAt = Date.now();
     while (nowT < replay.endT) {
-      const stepMs = Math.min(MOST_DELIVERY_MS, Math.max(LEAST_DELIVERY_MS, speedNow() * TICK_MS));
+      const stepMs = clamp(speedNow() * TICK_MS, LEAST_DELIVERY_MS, MOST_DELIVERY_MS);
       // In short sleeps, so that Pause and a change of speed take effect at once.
       const waitMs = (): number => deliveredAt + stepMs / speedNow() - Date.now();
       do await sleep(Math.min(TICK_MS, waitMs()));

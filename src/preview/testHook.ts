@@ -2,7 +2,7 @@ import { seedRuns } from './seedRuns';
 import { usePreview, type PreviewState } from './store';
 
 /** How browser tests reach the preview. */
-export interface PreviewHook {
+interface PreviewHook {
   choose(choices: Partial<Pick<PreviewState, 'source' | 'speed'>>): void;
   seedRuns: typeof seedRuns;
 }

@@ -4,7 +4,8 @@ import { pairs, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { afterEach, expect, test, vi } from 'vitest';
 import { deliveriesOf, type Delivery } from '../../tests/support/fakePhone';
-import { figuresOf, HOUR_MS, laps, MINUTE_MS, recorded, startedPhone } from '../../tests/support/recordedRides';
+import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
+import { HOUR_MS, MINUTE_MS } from '../../tests/support/units';
 
 const ride = laps(2);
 const { startT, descents } = ride.truth;

@@ -15,7 +15,7 @@ export interface FinishedRun {
 }
 
 /** Everything in which the database is behind the recorder. */
-export interface Checkpoint {
+interface Checkpoint {
   session: Session;
   finishedRuns: FinishedRun[];
   /** Null between stretches, when the journal is emptied. */

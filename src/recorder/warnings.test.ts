@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, FakePhone } from '../../tests/support/fakePhone';
-import { HOUR_MS, laps, startedPhone } from '../../tests/support/recordedRides';
+import { laps, startedPhone } from '../../tests/support/recordedRides';
+import { HOUR_MS } from '../../tests/support/units';
 
 const ride = laps(2);
 const { startT } = ride.truth;

@@ -22,7 +22,7 @@ interface Answer {
   json: unknown;
 }
 
-export interface ApiClient {
+interface ApiClient {
   /** Resolves only with an answer that fits `schema`. */
   ask<T>(request: ApiRequest, schema: ZodType<T>): Promise<T>;
   /** Resolves only on a 204, since a captive portal answers 200 to anything. */

@@ -3,5 +3,7 @@ export const RADIUS = { xs: 6, sm: 10, md: 14, card: 18, sheet: 24, pill: 999 } 
 
 /** The smallest thing that a gloved thumb can hit. */
 export const TOUCH_SIZE = 48;
+/** A finger that wanders less than this many points has tapped. */
+export const TAP_SLOP = 10;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.4;

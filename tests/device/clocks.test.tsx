@@ -1,10 +1,10 @@
 import { simulateRide } from '@ski/engine/simulator';
 import type { RunWithDetail } from '../../src/db/runs';
-import { clocks, fakeTheClocks, relaunch, startAndPocket, SYSTEMS } from './nativeApp';
+import { HOUR_MS, MINUTE_MS } from '../support/units';
+import { clocks, fakeTheClocks, relaunch, startAndPocket } from './nativeApp';
+import { SYSTEMS } from './nativePhone';
 import { androidEvents, iosEvents, SOURCE_RATE_HZ } from './payloads';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const { samples, truth } = simulateRide({
   segments: [
     { kind: 'rest', durationS: 10 },

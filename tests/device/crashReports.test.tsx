@@ -5,8 +5,6 @@ import { ErrorBoundary } from '../../src/components/common/ErrorBoundary';
 import '../../src/i18n';
 import { memoryDatabase } from '../support/memoryDatabase';
 
-jest.mock('../../src/components/common/Icon', () => ({ Icon: () => null }));
-
 function start(hasCrashReports: boolean, overrides = {}) {
   const firebase = {
     getCrashlytics: jest.fn(() => ({ isCrashlyticsCollectionEnabled: true })),

@@ -1,8 +1,7 @@
 import { settle } from '../support/fakePhone';
-import { answer, launch, NO_READINGS, type NativePhone } from './nativePhone';
+import { answer, launch, NO_READINGS, SYSTEMS, type NativePhone } from './nativePhone';
 import { deviceMotionOf, locationOf } from './payloads';
 
-const SYSTEMS = ['ios', 'android'] as const;
 const NOTICE = { title: 'Title', body: 'Body' };
 const FIX = { t: 1000, lat: 46, lon: 8, altM: null, hAccM: 5, vAccM: null, speedMs: null, courseDeg: null };
 const AT_REST = [0, 0, 0, 9.8, 0, 0, 0, 1, 0, 0, 0];

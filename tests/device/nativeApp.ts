@@ -6,8 +6,6 @@ import { memoryDatabase } from '../support/memoryDatabase';
 import { launch, type NativePhone, type System } from './nativePhone';
 import type { NativeEvent } from './payloads';
 
-export const SYSTEMS = ['ios', 'android'] as const;
-
 const RIGHT = {
   /** How far the phone's clock is ahead at a true time. */
   errorAtMs: (_trueT: number) => 0,

@@ -1,7 +1,8 @@
 // Stand-ins for the native modules alone. Expo's JavaScript, the device layer and all above it are the real ones.
 import type { Device } from '../../src/device/types';
 
-export type System = 'ios' | 'android';
+export const SYSTEMS = ['ios', 'android'] as const;
+export type System = (typeof SYSTEMS)[number];
 
 export const NO_READINGS = { accelerometer: [], gyroscope: [], attitude: [], pressure: [], bootNs: 0, wallMs: 0 };
 
@@ -11,7 +12,7 @@ export function answer(status: string, more = {}) {
 }
 
 /** What outlives the app's process. */
-export function systemState(system: System) {
+function systemState(system: System) {
   const precise = system === 'ios' ? { ios: { accuracy: 'full' } } : { android: { accuracy: 'fine' } };
   return {
     foreground: answer('granted', precise),

@@ -2,8 +2,8 @@ import { joinSamples, MOTION_STRIDE, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import type { RunWithDetail } from '../../src/db/runs';
 import { settle } from '../support/fakePhone';
-import { clocks, relaunch, startAndPocket, SYSTEMS, fakeTheClocks } from './nativeApp';
-import { answer, launch, type System } from './nativePhone';
+import { clocks, relaunch, startAndPocket, fakeTheClocks } from './nativeApp';
+import { answer, launch, SYSTEMS, type System } from './nativePhone';
 import { androidEvents, iosEvents, locationOf, rowsOf, SOURCE_RATE_HZ } from './payloads';
 
 const { samples, truth } = simulateRide({

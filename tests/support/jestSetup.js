@@ -4,3 +4,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('../../src/db/appDatabase', () => ({ appDatabase: require('./memoryDatabase').memoryDatabase() }));
+// The icon font loads after the first render, outside any test's act().
+jest.mock('../../src/components/common/Icon', () => ({ Icon: () => null }));

@@ -1,4 +1,5 @@
 import { bestWindow, turnScores, type ScoredRun, type TrackPoint, type Turn } from '@ski/engine';
+import { METRES_PER_DEG } from './units';
 
 /** The peak that earns this many of the 60 g-force points. */
 export const gFor = (points: number) => 0.15 + (1.05 * points) / 60;
@@ -18,15 +19,17 @@ export function paperTurns(peaksG: number[], durationsMs: number[] = [2000], sta
   }));
 }
 
-/** A fix a second, due south at 10 m/s and down at 2 m/s. */
-export function paperTrack(seconds: number, startT = 0): TrackPoint[] {
+const SLOPE = { lat: 46, lon: 7, altM: 2500, speedMs: 10, sinkMs: 2 };
+
+/** A fix a second, due south and steadily down. */
+export function paperTrack(seconds: number, startT = 0, { lat, lon, altM, speedMs, sinkMs } = SLOPE): TrackPoint[] {
   return Array.from({ length: seconds + 1 }, (_, second) => ({
     t: startT + second * 1000,
-    lat: 46 - (second * 10) / 111_195,
-    lon: 7,
-    altM: 2500 - second * 2,
+    lat: lat - (second * speedMs) / METRES_PER_DEG,
+    lon,
+    altM: altM - second * sinkMs,
     hAccM: 5,
-    speedMs: 10,
+    speedMs,
   }));
 }
 

@@ -2,9 +2,6 @@ import type { RunFigures } from '@ski/engine';
 import { simulateRide, type RideOptions, type Segment, type SimulatedRide } from '@ski/engine/simulator';
 import { deliveriesOf, FakePhone, inBulk } from './fakePhone';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-
 /** Short laps, each a one-minute descent, with a lift between them. */
 export function laps(count: number, options: Partial<RideOptions> = {}): SimulatedRide {
   const lap: Segment[] = [

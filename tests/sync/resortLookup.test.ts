@@ -3,10 +3,11 @@ import { findKnownResort } from '../../src/db/resorts';
 import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { createResortLookup } from '../../src/services/sync/resortLookup';
 import { memoryDatabase } from '../support/memoryDatabase';
+import { METRES_PER_DEG } from '../support/units';
 import { resortAround } from './resorts';
 
 const CENTRE = { lat: 46.8, lon: 9.8 };
-const north = (metres: number) => ({ ...CENTRE, lat: CENTRE.lat + metres / 111_195 });
+const north = (metres: number) => ({ ...CENTRE, lat: CENTRE.lat + metres / METRES_PER_DEG });
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'] }));
 afterEach(() => void vi.useRealTimers());

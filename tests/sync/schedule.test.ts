@@ -1,8 +1,8 @@
 import type { RunUpload } from '@ski/contract';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { MINUTE_MS } from '../support/units';
 import { callNames, runsOnServer, signedInPhone, type Phone } from './phone';
 
-const MINUTE_MS = 60_000;
 const START_T = Date.UTC(2025, 2, 1, 12);
 
 beforeEach(() => void vi.useFakeTimers({ now: START_T, toFake: ['Date', 'setTimeout', 'clearTimeout'] }));

@@ -1,12 +1,8 @@
-import '../../src/i18n';
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { queryClient } from '../../src/hooks/useDbQuery';
 import { TopRidersScreen } from '../../src/screens/boards/TopRidersScreen';
 import { cloud } from '../../src/services/sync/appCloud';
 import { refreshAccount } from '../../src/stores/account';
+import { ScreenAlone } from '../support/ScreenAlone';
 
 jest.mock('../../src/services/tokenStore', () => jest.requireActual('../../src/services/tokenStore.web'));
 jest.mock('../../src/services/ridersApi', () => {
@@ -15,9 +11,6 @@ jest.mock('../../src/services/ridersApi', () => {
 });
 
 const { server } = jest.requireMock('../../src/services/ridersApi');
-const Stack = createNativeStackNavigator();
-
-afterAll(() => queryClient.clear());
 
 test('a board that failed comes back on Retry, with the own rank pinned in the rider’s units', async () => {
   const profile = { displayName: 'Ada', birthYear: null, country: null, units: 'imperial', publicOnBoards: true };
@@ -25,15 +18,7 @@ test('a board that failed comes back on Retry, with the own rank pinned in the r
   await refreshAccount();
   server.script.board.own = { rank: 1204, profileId: 'ada', displayName: 'Ada', value: 304.8, resort: null };
   server.script.fail = () => 'internal';
-  render(
-    <QueryClientProvider client={queryClient}>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="TopRiders" component={TopRidersScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </QueryClientProvider>,
-  );
+  render(<ScreenAlone screen={TopRidersScreen} />);
   fireEvent.press(screen.getByRole('tab', { name: 'Vertical' }));
   const retry = await screen.findByRole('button', { name: 'Retry' }, { timeout: 30_000 });
   expect(screen.queryByTestId('own-row')).toBeNull();

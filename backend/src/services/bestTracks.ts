@@ -1,4 +1,4 @@
-import type { BestTrack, BestTracksQuery } from '@ski/contract';
+import type { BestTrack, BoardPeriod } from '@ski/contract';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { boardEntries } from '../models/boardEntries';
@@ -12,7 +12,7 @@ const MAX_BEST_TRACKS = 200;
 export function readBestTracks(
   db: Database,
   resortId: string,
-  query: BestTracksQuery,
+  query: BoardPeriod,
   profileId?: string,
 ): Promise<BestTrack[]> {
   return db

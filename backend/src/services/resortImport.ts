@@ -17,7 +17,7 @@ const RESORTS_PER_INSERT = 500;
 
 export type ResortOutline = Omit<Resort, 'areaM2'>;
 
-export interface ImportCounts {
+interface ImportCounts {
   changedResorts: number;
   removedResorts: number;
   changedRuns: number;

@@ -9,6 +9,7 @@ import {
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { METRES_PER_DEG } from '../../../tests/support/units';
 import { riders } from '../../src/models/riders';
 import { BOARD_PAGE_ROWS } from '../../src/services/boards';
 import { addDemoRiders, removeDemoRiders } from '../../src/services/demoRiders';
@@ -16,7 +17,7 @@ import { readResortFile } from '../../src/services/resortFile';
 import { importResorts } from '../../src/services/resortImport';
 import { uploadRun } from '../../src/services/runs';
 import { PROFILE, signUpRider, type Rider } from '../client';
-import { evenTurns, exactRun, METRES_PER_DEGREE, NO_RESORT } from '../exactRun';
+import { evenTurns, exactRun, NO_RESORT } from '../exactRun';
 import { featureCollection, squareResort } from '../resortFeatures';
 import { server } from './sharedServer';
 
@@ -29,7 +30,7 @@ const HILL = { lat: 40, lon: 40 };
 const HILL_REACH_M = 200;
 
 beforeAll(async () => {
-  const hill = squareResort('hill', HILL.lat, HILL.lon, HILL_REACH_M / METRES_PER_DEGREE);
+  const hill = squareResort('hill', HILL.lat, HILL.lon, HILL_REACH_M / METRES_PER_DEG);
   await importResorts(server.db, readResortFile(featureCollection([hill])).outlines, false);
 });
 

@@ -7,7 +7,7 @@ import { createProgress } from './progress';
 import { streamSamples } from './streamSamples';
 import { tableReport } from './tableReport';
 
-export interface AnalyzeOptions {
+interface AnalyzeOptions {
   json?: boolean;
   singleRun?: boolean;
   plot?: string;

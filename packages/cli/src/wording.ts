@@ -1,4 +1,5 @@
 import {
+  durationText,
   MIN_RUN_MS,
   MIN_VERTICAL_M,
   WINDOW_TURNS,
@@ -41,8 +42,5 @@ export const formatDate = (t: number): string => new Date(t).toISOString().slice
 export const formatClock = (t: number): string => new Date(t).toISOString().slice(11, 19);
 
 export function formatDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
-  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+  return durationText(Math.round(durationMs / 1000));
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { profileFieldsSchema } from './profile';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254, 'emailInvalid').pipe(z.email('emailInvalid'));
-export const passwordSchema = z.string().min(8, 'passwordLength').max(200, 'passwordLength');
+const emailSchema = z.string().trim().toLowerCase().max(254, 'emailInvalid').pipe(z.email('emailInvalid'));
+const passwordSchema = z.string().min(8, 'passwordLength').max(200, 'passwordLength');
 
 export const signInSchema = z.object({
   email: emailSchema,

@@ -6,16 +6,15 @@ import { dayKeySchema } from './run';
 
 export const BOARD_METRICS = ['grank', 'distance', 'vertical'] as const;
 export type BoardMetric = (typeof BOARD_METRICS)[number];
-export const BOARD_PERIODS = ['day', 'season'] as const;
-export type BoardPeriod = (typeof BOARD_PERIODS)[number];
 
 export const resortIdSchema = z.string().regex(/^[\w.:-]{1,100}$/);
 
 /** `periodKey` is a day key or a season key, as `period` says. */
 export const boardPeriodSchema = z.object({
-  period: z.enum(BOARD_PERIODS),
+  period: z.enum(['day', 'season']),
   periodKey: z.union([dayKeySchema, z.string().regex(/^\d{4}\/\d{2}$/)]),
 });
+export type BoardPeriod = z.infer<typeof boardPeriodSchema>;
 
 export const boardQuerySchema = boardPeriodSchema.extend({
   metric: z.enum(BOARD_METRICS),
@@ -55,8 +54,6 @@ export const bestTrackSchema = z.object({
 });
 export type BestTrack = z.infer<typeof bestTrackSchema>;
 
-export const bestTracksQuerySchema = boardPeriodSchema;
-export type BestTracksQuery = z.infer<typeof bestTracksQuerySchema>;
 export const bestTracksSchema = z.object({ resort: resortSummarySchema, tracks: z.array(bestTrackSchema) });
 export type BestTracks = z.infer<typeof bestTracksSchema>;
 export const riderBestTrackSchema = z.object({ track: bestTrackSchema.nullable() });

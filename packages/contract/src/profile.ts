@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 // Each message is a code, which the app translates.
 
-export const MIN_BIRTH_YEAR = 1900;
+const MIN_BIRTH_YEAR = 1900;
 
 /** English names by ISO 3166-1 alpha-2 code. */
 export const COUNTRY_NAMES: Record<string, string> = Object.fromEntries(

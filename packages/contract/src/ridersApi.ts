@@ -1,5 +1,5 @@
 import type { Account, PasswordReset, ProfileChange, SignedIn, SignedInWithCode, SignIn, SignUp } from './account';
-import type { BestTrack, BestTracks, BestTracksQuery, BoardPage, BoardQuery } from './boards';
+import type { BestTrack, BestTracks, BoardPeriod, BoardPage, BoardQuery } from './boards';
 import type { LatLon, Resort, ResortSummary } from './resort';
 import type { RunChanges, RunUpload, UploadResult } from './run';
 
@@ -39,7 +39,7 @@ export interface RidersApi {
   /** GET /leaderboard */
   getBoard(query: BoardQuery): Promise<BoardPage>;
   /** GET /resorts/:resortId/best-tracks */
-  getBestTracks(resortId: string, query: BestTracksQuery): Promise<BestTracks>;
+  getBestTracks(resortId: string, query: BoardPeriod): Promise<BestTracks>;
   /** GET /resorts/:resortId/best-tracks/:profileId */
-  getRiderBestTrack(resortId: string, profileId: string, query: BestTracksQuery): Promise<BestTrack | null>;
+  getRiderBestTrack(resortId: string, profileId: string, query: BoardPeriod): Promise<BestTrack | null>;
 }

@@ -7,10 +7,10 @@ const timeSchema = z.number().min(0).max(8.64e15);
 const countSchema = z.int32().nonnegative();
 
 export const dayKeySchema = z.iso.date();
-export const MAX_RUN_NAME_LENGTH = 60;
+const MAX_RUN_NAME_LENGTH = 60;
 export const runNameSchema = lineOfText(0, MAX_RUN_NAME_LENGTH, 'runNameLength');
 
-export const runDetailSchema = z.object({
+const runDetailSchema = z.object({
   points: z.array(
     z.object({
       t: timeSchema,

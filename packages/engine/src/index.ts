@@ -1,5 +1,6 @@
 export * from './analysis';
 export * from './analyzeRide';
+export * from './durationText';
 export { FRAME_MS } from './motion/frames';
 export { MAX_STEP_MS } from './motion/stretches';
 export * from './results';

@@ -6,9 +6,8 @@ import { appDatabase } from '../../db/appDatabase';
 import { countUnownedRuns } from '../../db/syncAccounts';
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../stores/account';
-import { Button, Screen, Text } from '../common';
+import { Button, Failure, Screen, Text } from '../common';
 import { AdoptSheet } from './AdoptSheet';
-import { Failure } from './Failure';
 import { RecoveryCode } from './RecoveryCode';
 
 const FORM_ROUTES = ['SignIn', 'SignUp', 'ResetPassword'];

@@ -4,8 +4,7 @@ import { appDatabase } from '../../db/appDatabase';
 import { adoptUnownedRuns } from '../../db/syncAccounts';
 import { useAction } from '../../hooks/useAction';
 import type { CurrentAccount } from '../../stores/account';
-import { Button, Sheet, Text } from '../common';
-import { Failure } from './Failure';
+import { Button, Failure, Sheet, Text } from '../common';
 
 interface AdoptSheetProps {
   account: CurrentAccount;

@@ -9,8 +9,7 @@ import { cloud } from '../../services/sync/appCloud';
 import { useAccount, type CurrentAccount } from '../../stores/account';
 import { useSettings } from '../../stores/settings';
 import { showToast } from '../../stores/toasts';
-import { Button, Sheet, Text } from '../common';
-import { Failure } from './Failure';
+import { Button, Failure, Sheet, Text } from '../common';
 
 /** Both questions share one sheet, since iOS cannot show a modal while another is leaving. Closing it keeps the rides. */
 function DeleteSheet({ account, onClose }: { account: CurrentAccount; onClose: () => void }): ReactElement {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useWaitingCount } from '../../hooks/useWaitingCount';
 import { cloud } from '../../services/sync/appCloud';
-import { Button, Sheet, Text } from '../common';
-import { Failure } from './Failure';
+import { Button, Failure, Sheet, Text } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import {
   previousSeasonKey,
   seasonKeyOf,
   type BoardPage,
+  type BoardPeriod,
   type BoardQuery,
   type BoardRow,
   type ProfileFields,
@@ -15,7 +16,7 @@ const OFFERED_DAYS = 366;
 const OFFERED_SEASONS = 10;
 
 /** This season, today and yesterday, then earlier seasons, then earlier days. */
-export function offeredPeriods(now: number): Pick<BoardQuery, 'period' | 'periodKey'>[] {
+export function offeredPeriods(now: number): BoardPeriod[] {
   const dayKeys = Array.from({ length: OFFERED_DAYS }, (_, ago) => dayKeyAt(subDays(now, ago).getTime()));
   const seasonKeys = [seasonKeyOf(dayKeys[0])];
   while (seasonKeys.length < OFFERED_SEASONS) seasonKeys.push(previousSeasonKey(seasonKeys[seasonKeys.length - 1]));

@@ -9,7 +9,7 @@ import { useTotalsStats } from '../day/useTotalsStats';
 
 const MOST_RESORTS_NAMED = 2;
 
-export interface CardWords {
+interface CardWords {
   kind: string;
   title: string;
   subtitle: string;

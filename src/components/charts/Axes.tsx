@@ -1,3 +1,4 @@
+import { clamp } from '@ski/engine';
 import type { ReactElement } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 import { FONT, usePalette, type Palette } from '../../theme';
@@ -42,7 +43,7 @@ export function ChartLabel({
 /** The x nearest to `x` at which a centred label stays within the plot. */
 export function labelXWithin(plot: Plot, x: number, label: string): number {
   const halfWidth = label.length * HALF_CHARACTER;
-  return Math.min(plot.right - halfWidth, Math.max(plot.left + halfWidth, x));
+  return clamp(x, plot.left + halfWidth, plot.right - halfWidth);
 }
 
 interface AxisProps {

@@ -1,8 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
-
-/** A finger that moves less than this is tapping. */
-const TAP_SLOP = 10;
+import { TAP_SLOP } from '../../theme';
 
 interface PickSurfaceProps {
   /** Points from the surface's top left corner. */

@@ -1,5 +1,6 @@
 export * from './Button';
 export * from './Card';
+export * from './Failure';
 export * from './Icon';
 export * from './Loaded';
 export * from './PickerField';

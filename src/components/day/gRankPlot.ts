@@ -17,7 +17,7 @@ export function paddedDomain(first: number, last: number): Domain {
   return [first - padding, last + padding];
 }
 
-export interface Dot {
+interface Dot {
   x: number;
   gRank: number;
 }

@@ -3,7 +3,7 @@ import type { Totals } from '../../db/totals';
 import { useFormats } from '../../hooks/useFormats';
 import type { Stat } from '../common';
 
-export type TotalsStats = Record<'days' | 'runs' | 'distance' | 'vertical' | 'maxSpeed', Stat>;
+type TotalsStats = Record<'days' | 'runs' | 'distance' | 'vertical' | 'maxSpeed', Stat>;
 
 /** Totals as labelled figures. Their test ids are `scope-runs` and so on. */
 export function useTotalsStats(totals: Totals, scope: string): TotalsStats {

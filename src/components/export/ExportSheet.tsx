@@ -29,7 +29,6 @@ export function ExportSheet({ runIds, fileStem, onClose }: ExportSheetProps): Re
   const { t } = useTranslation();
   const runName = useRunName();
   const sharing = useMutation({
-    networkMode: 'always',
     async mutationFn(format: ExportFormat) {
       const { extension, mimeType } = EXPORT_FORMATS[format];
       const text = format === 'gpx' ? exportGpx(appDatabase, runIds, runName) : exportRideLog(appDatabase, runIds);

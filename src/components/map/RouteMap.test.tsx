@@ -8,7 +8,6 @@ import type { MapLine, MapMarker } from './types';
 const mockAnimateToRegion = jest.fn();
 const mockDrawLine = jest.fn();
 
-jest.mock('../common/Icon', () => ({ Icon: () => null }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');

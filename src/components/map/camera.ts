@@ -1,5 +1,6 @@
 // A north-up Web Mercator view. The world is 512 points wide at zoom 0, as supercluster counts it.
 import type { LatLon } from '@ski/contract';
+import { clamp } from '@ski/engine';
 import { extent } from 'd3-array';
 
 export interface Point {
@@ -26,7 +27,7 @@ const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
 
 const scaleAt = (zoom: number): number => WORLD_POINTS * 2 ** zoom;
-const clampZoom = (zoom: number): number => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+const clampZoom = (zoom: number): number => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 
 function toWorld({ lat, lon }: LatLon): Point {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI) };

@@ -1,4 +1,5 @@
 import type { LatLon } from '@ski/contract';
+import { clamp } from '@ski/engine';
 import { least, min, pairs } from 'd3-array';
 import { line as svgLine } from 'd3-shape';
 import { toScreen, type Camera, type Point, type Size } from './camera';
@@ -54,7 +55,7 @@ export function svgPath(camera: Camera, size: Size, coordinates: readonly LatLon
 function distanceToSegment(point: Point, from: Point, to: Point): number {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = Math.min(1, Math.max(0, along));
+  const fraction = clamp(along, 0, 1);
   return Math.hypot(from.x + fraction * dx - point.x, from.y + fraction * dy - point.y);
 }
 

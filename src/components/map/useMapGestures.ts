@@ -1,10 +1,8 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
+import { TAP_SLOP } from '../../theme';
 import { fromScreen, panned, zoomed, type Camera, type Point } from './camera';
 import type { SurfaceProps } from './types';
-
-/** A finger that wanders less than this many points has tapped. */
-const TAP_SLOP = 10;
 
 interface Grip extends Point {
   /** The distance between two fingers, and 0 for one. */

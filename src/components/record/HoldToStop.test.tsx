@@ -4,7 +4,6 @@ import { HoldToStop } from './HoldToStop';
 
 jest.useFakeTimers();
 // An icon loads its font after the test has ended.
-jest.mock('../common/Icon', () => ({ Icon: () => null }));
 
 function renderButton() {
   const handlers = { onStop: jest.fn(), onTap: jest.fn() };

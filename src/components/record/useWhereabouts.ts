@@ -5,7 +5,7 @@ import { device } from '../../device';
 import { useResortAt } from '../../hooks/useResortAt';
 import { useRecording } from '../../stores/recording';
 
-export interface Whereabouts {
+interface Whereabouts {
   /** Null while there is no current fix. */
   fix: Fix | null;
   resortName: string | null;

@@ -6,8 +6,7 @@ import { deleteRun, type RunWithDetail } from '../../db/runs';
 import { useAction } from '../../hooks/useAction';
 import { useRunName } from '../../hooks/useRunName';
 import { showToast } from '../../stores/toasts';
-import { Failure } from '../account/Failure';
-import { Button, Sheet, Text } from '../common';
+import { Button, Failure, Sheet, Text } from '../common';
 
 /** The delete button and its confirmation. Deleting leaves the screen. */
 export function DeleteRun({ run }: { run: RunWithDetail }): ReactElement {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { listRunChoices, type RunOrder } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
+import { useLastLoaded } from '../../hooks/useLastLoaded';
 import { useRunName } from '../../hooks/useRunName';
 import { Button, Loaded, Segmented, Sheet } from '../common';
 import { ScoreRow } from '../day/ScoreRow';
-import { useLastLoaded } from '../history/useLastLoaded';
 
 const PAGE_RUNS = 25;
 const ORDERS = ['best', 'recent'] as const;

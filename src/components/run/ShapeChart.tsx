@@ -15,7 +15,7 @@ import type { TurnSelection } from './turnSelection';
 const AXIS_STEP_G = 0.5;
 const TURN_MIDDLES = range(0.5, WINDOW_TURNS);
 
-export interface NamedWindow {
+interface NamedWindow {
   name: string;
   best: WindowAnalysis;
 }

@@ -6,7 +6,6 @@ import { SavedField } from './SavedField';
 
 const mockAddListener = jest.fn((_event, _listener) => () => undefined);
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({ addListener: mockAddListener }) }));
-jest.mock('../common/Icon', () => ({ Icon: () => null }));
 
 const onSave = jest.fn();
 const fieldWith = (savedText) => (

@@ -44,7 +44,7 @@ function mixAttitudes(a: Reading, aShare: number, b: Reading, bShare: number): R
 }
 
 /** `isLast` gives up waiting. */
-export type ReadingsJoiner = (raw: RawReadings, isLast?: boolean) => Pick<RideSamples, 'motion' | 'pressure'>;
+type ReadingsJoiner = (raw: RawReadings, isLast?: boolean) => Pick<RideSamples, 'motion' | 'pressure'>;
 
 /**
  * Android's sensors each keep their own times. This makes one row for each reading of the accelerometer, with the

@@ -2,7 +2,7 @@
 const TOLERANCE_MS = 25;
 
 /** Takes a fresh measurement of the wall clock less the sensors' clock, and returns the offset to date samples by. */
-export type BootClock = (measuredOffsetMs: number) => number;
+type BootClock = (measuredOffsetMs: number) => number;
 
 /**
  * Sensors count from boot, and that count drifts and, on iOS, stops during sleep. The offset is held steady so that

@@ -1,7 +1,7 @@
 import type { Fix, RideSamples } from '@ski/engine';
 
 /** Fixes, pressure and motion, each as consecutive rows of numbers with the time first and NaN for unknown. */
-export type SampleTables = Float64Array[];
+type SampleTables = Float64Array[];
 
 const FIX_STRIDE = 9;
 const PRESSURE_STRIDE = 2;

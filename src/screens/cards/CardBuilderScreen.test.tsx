@@ -1,20 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform, Text } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { ScreenAlone } from '../../../tests/support/ScreenAlone';
 import { databaseWith, runOn } from '../../../tests/support/storedRuns';
 import { appDatabase } from '../../db/appDatabase';
-import { queryClient } from '../../hooks/useDbQuery';
-import '../../i18n';
-import type { StackRoutes } from '../../navigation/routes';
 import { CardBuilderScreen } from './CardBuilderScreen';
 
 const mockCopy = jest.fn();
 
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('../../components/map/Surface', () => ({}));
 jest.mock('../../services/crashReports', () => ({ reportError: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -27,31 +21,16 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const Stack = createNativeStackNavigator<StackRoutes>();
 const preview = () => within(screen.getByTestId('card-preview'));
 const pressShare = () => fireEvent.press(screen.getByRole('button', { name: 'Share image' }));
 
 async function show() {
-  render(
-    <QueryClientProvider client={queryClient}>
-      <NavigationContainer>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen
-            name="CardBuilder"
-            component={CardBuilderScreen}
-            initialParams={{ kind: 'day', dayKey: '2025-01-15' }}
-          />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </QueryClientProvider>,
-  );
+  render(<ScreenAlone screen={CardBuilderScreen} params={{ kind: 'day', dayKey: '2025-01-15' }} />);
   const stage = await screen.findByTestId('card-preview', {}, { timeout: 30_000 });
   fireEvent(stage, 'layout', { nativeEvent: { layout: { width: 350, height: 450 } } });
 }
 
 beforeAll(async () => {
-  // A cache timer would keep Jest from exiting.
-  queryClient.setDefaultOptions({ queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } });
   await databaseWith([runOn('2025-01-15', 9, { gRank: 61.5 })], appDatabase);
 });
 beforeEach(() => {

@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Failure } from '../../components/account/Failure';
 import { CardEditor } from '../../components/cards/CardEditor';
 import { CardImage, shareCardImage } from '../../components/cards/CardImage';
-import { Button, Loaded, Screen, Segmented, StateMessage } from '../../components/common';
-import { useLastLoaded } from '../../components/history/useLastLoaded';
+import { Button, Failure, Loaded, Screen, Segmented, StateMessage } from '../../components/common';
 import { CARD_KINDS, getCard } from '../../db/cards';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../navigation/routes';
 import { reportError } from '../../services/crashReports';
 import { useSettings } from '../../stores/settings';
@@ -23,7 +22,6 @@ export function CardBuilderScreen({ route, navigation }: ScreenProps<'CardBuilde
   const query = useLastLoaded(useDbQuery(['card', profileId, subject], (db) => getCard(db, profileId, subject)));
   const image = useRef<View>(null);
   const sharing = useMutation({
-    networkMode: 'always',
     mutationFn: () => shareCardImage(image, `${subject.kind}-${subject.dayKey}`),
     onError: (error) => reportError(error),
   });

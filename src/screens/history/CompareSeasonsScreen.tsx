@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen } from '../../components/common';
 import { SeasonChange } from '../../components/history/SeasonChange';
 import { SeasonTable } from '../../components/history/SeasonTable';
-import { useLastLoaded } from '../../components/history/useLastLoaded';
 import { compareSeasons } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CompareSeasonsScreen({ route }: ScreenProps<'CompareSeasons'>): ReactElement {

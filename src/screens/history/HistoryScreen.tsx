@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Loaded, Screen } from '../../components/common';
 import { SeasonDays } from '../../components/history/SeasonDays';
 import { SeasonPicker } from '../../components/history/SeasonPicker';
-import { useLastLoaded } from '../../components/history/useLastLoaded';
 import { getHistory } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACE } from '../../theme';
 

@@ -3,7 +3,7 @@ import { createProfileSync, type ProfileSync, type ProfileSyncParts } from './pr
 import { createSyncer, type Syncer, type SyncerParts } from './syncer';
 
 /** All that accounts and sync need from the phone. */
-export type CloudParts = Omit<AccountSessionParts & ProfileSyncParts & SyncerParts, 'session' | 'profile'>;
+type CloudParts = Omit<AccountSessionParts & ProfileSyncParts & SyncerParts, 'session' | 'profile'>;
 
 export interface Cloud extends AccountSession, Syncer {
   editProfile: ProfileSync['edit'];

@@ -42,7 +42,7 @@ export function saveQueue(storage: QueueStorage, queue: Queue): Promise<void> {
   return storage.setItem(STORAGE_KEY, JSON.stringify(queue));
 }
 
-export interface Backlog {
+interface Backlog {
   unsentRuns: UnsentRun[];
   hasProfileEdits: boolean;
 }

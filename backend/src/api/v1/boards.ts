@@ -1,12 +1,12 @@
 import {
-  bestTracksQuerySchema,
+  boardPeriodSchema,
   bestTracksSchema,
   boardPageSchema,
   boardQuerySchema,
   dayKeySchema,
   resortIdSchema,
   riderBestTrackSchema,
-  type BestTracksQuery,
+  type BoardPeriod,
 } from '@ski/contract';
 import { z } from 'zod';
 import { readBestTracks } from '../../services/bestTracks';
@@ -14,11 +14,11 @@ import { readBoard } from '../../services/boards';
 import { getResort } from '../../services/resorts';
 import type { Routes } from '../context';
 
-const keyFitsPeriod = z.refine<BestTracksQuery>(
+const keyFitsPeriod = z.refine<BoardPeriod>(
   ({ period, periodKey }) => dayKeySchema.safeParse(periodKey).success === (period === 'day'),
   { path: ['periodKey'], error: 'A day needs a key such as 2025-01-31, and a season one such as 2024/25' },
 );
-const tracksQuerySchema = bestTracksQuerySchema.check(keyFitsPeriod);
+const tracksQuerySchema = boardPeriodSchema.check(keyFitsPeriod);
 const resortParamsSchema = z.object({ resortId: resortIdSchema });
 
 export const boardRoutes: Routes = async (app, { db }) => {

@@ -6,7 +6,7 @@ import { claimsFault, timeFault, trackFault, turnsFault } from './plausibility';
 /** How far ahead a phone's clock may be. */
 const CLOCK_SLACK_MS = 15 * 60_000;
 
-export interface Rejection {
+interface Rejection {
   reason: RejectionReason;
   detail: string;
 }

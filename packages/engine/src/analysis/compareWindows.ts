@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 import type { GRankBreakdown } from './breakdown';
 
-export interface Lead {
+interface Lead {
   /** The first G-Rank less the second. */
   points: number;
   /** The part that gave the run in front most of its lead. */

@@ -2,18 +2,18 @@ import { clamp } from './turnScore';
 
 export const WINDOW_TURNS = 8;
 /** Points lost per unit of the coefficient of variation. */
-export const VARIATION_POINTS = 10;
+const VARIATION_POINTS = 10;
 /** Windows this close are a tie: the same scores summed in another order differ in the last bits. */
 const TIE_POINTS = 1e-9;
 
-export interface WindowScore {
+interface WindowScore {
   meanScore: number;
   variationPenalty: number;
   /** Mean less penalty, neither clamped nor rounded. */
   value: number;
 }
 
-export interface BestWindow {
+interface BestWindow {
   gRank: number;
   startTurn: number;
 }

@@ -11,7 +11,7 @@ export const RHYTHM_POINTS = 40;
 export type TurnMeasure = Pick<Turn, 'peakLatG' | 'durationMs'>;
 
 /** The two terms of a turn's score before the clamp to 0-100. Rhythm can be negative. */
-export interface TurnPoints {
+interface TurnPoints {
   gForce: number;
   rhythm: number;
 }

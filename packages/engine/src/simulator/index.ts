@@ -1,5 +1,5 @@
 export { simulateDay, type DayOptions } from './day';
 export { SIMULATED_RESORT } from './resort';
 export { simulateRide, type SimulatedRide } from './ride';
-export type { Descent, Level, Phone, RideOptions, Rider, ScriptedTurn, Segment, Sensors } from './script';
-export type { RideTruth, TrueDescent, TrueTurn } from './truth';
+export type { Descent, Level, RideOptions, Rider, Segment } from './script';
+export type { TrueTurn } from './truth';

@@ -7,7 +7,7 @@ import { toColumnName, type Header } from './header';
 const TIME_DIGITS = 13;
 
 /** Turns a line's cells into numbers by `SLOT`, or null for a line with no data. The array is reused. */
-export type RowParser = (cells: string[], line: number, isLastLine: boolean) => Float64Array | null;
+type RowParser = (cells: string[], line: number, isLastLine: boolean) => Float64Array | null;
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 

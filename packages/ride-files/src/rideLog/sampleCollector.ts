@@ -6,7 +6,7 @@ import { GYRO, QUAT, SLOT, type ColumnName } from './columns';
 /** How long a rotation rate or attitude from a row of its own stands for: one step of the slowest usable rate. */
 const HOLD_MS = 100;
 
-export interface SampleCollector {
+interface SampleCollector {
   add(row: Float64Array): void;
   /** The samples added since the last call. */
   take(): RideSamples;

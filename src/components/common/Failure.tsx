@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text } from '../common';
+import { Text } from './Text';
 
 export function Failure({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
