@@ -24,7 +24,7 @@ export const TodayMap = memo(function TodayMap({ dayKey, runs }: { dayKey: strin
       style={styles.frame}
       onPress={() => navigation.navigate('DaySummary', { dayKey })}
     >
-      <RouteMap lines={lines} label={t('record.mapLabel')} style={styles.map} testID="today-map" />
+      <RouteMap lines={lines} label={t('record.mapLabel')} style={styles.map} />
       <View style={styles.link}>
         <Text variant="label">{t('record.today')}</Text>
         <Icon name="chevron-forward" size={16} />

@@ -24,7 +24,7 @@ export function RunNotes({ analysis: { caveats, window } }: RunViewProps): React
     notes.unshift(t('run.notes.stop', { duration: seconds(breakMs, 0), number: turnNumber(afterTurnIndex) }));
   }
   return notes.map((note) => (
-    <View key={note} style={styles.note} testID="run-note">
+    <View key={note} style={styles.note}>
       <Icon name="alert-circle-outline" size={18} tone="caution" />
       <Text variant="caption" tone="inkSoft" style={styles.words}>
         {note}

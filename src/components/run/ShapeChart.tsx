@@ -77,7 +77,6 @@ export function ShapeChart({ name, best, other, selection }: ShapeChartProps): R
   return (
     <>
       <Chart
-        testID="shape-chart"
         summary={
           other
             ? t('run.window.shapeAgainst', { peak, other: other.name, otherPeak: g(other.best.averages.peakLatG) })

@@ -15,7 +15,7 @@ export function SidesSection({ analysis: { sides, sideVerdict: verdict } }: RunV
   const names = [side('left'), side('right')] as const;
   return (
     <Section title={t('run.sides.title', { first: names[0], second: side('right', 'sideInSentence') })}>
-      <Card testID="run-sides">
+      <Card>
         {verdict && (
           <Text variant="heading">
             {verdict === 'even'

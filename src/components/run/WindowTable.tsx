@@ -28,7 +28,6 @@ function TurnRow({
   const figure = { variant: 'figureSmall', isTight: true } as const;
   return (
     <Touchable
-      testID="best-turn-row"
       aria-label={spokenTurn(turn)}
       aria-selected={isSelected}
       style={[styles.row, isStriped && styles.striped, isSelected && styles.selected]}

@@ -1,5 +1,6 @@
 import { greatest } from 'd3-array';
 
+import { roundTo } from '../track/numbers';
 import type { GRankBreakdown } from './breakdown';
 
 interface Lead {
@@ -16,7 +17,7 @@ export function leadOver(first: GRankBreakdown, second: GRankBreakdown): Lead | 
     rhythm: first.rhythm - second.rhythm,
     variation: second.variation - first.variation,
   };
-  const points = Math.round(10 * (gains.gForce + gains.rhythm + gains.variation)) / 10;
+  const points = roundTo(gains.gForce + gains.rhythm + gains.variation, 10);
   const parts = ['gForce', 'rhythm', 'variation'] as const;
   return points === 0 ? null : { points, mostlyFrom: greatest(parts, (part) => gains[part] * points) ?? parts[0] };
 }

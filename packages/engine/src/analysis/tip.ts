@@ -2,6 +2,7 @@ import { greatest, least, sum, variance } from 'd3-array';
 
 import type { Turn, TurnDirection } from '../results';
 import { bestWindow, bestWindowTurns, RHYTHM_POINTS, turnScores, type TurnMeasure } from '../score';
+import { roundTo } from '../track/numbers';
 import { LOW_RATE_HZ } from './caveats';
 import { splitBySide } from './sides';
 import { averageTurns } from './turnAverages';
@@ -83,7 +84,7 @@ export function chooseTip(turns: readonly Turn[], motionRateHz: number | null): 
   const tips = trials.flatMap(({ change, noisePoints = 0, alter }) => {
     const altered = turns.map((turn) => (window.includes(turn) ? alter(turn) : turn));
     const { gRank } = bestWindow(turnScores(altered)) ?? actual;
-    const gainPoints = Math.round(10 * (gRank - actual.gRank)) / 10;
+    const gainPoints = roundTo(gRank - actual.gRank, 10);
     return gainPoints > Math.max(noisePoints, floorPoints) ? [{ ...change, gainPoints, gRank }] : [];
   });
   return greatest(tips, (tip) => tip.gainPoints) ?? null;

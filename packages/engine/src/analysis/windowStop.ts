@@ -1,11 +1,11 @@
 import { greatest, pairs } from 'd3-array';
 
 import type { TrackPoint, Turn } from '../results';
+import { REST_SPEED_MS } from '../track/smoother';
 import { pointsBetween, speedAtMs } from '../track/trackPoints';
 
 /** Nobody halts and sets off again in less. */
 const MIN_STOP_MS = 3000;
-const STOPPED_SPEED_MS = 1.5;
 
 export interface WindowStop {
   afterTurnIndex: number;
@@ -19,7 +19,7 @@ export function findWindowStop(windowTurns: readonly Turn[], points: readonly Tr
     const breakMs = after.startT - before.endT;
     const cameToRest =
       breakMs >= MIN_STOP_MS &&
-      pointsBetween(points, before.endT, after.startT).some(({ t }) => speedAtMs(points, t) < STOPPED_SPEED_MS);
+      pointsBetween(points, before.endT, after.startT).some(({ t }) => speedAtMs(points, t) < REST_SPEED_MS);
     return cameToRest ? [{ afterTurnIndex: before.index, breakMs }] : [];
   });
   return greatest(stops, (stop) => stop.breakMs) ?? null;
