@@ -5,4 +5,4 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('../../src/db/appDatabase', () => ({ appDatabase: require('./memoryDatabase').memoryDatabase() }));
 // The icon font loads after the first render, outside any test's act().
-jest.mock('../../src/components/common/Icon', () => ({ Icon: () => null }));
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
