@@ -31,7 +31,7 @@ export interface RideEngine {
 
 export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const motionBuffer = createMotionBuffer();
-  const meter = new LiveMeter(tuning);
+  const meter = new LiveMeter();
   const airScale = new AirScale();
   const shakingMs2Between = (startT: number, endT: number): number | null =>
     shakingMs2(motionBuffer.between(startT, endT));
@@ -48,9 +48,9 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
     }
   });
   const track = createTrackStream(tuning, {
-    onArrival: (fix, barometerAltM) => meter.add(fix, barometerAltM),
     onSample: (sample) => {
       airScale.add(sample);
+      meter.add(sample);
       finder.add(sample);
     },
     onBreak: () => finder.close(),
@@ -79,7 +79,7 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
       meter.settle(Infinity);
       return takeFound();
     },
-    live: () => meter.read(),
+    live: () => meter.read(track.newest()),
     replayFromT: () => Math.max(judgedUntilT, Math.floor(undecidedT() - WARM_UP_MS)),
   };
 }

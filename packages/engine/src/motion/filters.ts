@@ -2,8 +2,8 @@
 
 /** The damping of the two sections of a fourth-order Butterworth filter. */
 const DAMPINGS = [2 * Math.cos(Math.PI / 8), 2 * Math.cos((3 * Math.PI) / 8)];
-/** Slow sums are taken over blocks of this many frames, which is several times less work. */
-const BLOCK_FRAMES = 5;
+/** Slow means are taken over blocks of this many frames, which is several times less work. The loops are unrolled for it. */
+export const BLOCK_FRAMES = 5;
 
 function section(warped: number, damping: number): [gain: number, a1: number, a2: number] {
   const squared = warped * warped;
@@ -43,44 +43,63 @@ export function lowPass(values: Float64Array, cutoff: number): Float64Array {
   return padded.subarray(0, values.length);
 }
 
-function boxMean(values: number[], reach: number): number[] {
+/** The mean of `a` times `b` over each block. */
+export function blockMeans(a: Float64Array, b: Float64Array): Float64Array {
+  const count = a.length;
+  const blocks = new Float64Array(Math.ceil(count / BLOCK_FRAMES));
+  let i = 0;
+  let block = 0;
+  for (; i + BLOCK_FRAMES <= count; i += BLOCK_FRAMES) {
+    const sum = a[i] * b[i] + a[i + 1] * b[i + 1] + a[i + 2] * b[i + 2] + a[i + 3] * b[i + 3] + a[i + 4] * b[i + 4];
+    blocks[block++] = sum / BLOCK_FRAMES;
+  }
+  for (; i < count; i++) blocks[block] += (a[i] * b[i]) / BLOCK_FRAMES;
+  return blocks;
+}
+
+function boxMean(values: Float64Array, reach: number): Float64Array {
   const count = values.length;
-  const means: number[] = [];
+  const means = new Float64Array(count);
+  const width = 2 * reach + 1;
   let sum = 0;
-  for (let i = -reach; i < count; i++) {
+  for (let i = 0; i < reach && i < count; i++) sum += values[i];
+  for (let i = 0; i < count; i++) {
     if (i + reach < count) sum += values[i + reach];
-    if (i > reach) sum -= values[i - reach - 1];
-    if (i >= 0) means.push(sum / (2 * reach + 1));
+    means[i] = sum / width;
+    if (i >= reach) sum -= values[i - reach];
   }
   return means;
 }
 
 /**
- * The mean of `a` times `b` around each frame, under a bell about `widthFrames` wide. Several widths add their means.
- * Frames beyond the ends count as 0, which cancels in a ratio or a direction.
+ * Smooths blocks under a bell about `widthFrames` wide.
+ * Blocks beyond the ends count as 0, which cancels in a ratio or a direction.
  */
-export function localMean(a: Float64Array, b: Float64Array, ...widthFrames: number[]): Float64Array {
-  const count = a.length;
-  const blocks: number[] = [];
-  for (let i = 0; i < count;) {
-    let sum = 0;
-    for (const end = i + BLOCK_FRAMES < count ? i + BLOCK_FRAMES : count; i < end; i++) sum += a[i] * b[i];
-    blocks.push(sum / BLOCK_FRAMES);
-  }
-  const smooth = widthFrames
-    .map((width) => Math.round(width / BLOCK_FRAMES / 2))
-    .map((reach) => boxMean(boxMean(boxMean(blocks, reach), reach), reach))
-    .reduce((sums, means) => sums.map((sum, block) => sum + means[block]));
+export function bell(blocks: Float64Array, widthFrames: number): Float64Array {
+  const reach = Math.round(widthFrames / BLOCK_FRAMES / 2);
+  return boxMean(boxMean(boxMean(blocks, reach), reach), reach);
+}
 
-  const means = new Float64Array(count);
+/** From blocks back to `count` frames, along straight lines between the blocks' middles. */
+export function perFrame(blocks: Float64Array, count: number): Float64Array {
   const middle = (BLOCK_FRAMES - 1) / 2;
-  means.fill(smooth[0], 0, middle);
-  for (let block = 0, i = middle; i < count; block++) {
-    let value = smooth[block];
-    const step = block + 1 < smooth.length ? (smooth[block + 1] - value) / BLOCK_FRAMES : 0;
-    for (const end = i + BLOCK_FRAMES < count ? i + BLOCK_FRAMES : count; i < end; i++, value += step) means[i] = value;
+  const last = blocks.length - 1;
+  const frames = new Float64Array(blocks.length * BLOCK_FRAMES).fill(blocks[0], 0, middle);
+  for (let block = 0, i = middle; block < last; block++, i += BLOCK_FRAMES) {
+    const value = blocks[block];
+    const step = (blocks[block + 1] - value) / BLOCK_FRAMES;
+    frames[i] = value;
+    frames[i + 1] = value + step;
+    frames[i + 2] = value + 2 * step;
+    frames[i + 3] = value + 3 * step;
+    frames[i + 4] = value + 4 * step;
   }
-  return means;
+  return frames.fill(blocks[last], last * BLOCK_FRAMES + middle).subarray(0, count);
+}
+
+/** The block that a frame lies in. */
+export function blockOf(frame: number): number {
+  return Math.floor(frame / BLOCK_FRAMES);
 }
 
 /** The same signal, `frames` later. */

@@ -28,10 +28,12 @@ export function integrateGyroscope(rows: MotionBatch): void {
     const nx = x * hw + w * hx + y * hz - z * hy;
     const ny = y * hw + w * hy + z * hx - x * hz;
     const nz = z * hw + w * hz + x * hy - y * hx;
-    const norm = Math.sqrt(nw * nw + nx * nx + ny * ny + nz * nz);
-    rows[i + QUAT] = w = nw / norm;
-    rows[i + QUAT + 1] = x = nx / norm;
-    rows[i + QUAT + 2] = y = ny / norm;
-    rows[i + QUAT + 3] = z = nz / norm;
+    const squared = nw * nw + nx * nx + ny * ny + nz * nz;
+    // Near 1, a step of Newton's method is as good as the square root, and much cheaper on Hermes.
+    const toUnit = squared < 1.001 ? (3 - squared) / 2 : 1 / Math.sqrt(squared);
+    rows[i + QUAT] = w = nw * toUnit;
+    rows[i + QUAT + 1] = x = nx * toUnit;
+    rows[i + QUAT + 2] = y = ny * toUnit;
+    rows[i + QUAT + 3] = z = nz * toUnit;
   }
 }

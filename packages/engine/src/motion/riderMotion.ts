@@ -1,5 +1,5 @@
 import { STANDARD_GRAVITY_MS2 } from '../samples';
-import { delay, localMean, lowPass } from './filters';
+import { bell, blockMeans, delay, lowPass, perFrame } from './filters';
 import { FRAME_S, type Frames } from './frames';
 import type { MotionSettings } from './settings';
 import { dot, horizontal, normalize, toGroundAxes, toPhoneAxes, type Vectors } from './vectors';
@@ -32,9 +32,14 @@ function taper(count: number): Float64Array {
   return weights;
 }
 
+/** The weighted mean around each frame. Several windows add their means. */
 function localMeans(values: Vectors, weights: Float64Array, ...windowsS: number[]): Vectors {
-  const widths = windowsS.map((windowS) => windowS / FRAME_S);
-  return values.map((axis) => localMean(axis, weights, ...widths)) as Vectors;
+  return values.map((axis) => {
+    const blocks = blockMeans(axis, weights);
+    const [sums, ...others] = windowsS.map((windowS) => bell(blocks, windowS / FRAME_S));
+    for (const means of others) for (let i = 0; i < sums.length; i++) sums[i] += means[i];
+    return perFrame(sums, axis.length);
+  }) as Vectors;
 }
 
 function withoutSpins(rateRadS: Float64Array): Float64Array {

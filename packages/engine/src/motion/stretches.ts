@@ -21,16 +21,22 @@ export interface UsableMotion {
   hasAttitude: boolean;
 }
 
+/** Every seventh sample is enough to tell, and falls in step with no sensor's rate. */
 function mostHaveAttitude(rows: MotionBatch): boolean {
+  let seen = 0;
   let count = 0;
-  for (let i = QUAT, end = rows.length; i < end; i += STRIDE) if (rows[i] <= 2) count++;
-  return count * STRIDE > ATTITUDE_SHARE * rows.length;
+  for (let i = QUAT, end = rows.length; i < end; i += 7 * STRIDE, seen++) if (rows[i] <= 2) count++;
+  return count > ATTITUDE_SHARE * seen;
 }
 
 /** Drops repeated and corrupt samples from `rows`, in place, and splits the rest at gaps. */
 export function usableMotion(rows: MotionBatch): UsableMotion {
   const hasAttitude = mostHaveAttitude(rows);
   const stretches: MotionBatch[] = [];
+  const turnColumn = hasAttitude ? QUAT : GYRO;
+  const mostForce = MAX_FORCE_MS2 ** 2;
+  // An attitude has length 1.
+  const [leastTurn, mostTurn] = hasAttitude ? [0.9, 1.1] : [0, MAX_RATE_RAD_S ** 2];
   let from = 0;
   let kept = 0;
   let lastT = -Infinity;
@@ -39,16 +45,14 @@ export function usableMotion(rows: MotionBatch): UsableMotion {
     const fx = rows[i + ACC];
     const fy = rows[i + ACC + 1];
     const fz = rows[i + ACC + 2];
-    const at = i + (hasAttitude ? QUAT : GYRO);
+    const at = i + turnColumn;
     const a = rows[at];
     const b = rows[at + 1];
     const c = rows[at + 2];
     const d = hasAttitude ? rows[at + 3] : 0;
     const squared = a * a + b * b + c * c + d * d;
     // Each comparison is false for NaN.
-    const isSound =
-      fx * fx + fy * fy + fz * fz < MAX_FORCE_MS2 * MAX_FORCE_MS2 &&
-      (hasAttitude ? squared > 0.9 && squared < 1.1 : squared < MAX_RATE_RAD_S * MAX_RATE_RAD_S);
+    const isSound = fx * fx + fy * fy + fz * fz < mostForce && squared >= leastTurn && squared < mostTurn;
     if (!isSound || t === lastT) continue;
 
     if (t - lastT > MAX_STEP_MS && kept > from) {

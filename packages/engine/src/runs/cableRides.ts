@@ -28,13 +28,18 @@ interface Span {
 }
 
 /** The least-squares line through `values` over centred `times`, and the sum of squares that it leaves. */
-function fitLine(times: readonly number[], values: readonly number[]): { slope: number; leftOver: number } {
-  let [sum, squares, products, timeSquares] = [0, 0, 0, 0];
-  for (let i = 0; i < values.length; i++) {
-    sum += values[i];
-    squares += values[i] * values[i];
-    products += values[i] * times[i];
-    timeSquares += times[i] * times[i];
+function fitLine(times: Float64Array, values: readonly number[]): { slope: number; leftOver: number } {
+  let sum = 0;
+  let squares = 0;
+  let products = 0;
+  let timeSquares = 0;
+  for (let i = 0, count = values.length; i < count; i++) {
+    const value = values[i];
+    const time = times[i];
+    sum += value;
+    squares += value * value;
+    products += value * time;
+    timeSquares += time * time;
   }
   const slope = products / timeSquares;
   return { slope, leftOver: Math.max(0, squares - (sum * sum) / values.length - slope * products) };
@@ -44,14 +49,30 @@ function bearingDeg(eastM: number, northM: number): number {
   return Math.atan2(eastM, northM) / RAD_PER_DEG;
 }
 
+/** Samples with their metres east and north of one origin. */
+interface Plan {
+  samples: readonly TrackSample[];
+  eastsM: number[];
+  northsM: number[];
+}
+
+function planOf(samples: readonly TrackSample[]): Plan {
+  return {
+    samples,
+    eastsM: samples.map((sample) => eastOfM(samples[0], sample)),
+    northsM: samples.map((sample) => northOfM(samples[0], sample)),
+  };
+}
+
 /** How far the samples stray from a cabin's motion. Infinity beyond `limitM`, or where no cable would move so. */
-function cableStrayM(samples: readonly TrackSample[], limitM: number): number {
-  if (samples.length < MIN_WINDOW_FIXES) return Infinity;
-  const first = samples[0];
-  const meanMs = samples.reduce((sumMs, { t }) => sumMs + t - first.t, 0) / samples.length;
-  const timesS = samples.map(({ t }) => (t - first.t - meanMs) / 1000);
-  const eastsM = samples.map((sample) => eastOfM(first, sample));
-  const northsM = samples.map((sample) => northOfM(first, sample));
+function cableStrayM({ samples, eastsM, northsM }: Plan, limitM: number): number {
+  const count = samples.length;
+  if (count < MIN_WINDOW_FIXES) return Infinity;
+  const firstT = samples[0].t;
+  let meanMs = 0;
+  for (let i = 0; i < count; i++) meanMs += (samples[i].t - firstT) / count;
+  const timesS = new Float64Array(count);
+  for (let i = 0; i < count; i++) timesS[i] = (samples[i].t - firstT - meanMs) / 1000;
   const east = fitLine(timesS, eastsM);
   const north = fitLine(timesS, northsM);
   const speedMs = Math.hypot(east.slope, north.slope);
@@ -88,12 +109,16 @@ function stationNear(samples: readonly TrackSample[], index: number, outward: -1
 /** The parts of a stretch that move like a cabin for more than one window, in order. */
 export function findCableSpans(samples: readonly TrackSample[], maxStrayM: number): Span[] {
   const chains: (Span & { sureWindows: number; isSteep: boolean })[] = [];
+  const { eastsM, northsM } = planOf(samples);
   let inARow = 0;
   for (let from = 0; from < samples.length; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
     const to = Math.max(from + MIN_WINDOW_FIXES - 1, indexAfter(samples, samples[from].t + WINDOW_MS - 1));
     if (to >= samples.length) break;
     const window = samples.slice(from, to + 1);
-    const strayM = cableStrayM(window, DOUBT_FACTOR * maxStrayM);
+    const strayM = cableStrayM(
+      { samples: window, eastsM: eastsM.slice(from, to + 1), northsM: northsM.slice(from, to + 1) },
+      DOUBT_FACTOR * maxStrayM,
+    );
     inARow = strayM === Infinity ? 0 : inARow + 1;
     if (inARow === 0) continue;
     if (!(from <= chains[chains.length - 1]?.to)) chains.push({ from, to, sureWindows: 0, isSteep: false });
@@ -113,5 +138,5 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
 export function isShortCableRide(descent: readonly TrackSample[], maxStrayM: number): boolean {
   const [startT, endT] = [descent[0].t + STATION_MS, descent[descent.length - 1].t - STATION_MS];
   const between = descent.slice(indexAfter(descent, startT), indexAfter(descent, endT));
-  return cableStrayM(between, maxStrayM) < Infinity && gradeOf(between) > MIN_CABLE_GRADE;
+  return cableStrayM(planOf(between), maxStrayM) < Infinity && gradeOf(between) > MIN_CABLE_GRADE;
 }

@@ -7,6 +7,8 @@ import { LEAD_IN_MS } from './trimDescent';
 const MAX_LEVEL_MS = 300_000;
 /** Bounds the motion that is held. The longest pistes take half of this without a rest. */
 const MAX_DESCENT_MS = 3_600_000;
+/** On the way up, old samples are dropped this much at a time, since each drop moves all the others. */
+const SPARE_MS = 20_000;
 
 /** Cuts the track at rests and lifts, and passes on each stretch that falls by more than noise. */
 export class DescentFinder {
@@ -30,8 +32,9 @@ export class DescentFinder {
     else if (span.hasFallen) this.descend(sample, span);
     else if (sample.heightM > span.top.heightM || sample.t - span.top.t > MAX_LEVEL_MS) {
       span.top = span.foot = sample;
-      dropUntil(this.samples, sample.t - LEAD_IN_MS);
+      if (sample.t - this.samples[0].t > LEAD_IN_MS + SPARE_MS) dropUntil(this.samples, sample.t - LEAD_IN_MS);
     } else if (span.top.heightM - sample.heightM > sample.noiseM) {
+      dropUntil(this.samples, span.top.t - LEAD_IN_MS);
       span.foot = sample;
       span.hasFallen = true;
     }

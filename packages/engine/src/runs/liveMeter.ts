@@ -1,18 +1,11 @@
 import type { LiveReading } from '../results';
 import type { Fix } from '../samples';
 import { haversineM } from '../track/geo';
-import { Smoother } from '../track/smoother';
 import { dropUntil } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
-import type { Tuning } from '../track/tuning';
 import { MAX_IMPLIED_SPEED_MS } from '../track/jumps';
 import { meetsStartRule } from './runRules';
 import { LEAD_IN_MS, trimDescent } from './trimDescent';
-
-/** Less smoothing than the settled track, for less delay. */
-const LIVE_SMOOTHING_FIXES = 2;
-/** A fix this much older than the newest is not late: the newest had a wild time. */
-const WILD_MS = 120_000;
 
 interface OpenRun {
   openedT: number;
@@ -30,33 +23,22 @@ function extend(run: OpenRun, from: TrackSample, to: TrackSample): void {
   run.lowestM = Math.min(run.lowestM, to.heightM);
 }
 
-/** An estimate of the open run from the fixes as they arrive, since the settled track is half a minute behind. */
+/** An estimate of the open run, kept up as its samples settle. */
 export class LiveMeter {
-  private readonly smoother: Smoother;
-  private recent: TrackSample[] = [];
+  private readonly recent: TrackSample[] = [];
   private last: TrackSample | null = null;
-  private newest: Fix | null = null;
   private open: OpenRun | null = null;
-
-  constructor(tuning: Tuning) {
-    this.smoother = new Smoother({ ...tuning, smoothingFixes: LIVE_SMOOTHING_FIXES }, (sample) => this.follow(sample));
-  }
-
-  add(fix: Fix, barometerAltM: number | null): void {
-    const lateMs = this.newest ? this.newest.t - fix.t : -Infinity;
-    if (lateMs >= 0 && lateMs < WILD_MS) return;
-    this.newest = fix;
-    this.smoother.add(fix, barometerAltM);
-  }
+  private settledT = -Infinity;
 
   /** What lies before `t` has been returned as a run, or ruled out. */
   settle(t: number): void {
     if (this.open && this.open.openedT < t) this.open = null;
-    dropUntil(this.recent, t);
+    this.settledT = t;
   }
 
-  read(): LiveReading {
-    const { open, newest, last } = this;
+  /** `newest` is ahead of the settled track, and gives the speed. */
+  read(newest: Fix | null): LiveReading {
+    const { open, last } = this;
     return {
       isInRun: open !== null,
       distanceM: open?.distanceM ?? 0,
@@ -65,20 +47,26 @@ export class LiveMeter {
     };
   }
 
-  private follow(sample: TrackSample): void {
+  add(sample: TrackSample): void {
     const { last } = this;
     this.last = sample;
-    if (last && sample.t < last.t) this.recent = [];
     if (this.recent[0]?.t < sample.t - 2 * LEAD_IN_MS) dropUntil(this.recent, sample.t - LEAD_IN_MS);
     this.recent.push(sample);
     if (this.open && last) {
       extend(this.open, last, sample);
       if (sample.heightM > this.open.topM) this.open = null;
-    } else if (meetsStartRule(this.recent, sample)) {
+    } else if (this.starts(sample)) {
       const descent = trimDescent(this.recent);
       const topM = (descent[0] ?? sample).heightM;
       this.open = { openedT: sample.t, topM, lowestM: topM, travelledM: 0, distanceM: 0 };
       for (let i = 1; i < descent.length; i++) extend(this.open, descent[i - 1], descent[i]);
     }
+  }
+
+  /** Forgetting is left until the start rule might hold, which on a lift it never does. */
+  private starts(sample: TrackSample): boolean {
+    if (!meetsStartRule(this.recent, sample)) return false;
+    dropUntil(this.recent, Math.min(this.settledT, sample.t - 1));
+    return meetsStartRule(this.recent, sample);
   }
 }

@@ -25,7 +25,7 @@ export function scoreWindow(scores: readonly number[], startTurn: number): Windo
   for (let i = startTurn; i < endTurn; i++) total += scores[i];
   const meanScore = total / WINDOW_TURNS;
   let squares = 0;
-  for (let i = startTurn; i < endTurn; i++) squares += (scores[i] - meanScore) ** 2;
+  for (let i = startTurn; i < endTurn; i++) squares += (scores[i] - meanScore) * (scores[i] - meanScore);
   const variation = meanScore === 0 ? 0 : Math.sqrt(squares / WINDOW_TURNS) / meanScore;
   const variationPenalty = VARIATION_POINTS * variation;
   return { meanScore, variationPenalty, value: meanScore - variationPenalty };

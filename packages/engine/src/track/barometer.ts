@@ -6,6 +6,7 @@ const REACH_MS = 3000;
 /** From the highest summits to below sea level. */
 const LOWEST_HPA = 300;
 const HIGHEST_HPA = 1100;
+const SPARE_READINGS = 100;
 
 function rankReadings(a: PressureSample, b: PressureSample): number {
   return a.pressureHpa - b.pressureHpa;
@@ -41,6 +42,7 @@ export class Barometer {
 
   /** No fix before `t` will be asked about. */
   forgetBefore(t: number): void {
-    dropUntil(this.readings, t - REACH_MS);
+    // In bulk, since dropping the first item of an array moves all the others.
+    if (this.readings.length > SPARE_READINGS) dropUntil(this.readings, t - REACH_MS);
   }
 }

@@ -55,8 +55,9 @@ function highestMeanMs(steps: readonly Step[]): number {
     let leftMs = ROLLING_MS;
     let sum = 0;
     for (let i = first; i < steps.length && leftMs > 0; i++) {
-      const takenMs = Math.min(leftMs, steps[i].durationMs);
-      sum += takenMs * steps[i].speedMs;
+      const { durationMs, speedMs } = steps[i];
+      const takenMs = durationMs < leftMs ? durationMs : leftMs;
+      sum += takenMs * speedMs;
       leftMs -= takenMs;
     }
     highestMs = Math.max(highestMs, sum / ROLLING_MS);

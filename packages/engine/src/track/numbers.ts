@@ -11,24 +11,13 @@ export function median(values: readonly number[]): number | null {
   return quantileSorted(sorted, 0.5) ?? null;
 }
 
-/** A median of a few values that allocates nothing, since it runs several times for every fix. */
-export class SmallMedian {
-  private readonly sorted: number[] = [];
-  private count = 0;
-
-  /** Unknown values are left out. */
-  add(value: number | null): void {
-    if (value === null) return;
-    const { sorted } = this;
-    let i = this.count++;
-    for (; i > 0 && sorted[i - 1] > value; i--) sorted[i] = sorted[i - 1];
-    sorted[i] = value;
+/** The median of the first `count` values, which it sorts. It allocates nothing, since it runs for every fix. */
+export function medianInPlace(values: number[], count: number): number | null {
+  for (let sorted = 1; sorted < count; sorted++) {
+    const value = values[sorted];
+    let i = sorted;
+    for (; i > 0 && values[i - 1] > value; i--) values[i] = values[i - 1];
+    values[i] = value;
   }
-
-  /** The median of what was added since the last call. Null when that is nothing. */
-  take(): number | null {
-    const { sorted, count } = this;
-    this.count = 0;
-    return count === 0 ? null : (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2;
-  }
+  return count === 0 ? null : (values[(count - 1) >> 1] + values[count >> 1]) / 2;
 }

@@ -1,7 +1,7 @@
 import type { Fix } from '../samples';
 import { haversineM, paceBetweenMs } from './geo';
 import { HeightSource } from './heightSource';
-import { SmallMedian } from './numbers';
+import { medianInPlace } from './numbers';
 import { FIX_GAP_MS } from './trackPoints';
 import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
@@ -17,16 +17,13 @@ const MAX_WINDOW_MS = 30_000;
 /** Two fixes of the worst accuracy that is kept may lie this far apart with the rider standing still. */
 const STAYED_PUT_M = 50;
 
-const gpsAltOf = (sample: TrackSample): number | null => sample.altM;
-const barometerAltOf = (sample: TrackSample): number | null => sample.barometerAltM;
-
 /** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
 export class Smoother {
   /** The samples already passed on that are still neighbours, then those that wait for theirs. */
   private readonly window: TrackSample[] = [];
   private next = 0;
   private readonly height = new HeightSource();
-  private readonly median = new SmallMedian();
+  private readonly scratch: number[] = [];
 
   constructor(
     private readonly tuning: Tuning,
@@ -69,12 +66,12 @@ export class Smoother {
   private passNext(): void {
     const { window, next } = this;
     const sample = window[next];
-    let reach = Math.min(next, window.length - 1 - next);
+    let reach = 2 * next < window.length ? next : window.length - 1 - next;
     while (reach > 1 && window[next + reach].t - window[next - reach].t > MAX_WINDOW_MS) reach--;
     // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
     const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
     if (centre !== next) reach = 1;
-    const barometerAltM = this.medianAround(centre, reach, barometerAltOf);
+    const barometerAltM = this.medianAround(centre, reach, true);
     // While the barometer goes on, GPS altitude is not needed.
     const needsGps =
       next === 0 ||
@@ -82,7 +79,7 @@ export class Smoother {
       window[next - 1].barometerAltM === null ||
       window[next].barometerAltM === null ||
       window[next + 1].barometerAltM === null;
-    const gpsAltM = needsGps ? this.medianAround(centre, reach, gpsAltOf) : null;
+    const gpsAltM = needsGps ? this.medianAround(centre, reach, false) : null;
     sample.heightM = this.height.next(sample, gpsAltM, barometerAltM);
     sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
     const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
@@ -94,29 +91,46 @@ export class Smoother {
     this.pass(sample);
   }
 
-  private medianAround(centre: number, reach: number, valueOf: (sample: TrackSample) => number | null): number | null {
-    const { window, median } = this;
-    median.add(valueOf(window[centre]));
-    for (let i = 1; i <= reach; i++) {
-      const before = valueOf(window[centre - i]);
-      const after = valueOf(window[centre + i]);
+  private medianAround(centre: number, reach: number, ofBarometer: boolean): number | null {
+    const { window, scratch } = this;
+    const own = ofBarometer ? window[centre].barometerAltM : window[centre].altM;
+    // Laid out from both ends, the lower of each pair first, so that an even slope needs no sorting.
+    let count = 0;
+    let high = 2 * reach + 1;
+    for (let i = reach; i > 0; i--) {
+      const before = ofBarometer ? window[centre - i].barometerAltM : window[centre - i].altM;
+      const after = ofBarometer ? window[centre + i].barometerAltM : window[centre + i].altM;
       // Both or neither, since on a slope a neighbour on one side only would pull the median its way.
       if (before === null || after === null) continue;
-      median.add(before);
-      median.add(after);
+      scratch[count++] = before < after ? before : after;
+      scratch[--high] = before < after ? after : before;
     }
-    return median.take();
+    if (own !== null) scratch[count++] = own;
+    if (high === count) count = 2 * reach + 1;
+    else while (high <= 2 * reach) scratch[count++] = scratch[high++];
+    return medianInPlace(scratch, count);
   }
 
   /** Speed is not smoothed across a gap, in which the rider may have stopped. */
   private paceMs(reach: number): number {
-    const { window, next } = this;
+    const { window, next, scratch } = this;
+    const gapMs = FIX_GAP_MS;
     let from = next;
     let to = next;
-    while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= FIX_GAP_MS) from--;
-    while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= FIX_GAP_MS) to++;
-    for (let i = from; i <= to; i++) this.median.add(window[i].speedMs);
-    return this.median.take() ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to]);
+    if (next >= reach && next + reach < window.length && window[next + reach].t - window[next - reach].t <= gapMs) {
+      from -= reach;
+      to += reach;
+    }
+    while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= gapMs) from--;
+    while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= gapMs) to++;
+    let count = 0;
+    for (let i = from; i <= to; i++) {
+      const { speedMs } = window[i];
+      if (speedMs !== null) scratch[count++] = speedMs;
+    }
+    return (
+      medianInPlace(scratch, count) ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to])
+    );
   }
 }
 

@@ -47,7 +47,9 @@ export class StreamClock {
   see(t: number): void {
     const { lastT, beforeLastT } = this;
     if (!isTime(t) || t === lastT || t === beforeLastT) return;
-    this.nowT = Math.max(Math.min(lastT, beforeLastT), Math.min(t, Math.max(lastT, beforeLastT)));
+    const earlierT = lastT < beforeLastT ? lastT : beforeLastT;
+    const laterT = lastT < beforeLastT ? beforeLastT : lastT;
+    this.nowT = t < earlierT ? earlierT : t > laterT ? laterT : t;
     this.beforeLastT = lastT;
     this.lastT = t;
   }

@@ -12,15 +12,13 @@ const REORDER_MS = 30_000;
 /** Fixes come once a second, so none is missing between two that are this close. */
 const UNBROKEN_STEP_MS = 1500;
 /** Such a fix waits only this long, for a more accurate one of the same time. */
-const UNBROKEN_WAIT_MS = 2000;
+const UNBROKEN_WAIT_MS = 1000;
 /** How far fixes may trail motion and pressure. */
 const MAX_FIX_DELAY_MS = 120_000;
 /** A lift and a whole run fit into a longer gap, so the track is broken there. */
 const MAX_GAP_MS = 300_000;
 
 interface TrackListener {
-  /** Each usable fix as it arrives, in any order. */
-  onArrival?(fix: Fix, barometerAltM: number | null): void;
   /** The settled track, in time order. */
   onSample(sample: TrackSample): void;
   /** The next sample does not join the last one. */
@@ -32,6 +30,8 @@ interface TrackStream {
   finish(): void;
   /** Every sample still to come has this time or a later one. */
   settledT(): number;
+  /** The latest usable fix, which may not have settled yet. */
+  newest(): Fix | null;
 }
 
 /** How far a sensor has come. One that has never been heard from is not waited for. */
@@ -51,6 +51,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   let heardT = -Infinity;
   let releasedT = -Infinity;
   let keptT = Infinity;
+  let newest: Fix | null = null;
   let settledT = -Infinity;
 
   const gate = createJumpGate<Fix>((fix) => {
@@ -67,6 +68,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   }
 
   function releaseUntil(t: number): void {
+    if (held.length === 0 || held[0].t > t) return;
     for (let i = 0; i < held.length && held[i].t <= t; i++) {
       releasedT = held[i].t;
       gate(held[i]);
@@ -86,7 +88,8 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
     const fix = usableFix(reported);
     if (fix && fix.t > releasedT) {
       insertByTime(held, fix, rankFixes);
-      listener.onArrival?.(fix, barometer.altAtM(fix.t));
+      // A fix far ahead of the stream had a wild time, and does not stay the newest.
+      if (!newest || fix.t > newest.t || newest.t - fixClock.nowT > MAX_FIX_DELAY_MS) newest = fix;
     }
     releaseUntil(fixClock.nowT - REORDER_MS);
   }
@@ -100,15 +103,19 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
 
   return {
     add({ fixes = [], motion, pressure = [] }) {
-      for (const reading of pressure) {
-        barometer.add(reading);
-        pressureClock.see(reading.t);
+      for (let i = 0; i < pressure.length; i++) {
+        barometer.add(pressure[i]);
+        pressureClock.see(pressure[i].t);
       }
-      const rows = Math.floor((motion?.length ?? 0) / MOTION_STRIDE);
-      for (let row = Math.max(0, rows - 2); motion && row < rows; row++) motionClock.see(motion[row * MOTION_STRIDE]);
+      if (motion) {
+        // The last two rows. Where there are fewer, the time is undefined, and the clock ignores it.
+        const last = motion.length - MOTION_STRIDE;
+        motionClock.see(motion[last - MOTION_STRIDE]);
+        motionClock.see(motion[last]);
+      }
       const sensorT = Math.max(motionClock.nowT, pressureClock.nowT);
       const beforeT = fixClock.nowT;
-      for (const fix of fixes) addFix(fix);
+      for (let i = 0; i < fixes.length; i++) addFix(fixes[i]);
       if (fixClock.nowT !== beforeT || heardT === -Infinity) heardT = sensorT;
 
       const untilT = completeT(sensorT);
@@ -123,5 +130,6 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
       breakIfSilentUntil(Infinity);
     },
     settledT: () => settledT,
+    newest: () => newest,
   };
 }

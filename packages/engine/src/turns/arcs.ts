@@ -1,3 +1,4 @@
+import { blockOf } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { Fused } from './fusion';
 import type { TurnSettings } from './settings';
@@ -91,8 +92,11 @@ function cores(values: Float64Array, swing: Arc, settings: TurnSettings): Arc[] 
 /** The cores of everything that could be a turn, in order. */
 export function findArcs({ turningG, moments: { gg, ss } }: Fused, settings: TurnSettings): Arc[] {
   const { minSwingGS, wobbleS, shakeS } = settings;
-  const leastAreaAt = (frame: number): number =>
-    (minSwingGS + wobbleS * Math.sqrt(Math.abs(gg[frame])) + shakeS * Math.sqrt(Math.abs(ss[frame]))) / FRAME_S;
+  const leastAreas = gg.map(
+    (power, block) =>
+      (minSwingGS + wobbleS * Math.sqrt(Math.abs(power)) + shakeS * Math.sqrt(Math.abs(ss[block]))) / FRAME_S,
+  );
+  const leastAreaAt = (frame: number): number => leastAreas[blockOf(frame)];
 
   return swings(turningG, leastAreaAt).flatMap((swing) => {
     const parts = cores(turningG, swing, settings);

@@ -1,9 +1,9 @@
-import { localMean } from '../motion/filters';
+import { bell, BLOCK_FRAMES, blockMeans } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
 import type { TurnSettings } from './settings';
 
-/** Local means of the products of the lateral acceleration (g), heading rate (h), lean (l) and shaking (s). */
+/** Local means, one a block, of the products of lateral acceleration (g), heading rate (h), lean (l) and shaking (s). */
 export interface Moments {
   gg: Float64Array;
   gh: Float64Array;
@@ -28,41 +28,50 @@ export interface Fused {
  */
 export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, settings: TurnSettings): Fused {
   const width = settings.fusionWindowS / FRAME_S;
+  const glBlocks = blockMeans(lateralG, lean);
+  const llBlocks = blockMeans(lean, lean);
   const moments: Moments = {
-    gg: localMean(lateralG, lateralG, width),
-    gh: localMean(lateralG, headingRateRadS, width),
-    gl: localMean(lateralG, lean, width),
-    hh: localMean(headingRateRadS, headingRateRadS, width),
-    ll: localMean(lean, lean, width),
-    ss: localMean(shakeG, shakeG, width),
+    gg: bell(blockMeans(lateralG, lateralG), width),
+    gh: bell(blockMeans(lateralG, headingRateRadS), width),
+    gl: bell(glBlocks, width),
+    hh: bell(blockMeans(headingRateRadS, headingRateRadS), width),
+    ll: bell(llBlocks, width),
+    ss: bell(blockMeans(shakeG, shakeG), width),
   };
   const { gg, gh, gl, hh, ll, ss } = moments;
-  const scaleGl = localMean(lateralG, lean, settings.leanScaleWindowS / FRAME_S);
-  const scaleLl = localMean(lean, lean, settings.leanScaleWindowS / FRAME_S);
+  const scaleGl = bell(glBlocks, settings.leanScaleWindowS / FRAME_S);
+  const scaleLl = bell(llBlocks, settings.leanScaleWindowS / FRAME_S);
   const headingDoubt = settings.headingShakeShare ** 2;
   const { maxHeadingWeight, passedShakeShare } = settings;
   const count = lateralG.length;
+  const blockFrames = BLOCK_FRAMES;
   const latG = new Float64Array(count);
   const turningG = new Float64Array(count);
   // A turn is under way between the hips' turning and the edges' bite, so half of the lead is given back.
   const ahead = Math.round(settings.headingLeadS / FRAME_S / 2);
 
-  for (let i = 0; i < count; i++) {
-    const power = gg[i];
-    const shake = ss[i];
-    let estimateG = lateralG[i];
-    if (gl[i] > 0 && scaleGl[i] > 0 && ll[i] > 0 && power > 0) {
-      const gPerLean = scaleGl[i] / scaleLl[i];
-      const agreement = (gl[i] * gl[i]) / (ll[i] * power);
+  for (let block = 0, i = 0; i < count; block++) {
+    const power = gg[block];
+    const shake = ss[block];
+    let gPerLean = 0;
+    let leanWeight = 0;
+    if (gl[block] > 0 && scaleGl[block] > 0 && ll[block] > 0 && power > 0) {
+      gPerLean = scaleGl[block] / scaleLl[block];
+      const agreement = (gl[block] * gl[block]) / (ll[block] * power);
       // What the lean leaves unexplained is shaking, or force that it misses. It takes over as far as that is shaking.
-      const shakenShare = (passedShakeShare * shake) / (power - gPerLean * (2 * gl[i] - gPerLean * ll[i]));
-      const weight = shakenShare >= 0 && shakenShare < agreement ? shakenShare : agreement;
-      estimateG += weight * (gPerLean * lean[i] - estimateG);
+      const shakenShare = (passedShakeShare * shake) / (power - gPerLean * (2 * gl[block] - gPerLean * ll[block]));
+      leanWeight = shakenShare >= 0 && shakenShare < agreement ? shakenShare : agreement;
     }
-    const headingG = gh[i] > 0 && hh[i] > 0 ? (gh[i] / hh[i]) * headingRateRadS[i + ahead < count ? i + ahead : i] : 0;
+    const gPerRadS = gh[block] > 0 && hh[block] > 0 ? gh[block] / hh[block] : 0;
     const headingWeight = shake > 0 ? (maxHeadingWeight * shake) / (shake + headingDoubt * power) : 0;
-    latG[i] = estimateG;
-    turningG[i] = estimateG + headingWeight * (headingG - estimateG);
+
+    for (const end = i + blockFrames < count ? i + blockFrames : count; i < end; i++) {
+      const measuredG = lateralG[i];
+      const estimateG = measuredG + leanWeight * (gPerLean * lean[i] - measuredG);
+      const headingG = gPerRadS * headingRateRadS[i + ahead < count ? i + ahead : i];
+      latG[i] = estimateG;
+      turningG[i] = estimateG + headingWeight * (headingG - estimateG);
+    }
   }
   return { latG, turningG, moments };
 }

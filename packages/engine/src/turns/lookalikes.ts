@@ -1,6 +1,7 @@
 // Movements that swing the lateral acceleration as a turn does, and are not one.
 import { deviation } from 'd3-array';
 import { vec3 } from 'gl-matrix';
+import { blockOf } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
 import type { Vectors } from '../motion/vectors';
@@ -48,7 +49,7 @@ export function lacksBody(
   arc: Arc,
   pace: Pace | null,
 ): boolean {
-  const i = (arc.from + arc.to) >> 1;
+  const i = blockOf((arc.from + arc.to) / 2);
   const speedMs = pace?.highestMs ?? USUAL_SPEED_MS;
   // A slow rider's heading swings far, so neither a gap nor a jump in the track nearby may count as speed.
   const isTwisting =
