@@ -12,6 +12,7 @@ import { answersFor, FIXTURES_DIR, type StoredRider } from '../test/storedData';
 import { startTestServer } from '../test/support';
 
 if (!process.env.TEST_DATABASE_URL) throw new Error('Run this under scripts/withPostgres.sh.');
+const NEW_ONLY = { flag: 'wx' };
 const server = await startTestServer();
 const profiles = [
   { displayName: 'Zoë 雪', birthYear: 1990, country: 'CH' },
@@ -38,5 +39,9 @@ const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', String(server.s
 });
 await server.close();
 // Lines that begin with a backslash are commands for psql, not SQL.
-writeFileSync(`${FIXTURES_DIR}/${manifest.version}.sql.gz`, gzipSync(dump.replace(/^\\.*$/gm, '')));
-writeFileSync(`${FIXTURES_DIR}/${manifest.version}.json.gz`, gzipSync(JSON.stringify({ madeAt: Date.now(), stored })));
+writeFileSync(`${FIXTURES_DIR}/${manifest.version}.sql.gz`, gzipSync(dump.replace(/^\\.*$/gm, '')), NEW_ONLY);
+writeFileSync(
+  `${FIXTURES_DIR}/${manifest.version}.json.gz`,
+  gzipSync(JSON.stringify({ madeAt: Date.now(), stored })),
+  NEW_ONLY,
+);
