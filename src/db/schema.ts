@@ -125,4 +125,3 @@ export const accounts = sqliteTable('accounts', {
 export type StoredAccount = typeof accounts.$inferSelect;
 export type Session = typeof sessions.$inferSelect;
 export type Run = typeof runs.$inferSelect;
-export type SyncState = Run['syncState'];

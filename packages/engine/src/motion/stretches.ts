@@ -14,7 +14,7 @@ const MAX_RATE_RAD_S = 100;
 /** The phone's own attitude is used when at least this share of the samples has it. */
 const ATTITUDE_SHARE = 0.9;
 
-export interface UsableMotion {
+interface UsableMotion {
   /** Unbroken stretches of sound samples, each with a rising time. */
   stretches: MotionBatch[];
   /** Otherwise the attitude must come from the gyroscope. */

@@ -13,7 +13,7 @@ const MIN_MOVING_FIXES = 5;
 /** Twice the shaking of standing about, and under half of that of the gentlest snowplough. */
 const MAX_CABIN_SHAKING_MS2 = 0.4;
 
-export type Verdict = MissedDescent | { startedAt: number; endedAt: number; reason: null; track: RunTrack };
+type Verdict = MissedDescent | { startedAt: number; endedAt: number; reason: null; track: RunTrack };
 
 /** What a stretch is judged by, besides its own samples. */
 interface Evidence {

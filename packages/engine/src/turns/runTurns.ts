@@ -11,7 +11,7 @@ import { findStretchTurns, type RunSpan, type SeenTurn, type StretchSignals } fr
 /** With gaps over this share of a run, they and not the riding are why it has too few turns. */
 const GAPPY_SHARE = 0.25;
 
-export interface RunTurns {
+interface RunTurns {
   turns: Turn[];
   gRank: number | null;
   bestWindowStartTurn: number | null;
