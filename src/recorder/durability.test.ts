@@ -98,6 +98,29 @@ describe('when the process is killed', () => {
     }
   });
 
+  test.each([
+    ['start', []],
+    ['pause', ['start']],
+    ['resume', ['start', 'pause']],
+    ['stop', ['start']],
+  ] as const)(
+    'before %s was committed, the next launch shows the state that the rider last saw',
+    async (last, first) => {
+      const phone = await FakePhone.at(ride.truth.startT);
+      const shownState = () => phone.recorder.status().session?.state;
+      for (const command of first) await phone.recorder[command]();
+      phone.onStatement = (sql) => sql === 'commit' && phone.kill();
+      void phone.recorder[last]();
+      await settle();
+      expect(phone.isAlive).toBe(false);
+      const lastSeen = shownState();
+
+      phone.onStatement = () => undefined;
+      await phone.launch();
+      expect(shownState()).toBe(lastSeen);
+    },
+  );
+
   test('after a run was deleted, the replay does not bring it back', async () => {
     const phone = await startedPhone(ride);
     const deliveries = deliveriesOf(ride.samples);

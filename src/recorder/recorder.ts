@@ -4,7 +4,7 @@ import { NewerDatabaseError } from '../db/migrate';
 import { createSerialQueue } from '../db/serialQueue';
 import { SessionControl } from './sessionControl';
 import { sessionStatus } from './sessionStatus';
-import type { Recorder, RecorderParts } from './types';
+import type { Recorder, RecorderParts, RecorderStatus } from './types';
 
 const CHECK_EVERY_MS = 10_000;
 
@@ -18,6 +18,14 @@ export function createRecorder(parts: RecorderParts): Recorder {
   let isLoaded = false;
   let isTakenUp = false;
   let checkedAt = -Infinity;
+  let heldStatus: RecorderStatus | null = null;
+
+  function status(): RecorderStatus {
+    if (heldStatus) return heldStatus;
+    const now = device.now();
+    const session = control.session && sessionStatus(control.session, control.sampling, now);
+    return { isLoaded, dayKey: dayKeyAt(now), session };
+  }
 
   function announce(): void {
     listeners.forEach((listener) => listener());
@@ -50,6 +58,14 @@ export function createRecorder(parts: RecorderParts): Recorder {
     });
   }
 
+  /** The status stands still until the step is over, so that no screen confirms a press that a kill would undo. */
+  function press<T>(step: () => Promise<T>, onFailure: T): Promise<T> {
+    return command(() => {
+      heldStatus = status();
+      return step().finally(() => (heldStatus = null));
+    }, onFailure);
+  }
+
   // This never waits for a command, since a command that stops the sensors waits for their last delivery.
   async function onSamples(delivery: Partial<RideSamples>): Promise<void> {
     await load();
@@ -73,16 +89,12 @@ export function createRecorder(parts: RecorderParts): Recorder {
   void command(load, undefined);
 
   return {
-    start: () => command(() => control.start(), 'failed'),
-    pause: () => command(() => control.pause('rider'), undefined),
-    resume: () => command(() => control.resume(), 'failed'),
-    stop: () => command(() => control.stop(), null),
+    start: () => press(() => control.start(), 'failed'),
+    pause: () => press(() => control.pause('rider'), undefined),
+    resume: () => press(() => control.resume(), 'failed'),
+    stop: () => press(() => control.stop(), null),
     refresh: () => command(() => control.refresh(), undefined),
-    status() {
-      const now = device.now();
-      const session = control.session && sessionStatus(control.session, control.sampling, now);
-      return { isLoaded, dayKey: dayKeyAt(now), session };
-    },
+    status,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
