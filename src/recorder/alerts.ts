@@ -3,6 +3,8 @@ import type { NoticeKind, RecorderParts } from './types';
 /** No code runs when the system kills the process, so that warning is scheduled beforehand and kept ahead. */
 const STOPPED_DELAY_MS = 90_000;
 const POSTPONE_EVERY_MS = 30_000;
+/** About when a lunch is over, and well before a paused session ends by itself. */
+const REMINDER_DELAY_MS = 45 * 60_000;
 
 /** The recorder's notifications. One that fails is reported, and never stops a recording. */
 export class Alerts {
@@ -32,6 +34,17 @@ export class Alerts {
     if (Math.abs(now - this.postponedAt) < POSTPONE_EVERY_MS) return;
     this.postponedAt = now;
     await this.show('stopped', STOPPED_DELAY_MS);
+  }
+
+  /** Nothing runs during a pause, so this is scheduled beforehand too. One whose time has passed is not repeated. */
+  async remindOfPause(pausedMs: number): Promise<void> {
+    const delayS = Math.ceil((REMINDER_DELAY_MS - Math.max(0, pausedMs)) / 1000);
+    if (delayS > 0) await this.show('stillPaused', delayS * 1000);
+  }
+
+  async cancelPauseNotices(): Promise<void> {
+    await this.cancel('permission');
+    await this.cancel('stillPaused');
   }
 
   cancelStopped(): Promise<void> {

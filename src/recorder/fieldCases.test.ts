@@ -63,7 +63,7 @@ test('a session that was paused and killed can be resumed an hour later', async 
   const later = laps(1, { startT: (phone.now += HOUR_MS) });
   await phone.launch();
   expect(phone.recorder.status().session).toMatchObject({ state: 'paused', runCount: 2, elapsedMs });
-  expect([phone.shown(), phone.rateHz]).toEqual([[], null]);
+  expect([phone.shown(), phone.rateHz]).toEqual([['stillPaused'], null]);
 
   expect(await phone.recorder.resume()).toBeNull();
   await phone.deliver(deliveriesOf(later.samples));

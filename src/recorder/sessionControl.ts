@@ -54,6 +54,9 @@ export class SessionControl {
     if (this.isRecording()) await this.sampling.renew();
     else await this.silence();
     await this.saveIfDue(Infinity);
+    const row = this.session?.row;
+    if (row?.pauseReason === 'rider') await this.alerts.remindOfPause(this.now() - row.activeAt);
+    else await this.alerts.cancel('stillPaused');
   }
 
   async start(): Promise<Refusal | null> {
@@ -80,6 +83,7 @@ export class SessionControl {
     session.note({ activeAt: t });
     await this.save(session);
     if (reason === 'permission') await this.alerts.show('permission');
+    else await this.alerts.remindOfPause(0);
   }
 
   async stop(endedAt?: number): Promise<string | null> {
@@ -93,7 +97,7 @@ export class SessionControl {
     await this.alerts.track('saveFailed', !isSaved);
     if (!isSaved) return null;
     this.session = null;
-    await this.alerts.cancel('permission');
+    await this.alerts.cancelPauseNotices();
     return session.savedRuns[0]?.dayKey ?? session.row.dayKey;
   }
 
@@ -153,7 +157,7 @@ export class SessionControl {
       return refusal;
     }
     await this.save(session);
-    await this.alerts.cancel('permission');
+    await this.alerts.cancelPauseNotices();
     await this.check();
     return null;
   }

@@ -9,7 +9,7 @@ export const WARNINGS = ['saveFailed', 'permission', 'noFix', 'noMotion', 'lowBa
 export type Warning = (typeof WARNINGS)[number];
 
 /** Also the notification's id. */
-export type NoticeKind = Warning | 'stopped' | 'endedIdle';
+export type NoticeKind = Warning | 'stopped' | 'stillPaused' | 'endedIdle';
 
 export interface RecorderParts {
   device: Device;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { deliveriesOf, FakePhone } from '../../tests/support/fakePhone';
+import { deliveriesOf, FakePhone, settle } from '../../tests/support/fakePhone';
 import { laps, startedPhone } from '../../tests/support/recordedRides';
-import { HOUR_MS } from '../../tests/support/units';
+import { HOUR_MS, MINUTE_MS } from '../../tests/support/units';
 
 const ride = laps(2);
 const { startT } = ride.truth;
@@ -59,6 +59,92 @@ test('the notification that recording has stopped shows 60 to 90 s after samples
   expect(phone.shown()).toEqual([]);
   phone.now += 31_000;
   expect(phone.shown()).toEqual(['stopped']);
+});
+
+describe('the reminder of a pause', () => {
+  async function pausedPhone() {
+    const phone = await startedPhone(ride);
+    await phone.deliver(deliveries.slice(0, 5));
+    await phone.recorder.pause();
+    return phone;
+  }
+
+  function shownAfter(phone: FakePhone, minutes: number) {
+    phone.now += minutes * MINUTE_MS;
+    return phone.shown();
+  }
+
+  test('shows after 45 minutes, even if the app has been killed', async () => {
+    const phone = await pausedPhone();
+    phone.kill();
+    expect([shownAfter(phone, 44), shownAfter(phone, 1)]).toEqual([[], ['stillPaused']]);
+  });
+
+  test('keeps its time through a second press, a look at the app and a relaunch', async () => {
+    const phone = await pausedPhone();
+    phone.now += 30 * MINUTE_MS;
+    await phone.recorder.pause();
+    await phone.recorder.refresh();
+    phone.kill();
+    await phone.launch();
+    expect([shownAfter(phone, 14), shownAfter(phone, 1)]).toEqual([[], ['stillPaused']]);
+  });
+
+  test('is not repeated once it has shown', async () => {
+    const phone = await pausedPhone();
+    phone.now += 45 * MINUTE_MS;
+    phone.clearNotifications();
+    await phone.recorder.refresh();
+    expect(shownAfter(phone, 60)).toEqual([]);
+  });
+
+  test('is scheduled again at launch if the system has forgotten it', async () => {
+    const phone = await pausedPhone();
+    phone.kill();
+    phone.clearNotifications();
+    phone.now += 10 * MINUTE_MS;
+    await phone.launch();
+    expect([shownAfter(phone, 34), shownAfter(phone, 1)]).toEqual([[], ['stillPaused']]);
+  });
+
+  test.each([
+    ['resume', 10],
+    ['resume', 50],
+    ['stop', 10],
+    ['stop', 50],
+  ] as const)('is withdrawn by %s after %i minutes', async (command, minutes) => {
+    const phone = await pausedPhone();
+    phone.now += minutes * MINUTE_MS;
+    await phone.recorder[command]();
+    expect(shownAfter(phone, 60)).not.toContain('stillPaused');
+  });
+
+  test.each(['resume', 'stop'] as const)(
+    'is withdrawn at launch after a kill just as %s was stored',
+    async (command) => {
+      const phone = await pausedPhone();
+      phone.database.onChange(() => phone.kill());
+      void phone.recorder[command]();
+      await settle();
+      await phone.launch();
+      expect(phone.recorder.status().session?.state).not.toBe('paused');
+      expect(shownAfter(phone, 60)).not.toContain('stillPaused');
+    },
+  );
+
+  test('stays when Resume is refused', async () => {
+    const phone = await pausedPhone();
+    phone.permission = 'denied';
+    expect(await phone.recorder.resume()).toBe('permission');
+    expect(shownAfter(phone, 45)).toEqual(['stillPaused']);
+  });
+
+  test('goes when a pause of 3 hours ends the session', async () => {
+    const phone = await pausedPhone();
+    expect(shownAfter(phone, 180)).toEqual(['stillPaused']);
+    await phone.recorder.refresh();
+    expect([phone.recorder.status().session, phone.shown()]).toEqual([null, []]);
+  });
 });
 
 describe('the battery', () => {

@@ -131,6 +131,11 @@ export class FakePhone {
     return [...this.dueAt].filter(([, dueAt]) => dueAt <= this.now).map(([id]) => id);
   }
 
+  /** Those shown, as by the rider's swipe, and those waiting, as by a forced stop. */
+  clearNotifications(): void {
+    this.dueAt.clear();
+  }
+
   runs(): Promise<RunWithDetail[]> {
     return readRuns(this.database);
   }
@@ -144,6 +149,7 @@ export class FakePhone {
   }
 
   private device(): Device {
+    const { process } = this;
     const nothing = async (): Promise<void> => undefined;
     return {
       now: () => this.now,
@@ -170,7 +176,7 @@ export class FakePhone {
         this.dueAt.set(id, this.now + delayMs);
         if (delayMs === 0) this.notified.push(id);
       },
-      cancelNotification: async (id) => void this.dueAt.delete(id),
+      cancelNotification: async (id) => void (process.isAlive && this.dueAt.delete(id)),
     };
   }
 }
