@@ -1,6 +1,7 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
+import { clamp } from '@ski/engine';
 import { useWindowDimensions, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { Inter_500Medium, Inter_700Bold, Inter_900Black };
@@ -33,6 +34,14 @@ export const TYPE = {
 /** Whether the system's text is so large that things side by side should be stacked. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > 1.25;
+}
+
+/** With larger labels, the narrowest phone would have little room left for the data. */
+const MAX_CHART_TEXT_SCALE = 1.5;
+
+/** How much the text in a chart grows. SVG text does not follow the system's size by itself. */
+export function useChartTextScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAX_CHART_TEXT_SCALE);
 }
 
 export type TypeVariant = keyof typeof TYPE;

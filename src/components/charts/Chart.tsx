@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useChartTextScale } from '../../theme';
 import { PickSurface } from './PickSurface';
 import { createPlot, type Domain, type Edges, type Plot } from './plot';
 
@@ -24,7 +25,7 @@ interface ChartProps {
   testID?: string;
 }
 
-/** An SVG frame as wide as its parent. */
+/** An SVG frame as wide as its parent. Its margins and labels grow with the system's text size. */
 export function Chart({
   summary,
   height,
@@ -38,7 +39,8 @@ export function Chart({
   testID,
 }: ChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const plot = createPlot(width, height, { ...AXIS_MARGINS, ...margins }, xDomain, yDomain);
+  const textScale = useChartTextScale();
+  const plot = createPlot({ width, height, margins: { ...AXIS_MARGINS, ...margins }, textScale }, xDomain, yDomain);
   const pick = (x: number): void => onPick?.(plot.x.copy().clamp(true).invert(x));
   return (
     <View
@@ -46,7 +48,7 @@ export function Chart({
       role="img"
       aria-label={summary}
       testID={testID}
-      style={{ height }}
+      style={{ height: plot.height }}
       // A screen that another covers reports no width, and is shown again as it was.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
@@ -54,12 +56,14 @@ export function Chart({
         [children, overlay].map(
           (draw, layer) =>
             draw && (
-              <Svg key={layer} width={width} height={height} style={StyleSheet.absoluteFill}>
+              <Svg key={layer} width={width} height={plot.height} style={StyleSheet.absoluteFill}>
                 {draw(plot)}
               </Svg>
             ),
         )}
-      {(onPick || onTap) && <PickSurface onTap={onTap ? (x, y) => onTap(x, y, plot) : pick} onDrag={onPick && pick} />}
+      {width > 0 && (onPick || onTap) && (
+        <PickSurface onTap={onTap ? (x, y) => onTap(x, y, plot) : pick} onDrag={onPick && pick} />
+      )}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import type { DayRun } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
-import { FONT, TOUCH_SIZE, usePalette } from '../../theme';
+import { TOUCH_SIZE, useChartTextScale, usePalette } from '../../theme';
 import { MAP_INK, runColor } from '../../theme/mapColors';
 import { Chart, ChartLabel, labelXWithin, XAxis, YAxis } from '../charts';
 import { Card, Section } from '../common';
@@ -24,6 +24,7 @@ export function DayChart({ runs, bestRun, onOpenRun }: DayChartProps): ReactElem
   const { t } = useTranslation();
   const formats = useFormats();
   const palette = usePalette();
+  const textScale = useChartTextScale();
   const dots = runs.flatMap(({ id, numberInDay, startedAt, gRank }) =>
     gRank === null ? [] : [{ id, numberInDay, x: startedAt, gRank }],
   );
@@ -31,8 +32,8 @@ export function DayChart({ runs, bestRun, onOpenRun }: DayChartProps): ReactElem
 
   const [first, last] = [dots[0], dots[dots.length - 1]];
   const best = formats.gRank(bestRun.gRank);
-  const isNumbered = dots.length <= MAX_NUMBERED_DOTS;
-  const radius = isNumbered ? 9 : 4.5;
+  const isNumbered = dots.length <= MAX_NUMBERED_DOTS / textScale;
+  const radius = isNumbered ? 9 * textScale : 4.5;
   return (
     <Section title={t('day.chart.title')}>
       <Card>
@@ -74,21 +75,15 @@ export function DayChart({ runs, bestRun, onOpenRun }: DayChartProps): ReactElem
                     strokeWidth={1.5}
                   />
                   {isNumbered && (
-                    <SvgText
-                      x={plot.x(x)}
-                      y={plot.y(gRank) + 3.7}
-                      textAnchor="middle"
-                      fontFamily={FONT.bold}
-                      fontSize={10}
-                      fill={MAP_INK.casing}
-                    >
-                      {numberInDay}
-                    </SvgText>
+                    <ChartLabel plot={plot} x={plot.x(x)} y={plot.y(gRank)} tone="onBrand" isBold>
+                      {formats.number(numberInDay)}
+                    </ChartLabel>
                   )}
                   {id === bestRun.id && (
                     <ChartLabel
+                      plot={plot}
                       x={labelXWithin(plot, plot.x(x), best)}
-                      y={plot.y(gRank) - radius - 8}
+                      y={plot.y(gRank) - radius - 8 * textScale}
                       tone="ink"
                       isBold
                     >

@@ -70,8 +70,12 @@ const Marks = memo(
       </>
     );
   },
-  // The plot is a new object on every selection, but changes only with the data and the width.
-  (a, b) => a.dots === b.dots && a.lastSeasonBest === b.lastSeasonBest && a.plot.right === b.plot.right,
+  // The plot is a new object on every selection, but changes only with the data, the width and the text size.
+  (a, b) =>
+    a.dots === b.dots &&
+    a.lastSeasonBest === b.lastSeasonBest &&
+    a.plot.right === b.plot.right &&
+    a.plot.textScale === b.plot.textScale,
 );
 
 interface ProgressChartProps extends Omit<MarksProps, 'plot'> {

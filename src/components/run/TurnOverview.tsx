@@ -6,7 +6,7 @@ import { Line, Path, Rect } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { TOUCH_SIZE, usePalette } from '../../theme';
 import { Chart, type Plot } from '../charts';
-import { STRIP_TURNS, useSelectedTurnIndex, useStripStart, type TurnSelection } from './turnSelection';
+import { useSelectedTurnIndex, useStripStart, type TurnSelection } from './turnSelection';
 import type { RunViewProps } from './types';
 
 const MARGINS = { left: 3, right: 3, top: 6, bottom: 6 };
@@ -34,7 +34,7 @@ function StripFrame({ plot, selection }: { plot: Plot; selection: TurnSelection 
       <Rect
         x={plot.x(start) - 1}
         y={plot.top - 3}
-        width={plot.x(start + STRIP_TURNS) - plot.x(start) + 2}
+        width={plot.x(start + selection.stripTurns) - plot.x(start) + 2}
         height={plot.bottom - plot.top + 6}
         rx={4}
         fill="none"

@@ -6,12 +6,11 @@ import { G, Rect } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { useTurnFormats } from '../../hooks/useTurnFormats';
 import { RADIUS, usePalette } from '../../theme';
-import { Chart, ChartLabel, DASHES, type Plot } from '../charts';
+import { Chart, ChartLabel, DASHES, labelYUnder, type Plot } from '../charts';
 import { SelectedColumn } from './SelectedColumn';
-import { STRIP_TURNS, useStripStart } from './turnSelection';
+import { useStripStart } from './turnSelection';
 import type { RunViewProps } from './types';
 
-const HEIGHT = 140;
 /** The top margin holds the figure over a bar of 100. */
 const MARGINS = { left: 1, right: 1, top: 20, bottom: 22 };
 const BAR_INSET = 2;
@@ -32,7 +31,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
   const { number } = useFormats();
   const { side, turnNumber } = useTurnFormats();
   const start = useStripStart(selection);
-  const turns = run.turns.slice(start, start + STRIP_TURNS);
+  const turns = run.turns.slice(start, start + selection.stripTurns);
   const end = start + Math.max(turns.length, WINDOW_TURNS);
   const lastIndex = start + turns.length - 1;
   const shownBest = turns.filter((turn) => analysis.window?.turns.includes(turn));
@@ -41,7 +40,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
     const isBest = shownBest.includes(turn);
     const bar = barOf(plot, turn.index, turn.score);
     const x = plot.x(turn.index + 0.5);
-    const hasRoom = bar.width + 2 * BAR_INSET >= DIGIT_ROOM * turnNumber(lastIndex).length;
+    const hasRoom = bar.width + 2 * BAR_INSET >= DIGIT_ROOM * plot.textScale * turnNumber(lastIndex).length;
     // Long numbers go under every other bar, and not under the last, where they would be cut off.
     const isNumbered = hasRoom || ((turn.index - start) % 2 === 1 && turn.index < lastIndex);
     const ink = { tone: isBest ? 'ink' : 'inkSoft', isBold: isBest } as const;
@@ -52,16 +51,22 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
           fill={isBest ? palette.brand : palette.muted}
           testID={`${isBest ? 'best' : 'other'}-turn-bar-${turn.index + 1}`}
         />
-        <ChartLabel x={x} y={bar.y - 9} {...ink}>
+        <ChartLabel plot={plot} x={x} y={bar.y - 9 * plot.textScale} {...ink}>
           {number(turn.score)}
         </ChartLabel>
-        {bar.height >= LETTER_ROOM && (
-          <ChartLabel x={x} y={plot.bottom - 10} tone={isBest ? 'onBrand' : 'ink'} isBold={isBest}>
+        {bar.height >= LETTER_ROOM * plot.textScale && (
+          <ChartLabel
+            plot={plot}
+            x={x}
+            y={plot.bottom - 10 * plot.textScale}
+            tone={isBest ? 'onBrand' : 'ink'}
+            isBold={isBest}
+          >
             {side(turn.direction, 'sideLetter')}
           </ChartLabel>
         )}
         {isNumbered && (
-          <ChartLabel x={x} y={plot.bottom + 13} {...ink}>
+          <ChartLabel plot={plot} x={x} y={labelYUnder(plot)} {...ink}>
             {turnNumber(turn.index)}
           </ChartLabel>
         )}
@@ -77,7 +82,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
         last: turnNumber(lastIndex),
         scores: turns.map((turn) => number(turn.score)).join(', '),
       })}
-      height={HEIGHT}
+      height={140}
       margins={MARGINS}
       xDomain={[start, end]}
       yDomain={[0, 100]}
@@ -91,7 +96,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
               x={plot.x(shownBest[0].index)}
               y={0}
               width={plot.x(shownBest.length) - plot.x(0)}
-              height={HEIGHT}
+              height={plot.height}
               rx={RADIUS.xs}
               fill={palette.brandTint}
             />

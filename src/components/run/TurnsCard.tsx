@@ -5,7 +5,6 @@ import { SPACE } from '../../theme';
 import { Card, IconButton } from '../common';
 import { CardHeader } from './CardHeader';
 import { TurnOverview } from './TurnOverview';
-import { STRIP_TURNS } from './turnSelection';
 import { TurnStrip } from './TurnStrip';
 import type { RunViewProps } from './types';
 import { turnRangeOf } from './windowRange';
@@ -27,7 +26,7 @@ export function TurnsCard({ onLayout, ...view }: RunViewProps & Pick<ViewProps, 
         />
       </CardHeader>
       <TurnStrip {...view} />
-      {run.turns.length > STRIP_TURNS && <TurnOverview {...view} />}
+      {run.turns.length > selection.stripTurns && <TurnOverview {...view} />}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTurnSelection } from './turnSelection';
 
 function after(turnCount, bestStart, ...picks) {
-  const { store, select } = createTurnSelection(turnCount, bestStart);
+  const { store, select } = createTurnSelection(turnCount, bestStart, 1);
   picks.forEach(select);
   return store.getState();
 }
@@ -16,6 +16,11 @@ test('the strip starts centred on the best 8, within the run', () => {
 test('the strip holds still while the selected turn is on it, and follows one that is not', () => {
   expect(after(300, 100, 110)).toEqual({ turnIndex: 110, stripStart: 97 });
   expect(after(300, 100, 111)).toEqual({ turnIndex: 111, stripStart: 104 });
+});
+
+test('with large text the strip has fewer turns, and still all of the best 8', () => {
+  const { store, stripTurns } = createTurnSelection(300, 100, 1.5);
+  expect([store.getState().stripStart, stripTurns]).toEqual([99, 10]);
 });
 
 test('closing the selection returns to the best 8', () => {

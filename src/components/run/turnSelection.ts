@@ -1,8 +1,8 @@
 import { clamp, WINDOW_TURNS } from '@ski/engine';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-/** As many bars as stay readable on the narrowest phone. */
-export const STRIP_TURNS = 14;
+/** As many bars as stay readable on the narrowest phone, with text of the usual size. */
+const STRIP_TURNS = 14;
 
 interface SelectionState {
   turnIndex: number | null;
@@ -13,18 +13,27 @@ interface SelectionState {
 /** The one selected turn of a run. It lives outside React's state, so that a change redraws only what marks it. */
 export interface TurnSelection {
   store: StoreApi<SelectionState>;
+  /** How many turns the strip has room for. */
+  stripTurns: number;
   select: (turnIndex: number | null) => void;
 }
 
-export function createTurnSelection(turnCount: number, bestWindowStartTurn: number | null): TurnSelection {
+export function createTurnSelection(
+  turnCount: number,
+  bestWindowStartTurn: number | null,
+  textScale: number,
+): TurnSelection {
+  // Even, so that the best 8 sit in the middle.
+  const stripTurns = 2 * Math.round(STRIP_TURNS / 2 / textScale);
   const stripAround = (middle: number): number =>
-    clamp(middle - STRIP_TURNS / 2, 0, Math.max(0, turnCount - STRIP_TURNS));
+    clamp(middle - stripTurns / 2, 0, Math.max(0, turnCount - stripTurns));
   const atRest = { turnIndex: null, stripStart: stripAround((bestWindowStartTurn ?? 0) + WINDOW_TURNS / 2) };
   const store = createStore<SelectionState>(() => atRest);
   const holds = (stripStart: number, turnIndex: number): boolean =>
-    turnIndex >= stripStart && turnIndex < stripStart + STRIP_TURNS;
+    turnIndex >= stripStart && turnIndex < stripStart + stripTurns;
   return {
     store,
+    stripTurns,
     select(wanted) {
       if (wanted === null || turnCount === 0) return store.setState(atRest);
       const turnIndex = clamp(wanted, 0, turnCount - 1);

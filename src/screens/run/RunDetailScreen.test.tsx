@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 import { gFor, paperRun, paperTurns } from '../../../tests/support/paperRuns';
-import { PHONE_LAYOUT, RunDetailAlone } from '../../../tests/support/RunDetailAlone';
+import { PHONE_LAYOUT, RunDetailAlone, setTextScale } from '../../../tests/support/RunDetailAlone';
 import * as plot from '../../components/charts/plot';
 import * as mapLines from '../../components/map/lines';
 import { appDatabase } from '../../db/appDatabase';
@@ -39,6 +40,18 @@ test('selecting turns moves the markers, and draws no chart or route again', asy
   expect(screen.getByText('Turn 11 of 28')).toBeTruthy();
   expect(columnX()).toBeGreaterThan(firstX);
   expect([drawChart.mock.calls.length, drawRoute.mock.calls.length]).toEqual(drawn);
+});
+
+test.each([
+  [1, 11, 14],
+  [1.25, 13.75, 12],
+  [3, 16.5, 10],
+])('with system text at %d times, chart labels are %d points, over %d bars', async (fontScale, fontSize, barCount) => {
+  setTextScale(fontScale);
+  await show(runOf([...WEAK_RIGHT, ...Array(20).fill(5)]));
+  const labels = screen.getAllByRole('img').flatMap((chart) => within(chart).UNSAFE_queryAllByType(SvgText));
+  expect(new Set(labels.map((label) => label.props.fontSize))).toEqual(new Set([fontSize]));
+  expect(screen.getAllByTestId(/-turn-bar-/)).toHaveLength(barCount);
 });
 
 test.each([

@@ -24,6 +24,7 @@ import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import type { ScreenProps } from '../../navigation/routes';
+import { useChartTextScale } from '../../theme';
 
 function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +32,10 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
   const formats = useFormats();
   const turnCount = run.turns.length;
   const analysis = useMemo(() => explainRun(run), [run]);
+  const textScale = useChartTextScale();
   const selection = useMemo(
-    () => createTurnSelection(turnCount, run.bestWindowStartTurn),
-    [turnCount, run.bestWindowStartTurn],
+    () => createTurnSelection(turnCount, run.bestWindowStartTurn, textScale),
+    [turnCount, run.bestWindowStartTurn, textScale],
   );
   const turnsLayout = useRef<LayoutRectangle>(null);
   const view = { run, analysis, selection };
