@@ -6,7 +6,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
-import { Toasts } from './src/components/common/Toasts';
 import { queryClient } from './src/hooks/useDbQuery';
 import { Root } from './src/navigation/Root';
 import { PreviewFrame } from './src/preview/PreviewFrame';
@@ -36,7 +35,6 @@ export function App(): ReactElement | null {
           <ErrorBoundary>
             <Root />
           </ErrorBoundary>
-          <Toasts />
         </PreviewFrame>
       </QueryClientProvider>
     </SafeAreaProvider>

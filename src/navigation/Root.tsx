@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToastClock } from '../hooks/useToastClock';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useSettings } from '../stores/settings';
 import { useIsDark, usePalette } from '../theme';
@@ -11,6 +12,7 @@ export function Root(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const isOnboarded = useSettings((settings) => settings.isOnboarded);
+  useToastClock();
   const theme: Theme = {
     ...DefaultTheme,
     dark: useIsDark(),

@@ -1,18 +1,25 @@
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   id: number;
   message: string;
   tone: 'info' | 'good' | 'bad';
 }
 
-const MAX_TOASTS = 3;
 let nextId = 0;
 
-export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
+export function useCurrentToast(): Toast | undefined {
+  return useToasts(({ toasts }) => toasts[0]);
+}
+
+/** One shows at a time. It takes the place of any other, but waits its turn behind a failure. */
 export function showToast(message: string, tone: Toast['tone'] = 'info'): void {
-  useToasts.setState(({ toasts }) => ({ toasts: [...toasts, { id: nextId++, message, tone }].slice(-MAX_TOASTS) }));
+  useToasts.setState(({ toasts }) => {
+    const failures = toasts.filter((toast) => toast.tone === 'bad' && toast.message !== message);
+    return { toasts: [...failures, { id: nextId++, message, tone }] };
+  });
 }
 
 export function dismissToast(id: number): void {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from '../../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 import { useKeptInView, type PartLayout } from './useKeptInView';
 
 /** A browser captures a share card from a copy of the whole page, and this leaves the screens out of that copy. */
@@ -45,9 +46,9 @@ export function Screen({
   const scrollProps = useKeptInView(keptInView);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page} {...UNCAPTURED}>
-      <View style={[styles.header, isTabRoot && styles.rootHeader, { marginTop: top }]}>
+      <View style={[styles.header, isTabRoot && styles.rootHeader, !actions && styles.bareEnd, { marginTop: top }]}>
         {!isTabRoot && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
-        <View style={styles.fill}>
+        <ToastSlot>
           <Text variant={isTabRoot ? 'display' : 'heading'} role="heading" numberOfLines={2} isTight>
             {title}
           </Text>
@@ -56,7 +57,7 @@ export function Screen({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </ToastSlot>
         {actions}
       </View>
       {scrolls ? (
@@ -80,7 +81,8 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  rootHeader: { paddingLeft: SPACE.gutter, paddingTop: SPACE.md },
+  rootHeader: { minHeight: 64, paddingLeft: SPACE.gutter, paddingTop: SPACE.md },
+  bareEnd: { paddingRight: SPACE.gutter },
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
