@@ -80,6 +80,18 @@ test.each([
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 });
 
+test('Share waits for the chosen card, so that the one before is not sent under its name', async () => {
+  await show();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  void appDatabase.read(() => held);
+  fireEvent.press(screen.getByRole('tab', { name: 'Season' }));
+  const share = screen.getByRole('button', { name: 'Share image' });
+  expect(share).toBeDisabled();
+  release();
+  await waitFor(() => expect(share).toBeEnabled(), { timeout: 30_000 });
+});
+
 test("no text of a card follows the system's font size", async () => {
   await show();
   expect(preview().getByText('First run')).toBeTruthy();

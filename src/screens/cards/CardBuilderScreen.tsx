@@ -19,7 +19,8 @@ export function CardBuilderScreen({ route, navigation }: ScreenProps<'CardBuilde
   const { t } = useTranslation();
   const profileId = useSettings((settings) => settings.profileId);
   const [themeName, setThemeName] = useState<CardThemeName>('alpenglow');
-  const query = useLastLoaded(useDbQuery(['card', profileId, subject], (db) => getCard(db, profileId, subject)));
+  const chosen = useDbQuery(['card', profileId, subject], (db) => getCard(db, profileId, subject));
+  const query = useLastLoaded(chosen);
   const image = useRef<View>(null);
   const sharing = useMutation({
     mutationFn: () => shareCardImage(image, `${subject.kind}-${subject.dayKey}`),
@@ -33,6 +34,8 @@ export function CardBuilderScreen({ route, navigation }: ScreenProps<'CardBuilde
         icon="share-outline"
         label={t('cards.share')}
         isBusy={sharing.isPending}
+        // The card in view is still the one from before.
+        disabled={chosen.isPending}
         onPress={() => sharing.mutate()}
       />
     </View>
