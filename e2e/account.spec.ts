@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import {
   apiOf,
   openAndSignIn,
@@ -9,7 +9,7 @@ import {
   test,
   type Rider,
 } from './support/accounts';
-import { button, field, openApp, openTab } from './support/app';
+import { button, field, openApp, openTab, watchAlerts } from './support/app';
 import { descentOf, seedRuns } from './support/rides';
 
 const PAST_DAY = '2022-01-15';
@@ -53,9 +53,11 @@ test('sign-up checks each field, refuses a taken email, and leaves the rider hid
   await submitSignIn(page, ada);
 
   await expect(page.getByTestId('recovery-code')).toBeVisible();
+  const expectAlert = await watchAlerts(page);
   await button(page, 'Back').click();
-  await expect(page.getByRole('alert')).toContainText('Save the code first');
+  await expectAlert('Save the code first');
   await button(page, 'I have saved it').click();
+  await expect(syncStatus(page)).toBeVisible();
   await expect(syncStatus(page)).toContainText(/Up to date.*Last synced/);
   expect((await (await apiOf(ada)).getAccount()).profile.publicOnBoards).toBe(false);
 });
@@ -90,6 +92,33 @@ test('the recovery code sets a new password, and the first phone is sent to sign
   await seedRuns(page, [descentOf(10)]);
   await submitSignIn(page, ada);
   await expect((await openLatestDay(page)).getByTestId('sync-state')).toHaveText('Synced');
+});
+
+test('a rider who has no recovery code makes one with the password, and cannot leave before seeing it', async ({
+  page,
+  newRider,
+}) => {
+  const ada = newRider('Ada');
+  const api = await register(ada);
+  await openAndSignIn(page, ada);
+  await openTab(page, 'settings');
+  await button(page, 'New recovery code').click();
+  await field(page, 'Password').fill('a wrong guess');
+  await button(page, 'Make a new code').click();
+  await expect(page.getByRole('alert')).toHaveText("That is not this account's password.");
+
+  const held = new Promise<Route>((onHeld) => void page.route('**/auth/recovery-code', onHeld));
+  await field(page, 'Password').fill(ada.password);
+  await button(page, 'Make a new code').click();
+  const request = await held;
+  const expectAlert = await watchAlerts(page);
+  await button(page, 'Back').click();
+  await expectAlert('Your new code is on its way');
+  await request.continue();
+  const recoveryCode = await page.getByTestId('recovery-code').innerText();
+  await button(page, 'I have saved it').click();
+  await expect(syncStatus(page)).toBeVisible();
+  expect(await api.resetPassword({ ...ada, recoveryCode })).toMatchObject({ account: { email: ada.email } });
 });
 
 test("signing in asks before it takes the phone's runs, and they can be added later", async ({ page, newRider }) => {
@@ -133,6 +162,18 @@ test('a run that the server rejects stays in History with the reason', async ({ 
   await expect((await openLatestDay(page)).filter({ hasText: 'Rejected: it overlaps another' })).toHaveCount(1);
 });
 
+test("a run that is dated in the future says to set the phone's clock, and that it will be sent again", async ({
+  page,
+  newRider,
+}) => {
+  const ada = newRider('Ada');
+  await register(ada);
+  await page.clock.install({ time: Date.now() + 86_400_000 });
+  await openAndSignIn(page, ada);
+  await seedRuns(page, [descentOf(10)]);
+  await expect((await openLatestDay(page)).getByTestId('sync-state')).toHaveText(/Syncs later.*clock was ahead/);
+});
+
 for (const [choice, runCount] of [
   ['Keep my rides', 1],
   ['Clear this phone', 0],
@@ -142,7 +183,7 @@ for (const [choice, runCount] of [
     await registerWithRun(ada);
     await openAndSignIn(page, ada);
     await openTab(page, 'settings');
-    await expect(syncStatus(page)).toContainText('Up to date');
+    await expect(syncStatus(page)).toContainText(/Up to date.*Last synced/);
     await button(page, 'Delete account').click();
     await button(page, 'Delete for good').click();
     await button(page, choice).click();

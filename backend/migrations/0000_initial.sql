@@ -40,7 +40,7 @@ CREATE TABLE "riders" (
 	"units" text NOT NULL,
 	"public_on_boards" boolean NOT NULL,
 	"times_hidden" integer DEFAULT 0 NOT NULL,
-	"last_change" integer DEFAULT 0 NOT NULL,
+	"last_change" double precision DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "riders_email_unique" UNIQUE("email")
 );
@@ -54,14 +54,14 @@ CREATE TABLE "tokens" (
 CREATE TABLE "deleted_runs" (
 	"rider_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"change" integer NOT NULL,
+	"change" double precision NOT NULL,
 	CONSTRAINT "deleted_runs_rider_id_id_pk" PRIMARY KEY("rider_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "runs" (
 	"rider_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"change" integer NOT NULL,
+	"change" double precision NOT NULL,
 	"name" text,
 	"day_key" text NOT NULL,
 	"season_key" text NOT NULL,

@@ -12,3 +12,5 @@ describe('runs', async () => void (await import('./api/runs')));
 describe('boards', async () => void (await import('./api/boards')));
 describe('settings', async () => void (await import('./api/settings')));
 describe('phones on a faulty network', async () => void (await import('../../tests/sync/chaos')));
+describe('phones after the server is restored from a backup', async () =>
+  void (await import('../../tests/sync/backup')));

@@ -1,7 +1,7 @@
 import type { Boundary, ProfileFields, RejectionReason } from '@ski/contract';
 import type { LateralTrace, MissedDescent, RunQuality, TrackPoint, Turn } from '@ski/engine';
 import { desc } from 'drizzle-orm';
-import { customType, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Drizzle's own blob column needs Node's Buffer.
 const bytes = customType<{ data: Uint8Array; driverData: Uint8Array }>({ dataType: () => 'blob' });
@@ -121,6 +121,18 @@ export const accounts = sqliteTable('accounts', {
   /** The profile fields that the rider changed here, and that the server has yet to hear of. */
   profileEdits: text('profile_edits', { mode: 'json' }).$type<Partial<ProfileFields>>().notNull().default({}),
 });
+
+/** The ids of deleted runs, so that a server that was restored from a backup cannot bring one back. */
+export const purgedRuns = sqliteTable(
+  'purged_runs',
+  {
+    accountId: text('account_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    id: text('id').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.id] })],
+);
 
 export type StoredAccount = typeof accounts.$inferSelect;
 export type Session = typeof sessions.$inferSelect;

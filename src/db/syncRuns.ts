@@ -3,7 +3,7 @@ import { and, asc, between, eq, gt, inArray, lt, notBetween, or, type SQL } from
 import type { Db } from './database';
 import { rememberResort } from './resorts';
 import { insertRun } from './runs';
-import { accounts, runs, type Run } from './schema';
+import { accounts, purgedRuns, runs, type Run } from './schema';
 import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from './syncAccounts';
 
 const EARLY_RUN_RETRY_MS = 3_600_000;
@@ -69,6 +69,8 @@ export async function queueRunsAgain(db: Db, runIds: string[]): Promise<void> {
 
 /** A run that was rejected for overlapping this one gets another try: it may be the copy that the rider chose to keep. */
 export async function purgeRun(db: Db, accountId: string, runId: string): Promise<void> {
+  if ((await db.$count(accounts, eq(accounts.id, accountId))) === 0) return;
+  await db.insert(purgedRuns).values({ accountId, id: runId }).onConflictDoNothing();
   const run = await getOwnRun(db, accountId, runId);
   if (!run) return;
   await db.delete(runs).where(eq(runs.id, runId));
@@ -103,6 +105,7 @@ export async function settleRename(db: Db, accountId: string, runId: string, sen
 }
 
 async function applyServerRun(db: Db, accountId: string, run: RunUpload, resort: ResortSummary | null): Promise<void> {
+  if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
   const fields = { accountId, ...(await syncedFields(db, resort)) };
   const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
   if (!stored) {

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { NewRecoveryCodeScreen } from '../screens/account/NewRecoveryCodeScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
@@ -35,6 +36,7 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): R
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="NewRecoveryCode" component={NewRecoveryCodeScreen} />
     </Stack.Navigator>
   );
 }

@@ -19,6 +19,7 @@ export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: undefined;
+  NewRecoveryCode: { accountId: string };
 };
 
 export type TabRoutes = Record<

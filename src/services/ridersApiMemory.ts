@@ -1,4 +1,5 @@
 import {
+  digestOfRuns,
   resortAt,
   type Account,
   type BestTrack,
@@ -95,6 +96,8 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         if (rider?.recoveryCode !== recoveryCode) refuse('wrongCredentials');
         return signedIn(Object.assign(rider, { password, recoveryCode: `code-${++serial}` }));
       },
+      replaceRecoveryCode: async ({ password }) =>
+        me().password === password ? (me().recoveryCode = `code-${++serial}`) : refuse('wrongCredentials'),
       signOut: async () => void idsByToken.delete(token),
       getAccount: async () => me().account,
       async putProfile({ timesHidden: heardOf, ...fields }) {
@@ -131,6 +134,10 @@ export function createMemoryRidersApi(): MemoryRidersApi {
           cursor: page.at(-1)?.[1].change ?? cursor,
           hasMore: waiting.length > page.length,
         };
+      },
+      async compareRuns(digest) {
+        const index = [...me().runs].flatMap(([id, { change, run }]) => (run ? [{ id, name: run.name, change }] : []));
+        return digestOfRuns(index) === digest ? null : index;
       },
 
       resolveResort: async (position) => resortAt(script.resorts, position),

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { MemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { callNames, createPhone, holdAnswer, runsOnServer, secondPhone, signedInPhone } from './phone';
 
@@ -79,7 +79,7 @@ test('no run is uploaded until the server knows that the rider is hidden', async
   server.calls.length = 0;
   await phone.restart();
   await phone.cloud.syncNow();
-  expect(callNames(server)).toEqual(['putProfile', 'getRunChanges', 'uploadRun']);
+  expect(callNames(server)).toEqual(['putProfile', 'getRunChanges', 'compareRuns', 'uploadRun']);
   expect(runsOnServer(server)).toHaveLength(1);
 });
 
@@ -98,6 +98,13 @@ test('a field that the server would refuse does not hold back turning visibility
   const { server, phone } = await signedInPhone();
   await phone.edit({ displayName: '', publicOnBoards: false });
   expect(profileOn(server)).toMatchObject({ displayName: 'Ada', publicOnBoards: false });
+});
+
+test('an edit that cannot be stored is taken back, so the switch does not show a visible rider as hidden', async () => {
+  const { phone } = await signedInPhone();
+  vi.spyOn(phone.database, 'write').mockRejectedValueOnce(new Error('The disk is full.'));
+  await expect(phone.edit({ publicOnBoards: false })).rejects.toThrow('disk is full');
+  expect(phone.profile.publicOnBoards).toBe(true);
 });
 
 test('an unsent request to be hidden outlasts signing out', async () => {

@@ -28,7 +28,7 @@ test('a rejected run stays, with its reason, and is not sent again', async () =>
   expect(await phone.runs()).toMatchObject([
     { syncState: 'rejected', rejectionReason: 'impossible', name: 'Too fast' },
   ]);
-  expect(callNames(server)).toEqual(['uploadRun', 'getAccount', 'getRunChanges']);
+  expect(callNames(server)).toEqual(['uploadRun', 'getAccount', 'getRunChanges', 'compareRuns']);
 });
 
 test('of two recordings of one descent, the rejected one is sent again if the rider deletes the other', async () => {

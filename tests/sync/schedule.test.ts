@@ -68,20 +68,26 @@ test('a clock that is set back a year does not put off the retry', async () => {
   expect(triedAtMinutes).toHaveLength(2);
 });
 
-test('a run that a fast clock dated in the future is offered again hourly, until the server takes it', async () => {
-  const { server, phone } = await signedInPhone();
-  server.script.reject = () => (Date.now() < START_T + 90 * MINUTE_MS ? 'inFuture' : undefined);
-  await phone.record();
-  await phone.settle();
-  const states = [];
-  for (let round = 0; round < 4; round++) {
-    await minutesPass(40);
-    await phone.cloud.syncNow();
-    states.push(...(await phone.states()));
-  }
-  expect(states).toEqual(['rejected', 'rejected', 'rejected', 'synced']);
-  expect(callNames(server).filter((name) => name === 'uploadRun')).toHaveLength(3);
-});
+test.each([
+  ['coming to the foreground', 'syncNow'],
+  ['a background fetch', 'syncDue'],
+] as const)(
+  '%s offers a run that a fast clock dated in the future again hourly, until the server takes it',
+  async (_, sync) => {
+    const { server, phone } = await signedInPhone();
+    server.script.reject = () => (Date.now() < START_T + 90 * MINUTE_MS ? 'inFuture' : undefined);
+    await phone.record();
+    await phone.settle();
+    const states = [];
+    for (let round = 0; round < 4; round++) {
+      await minutesPass(40);
+      await phone.cloud[sync]();
+      states.push(...(await phone.states()));
+    }
+    expect(states).toEqual(['rejected', 'rejected', 'rejected', 'synced']);
+    expect(callNames(server).filter((name) => name === 'uploadRun')).toHaveLength(3);
+  },
+);
 
 test.each([undefined, 'not JSON', '{"tasks":7}'])('a queue that reads %s is rebuilt from SQLite', async (stored) => {
   const { server, phone } = await signedInPhone();

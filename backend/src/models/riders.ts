@@ -1,5 +1,15 @@
 import type { Units } from '@ski/contract';
-import { boolean, index, integer, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 /** An account and its profile, under one id. */
 export const riders = pgTable('riders', {
@@ -15,7 +25,7 @@ export const riders = pgTable('riders', {
   publicOnBoards: boolean().notNull(),
   timesHidden: integer().notNull().default(0),
   /** The number given to the newest change of this rider's runs. */
-  lastChange: integer().notNull().default(0),
+  lastChange: doublePrecision().notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 

@@ -10,7 +10,7 @@ export const runs = pgTable(
       .notNull()
       .references(() => riders.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
-    change: integer().notNull(),
+    change: doublePrecision().notNull(),
     name: text(),
     dayKey: text().notNull(),
     seasonKey: text().notNull(),
@@ -44,7 +44,7 @@ export const deletedRuns = pgTable(
       .notNull()
       .references(() => riders.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
-    change: integer().notNull(),
+    change: doublePrecision().notNull(),
   },
   (table) => [primaryKey({ columns: [table.riderId, table.id] })],
 );

@@ -43,21 +43,50 @@ export async function signUp(db: Database, settings: Settings, request: SignUp):
   });
 }
 
-export async function signIn(db: Database, settings: Settings, { email, password }: SignIn): Promise<SignedIn> {
+/** Counts a try at the password. If it is right, does `work` in a transaction, with the rider locked. */
+async function withPassword<T>(
+  db: Database,
+  settings: Settings,
+  { email, password }: SignIn,
+  work: (tx: Database, riderId: string) => Promise<T>,
+): Promise<T> {
   const refusal = new ApiError('wrongCredentials', 'The email or password is wrong.');
   await countAttempt(db, email, 'password', settings.ATTEMPTS_PER_ACCOUNT);
   const [known] = await db.select({ passwordHash: riders.passwordHash }).from(riders).where(eq(riders.email, email));
   const passwordHash = known?.passwordHash;
   if (!passwordHash || !(await verify(passwordHash, canonical(password)))) throw refusal;
   return db.transaction(async (tx) => {
-    // A reset during the slow check above must shut this sign-in out too.
+    // A reset during the slow check above must shut this request out too.
     const [rider] = await tx
       .select({ id: riders.id })
       .from(riders)
       .where(and(eq(riders.email, email), eq(riders.passwordHash, passwordHash)))
-      .for('share');
+      .for('no key update');
     if (!rider) throw refusal;
-    return admit(tx, settings, rider.id);
+    return work(tx, rider.id);
+  });
+}
+
+export function signIn(db: Database, settings: Settings, request: SignIn): Promise<SignedIn> {
+  return withPassword(db, settings, request, (tx, riderId) => admit(tx, settings, riderId));
+}
+
+/** Asks for the password, or whoever held an unlocked phone could take the account over. */
+export async function replaceRecoveryCode(
+  db: Database,
+  settings: Settings,
+  riderId: string,
+  password: string,
+): Promise<string> {
+  const { email } = await getAccount(db, riderId);
+  return withPassword(db, settings, { email, password }, async (tx, id) => {
+    const recoveryCode = newRecoveryCode();
+    await tx
+      .update(riders)
+      .set({ recoveryCodeHash: recoveryCodeDigest(recoveryCode) })
+      .where(eq(riders.id, id));
+    await forgetAttempts(tx, email);
+    return recoveryCode;
   });
 }
 

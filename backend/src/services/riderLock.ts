@@ -3,6 +3,9 @@ import type { Database } from '../core/database';
 import { notSignedIn } from '../core/errors';
 import { riders } from '../models/riders';
 
+/** Numbers keep up with the clock, so that a database restored from a backup gives out none that a phone has seen. */
+const DATABASE_NOW_MS = sql`floor(extract(epoch from now()) * 1000)`;
+
 /**
  * Locks a rider until the transaction ends, and returns the number of their next change. Every write of runs or
  * entries begins with this, so one rider's changes commit in the order of their numbers and no cursor can pass one.
@@ -10,7 +13,7 @@ import { riders } from '../models/riders';
 export async function beginChange(tx: Database, riderId: string): Promise<number> {
   const [rider] = await tx
     .update(riders)
-    .set({ lastChange: sql`${riders.lastChange} + 1` })
+    .set({ lastChange: sql`greatest(${riders.lastChange} + 1, ${DATABASE_NOW_MS})` })
     .where(eq(riders.id, riderId))
     .returning({ change: riders.lastChange });
   // The account was deleted while this request waited.

@@ -1,4 +1,4 @@
-import type { RunChanges } from '@ski/contract';
+import { digestOfRuns, type RunChanges, type RunIndex } from '@ski/contract';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
 import { resorts } from '../models/resorts';
@@ -39,4 +39,13 @@ export function readRunChanges(db: Database, riderId: string, cursor: number): P
       hasMore: waiting.length > page.length,
     };
   }, ONE_SNAPSHOT);
+}
+
+/** Lists the rider's runs, unless the phone's digest shows that it has the same ones. */
+export async function compareRuns(db: Database, riderId: string, digest: string): Promise<RunIndex | null> {
+  const index = await db
+    .select({ id: runs.id, name: runs.name, change: runs.change })
+    .from(runs)
+    .where(eq(runs.riderId, riderId));
+  return digestOfRuns(index) === digest ? null : index;
 }

@@ -20,7 +20,7 @@ test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI d
   const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
   );
-  expect(routes).toHaveLength(19);
+  expect(routes).toHaveLength(21);
   for (const token of [undefined, 'made-up']) {
     const open = [];
     for (const route of routes) {
@@ -108,6 +108,16 @@ describe('accounts', () => {
     expect((await reset(body.recoveryCode)).status).toBe(200);
   });
 
+  test('the password gets a signed-in rider a new recovery code, which ends the old one', async () => {
+    const rider = await signUpRider(server.url);
+    const reset = (recoveryCode: string) =>
+      post('/auth/reset', { email: rider.email, recoveryCode, password: PASSWORD });
+    const { recoveryCode } = await rider.ok('POST /auth/recovery-code', { password: PASSWORD });
+    expect((await rider.send('GET /profile')).status).toBe(200);
+    expect((await reset(rider.recoveryCode)).status).toBe(401);
+    expect((await reset(recoveryCode)).status).toBe(200);
+  });
+
   test('deleting an account removes every row of it', async () => {
     const other = await signUpRider(server.url);
     await other.upload(exactRun());
@@ -141,6 +151,17 @@ describe('limits', () => {
     const { email, recoveryCode } = await signUpRider(server.url);
     for (let i = 0; i < 3; i++) await post('/auth/reset', { email, recoveryCode: 'wrong', password: PASSWORD });
     expect((await post('/auth/reset', { email, recoveryCode, password: PASSWORD })).status).toBe(429);
+  });
+
+  test('a wrong password replaces no recovery code, and counts as a try at signing in', async () => {
+    const { email, recoveryCode, send } = await signUpRider(server.url);
+    const codes = [];
+    for (const password of ['wrong', 'wrong', 'wrong', PASSWORD]) {
+      codes.push((await send('POST /auth/recovery-code', { password })).body.error.code);
+    }
+    expect(codes).toEqual([...Array(3).fill('wrongCredentials'), 'rateLimited']);
+    expect((await signIn(email, PASSWORD)).status).toBe(429);
+    expect((await post('/auth/reset', { email, recoveryCode, password: PASSWORD })).status).toBe(200);
   });
 
   test('uploads are limited by rider, not by address', async () => {
@@ -187,7 +208,7 @@ test('every bad request gets the one error shape', async () => {
     rider.send('POST /runs', { ...exactRun(), points: Array(500_000).fill({}) }),
     rider.send('PUT /profile', { ...PROFILE, displayName: 'a\u0000b' }),
     rider.send('DELETE /runs/not-an-id'),
-    rider.send('GET /runs?cursor=99999999999'),
+    rider.send('GET /runs?cursor=1e30'),
     rider.send('GET /resorts?lat=&lon=8'),
     rider.send('GET /resorts/search?q=%00'),
     rider.send(`${board}2024/25`),

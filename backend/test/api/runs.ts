@@ -1,4 +1,4 @@
-import type { RunChanges } from '@ski/contract';
+import { digestOfRuns, type RunChanges } from '@ski/contract';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { describe, expect, test } from 'vitest';
 import { readResortFile } from '../../src/services/resortFile';
@@ -65,6 +65,7 @@ describe('uploads', () => {
     const run = exactRun();
     await owner.upload(run);
     expect(runsOf(await other.changes())).toEqual([]);
+    expect(await other.ok(`GET /runs/index?digest=${crypto.randomUUID()}`)).toEqual({ index: [] });
     expect((await other.send(`PATCH /runs/${run.id}`, { name: 'Mine' })).status).toBe(404);
 
     const twin = { ...exactRun({ speedMs: 5 }), id: run.id };
@@ -101,6 +102,17 @@ describe('changes', () => {
     await rider.ok('PUT /profile', { country: 'CH' });
     expect(await rider.upload(second)).toMatchObject({ cursorStep: { from, to: (await rider.changes()).cursor } });
     expect(await rider.upload(second)).not.toHaveProperty('cursorStep');
+  });
+
+  test('the index is sent only to a phone whose runs or names differ', async () => {
+    const rider = await newRider();
+    const [first, second] = [exactRun({ hour: 9 }), { ...exactRun({ hour: 10 }), name: '雪 🏂' }];
+    for (const run of [first, second]) await rider.upload(run);
+    const indexFor = async (...runs) => (await rider.ok(`GET /runs/index?digest=${digestOfRuns(runs)}`)).index;
+    expect([await indexFor(first, second), await indexFor(second, first)]).toEqual([null, null]);
+    expect(await indexFor(first, { ...second, name: null })).toHaveLength(2);
+    const { cursor } = await rider.changes();
+    expect(await indexFor(first)).toContainEqual({ id: second.id, name: second.name, change: cursor });
   });
 
   test('a phone that polls while others write misses nothing', async () => {

@@ -10,6 +10,9 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
+export const passwordCheckSchema = signInSchema.pick({ password: true });
+export type PasswordCheck = z.infer<typeof passwordCheckSchema>;
+
 export const signUpSchema = z.object({ email: emailSchema, password: passwordSchema, profile: profileFieldsSchema });
 export type SignUp = z.infer<typeof signUpSchema>;
 
@@ -41,6 +44,8 @@ export const accountCheckSchema = z.object({ exists: z.boolean() });
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-/** Sign-up and reset each issue a recovery code, which is shown once and works once. */
-export const signedInWithCodeSchema = signedInSchema.extend({ recoveryCode: z.string() });
+/** A recovery code is shown once and works once. */
+export const issuedCodeSchema = z.object({ recoveryCode: z.string() });
+
+export const signedInWithCodeSchema = signedInSchema.extend(issuedCodeSchema.shape);
 export type SignedInWithCode = z.infer<typeof signedInWithCodeSchema>;

@@ -8,3 +8,4 @@ export * from './profile';
 export * from './resort';
 export * from './ridersApi';
 export * from './run';
+export * from './runIndex';

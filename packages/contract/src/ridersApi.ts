@@ -1,7 +1,17 @@
-import type { Account, PasswordReset, ProfileChange, SignedIn, SignedInWithCode, SignIn, SignUp } from './account';
+import type {
+  Account,
+  PasswordCheck,
+  PasswordReset,
+  ProfileChange,
+  SignedIn,
+  SignedInWithCode,
+  SignIn,
+  SignUp,
+} from './account';
 import type { BestTrack, BestTracks, BoardPeriod, BoardPage, BoardQuery } from './boards';
 import type { LatLon, Resort, ResortSummary } from './resort';
 import type { RunChanges, RunUpload, UploadResult } from './run';
+import type { RunIndex } from './runIndex';
 
 /** Every call that the app makes, with its route under `/api/v1`. A call that returns nothing answers 204. */
 export interface RidersApi {
@@ -11,6 +21,8 @@ export interface RidersApi {
   signIn(request: SignIn): Promise<SignedIn>;
   /** POST /auth/reset, public */
   resetPassword(request: PasswordReset): Promise<SignedInWithCode>;
+  /** POST /auth/recovery-code. Resolves with a new code, and the old one stops working. */
+  replaceRecoveryCode(request: PasswordCheck): Promise<string>;
   /** POST /auth/sign-out */
   signOut(): Promise<void>;
   /** GET /profile */
@@ -30,6 +42,8 @@ export interface RidersApi {
   deleteRun(runId: string): Promise<void>;
   /** GET /runs?cursor= */
   getRunChanges(cursor: number): Promise<RunChanges>;
+  /** GET /runs/index?digest=. Null if the server's runs have this `digestOfRuns` too. */
+  compareRuns(digest: string): Promise<RunIndex | null>;
 
   /** GET /resorts?lat=&lon=, public */
   resolveResort(position: LatLon): Promise<Resort | null>;

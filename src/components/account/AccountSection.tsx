@@ -57,6 +57,13 @@ function SignedIn({ account }: { account: CurrentAccount }): ReactElement {
           onPress={() => setSheet('adopt')}
         />
       )}
+      {account.state === 'signedIn' && (
+        <Button
+          label={t('account.newCode.title')}
+          kind="bare"
+          onPress={() => navigation.navigate('NewRecoveryCode', { accountId: account.id })}
+        />
+      )}
       <Button label={t('account.signOut.action')} kind="bare" onPress={() => setSheet('signOut')} />
       {sheet === 'adopt' && <AdoptSheet account={account} runCount={unownedCount} onClose={close} />}
       {sheet === 'signOut' && <SignOutSheet onClose={close} />}

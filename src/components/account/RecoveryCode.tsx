@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../stores/toasts';
 import { Button, Card, Text } from '../common';
@@ -9,6 +9,11 @@ export function RecoveryCode({ code, onSaved }: { code: string; onSaved: () => v
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);
   usePreventRemove(!isSaved, () => showToast(t('account.recovery.saveFirst')));
+  // Only once the guard above has been lifted, since `onSaved` may leave the screen.
+  const goOn = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) goOn();
+  }, [isSaved]);
   return (
     <>
       <Text tone="inkSoft">{t('account.recovery.body')}</Text>
@@ -20,13 +25,7 @@ export function RecoveryCode({ code, onSaved }: { code: string; onSaved: () => v
       <Text variant="caption" tone="inkSoft">
         {t('account.recovery.hint')}
       </Text>
-      <Button
-        label={t('account.recovery.saved')}
-        onPress={() => {
-          setIsSaved(true);
-          onSaved();
-        }}
-      />
+      <Button label={t('account.recovery.saved')} onPress={() => setIsSaved(true)} />
     </>
   );
 }

@@ -21,7 +21,11 @@ export function SyncBadge({ run }: { run: Pick<Run, 'syncState' | 'rejectionReas
     <View style={styles.badge}>
       <Icon name={ICONS[syncState]} size={16} tone={tone} />
       <Text variant="caption" tone={tone} style={styles.text} testID="sync-state">
-        {t(`account.runState.${syncState}`, { reason: rejectionReason && t(`account.rejection.${rejectionReason}`) })}
+        {rejectionReason === 'inFuture'
+          ? t('account.runState.early')
+          : t(`account.runState.${syncState}`, {
+              reason: rejectionReason && t(`account.rejection.${rejectionReason}`),
+            })}
       </Text>
     </View>
   );

@@ -7,6 +7,13 @@ CREATE TABLE `accounts` (
 	`profile_edits` text DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `purged_runs` (
+	`account_id` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`account_id`, `id`),
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `resorts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -53,7 +53,11 @@ function askToSignIn(hasJustExpired: boolean): void {
 export async function startSync(): Promise<void> {
   await loadSettings();
   useSettings.subscribe((after, before) => {
-    if (!isApplyingProfile) cloud.editProfile(before, after).catch(reportError);
+    if (isApplyingProfile) return;
+    cloud.editProfile(before, after).catch((error: unknown) => {
+      reportError(error);
+      showToast(t('common.saveFailed'), 'bad');
+    });
   });
   useAccount.subscribe(({ account }, before) => {
     if (account?.state === 'expired') askToSignIn(before.account?.state === 'signedIn');

@@ -17,12 +17,12 @@ export interface ProfileSyncParts {
   database: Database;
   session: AccountSession;
   applyProfile(fields: ProfileEdits): void;
-  /** The rider turned visibility on here, but the server had a hiding that this phone had not heard of. */
+  /** The rider may expect to be visible, but a hiding that one side had not heard of has won. */
   onStillHidden(): void;
 }
 
 export interface ProfileSync {
-  /** Stores what the rider changed and sends it at once, beside whatever else is being sent. */
+  /** Stores what the rider changed and sends it at once, beside any pass. An edit that cannot be stored is undone. */
   edit(before: ProfileFields, after: ProfileFields): Promise<void>;
   /** Sends the stored edits, and takes every other field from the server. */
   exchange(accountId: string): Promise<void>;
@@ -46,14 +46,17 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
     const before = await database.read((db) => getSignedInAccount(db, accountId));
     if (!before) return;
     const isEdited = hasProfileEdits(before);
-    const answer = await session.callAs(accountId, (api) => (isEdited ? putEdits(api, before) : api.getAccount()));
+    let answer = await session.callAs(accountId, (api) => (isEdited ? putEdits(api, before) : api.getAccount()));
+    // Only a server that was restored from a backup forgets a hiding.
+    const hasLostHiding = answer.timesHidden < before.timesHidden && answer.profile.publicOnBoards;
+    if (hasLostHiding) answer = await session.callAs(accountId, (api) => api.putProfile({ publicOnBoards: false }));
     if (isEdited || answer.timesHidden !== before.timesHidden) {
       await database.write((db) => settleProfileEdits(db, answer, before.profileEdits));
     }
     const after = await database.read((db) => getSignedInAccount(db, accountId));
     if (!after) return;
     applyProfile({ ...answer.profile, ...after.profileEdits });
-    if (before.profileEdits.publicOnBoards && !answer.profile.publicOnBoards) onStillHidden();
+    if (hasLostHiding || (before.profileEdits.publicOnBoards && !answer.profile.publicOnBoards)) onStillHidden();
   }
 
   function exchange(accountId: string): Promise<void> {
@@ -69,8 +72,14 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
         (field) => after[field] !== before[field] && profileFieldsSchema.shape[field].safeParse(after[field]).success,
       );
       if (changed.length === 0) return;
-      const edits = Object.fromEntries(changed.map((field) => [field, after[field]]));
-      const accountId = await database.write((db) => addProfileEdits(db, edits));
+      const changedOf = (profile: ProfileFields): ProfileEdits =>
+        Object.fromEntries(changed.map((field) => [field, profile[field]]));
+      const accountId = await database
+        .write((db) => addProfileEdits(db, changedOf(after)))
+        .catch((error: unknown) => {
+          applyProfile(changedOf(before));
+          throw error;
+        });
       // After a failure the edits are still stored, and the queue retries them.
       if (accountId) await exchange(accountId).catch(() => undefined);
     },

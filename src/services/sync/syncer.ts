@@ -86,7 +86,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
   async function plan(queue: Queue, account: StoredAccount): Promise<Task[]> {
     const isAfresh = startsAfresh;
     startsAfresh = false;
-    const earlyRunIds = isAfresh ? await database.read((db) => listEarlyRunIds(db, account.id, Date.now())) : [];
+    const earlyRunIds = await database.read((db) => listEarlyRunIds(db, account.id, Date.now()));
     if (earlyRunIds.length > 0) await database.write((db) => queueRunsAgain(db, earlyRunIds));
     const unsentRuns = await database.read((db) => listUnsentRuns(db, queue.accountId));
     if (unsentRuns.some((run) => run.syncState === 'local')) {

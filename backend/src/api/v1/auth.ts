@@ -1,5 +1,13 @@
-import { passwordResetSchema, signedInSchema, signedInWithCodeSchema, signInSchema, signUpSchema } from '@ski/contract';
-import { resetPassword, signIn, signUp } from '../../services/auth';
+import {
+  issuedCodeSchema,
+  passwordCheckSchema,
+  passwordResetSchema,
+  signedInSchema,
+  signedInWithCodeSchema,
+  signInSchema,
+  signUpSchema,
+} from '@ski/contract';
+import { replaceRecoveryCode, resetPassword, signIn, signUp } from '../../services/auth';
 import { revokeToken } from '../../services/tokens';
 import { bearerToken, PUBLIC } from '../authentication';
 import type { Routes } from '../context';
@@ -30,6 +38,18 @@ export const authRoutes: Routes = async (app, { db, settings }) => {
       response: { 200: signedInWithCodeSchema },
     },
     handler: ({ body }) => resetPassword(db, settings, body),
+  });
+
+  app.post('/auth/recovery-code', {
+    config,
+    schema: {
+      summary: 'Replace the recovery code, given the password',
+      body: passwordCheckSchema,
+      response: { 200: issuedCodeSchema },
+    },
+    handler: async ({ riderId, body }) => ({
+      recoveryCode: await replaceRecoveryCode(db, settings, riderId, body.password),
+    }),
   });
 
   app.post('/auth/sign-out', {

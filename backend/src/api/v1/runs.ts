@@ -1,12 +1,18 @@
-import { runChangesSchema, runRenameSchema, runUploadSchema, uploadResultSchema } from '@ski/contract';
+import {
+  runChangesSchema,
+  runComparisonSchema,
+  runRenameSchema,
+  runUploadSchema,
+  uploadResultSchema,
+} from '@ski/contract';
 import { z } from 'zod';
-import { readRunChanges } from '../../services/runChanges';
+import { compareRuns, readRunChanges } from '../../services/runChanges';
 import { deleteRun, renameRun, uploadRun } from '../../services/runs';
 import type { Routes } from '../context';
 import { NO_CONTENT } from './noContent';
 
 const runParamsSchema = z.object({ id: z.uuid() });
-const changesQuerySchema = z.object({ cursor: z.coerce.number().pipe(z.int32().nonnegative()).default(0) });
+const changesQuerySchema = z.object({ cursor: z.coerce.number().pipe(z.int().nonnegative()).default(0) });
 
 export const runRoutes: Routes = async (app, { db, settings }) => {
   app.post('/runs', {
@@ -22,6 +28,15 @@ export const runRoutes: Routes = async (app, { db, settings }) => {
       response: { 200: runChangesSchema },
     },
     handler: ({ riderId, query }) => readRunChanges(db, riderId, query.cursor),
+  });
+
+  app.get('/runs/index', {
+    schema: {
+      summary: 'List own runs, unless they have this digest',
+      querystring: z.object({ digest: z.uuid() }),
+      response: { 200: runComparisonSchema },
+    },
+    handler: async ({ riderId, query }) => ({ index: await compareRuns(db, riderId, query.digest) }),
   });
 
   app.patch('/runs/:id', {
