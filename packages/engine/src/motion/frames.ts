@@ -19,35 +19,26 @@ export interface Frames {
   /** The mean time between the samples. */
   sampleStepMs: number;
   forceMs2: Vectors;
-  rateRadS: Vectors;
-  /** At the middle of each frame: w, x, y, z in turn. */
+  /** At each boundary of the frames, so one more than there are frames: w, x, y, z in turn. */
   attitudes: Float64Array;
 }
 
-/** Rotates every sample by its attitude. The quaternion products are written out, as this loop sees every sample. */
+/** Rotates every sample by its attitude. The quaternion product is written out, as this loop sees every sample. */
 export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
   // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
   const originT = Math.floor(rows[0] / FRAME_MS) * FRAME_MS;
   const count = Math.max(1, Math.ceil((rows[rows.length - STRIDE] - originT) / FRAME_MS));
   const forceMs2 = vectors(count);
-  const rateRadS = vectors(count);
-  const attitudes = new Float64Array(4 * count);
   const [forceX, forceY, forceZ] = forceMs2;
-  const [rateX, rateY, rateZ] = rateRadS;
+  const attitudes = new Float64Array(4 * (count + 1));
+  attitudes.set(rows.subarray(QUAT, QUAT + 4));
 
-  let lastW = rows[QUAT];
-  let lastX = rows[QUAT + 1];
-  let lastY = rows[QUAT + 2];
-  let lastZ = rows[QUAT + 3];
-  let lastFx = 0;
-  let lastFy = 0;
-  let lastFz = 0;
+  let [lastW, lastX, lastY, lastZ, lastFx, lastFy, lastFz] = [0, 0, 0, 0, 0, 0, 0];
   // The frame being filled. It is summed here and stored once, since typed arrays are slow on Hermes.
-  let [sumFx, sumFy, sumFz, sumRx, sumRy, sumRz] = [0, 0, 0, 0, 0, 0];
-  let from = (rows[0] - originT) / FRAME_MS;
+  let [sumX, sumY, sumZ] = [0, 0, 0];
   let frame = 0;
-  let posed = 0;
-  for (let i = 0, end = rows.length; i < end; i += STRIDE) {
+  let lastAt = (rows[0] - originT) / FRAME_MS;
+  for (let i = 0, last = rows.length - STRIDE; i <= last; i += STRIDE) {
     const ax = rows[i + ACC];
     const ay = rows[i + ACC + 1];
     const az = rows[i + ACC + 2];
@@ -64,42 +55,30 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
     const fy = ay / 2 + w * cy + z * cx - x * cz;
     const fz = az / 2 + w * cz + x * cy - y * cx;
 
-    const to = (rows[i] - originT) / FRAME_MS;
-    // The turn since the last sample. An attitude and its negative are the same, hence the sign.
-    const sign = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? -1 : 1;
-    const toRate = (2 * sign) / ((to - from) * FRAME_S);
-    const rx = toRate * (x * lastW - w * lastX - y * lastZ + z * lastY);
-    const ry = toRate * (y * lastW - w * lastY - z * lastX + x * lastZ);
-    const rz = toRate * (z * lastW - w * lastZ - x * lastY + y * lastX);
-
-    const isLast = i + STRIDE === end;
-    for (; posed + 0.5 <= to || (isLast && posed < count); posed++) {
-      const before = posed + 0.5 > from && posed + 0.5 < to ? (to - posed - 0.5) / (to - from) : 0;
-      attitudes[4 * posed] = w + before * (sign * lastW - w);
-      attitudes[4 * posed + 1] = x + before * (sign * lastX - x);
-      attitudes[4 * posed + 2] = y + before * (sign * lastY - y);
-      attitudes[4 * posed + 3] = z + before * (sign * lastZ - z);
-    }
-    while (from < to) {
-      const until = to < frame + 1 ? to : frame + 1;
+    const at = (rows[i] - originT) / FRAME_MS;
+    for (let from = lastAt; from < at; frame++) {
+      const until = at < frame + 1 ? at : frame + 1;
       const share = until - from;
-      sumFx += share * (fx + lastFx);
-      sumFy += share * (fy + lastFy);
-      sumFz += share * (fz + lastFz);
-      sumRx += share * rx;
-      sumRy += share * ry;
-      sumRz += share * rz;
+      sumX += share * (fx + lastFx);
+      sumY += share * (fy + lastFy);
+      sumZ += share * (fz + lastFz);
+      if (until < frame + 1 && i < last) break;
+      forceX[frame] = sumX;
+      forceY[frame] = sumY;
+      forceZ[frame] = sumZ;
+      sumX = sumY = sumZ = 0;
       from = until;
-      if (until < frame + 1 && !isLast) break;
-      forceX[frame] = sumFx;
-      forceY[frame] = sumFy;
-      forceZ[frame] = sumFz;
-      rateX[frame] = sumRx;
-      rateY[frame] = sumRy;
-      rateZ[frame] = sumRz;
-      sumFx = sumFy = sumFz = sumRx = sumRy = sumRz = 0;
-      frame++;
+
+      const ofThis = (until - lastAt) / (at - lastAt);
+      // An attitude and its negative are the same, hence the sign.
+      const ofLast = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? ofThis - 1 : 1 - ofThis;
+      const boundary = 4 * frame + 4;
+      attitudes[boundary] = ofThis * w + ofLast * lastW;
+      attitudes[boundary + 1] = ofThis * x + ofLast * lastX;
+      attitudes[boundary + 2] = ofThis * y + ofLast * lastY;
+      attitudes[boundary + 3] = ofThis * z + ofLast * lastZ;
     }
+    lastAt = at;
     lastW = w;
     lastX = x;
     lastY = y;
@@ -109,5 +88,5 @@ export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
     lastFz = fz;
   }
   const sampleStepMs = (rows[rows.length - STRIDE] - rows[0]) / (rows.length / STRIDE - 1);
-  return { startT: originT + FRAME_MS / 2, isLevel, sampleStepMs, forceMs2, rateRadS, attitudes };
+  return { startT: originT + FRAME_MS / 2, isLevel, sampleStepMs, forceMs2, attitudes };
 }

@@ -15,13 +15,21 @@ export function integrateGyroscope(rows: MotionBatch): void {
   let x = 0;
   let y = 0;
   let z = 0;
+  let [lastT, lastRx, lastRy, lastRz] = [rows[0], 0, 0, 0];
   for (let i = 0, end = rows.length; i < end; i += STRIDE) {
-    const before = i === 0 ? 0 : i - STRIDE;
+    const t = rows[i];
+    const rx = rows[i + GYRO];
+    const ry = rows[i + GYRO + 1];
+    const rz = rows[i + GYRO + 2];
     // Half the angle turned at the mean of the two rates.
-    const scale = (rows[i] - rows[before]) / 4000;
-    const hx = scale * (rows[i + GYRO] + rows[before + GYRO]);
-    const hy = scale * (rows[i + GYRO + 1] + rows[before + GYRO + 1]);
-    const hz = scale * (rows[i + GYRO + 2] + rows[before + GYRO + 2]);
+    const scale = (t - lastT) / 4000;
+    const hx = scale * (rx + lastRx);
+    const hy = scale * (ry + lastRy);
+    const hz = scale * (rz + lastRz);
+    lastT = t;
+    lastRx = rx;
+    lastRy = ry;
+    lastRz = rz;
     // The first terms of h / tan(h).
     const hw = 1 - (hx * hx + hy * hy + hz * hz) / 3;
     const nw = w * hw - x * hx - y * hy - z * hz;

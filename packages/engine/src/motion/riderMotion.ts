@@ -1,8 +1,9 @@
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { bell, blockMeans, delay, lowPass, perFrame } from './filters';
 import { FRAME_S, type Frames } from './frames';
+import { inPhoneAxes } from './phoneAxes';
 import type { MotionSettings } from './settings';
-import { dot, horizontal, normalize, toGroundAxes, toPhoneAxes, type Vectors } from './vectors';
+import { horizontal, normalize, type Vectors } from './vectors';
 
 /** A stretch may begin or end in mid-turn, so the frames this near its ends say less about the vertical. */
 const TAPER_FRAMES = 30;
@@ -32,14 +33,15 @@ function taper(count: number): Float64Array {
   return weights;
 }
 
-/** The weighted mean around each frame. Several windows add their means. */
-function localMeans(values: Vectors, weights: Float64Array, ...windowsS: number[]): Vectors {
-  return values.map((axis) => {
+/** The direction of the weighted mean around each frame. Several windows add their means. */
+function meanDirections(values: Vectors, weights: Float64Array, ...windowsS: number[]): Vectors {
+  const means = values.map((axis) => {
     const blocks = blockMeans(axis, weights);
     const [sums, ...others] = windowsS.map((windowS) => bell(blocks, windowS / FRAME_S));
-    for (const means of others) for (let i = 0; i < sums.length; i++) sums[i] += means[i];
-    return perFrame(sums, axis.length);
+    for (const other of others) for (let i = 0; i < sums.length; i++) sums[i] += other[i];
+    return sums;
   }) as Vectors;
+  return normalize(means).map((axis) => perFrame(axis, weights.length)) as Vectors;
 }
 
 function withoutSpins(rateRadS: Float64Array): Float64Array {
@@ -53,7 +55,7 @@ function withoutSpins(rateRadS: Float64Array): Float64Array {
   return kept;
 }
 
-/** The acceleration and the body's lean along the level part of `left`. Only `up` has length 1. One pass, for speed. */
+/** The acceleration and the body's lean along the level part of `left`. One pass, for speed. */
 function towardsLeft(
   [accX, accY, accZ]: Vectors,
   [bodyX, bodyY, bodyZ]: Vectors,
@@ -80,15 +82,14 @@ function towardsLeft(
     const by = bodyY[i];
     const bz = bodyZ[i];
     const upright = bx * ux + by * uy + bz * uz;
-    const leastUpright = MIN_UPRIGHTNESS * Math.sqrt(bx * bx + by * by + bz * bz) || 1;
     leftG[i] = (gPerMs2 * (accX[i] * lx + accY[i] * ly + accZ[i] * lz)) / length;
-    lean[i] = (bx * lx + by * ly + bz * lz) / length / (upright > leastUpright ? upright : leastUpright);
+    lean[i] = (bx * lx + by * ly + bz * lz) / length / (upright > MIN_UPRIGHTNESS ? upright : MIN_UPRIGHTNESS);
   }
   return { leftG, lean };
 }
 
 export function riderMotion(frames: Frames, settings: MotionSettings): RiderMotion {
-  const { isLevel, sampleStepMs, forceMs2, rateRadS, attitudes } = frames;
+  const { isLevel, sampleStepMs, forceMs2 } = frames;
   const count = forceMs2[0].length;
   const cutoff = settings.cutoffHz * FRAME_S;
   const weights = taper(count);
@@ -97,20 +98,15 @@ export function riderMotion(frames: Frames, settings: MotionSettings): RiderMoti
   // That corrects a phone's attitude, which tilts in hard turns, and a gyroscope's drift alike.
   const { verticalWindowS } =
     !isLevel && sampleStepMs > settings.slowGyroscope.stepMs ? settings.slowGyroscope : settings;
-  const up = normalize(localMeans(forceMs2, weights, verticalWindowS));
-  const accelerationMs2 = horizontal(forceMs2, up);
-  // A few degrees of tilt hardly change a rotation, so a phone's own vertical serves for the heading as it is.
-  const twistRadS = withoutSpins(isLevel ? rateRadS[2] : dot(rateRadS, up));
-  const headingRateRadS = delay(lowPass(twistRadS, cutoff), Math.round(settings.headingLeadS / FRAME_S));
+  const { feltMs2, up, twistRadS } = inPhoneAxes(frames, meanDirections(forceMs2, weights, verticalWindowS));
+  const accelerationMs2 = horizontal(feltMs2, up);
+  const headingRateRadS = delay(lowPass(withoutSpins(twistRadS), cutoff), Math.round(settings.headingLeadS / FRAME_S));
 
   // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
   // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.
-  const leftOfPhone = localMeans(toPhoneAxes(accelerationMs2, attitudes), headingRateRadS, ...settings.leftWindowsS);
-  const left = toGroundAxes(leftOfPhone, attitudes);
-
+  const left = meanDirections(accelerationMs2, headingRateRadS, ...settings.leftWindowsS);
   // A balanced rider feels the force along the body, so its mean in the phone's axes is the body's own axis.
-  const feltMs2 = toPhoneAxes(forceMs2, attitudes);
-  const body = toGroundAxes(localMeans(feltMs2, weights, settings.postureWindowS), attitudes);
+  const body = meanDirections(feltMs2, weights, settings.postureWindowS);
 
   const { leftG: shakeG, lean } = towardsLeft(accelerationMs2, body, left, up);
   const lateralG = lowPass(shakeG, cutoff);

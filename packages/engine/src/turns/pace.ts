@@ -1,12 +1,10 @@
-import { bisector } from 'd3-array';
 import type { TrackPoint } from '../results';
+import { indexAfter } from '../track/timeOrder';
 import { FIX_GAP_MS, speedAtMs } from '../track/trackPoints';
 
 /** A receiver's speed is smoothed and runs seconds late, so a turn is judged by the speeds around and after it. */
 const BEFORE_MS = 2000;
 const AFTER_MS = 5000;
-
-const byTime = bisector((point: TrackPoint) => point.t);
 
 export interface Pace {
   lowestMs: number;
@@ -17,8 +15,8 @@ export interface Pace {
 /** The rider's speed around a turn, or null where the track has a gap there. */
 export function paceAround(points: readonly TrackPoint[], startT: number, endT: number): Pace | null {
   if (points.length === 0) return null;
-  const first = Math.max(0, byTime.right(points, startT - BEFORE_MS) - 1);
-  const last = Math.min(points.length - 1, byTime.left(points, endT + AFTER_MS));
+  const first = Math.max(0, indexAfter(points, startT - BEFORE_MS) - 1);
+  const last = Math.min(points.length - 1, indexAfter(points, endT + AFTER_MS));
   if (points[first].t - startT > AFTER_MS || endT - points[last].t > AFTER_MS) return null;
 
   const pace = { lowestMs: Infinity, middleMs: speedAtMs(points, (startT + endT) / 2), highestMs: 0 };
