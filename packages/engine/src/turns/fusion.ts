@@ -24,23 +24,23 @@ export interface Fused {
 /**
  * The accelerometer gives the size of a turn but carries the shaking, most of all at low rates. The lean and the heading
  * are smooth but have no fixed scale: a chest hardly turns, and a snowplough hardly leans. So each is scaled to the
- * acceleration by least squares, and takes over as far as the shaking makes that worthwhile.
+ * acceleration, and takes over as far as the shaking makes that worthwhile.
  */
 export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, settings: TurnSettings): Fused {
   const width = settings.fusionWindowS / FRAME_S;
-  const glBlocks = blockMeans(lateralG, lean);
-  const llBlocks = blockMeans(lean, lean);
+  const ghBlocks = blockMeans(lateralG, headingRateRadS);
   const moments: Moments = {
     gg: bell(blockMeans(lateralG, lateralG), width),
-    gh: bell(blockMeans(lateralG, headingRateRadS), width),
-    gl: bell(glBlocks, width),
+    gh: bell(ghBlocks, width),
+    gl: bell(blockMeans(lateralG, lean), width),
     hh: bell(blockMeans(headingRateRadS, headingRateRadS), width),
-    ll: bell(llBlocks, width),
+    ll: bell(blockMeans(lean, lean), width),
     ss: bell(blockMeans(shakeG, shakeG), width),
   };
   const { gg, gh, gl, hh, ll, ss } = moments;
-  const scaleGl = bell(glBlocks, settings.leanScaleWindowS / FRAME_S);
-  const scaleLl = bell(llBlocks, settings.leanScaleWindowS / FRAME_S);
+  // Only what follows the heading sets the lean's scale. Neither shaking nor the false lean of a slipped phone does.
+  const scaleGh = bell(ghBlocks, settings.leanScaleWindowS / FRAME_S);
+  const scaleLh = bell(blockMeans(lean, headingRateRadS), settings.leanScaleWindowS / FRAME_S);
   const headingDoubt = settings.headingShakeShare ** 2;
   const { maxHeadingWeight, passedShakeShare } = settings;
   const count = lateralG.length;
@@ -55,8 +55,8 @@ export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, s
     const shake = ss[block];
     let gPerLean = 0;
     let leanWeight = 0;
-    if (gl[block] > 0 && scaleGl[block] > 0 && ll[block] > 0 && power > 0) {
-      gPerLean = scaleGl[block] / scaleLl[block];
+    if (gl[block] > 0 && scaleGh[block] > 0 && scaleLh[block] > 0 && ll[block] > 0 && power > 0) {
+      gPerLean = scaleGh[block] / scaleLh[block];
       const agreement = (gl[block] * gl[block]) / (ll[block] * power);
       // What the lean leaves unexplained is shaking, or force that it misses. It takes over as far as that is shaking.
       const shakenShare = (passedShakeShare * shake) / (power - gPerLean * (2 * gl[block] - gPerLean * ll[block]));

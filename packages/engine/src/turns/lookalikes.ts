@@ -24,6 +24,8 @@ const MAX_HEADING_EXCESS = 3.5;
 /** A snowplough needs no lean, but nobody holds this much without one. */
 const LEANING_G = 0.6;
 const MIN_LEAN_SHARE = 0.1;
+/** Even a chest's heading follows the acceleration this closely through turns. */
+const MIN_HEADING_CORRELATION = 0.5;
 
 /** Skating is slow, in quick strides, on ground too flat to keep up quick turns. */
 const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_000 };
@@ -54,9 +56,14 @@ export function lacksBody(
   // A slow rider's heading swings far, so neither a gap nor a jump in the track nearby may count as speed.
   const isTwisting =
     Math.sqrt(hh[i] / gg[i]) * Math.max(pace?.middleMs ?? 0, SLOWEST_MS) > MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
-  const around = bodyShare(isTwisting ? 0 : gh[i] / gg[i], gl[i] / gg[i], speedMs);
   const area = Math.abs(sumOver(latG, arc));
-  const within = bodyShare(sumOver(headingRateRadS, arc) / area, sumOver(lean, arc) / area, speedMs);
+  const headingRadSPerG = sumOver(headingRateRadS, arc) / area;
+  // Pushing off and stopping tilt the body with the acceleration too, but the heading takes no part.
+  const followsHeading = gh[i] >= MIN_HEADING_CORRELATION * Math.sqrt(gg[i] * hh[i]);
+  if (!followsHeading && bodyShare(headingRadSPerG, 0, speedMs) < MIN_BODY_SHARE) return true;
+
+  const around = bodyShare(isTwisting ? 0 : gh[i] / gg[i], gl[i] / gg[i], speedMs);
+  const within = bodyShare(headingRadSPerG, sumOver(lean, arc) / area, speedMs);
   const peakG = peakOver(latG, arc);
   const isUpright = gl[i] / gg[i] < MIN_LEAN_SHARE && peakG > LEANING_G;
   // One turn is a noisy witness, so little is asked of it. A faint one may be a trace of braking, and must show more.

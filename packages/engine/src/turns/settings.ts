@@ -31,7 +31,7 @@ export const TURN_SETTINGS: TurnSettings = {
   ...MOTION_SETTINGS,
   fusionWindowS: 15,
   leanScaleWindowS: 60,
-  passedShakeShare: 0.5,
+  passedShakeShare: 0.75,
   headingShakeShare: 0.12,
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,
