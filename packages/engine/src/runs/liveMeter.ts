@@ -28,12 +28,11 @@ export class LiveMeter {
   private readonly recent: TrackSample[] = [];
   private last: TrackSample | null = null;
   private open: OpenRun | null = null;
-  private settledT = -Infinity;
 
   /** What lies before `t` has been returned as a run, or ruled out. */
   settle(t: number): void {
     if (this.open && this.open.openedT < t) this.open = null;
-    this.settledT = t;
+    dropUntil(this.recent, t);
   }
 
   /** `newest` is ahead of the settled track, and gives the speed. */
@@ -55,18 +54,11 @@ export class LiveMeter {
     if (this.open && last) {
       extend(this.open, last, sample);
       if (sample.heightM > this.open.topM) this.open = null;
-    } else if (this.starts(sample)) {
+    } else if (meetsStartRule(this.recent, sample)) {
       const descent = trimDescent(this.recent);
       const topM = (descent[0] ?? sample).heightM;
       this.open = { openedT: sample.t, topM, lowestM: topM, travelledM: 0, distanceM: 0 };
       for (let i = 1; i < descent.length; i++) extend(this.open, descent[i - 1], descent[i]);
     }
-  }
-
-  /** Forgetting is left until the start rule might hold, which on a lift it never does. */
-  private starts(sample: TrackSample): boolean {
-    if (!meetsStartRule(this.recent, sample)) return false;
-    dropUntil(this.recent, Math.min(this.settledT, sample.t - 1));
-    return meetsStartRule(this.recent, sample);
   }
 }
