@@ -4,7 +4,6 @@ import { DescentFinder } from './runs/descentFinder';
 import { judgeStretch } from './runs/judgeStretch';
 import { LiveMeter } from './runs/liveMeter';
 import { scoreRun } from './runs/scoreRun';
-import { shakingMs2 } from './runs/shaking';
 import type { RideSamples } from './samples';
 import { AirScale } from './track/airScale';
 import { createTrackStream } from './track/trackStream';
@@ -33,15 +32,13 @@ export function createRideEngine(tuning: Tuning = DEFAULT_TUNING): RideEngine {
   const motionBuffer = createMotionBuffer();
   const meter = new LiveMeter();
   const airScale = new AirScale();
-  const shakingMs2Between = (startT: number, endT: number): number | null =>
-    shakingMs2(motionBuffer.between(startT, endT));
   let found: EngineOutput = { runs: [], missedDescents: [] };
   let judgedUntilT = 0;
 
   const finder = new DescentFinder((stretch) => {
     // Two stretches share the foot of a lift, but two runs never overlap.
     const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
-    for (const verdict of judgeStretch(unjudged, { tuning, airScale: airScale.read(), shakingMs2Between })) {
+    for (const verdict of judgeStretch(unjudged, { tuning, airScale: airScale.read(), motion: motionBuffer })) {
       if (verdict.reason !== null) found.missedDescents.push(verdict);
       else found.runs.push(scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, motionBuffer));
       judgedUntilT = verdict.endedAt + 1;

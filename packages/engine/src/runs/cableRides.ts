@@ -1,8 +1,11 @@
 // A cable carries its cabin along a straight line at one speed. No rider keeps to both for long on a slope.
 import { max, min } from 'd3-array';
-import { eastOfM, haversineM, northOfM, RAD_PER_DEG } from '../track/geo';
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { eastOfM, haversineM, northOfM, paceBetweenMs, RAD_PER_DEG } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
-import type { TrackSample } from '../track/trackSample';
+import { greatestFall, type TrackSample } from '../track/trackSample';
+import { swingsOff } from './course';
+import { followLine, type Span } from './stations';
 
 const WINDOW_MS = 45_000;
 const WINDOW_STEP_MS = 10_000;
@@ -12,20 +15,16 @@ const SLOWEST_CABLE_MS = 1.5;
 const FASTEST_CABLE_MS = 12.5;
 /** On a gentler slope friction can hold a rider at one speed, as on a cat track. */
 const MIN_CABLE_GRADE = 0.1;
-/** Short turns hardly leave the line, but they swing the course by more than this for half of the time. */
-const MAX_SWING_DEG = { receiver: 8, betweenFixes: 12 };
+/** At speed the air holds one on a steeper slope too: these are for a soft piste, and a rider who stands upright. */
+const MOST_RESISTANCE = { friction: 0.08, dragPerM: 0.006 };
 /** Next to a window that is surely on a cable, this much more stray is put down to poor reception in the cabin. */
 const DOUBT_FACTOR = 2.5;
 /** So it is after this many such windows in a row, a minute and a half, on a slope too steep for a cat track. */
 const DOUBTFUL = { windows: 6, grade: 0.2 };
+/** Fewer sure windows could be a rider who keeps straight by chance, so they need a station as well. */
+const PROVING_WINDOWS = 6;
 /** A cabin needs this long to reach its speed or to stop. */
 const STATION_MS = 6000;
-
-/** Indexes, both included. */
-interface Span {
-  from: number;
-  to: number;
-}
 
 /** The least-squares line through `values` over centred `times`, and the sum of squares that it leaves. */
 function fitLine(times: Float64Array, values: readonly number[]): { slope: number; leftOver: number } {
@@ -43,10 +42,6 @@ function fitLine(times: Float64Array, values: readonly number[]): { slope: numbe
   }
   const slope = products / timeSquares;
   return { slope, leftOver: Math.max(0, squares - (sum * sum) / values.length - slope * products) };
-}
-
-function bearingDeg(eastM: number, northM: number): number {
-  return Math.atan2(eastM, northM) / RAD_PER_DEG;
 }
 
 /** Samples with their metres east and north of one origin. */
@@ -79,15 +74,8 @@ function cableStrayM({ samples, eastsM, northsM }: Plan, limitM: number): number
   const strayM = Math.sqrt((east.leftOver + north.leftOver) / samples.length);
   if (strayM > limitM || speedMs < SLOWEST_CABLE_MS || speedMs > FASTEST_CABLE_MS) return Infinity;
 
-  const lineDeg = bearingDeg(east.slope, north.slope);
-  const swinging = samples.filter(({ courseDeg }, i) => {
-    if (i === 0) return false;
-    const headingDeg = courseDeg ?? bearingDeg(eastsM[i] - eastsM[i - 1], northsM[i] - northsM[i - 1]);
-    return (
-      Math.abs(((headingDeg - lineDeg + 540) % 360) - 180) >
-      MAX_SWING_DEG[courseDeg === null ? 'betweenFixes' : 'receiver']
-    );
-  });
+  const lineDeg = Math.atan2(east.slope, north.slope) / RAD_PER_DEG;
+  const swinging = samples.filter((sample, i) => i > 0 && swingsOff(lineDeg, samples[i - 1], sample));
   return 2 * swinging.length < samples.length ? strayM : Infinity;
 }
 
@@ -98,6 +86,13 @@ function gradeOf(samples: readonly TrackSample[]): number {
   return ((max(heightsM) ?? 0) - (min(heightsM) ?? 0) - samples[0].noiseM) / lengthM;
 }
 
+/** Whether a rider going straight would speed up here. */
+function isTooSteepToGlide(samples: readonly TrackSample[]): boolean {
+  const speedMs = paceBetweenMs(samples[0], samples[samples.length - 1]);
+  const { friction, dragPerM } = MOST_RESISTANCE;
+  return gradeOf(samples) > Math.max(MIN_CABLE_GRADE, friction + (dragPerM * speedMs ** 2) / STANDARD_GRAVITY_MS2);
+}
+
 /** Windows begin in steps and stop short of where the cabin slows down, so a span is carried on to a halt close by. */
 function stationNear(samples: readonly TrackSample[], index: number, outward: -1 | 1): number {
   for (let i = index; Math.abs(samples[i].t - samples[index].t) <= WINDOW_STEP_MS + STATION_MS; i += outward) {
@@ -106,9 +101,30 @@ function stationNear(samples: readonly TrackSample[], index: number, outward: -1
   return index;
 }
 
+/** Windows in a row that could be on one cable. */
+interface Chain extends Span {
+  sureWindows: number;
+  isSteep: boolean;
+}
+
+/** The whole ride that a chain is part of, if it is one. */
+function rideOf(samples: readonly TrackSample[], chain: Chain): Span | null {
+  if (chain.sureWindows < 2 || !chain.isSteep) return null;
+  const near = { from: stationNear(samples, chain.from, -1), to: stationNear(samples, chain.to, 1) };
+  // A lift up is not followed, since the piste may lead back down under it.
+  if (greatestFall(samples.slice(chain.from, chain.to + 1)).fallM <= samples[chain.from].noiseM) return near;
+  const line = followLine(samples, chain);
+  if (!line.hasStation && (line.needsStation || chain.sureWindows < PROVING_WINDOWS)) return null;
+  return joined(near, line);
+}
+
+function joined(a: Span, b: Span): Span {
+  return { from: Math.min(a.from, b.from), to: Math.max(a.to, b.to) };
+}
+
 /** The parts of a stretch that move like a cabin for more than one window, in order. */
 export function findCableSpans(samples: readonly TrackSample[], maxStrayM: number): Span[] {
-  const chains: (Span & { sureWindows: number; isSteep: boolean })[] = [];
+  const chains: Chain[] = [];
   const { eastsM, northsM } = planOf(samples);
   let inARow = 0;
   for (let from = 0; from < samples.length; from = indexAfter(samples, samples[from].t + WINDOW_STEP_MS - 1)) {
@@ -124,19 +140,27 @@ export function findCableSpans(samples: readonly TrackSample[], maxStrayM: numbe
     if (!(from <= chains[chains.length - 1]?.to)) chains.push({ from, to, sureWindows: 0, isSteep: false });
     const chain = chains[chains.length - 1];
     chain.to = to;
-    const grade = gradeOf(window);
-    if (strayM > maxStrayM && (inARow < DOUBTFUL.windows || grade < DOUBTFUL.grade)) continue;
+    if (strayM > maxStrayM && (inARow < DOUBTFUL.windows || gradeOf(window) < DOUBTFUL.grade)) continue;
     chain.sureWindows++;
-    chain.isSteep ||= grade > MIN_CABLE_GRADE;
+    chain.isSteep ||= isTooSteepToGlide(window);
   }
-  return chains
-    .filter((chain) => chain.sureWindows > 1 && chain.isSteep)
-    .map((chain) => ({ from: stationNear(samples, chain.from, -1), to: stationNear(samples, chain.to, 1) }));
+  const rides: Span[] = [];
+  for (const chain of chains) {
+    let ride = rideOf(samples, chain);
+    while (ride && ride.from <= rides[rides.length - 1]?.to) ride = joined(rides.splice(-1)[0], ride);
+    if (ride) rides.push(ride);
+  }
+  return rides;
 }
 
 /** Whether a descent too short for the windows moves like a cabin from one station to the next. */
 export function isShortCableRide(descent: readonly TrackSample[], maxStrayM: number): boolean {
   const [startT, endT] = [descent[0].t + STATION_MS, descent[descent.length - 1].t - STATION_MS];
-  const between = descent.slice(indexAfter(descent, startT), indexAfter(descent, endT));
-  return cableStrayM(planOf(between), maxStrayM) < Infinity && gradeOf(between) > MIN_CABLE_GRADE;
+  const [from, end] = [indexAfter(descent, startT), indexAfter(descent, endT)];
+  const between = descent.slice(from, end);
+  return (
+    cableStrayM(planOf(between), maxStrayM) < Infinity &&
+    isTooSteepToGlide(between) &&
+    followLine(descent, { from, to: end - 1 }).hasStation
+  );
 }

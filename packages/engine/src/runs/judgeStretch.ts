@@ -1,3 +1,4 @@
+import type { MotionBuffer } from '../motion/motionBuffer';
 import type { MissedDescent } from '../results';
 import { withoutDisplaced } from '../track/jumps';
 import { toRunTrack, type RunTrack } from '../track/runTrack';
@@ -6,12 +7,11 @@ import type { Tuning } from '../track/tuning';
 import { findCableSpans, isShortCableRide } from './cableRides';
 import { isRoadRide } from './roadRides';
 import { meetsStartRule, MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS } from './runRules';
+import { isCalm } from './shaking';
 import { trimDescent } from './trimDescent';
 
 /** Fewer moving fixes show that the rider got lower, but not how: a cabin without reception does the same. */
 const MIN_MOVING_FIXES = 5;
-/** Twice the shaking of standing about, and under half of that of the gentlest snowplough. */
-const MAX_CABIN_SHAKING_MS2 = 0.4;
 
 type Verdict = MissedDescent | { startedAt: number; endedAt: number; reason: null; track: RunTrack };
 
@@ -20,25 +20,24 @@ interface Evidence {
   tuning: Tuning;
   /** True metres for each metre that the barometer reads. */
   airScale: number;
-  shakingMs2Between(startT: number, endT: number): number | null;
+  motion: MotionBuffer;
 }
 
-function couldBeCabin(shakingMs2: number | null): boolean {
-  return shakingMs2 === null || shakingMs2 <= MAX_CABIN_SHAKING_MS2;
+function isCalmOver(part: readonly TrackSample[], motion: MotionBuffer): boolean | null {
+  return isCalm(part, motion.between(part[0].t, part[part.length - 1].t));
 }
 
 function missedRule(
   descent: readonly TrackSample[],
   track: RunTrack,
-  { tuning, shakingMs2Between }: Evidence,
+  { tuning, motion }: Evidence,
 ): MissedDescent['reason'] | null {
   const [startT, endT] = [descent[0].t, descent[descent.length - 1].t];
   const isFastEnough = descent.some(({ paceMs }) => paceMs > START_SPEED_MS);
   // A straight glide down a nursery slope moves like a cabin, and is no run either way.
   if (track.figures.verticalM < MIN_VERTICAL_M) return isFastEnough ? 'tooLittleVertical' : 'tooSlow';
-  const shakingMs2 = (): number | null => shakingMs2Between(startT, endT);
-  if (isRoadRide(descent, shakingMs2)) return 'ride';
-  if (isShortCableRide(descent, tuning.cableStrayM) && couldBeCabin(shakingMs2())) return 'ride';
+  if (isRoadRide(descent, () => isCalmOver(descent, motion))) return 'ride';
+  if (isShortCableRide(descent, tuning.cableStrayM) && isCalmOver(descent, motion) !== false) return 'ride';
   if (isFastEnough && endT - startT < MIN_RUN_MS) return 'tooShort';
   return descent.some((sample) => meetsStartRule(descent, sample)) ? null : 'tooSlow';
 }
@@ -59,11 +58,11 @@ export function judgeStretch(stretch: readonly TrackSample[], evidence: Evidence
   const verdicts: Verdict[] = [];
   let next = 0;
   for (const { from, to } of findCableSpans(samples, evidence.tuning.cableStrayM)) {
-    const [startedAt, endedAt] = [samples[from].t, samples[to].t];
-    if (!couldBeCabin(evidence.shakingMs2Between(startedAt, endedAt))) continue;
+    const span = samples.slice(from, to + 1);
+    if (isCalmOver(span, evidence.motion) === false) continue;
     verdicts.push(...judgeOnSnow(samples.slice(next, from + 1), evidence));
-    if (greatestFall(samples.slice(from, to + 1)).fallM >= MIN_VERTICAL_M) {
-      verdicts.push({ startedAt, endedAt, reason: 'ride' });
+    if (greatestFall(span).fallM >= MIN_VERTICAL_M) {
+      verdicts.push({ startedAt: samples[from].t, endedAt: samples[to].t, reason: 'ride' });
     }
     next = to;
   }

@@ -5,8 +5,8 @@ import type { TrackSample } from '../track/trackSample';
 /** Mountain roads are rarely steeper over their length. Pistes nearly always are. */
 const USUAL_ROAD_GRADE = 0.1;
 const STEEPEST_ROAD_GRADE = 0.15;
-/** At this speed any snow shakes the phone by more than this. */
-const RATTLING = { speedMs: 7, shakingMs2: 0.55 };
+/** Slower than this, soft snow may be as smooth as a road. */
+const RATTLING_SPEED_MS = 7;
 /** A waxed ski on hard snow, and a rider in a crouch: the least that friction and air take. */
 const SNOW_FRICTION = 0.03;
 const DRAG_PER_M = 0.0025;
@@ -16,7 +16,7 @@ const MIN_POWERED_M = 1000;
 const LONG_ROAD = { distanceM: 5000, speedMs: 8 };
 
 /** Whether a descent was driven: too smooth for snow, too gentle for its speed, or too long and fast for a cat track. */
-export function isRoadRide(descent: readonly TrackSample[], shakingMs2: () => number | null): boolean {
+export function isRoadRide(descent: readonly TrackSample[], isCalm: () => boolean | null): boolean {
   let [distanceM, dropM, lostM, movingS] = [0, 0, 0, 0];
   for (let i = 1; i < descent.length; i++) {
     const { t, paceMs, heightM, isMoving } = descent[i];
@@ -29,7 +29,7 @@ export function isRoadRide(descent: readonly TrackSample[], shakingMs2: () => nu
   }
   if (distanceM < MIN_POWERED_M || dropM > STEEPEST_ROAD_GRADE * distanceM) return false;
   const speedMs = distanceM / movingS;
-  if (speedMs > RATTLING.speedMs && (shakingMs2() ?? Infinity) <= RATTLING.shakingMs2) return true;
+  if (speedMs > RATTLING_SPEED_MS && isCalm()) return true;
   if (dropM > USUAL_ROAD_GRADE * distanceM) return false;
   return lostM > dropM || (distanceM > LONG_ROAD.distanceM && speedMs > LONG_ROAD.speedMs);
 }

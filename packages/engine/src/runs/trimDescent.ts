@@ -1,6 +1,6 @@
 import { REST_SPEED_MS } from '../track/smoother';
 import { FIX_GAP_MS } from '../track/trackPoints';
-import { greatestFall, type TrackSample } from '../track/trackSample';
+import { greatestFall, ownSpeedMs, type TrackSample } from '../track/trackSample';
 
 /** A level glide to the top or from the bottom belongs to the run if the rider stood still within this time. */
 const MAX_GLIDE_MS = 45_000;
@@ -17,10 +17,6 @@ type Outward = -1 | 1;
 function movesBetween(samples: readonly TrackSample[], index: number, outward: Outward): boolean {
   const next = index + outward;
   return next >= 0 && next < samples.length && samples[Math.max(index, next)].isMoving;
-}
-
-function ownSpeedMs(sample: TrackSample): number {
-  return sample.speedMs ?? sample.paceMs;
 }
 
 function slowestNear(samples: readonly TrackSample[], index: number): number {

@@ -34,6 +34,8 @@ const STOPPED_SWING_RAD = 0.2;
 const SWING_DECAY_S = 40;
 /** A lift slows down this many seconds of travel before its station. */
 const BRAKING_S = 4;
+/** Large cabins, whose passengers stand, start and stop far more gently than a chair. */
+const LARGE_CABIN_MS2 = 0.7;
 const CREEP_MS = 0.3;
 const STOPPING_M = 0.5;
 
@@ -65,13 +67,20 @@ export function rideLift(path: Path, lift: Lift): void {
   path.face(to ? headingBetweenRad(path, to) : grade < 0 ? SOUTH_RAD : NORTH_RAD);
   path.posture = usual.posture;
   const station = { eastM: path.eastM, northM: path.northM, upM: path.upM };
+  const gentlyMs = (clearM: number): number =>
+    type === 'tram' || crossesValley ? Math.sqrt(2 * LARGE_CABIN_MS2 * clearM) + CREEP_MS : Infinity;
   const travelTo = (endM: number): void => {
+    const startM = distanceBetweenM(station, path);
     for (
       let doneM = distanceBetweenM(station, path);
       doneM < endM - STOPPING_M;
       doneM = distanceBetweenM(station, path)
     ) {
-      path.step(Math.min(speedMs, (endM - doneM) / BRAKING_S + CREEP_MS), gradeAt(doneM / lengthM));
+      const brakingMs = (endM - doneM) / BRAKING_S + CREEP_MS;
+      path.step(
+        Math.min(speedMs, brakingMs, gentlyMs(Math.min(doneM - startM, endM - doneM))),
+        gradeAt(doneM / lengthM),
+      );
       swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - STOPPING_M)) / speedMs);
     }
     path.stop();

@@ -17,6 +17,11 @@ export interface TrackSample extends Fix {
   isMoving: boolean;
 }
 
+/** Unsmoothed, where the receiver gives it. */
+export function ownSpeedMs(sample: TrackSample): number {
+  return sample.speedMs ?? sample.paceMs;
+}
+
 /** The height at `t`, held before the first sample. `t` must be before the last. */
 export function heightAtM(samples: readonly TrackSample[], t: number): number {
   const next = indexAfter(samples, t);

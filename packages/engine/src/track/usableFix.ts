@@ -3,7 +3,7 @@ import { MAX_IMPLIED_SPEED_MS } from './jumps';
 import { roundTo } from './numbers';
 
 /** A fix with worse horizontal accuracy is dropped. */
-const MAX_H_ACC_M = 25;
+export const MAX_H_ACC_M = 25;
 /** From the Dead Sea to the summit of Everest. */
 const LOWEST_ALT_M = -500;
 const HIGHEST_ALT_M = 9000;
