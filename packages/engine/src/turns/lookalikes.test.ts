@@ -34,6 +34,7 @@ describe.each([50, 10])('at %i Hz', (rateHz) => {
   test.each([
     ['a fall', { kind: 'fall' }],
     ['a spin', { kind: 'spin' }],
+    ['skating across a flat', { kind: 'skate', durationS: 20 }],
     ['a double spin', { kind: 'spin', rotations: 2 }],
     ['shaking', { ...STRAIGHT, durationS: 10, handling: { kind: 'shake', rateHz: 0.7 } }],
     ['twisting', { ...STRAIGHT, durationS: 10, handling: { kind: 'twist' } }],

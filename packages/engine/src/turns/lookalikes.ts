@@ -5,7 +5,7 @@ import { blockOf } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
 import type { Vectors } from '../motion/vectors';
-import type { TrackPoint } from '../results';
+import type { TrackPoint, Turn } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { REST_SPEED_MS } from '../track/smoother';
 import { positionAt } from '../track/trackPoints';
@@ -27,8 +27,8 @@ const MIN_LEAN_SHARE = 0.1;
 /** Even a chest's heading follows the acceleration this closely through turns. */
 const MIN_HEADING_CORRELATION = 0.5;
 
-/** Skating is slow, in quick strides, on ground too flat to keep up quick turns. */
-const SKATING = { belowMs: 5, strideMs: 1500, belowGrade: 0.08, gradeSpanMs: 20_000 };
+/** Skating is slow and gentle, on ground too flat to keep up quick turns. Its strides are quick, except at a crawl. */
+const SKATING = { belowMs: 5, belowG: 0.4, strideMs: 1500, crawlMs: 2, belowGrade: 0.08, gradeSpanMs: 20_000 };
 
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
 const FALL = { tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };
@@ -84,12 +84,21 @@ export function withoutBraking(latG: Float64Array, arc: Arc, pace: Pace | null, 
   return { ...arc, to };
 }
 
-export function isSkating(points: readonly TrackPoint[], startT: number, endT: number, pace: Pace | null): boolean {
-  if (!pace || pace.highestMs >= SKATING.belowMs || endT - startT >= SKATING.strideMs) return false;
-  const fromT = Math.max(points[0].t, startT - SKATING.gradeSpanMs / 2);
-  const toT = Math.min(points[points.length - 1].t, endT + SKATING.gradeSpanMs / 2);
-  const dropM = positionAt(points, fromT).altM - positionAt(points, toT).altM;
-  return dropM < (SKATING.belowGrade * pace.highestMs * (toT - fromT)) / 1000;
+export function isSkating(
+  points: readonly TrackPoint[],
+  { startT, endT }: Pick<Turn, 'startT' | 'endT'>,
+  peakG: number,
+  pace: Pace | null,
+): boolean {
+  if (!pace || pace.highestMs >= SKATING.belowMs || peakG >= SKATING.belowG) return false;
+  if (endT - startT >= SKATING.strideMs && pace.middleMs >= SKATING.crawlMs) return false;
+  // Around the stride, or only on one side of it: a flat begins and ends at a slope.
+  return [0, 0.5, 1].some((shareBefore) => {
+    const fromT = Math.max(points[0].t, startT - shareBefore * SKATING.gradeSpanMs);
+    const toT = Math.min(points[points.length - 1].t, endT + (1 - shareBefore) * SKATING.gradeSpanMs);
+    const dropM = positionAt(points, fromT).altM - positionAt(points, toT).altM;
+    return dropM < (SKATING.belowGrade * pace.highestMs * (toT - fromT)) / 1000;
+  });
 }
 
 function liesStillAfter(feltMs2: Vectors, frame: number): boolean {

@@ -60,6 +60,13 @@ test.each([800, 1200, 2000, 4000, 5900])(
   },
 );
 
+test('a phone that slips in a loose pocket moves G-Rank by at most 3', () => {
+  for (const seed of [100, 101, 102, 103]) {
+    const gRankWith = (phone) => ride({ seed, rider: { level: 'expert' }, phone: { vibration: 3, ...phone } }).gRank;
+    expect(Math.abs(gRankWith({ slipAtS: 50 }) - gRankWith({}))).toBeLessThanOrEqual(3);
+  }
+});
+
 test('a straight traverse is not part of the turn before it', () => {
   const turns = Array(12).fill({ durationMs: 2000, peakLatG: 0.6, traverseMs: 5000 });
   const run = ride({ seed: 14, segments: [{ kind: 'descent', turns }] });

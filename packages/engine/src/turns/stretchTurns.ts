@@ -61,7 +61,7 @@ export function findStretchTurns(
     if (
       peakLatG < FAINTEST_G ||
       lacksBody(motion, fused, arc, pace) ||
-      isSkating(run.points, startT, endT, pace) ||
+      isSkating(run.points, { startT, endT }, seenG, pace) ||
       isFall(motion.feltMs2, arc, pace)
     ) {
       continue;
