@@ -41,6 +41,7 @@ export default defineConfig({
   ],
   use: {
     baseURL: APP_URL,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TIME_ZONE,

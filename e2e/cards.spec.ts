@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import {} from './support/accounts';
 import { button, openApp, openTab } from './support/app';
 import { chooseTab, downloadCard, onCard } from './support/cards';
 import { descentOf, seedRuns } from './support/rides';

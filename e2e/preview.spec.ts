@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { simulateRide } from '@ski/engine/simulator';
 import { writeRideLog } from '@ski/ride-files';
-import { openApp, openTab } from './support/app';
+import { openApp, openTab, watchAlerts } from './support/app';
 import {
   closePreviewControls,
   descentOf,
@@ -120,11 +120,10 @@ test('a simulated season fills History', async ({ page }) => {
   await page.clock.setSystemTime('2026-03-10T16:00:00+01:00');
   await openApp(page);
   await openPreviewControls(page);
+  const expectAlert = await watchAlerts(page);
   await page.getByRole('button', { name: 'Add a simulated season' }).click();
   await expect(page.getByRole('dialog')).toBeHidden({ timeout: 150_000 });
-  await expect(page.getByRole('alert').filter({ hasText: 'simulated' })).toContainText(
-    'Added 41 simulated runs to History',
-  );
+  await expectAlert('Added 41 simulated runs to History');
   await openTab(page, 'history');
   await expect(page.getByTestId('season-days')).toHaveText('10');
 });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { openApp, openTab } from './support/app';
-import { descentOf, finishRide, recordRide, startRide } from './support/rides';
+import { openApp, openTab, watchAlerts } from './support/app';
+import { descentOf, finishRide, recordRide, replayToEnd, slowDownAt, startRide } from './support/rides';
 
 test.beforeEach(async ({ page }) => {
   // In the evening, so that a replay in the past hours still falls on today.
@@ -13,8 +13,9 @@ test('a day is recorded through a pause and a reload, and its totals reach Home'
   await expect(page.getByTestId('gps')).toContainText('±');
   await expect(page.getByTestId('today-runs')).toHaveText('0');
   await startRide(page, { runs: 2, seed: 3 }, '60');
+  await slowDownAt(page, 'last-run');
   await expect(page.getByTestId('motion')).toHaveText('Motion 50 Hz');
-  await expect(page.getByTestId('last-run-g-rank')).toHaveText(/\d+\.\d/, { timeout: 60_000 });
+  await expect(page.getByTestId('last-run-g-rank')).toHaveText(/\d+\.\d/);
 
   await page.getByTestId('pause').click();
   await expect(page.getByTestId('recording-state')).toHaveText('Paused');
@@ -33,7 +34,7 @@ test('a day is recorded through a pause and a reload, and its totals reach Home'
 
 test('the tabs, the last run and the day stay within reach while recording', async ({ page }) => {
   await startRide(page, { runs: 2, seed: 3 });
-  await expect(page.getByTestId('preview-status')).toHaveText('Replay ended', { timeout: 60_000 });
+  await replayToEnd(page);
   await page.getByTestId('last-run').click();
   await expect(page.getByRole('heading', { name: 'Run 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -47,8 +48,9 @@ test('the tabs, the last run and the day stay within reach while recording', asy
 
 test('a tap on Stop only shows a hint, and a keyboard or screen reader needs no hold', async ({ page }) => {
   await startRide(page, descentOf(10), '1');
+  const expectAlert = await watchAlerts(page);
   await page.getByTestId('stop').click();
-  await expect(page.getByTestId('stop-hint')).toBeVisible();
+  await expectAlert('Keep holding until the button fills.');
   await expect(page.getByTestId('recording-state')).toHaveText('Recording');
   await page.getByTestId('stop').press('Enter');
   await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();

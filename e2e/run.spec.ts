@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { SeededRide } from '../src/preview/seedRuns';
-import { button, openApp, openTab } from './support/app';
+import { button, openApp, openTab, watchAlerts } from './support/app';
 import { descentOf, recordRide, seedRuns } from './support/rides';
 
 const rideOf = (dayKey: string, peakLatG: number, turns = 30): SeededRide => ({
@@ -20,7 +20,9 @@ async function openRun(page: Page, rides = [rideOf('2025-01-15', 0.6)]) {
   await openTab(page, 'history');
   await page.getByTestId('day-row').first().click();
   await page.getByTestId('run-row').click();
-  await expect(page.getByTestId('run-g-rank')).toBeVisible();
+  // Charts and maps are drawn, and take taps, only once they have been measured.
+  await expect(page.getByTestId(/^best-turn-bar-/)).toHaveCount(8);
+  await expect(page.getByTestId('map-marker-start')).toBeVisible();
   return runs;
 }
 
@@ -63,7 +65,7 @@ test('a turn picked on the chart, the map or the profile is marked on all three,
   const map = page.getByTestId('route-map');
   const marks = async () => ({
     turn: await selectedTurn(page),
-    onMap: (await page.getByTestId('map-marker-selection').boundingBox()).y - (await map.boundingBox()).y,
+    onMap: await page.getByTestId('map-marker-selection').evaluate((marker: HTMLElement) => marker.offsetTop),
     onProfile: (await page.getByTestId('selected-moment').first().boundingBox()).x,
   });
 
@@ -142,11 +144,30 @@ test('a name stays text, too long a one is refused, and an empty one restores th
 test('a run is deleted once that is confirmed', async ({ page }) => {
   await openRun(page);
   await page.getByTestId('run-delete').click();
+  const expectAlert = await watchAlerts(page);
   await page.getByTestId('confirm-delete').click();
 
-  await expect(page.getByText('Run deleted')).toBeVisible();
+  await expectAlert('Run deleted');
   await expect(page.getByTestId('run-g-rank')).toHaveCount(0);
   await expect(page.getByTestId('run-row')).toHaveCount(0);
+});
+
+test('a toast leaves Back and the header’s actions free', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openRun(page);
+  await page.getByTestId('run-delete').click();
+  // Long timers are held, so that the toast is still there however slow the test is.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    Object.assign(window, { setTimeout: (work, delayMs) => setTimeout(work, delayMs > 1000 ? 600_000 : delayMs) });
+  });
+  await page.getByTestId('confirm-delete').click();
+  await expect(page.getByTestId('toast')).toHaveText(/Run deleted/);
+
+  await button(page, 'Back').click();
+  await page.getByRole('combobox', { name: 'Season' }).click({ trial: true });
+  await page.getByTestId('toast').click();
+  await expect(page.getByTestId('toast')).toHaveCount(0);
 });
 
 test('on the smallest phone, the turn panel leaves the whole chart in view', async ({ page }) => {

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
-import {} from './support/accounts';
-import { field, openApp, openTab } from './support/app';
+import { field, openApp, openTab, watchAlerts } from './support/app';
 import { onCard } from './support/cards';
 import { descentOf, seedRuns } from './support/rides';
 
@@ -22,8 +21,10 @@ test('bad input stays in its field with the reason, and saves nothing', async ({
   await expect(page.getByText('Enter a four-digit year')).toBeVisible();
 
   await picker(page, 'Country').selectOption('JP');
+  const expectAlert = await watchAlerts(page);
   await openTab(page, 'home');
-  await expect(page.getByText(/was not saved/).first()).toBeVisible();
+  await expectAlert('Display name was not saved');
+  await expectAlert('Birth year was not saved');
   await openTab(page, 'settings');
   await expect(field(page, 'Display name')).toHaveValue('A name of twenty-five xxx');
   expect(await stored(page)).toMatchObject({ displayName: 'Ada', birthYear: 1990, country: 'JP' });
@@ -44,9 +45,10 @@ test('typed text is saved on leaving the screen, and every choice survives a res
   await picker(page, 'I ride on').selectOption('snowboard');
   await picker(page, 'Stance').selectOption('goofy');
   await picker(page, 'Appearance').selectOption('dark');
+  const expectAlert = await watchAlerts(page);
   await field(page, 'Birth year').fill('1984');
   await openTab(page, 'home');
-  await expect(page.getByText('Birth year saved')).toHaveCount(1);
+  await expectAlert('Birth year saved');
 
   await page.reload();
   await openTab(page, 'settings');

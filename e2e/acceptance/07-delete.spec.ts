@@ -29,7 +29,8 @@ test('7. Delete', async ({ page, newRider, newPhone }) => {
   await openTab(page, 'history');
   await expect(page.getByTestId('season-runs')).toHaveText('1');
   await page.getByTestId('day-row').click();
-  await page.getByTestId('run-row').last().click();
+  // By role, which leaves out the same row in Home's Day Summary.
+  await page.getByRole('button').and(page.getByTestId('run-row')).click();
   await page.getByTestId('run-delete').click();
   await page.getByTestId('confirm-delete').click();
 

@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import {} from '../support/accounts';
 import { button, openApp } from '../support/app';
 import { chooseTab, downloadCard, inkInPng, onCard } from '../support/cards';
 import { descentOf, recordRide } from '../support/rides';

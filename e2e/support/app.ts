@@ -17,6 +17,19 @@ export async function openApp(page: Page, settings: Partial<Settings> = {}) {
   await expect(page.getByTestId('tab-home')).toBeVisible({ timeout: 90_000 });
 }
 
+/** Collects the text of each alert from now on, since toasts and hints go by themselves and a slow test could miss one. */
+export async function watchAlerts(page: Page) {
+  const seen = await page.evaluateHandle(() => {
+    const texts = new Set<string>();
+    new MutationObserver(() =>
+      document.querySelectorAll('[role=alert]').forEach((alert) => texts.add(alert.textContent!)),
+    ).observe(document.body, { childList: true, characterData: true, subtree: true });
+    return texts;
+  });
+  return (text: string) =>
+    expect.poll(() => seen.evaluate((texts) => [...texts])).toContainEqual(expect.stringContaining(text));
+}
+
 export async function openTab(page: Page, tab: 'home' | 'history' | 'boards' | 'settings') {
   await page.getByTestId(`tab-${tab}`).click();
 }

@@ -57,6 +57,19 @@ export async function startRide(page: Page, script: Script, speed: PreviewState[
   await pressStart(page, speed);
 }
 
+/** Drops to 1× as this appears. The page does it, since a fast replay would run on while a slow test caught up. */
+export async function slowDownAt(page: Page, testId: string) {
+  await page.waitForFunction(
+    (testId) => {
+      if (!document.querySelector(`[data-testid="${testId}"]`)) return false;
+      ridePreview.choose({ speed: '1' });
+      return true;
+    },
+    testId,
+    { timeout: 120_000 },
+  );
+}
+
 export async function holdStop(page: Page) {
   const stop = page.getByTestId('stop');
   await stop.hover();

@@ -22,7 +22,7 @@ export function Controls({ isPaused, commands }: { isPaused: boolean; commands: 
   return (
     <View style={styles.bar}>
       {tapCount > 0 && (
-        <Text variant="label" centered role="alert" testID="stop-hint">
+        <Text variant="label" centered role="alert">
           {t('record.keepHolding')}
         </Text>
       )}
