@@ -36,3 +36,11 @@ it('a GPS altitude that is stuck corrects nothing', () => {
   const stuck = verticalsM(changeFixes(day.samples, 0, Infinity, () => ({ altM: 2000 })));
   expectWithin(stuck[5], day.truth.descents[5].verticalM, 0.005);
 });
+
+it('GPS that reads the first lap a tenth short corrects nothing', () => {
+  const { samples, truth } = day;
+  const topM = samples.fixes[0].altM!;
+  const lapFixes = (truth.descents[1].endT - truth.startT) / 1000;
+  const short = changeFixes(samples, 0, lapFixes, ({ altM }) => ({ altM: topM + 0.9 * (altM! - topM) }));
+  verticalsM(short).forEach((verticalM, i) => expectWithin(verticalM, truth.descents[i].verticalM, 0.005));
+});

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { median } from './numbers';
 import type { TrackSample } from './trackSample';
 
@@ -7,13 +8,8 @@ const LEG_M = 150;
 const MAX_LEG_MS = 600_000;
 /** A few hours of legs, since the air warms during the day. */
 const MAX_LEGS = 40;
-const MIN_LEGS = 5;
-/** Good GPS is this share out over a leg, however well a few legs happen to agree. */
-const LEAST_LEG_ERROR = 0.03;
-/** The standard deviation of normal noise over its median deviation. */
-const SPREAD_PER_MEDIAN_DEVIATION = 1.48;
-/** The scale is used once it differs by this share, with this many standard errors to spare. Less may be GPS noise. */
-const SURE = { share: 0.02, errors: 3 };
+/** The scale is used once it differs by this share, and more legs lean its way than chance gives in this many deviations. */
+const SURE = { share: 0.02, deviations: 3 };
 /** From -40 °C to 30 °C. Anything else is a fault of the GPS altitude. */
 const SCALES = { coldest: 0.8, warmest: 1.15 };
 
@@ -40,9 +36,9 @@ export class AirScale {
   read(): number {
     const { ratios } = this;
     const scale = median(ratios) ?? 1;
-    if (ratios.length < MIN_LEGS || scale < SCALES.coldest || scale > SCALES.warmest) return 1;
-    const spread = SPREAD_PER_MEDIAN_DEVIATION * (median(ratios.map((ratio) => Math.abs(ratio - scale))) ?? 0);
-    const error = Math.max(spread, LEAST_LEG_ERROR) / Math.sqrt(ratios.length);
-    return Math.abs(scale - 1) > SURE.share + SURE.errors * error ? scale : 1;
+    if (Math.abs(scale - 1) <= SURE.share || scale < SCALES.coldest || scale > SCALES.warmest) return 1;
+    // Only each leg's side counts: real GPS is often a tenth out over one, and a few may agree closely by chance.
+    const majority = Math.abs(sum(ratios, (ratio) => Math.sign(ratio - 1)));
+    return majority > SURE.deviations * Math.sqrt(ratios.length) ? scale : 1;
   }
 }
