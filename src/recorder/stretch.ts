@@ -14,6 +14,8 @@ import { mergeSamples, spanOf } from './sampleOrder';
 
 /** Fixes and pressure are kept this far either side of a run, so that its start and end can be found again. */
 const TRACK_MARGIN_MS = 60_000;
+/** Where it is still held, more of the track is kept before a run, so that a lift's level end is known for a lift. */
+const TRACK_LEAD_MS = 2 * TRACK_MARGIN_MS;
 /** Motion is kept this far either side, for filters to settle. */
 const MOTION_MARGIN_MS = 15_000;
 /** Longer than any descent. It bounds memory and the journal while the engine waits for a fix that never comes. */
@@ -75,7 +77,7 @@ export class Stretch {
   packRunSamples({ startedAt, endedAt }: ScoredRun, lastRunEndedAt: number): Uint8Array {
     const held = sliceSamples(mergeSamples(this.held.map(({ samples }) => samples)), lastRunEndedAt, Infinity);
     const { motion } = sliceSamples(held, startedAt - MOTION_MARGIN_MS, endedAt + MOTION_MARGIN_MS);
-    return packCompactly({ ...sliceSamples(held, startedAt - TRACK_MARGIN_MS, endedAt + TRACK_MARGIN_MS), motion });
+    return packCompactly({ ...sliceSamples(held, startedAt - TRACK_LEAD_MS, endedAt + TRACK_MARGIN_MS), motion });
   }
 
   /** Lets go of what no later run can need, written or not, and says how to bring the journal in line with the rest. */

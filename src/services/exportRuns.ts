@@ -12,6 +12,8 @@ export const EXPORT_FORMATS = {
 } as const;
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
+type RunSamples = Partial<RideSamples> & Pick<RideSamples, 'fixes'>;
+
 /** In the order ridden, and a run at a time, so that a recording can save in between. */
 async function readRuns(database: Database, runIds: readonly string[]): Promise<RunWithDetail[]> {
   const runs: RunWithDetail[] = [];
@@ -23,7 +25,7 @@ async function readRuns(database: Database, runIds: readonly string[]): Promise<
 }
 
 /** A run restored from the server has only its track. */
-async function samplesOf(database: Database, { id, points }: RunWithDetail): Promise<Partial<RideSamples>> {
+async function samplesOf(database: Database, { id, points }: RunWithDetail): Promise<RunSamples> {
   const packed = await database.read((db) => getRunSamples(db, id));
   if (packed) return unpackCompactly(packed);
   return { fixes: points.map((point) => ({ ...point, vAccM: null, courseDeg: null })) };
@@ -39,7 +41,15 @@ export async function exportGpx(
 }
 
 export async function exportRideLog(database: Database, runIds: readonly string[]): Promise<string> {
-  const parts: Partial<RideSamples>[] = [];
-  for (const run of await readRuns(database, runIds)) parts.push(await samplesOf(database, run));
+  const parts: RunSamples[] = [];
+  let lastFixT = Infinity;
+  for (const run of await readRuns(database, runIds)) {
+    const samples = await samplesOf(database, run);
+    const { fixes } = samples;
+    // Runs that follow closely in one recording share fixes. Otherwise there was a pause, or the log leaves time out.
+    if (fixes[0]?.t > lastFixT) fixes[0].resumed = true;
+    lastFixT = fixes[fixes.length - 1]?.t ?? lastFixT;
+    parts.push(samples);
+  }
   return writeRideLog(mergeSamples(parts));
 }

@@ -3,7 +3,7 @@ import { FRAME_MS } from './motion/frames';
 import { createMotionBuffer, type MotionBuffer } from './motion/motionBuffer';
 import type { LateralTrace, ScoredRun } from './results';
 import { createRideEngine, type EngineOutput } from './rideEngine';
-import { scoreRun } from './runs/scoreRun';
+import { runMotion, scoreRun } from './runs/scoreRun';
 import { MOTION_STRIDE, type RideSamples } from './samples';
 import { withoutDisplaced } from './track/jumps';
 import { toRunTrack } from './track/runTrack';
@@ -52,7 +52,7 @@ export function analyzeSingleRun(samples: RideSamples): ScoredRun | null {
 /** The filtered signals that a run's turns were found in, for plots. */
 export function turnSignals(samples: RideSamples, run: ScoredRun): TurnSignals[] {
   const { startedAt: startT, endedAt: endT, points } = run;
-  return findRunTurns(bufferOf(samples).between(startT, endT), { startT, endT, points }).signals.map((stretch) => ({
+  return findRunTurns(runMotion(bufferOf(samples), startT, endT), { startT, endT, points }).signals.map((stretch) => ({
     startT: stretch.startT,
     stepMs: FRAME_MS,
     latG: Array.from(stretch.latG),

@@ -1,14 +1,13 @@
 export * from './analysis';
 export * from './analyzeRide';
 export * from './durationText';
-export { FRAME_MS } from './motion/frames';
-export { MAX_STEP_MS } from './motion/stretches';
 export * from './results';
 export * from './rideEngine';
 export { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS } from './runs/runRules';
 export * from './samples';
 export * from './sampleSlices';
 export * from './score';
+export { thinMotion } from './thinMotion';
 export { haversineM } from './track/geo';
 export { insertByTime } from './track/timeOrder';
 export { rankFixes, usableFix } from './track/usableFix';

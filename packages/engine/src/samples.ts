@@ -11,6 +11,8 @@ export interface Fix {
   courseDeg: number | null;
   /** The system says that another app supplied this position. */
   mocked?: boolean;
+  /** The first fix after a break in a file's recording. No run goes on across it. */
+  resumed?: boolean;
 }
 
 export interface PressureSample {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { analyzeRide, analyzeSingleRun, sliceSamples } from '../src';
 import { simulateDay, type Segment } from '../src/simulator';
-import { expectWithin, rest, ride } from './rides';
+import { changeFixes, expectWithin, rest, ride } from './rides';
 
 const descent = (durationS: number): Segment => ({ kind: 'descent', durationS });
 const reasons = ({ missedDescents }) => missedDescents.map(({ reason }) => reason);
@@ -151,6 +151,12 @@ describe.each([
     const found = ride([rest(300), { kind: 'walk', durationS: 300 }], noMotion);
     expect([found.runs, found.missedDescents]).toEqual([[], []]);
   });
+});
+
+it('ends a run at a marked break in the recording, though the fix after it is unusable', () => {
+  const { samples, truth } = ride([descent(120)], { sensors: { hasMotion: false } });
+  const { runs } = analyzeRide(changeFixes(samples, 60, 1, () => ({ resumed: true, hAccM: 80 })));
+  expect(runs).toMatchObject([{ endedAt: truth.startT + 59_000 }, { startedAt: truth.startT + 61_000 }]);
 });
 
 describe('a clip from the middle of a descent', () => {

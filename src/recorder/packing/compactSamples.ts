@@ -1,8 +1,7 @@
 // The format in which a run's samples are kept: each column as whole steps from its last value, then deflated.
-import { MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
+import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, thinMotion, type MotionBatch, type RideSamples } from '@ski/engine';
 import { deflateSync, inflateSync } from 'fflate';
 import { fromTables, toTables } from './sampleTables';
-import { thinMotion } from './thinMotion';
 
 const FORMAT = 1;
 /** Motion at 10 Hz has half the rows and no averaging to hide the rounding, so it is rounded this much more finely. */
@@ -18,7 +17,7 @@ function stepsFor(fineness: number): number[][] {
   // 0.02 g, 1.4 °/s and 0.1°
   const [force, rate, attitude] = [5 * fineness, 40 * fineness, 1000 * fineness];
   return [
-    // ms, 1 cm of latitude, longitude and altitude, both accuracies, speed, course, mocked
+    // ms, 1 cm of latitude, longitude and altitude, both accuracies, speed, course, flags
     [1, 1e7, 1e7, 100, 10, 10, 100, 10, 1],
     // ms, 1 cm of height
     [1, 1000],
@@ -49,12 +48,17 @@ export function packCompactly(samples: RideSamples): Uint8Array {
     const table = tables[index];
     write(table.length);
     steps.forEach((stepsPerUnit, column) => {
+      // Forces and rates are summed over time, so what rounding takes from one is given to the next.
+      const isSummed = table === motion && column >= MOTION_ACC && column < MOTION_QUAT;
+      let owed = 0;
       let last = 0;
       for (let i = column, end = table.length, stride = steps.length; i < end; i += stride) {
-        const value = Math.round(table[i] * stepsPerUnit);
+        const exact = table[i] * stepsPerUnit + owed;
+        const value = Math.round(exact);
         if (value < MAX_VALUE && value > -MAX_VALUE) {
           write(value >= last ? 2 * (value - last) + 1 : 2 * (last - value));
           last = value;
+          if (isSummed) owed = exact - value;
         } else write(UNKNOWN);
       }
     });

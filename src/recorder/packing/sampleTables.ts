@@ -5,16 +5,22 @@ type SampleTables = Float64Array[];
 
 const FIX_STRIDE = 9;
 const PRESSURE_STRIDE = 2;
+/** The bits of a fix's last number. */
+const MOCKED = 1;
+const RESUMED = 2;
 
-function toRow({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked }: Fix): number[] {
-  return [t, lat, lon, altM ?? NaN, hAccM ?? NaN, vAccM ?? NaN, speedMs ?? NaN, courseDeg ?? NaN, mocked ? 1 : 0];
+function toRow({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked, resumed }: Fix): number[] {
+  const flags = (mocked ? MOCKED : 0) | (resumed ? RESUMED : 0);
+  return [t, lat, lon, altM ?? NaN, hAccM ?? NaN, vAccM ?? NaN, speedMs ?? NaN, courseDeg ?? NaN, flags];
 }
 
 function toFix(row: Float64Array): Fix {
   const [t, lat, lon] = row;
   const [altM, hAccM, vAccM, speedMs, courseDeg] = Array.from(row.subarray(3), (x) => (Number.isNaN(x) ? null : x));
-  const fix = { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg };
-  return row[FIX_STRIDE - 1] === 1 ? { ...fix, mocked: true } : fix;
+  const fix: Fix = { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg };
+  if (row[FIX_STRIDE - 1] & MOCKED) fix.mocked = true;
+  if (row[FIX_STRIDE - 1] & RESUMED) fix.resumed = true;
+  return fix;
 }
 
 function mapRows<T>(table: Float64Array, stride: number, convert: (row: Float64Array) => T): T[] {

@@ -82,8 +82,14 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
     while (held.length > 0 && held[0].t < untilT && held[0].t - releasedT <= UNBROKEN_STEP_MS) releaseUntil(held[0].t);
   }
 
+  function finish(): void {
+    releaseUntil(Infinity);
+    breakIfSilentUntil(Infinity);
+  }
+
   function addFix(reported: Fix): void {
     if (!isTime(reported.t)) return;
+    if (reported.resumed && reported.t > fixClock.nowT) finish();
     fixClock.see(reported.t);
     const fix = usableFix(reported);
     if (fix && fix.t > releasedT) {
@@ -125,10 +131,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
       settledT = Math.min(smoother.waitingFromT(), held[0]?.t ?? Infinity, Math.max(untilT, releasedT));
       barometer.forgetBefore(settledT);
     },
-    finish() {
-      releaseUntil(Infinity);
-      breakIfSilentUntil(Infinity);
-    },
+    finish,
     settledT: () => settledT,
     newest: () => newest,
   };

@@ -4,6 +4,7 @@ const ACCELERATION: Range = { min: -500, max: 500, unit: 'm/s²' };
 const ROTATION_RATE: Range = { min: -100, max: 100, unit: 'rad/s' };
 const QUATERNION: Range = { min: -1.1, max: 1.1, unit: '' };
 const ACCURACY: Range = { min: -1e7, max: 1e7, unit: 'm' };
+const FLAG: Range = { min: 0, max: 1, unit: '' };
 
 /** Every column, in the order written. The first eleven are laid out as one row of a `MotionBatch`. */
 export const COLUMNS = {
@@ -26,7 +27,8 @@ export const COLUMNS = {
   speed_ms: { min: -1000, max: 1000, unit: 'm/s' },
   course_deg: { min: -360, max: 720, unit: 'degrees' },
   pressure_hpa: { min: 200, max: 1200, unit: 'hPa' },
-  mocked: { min: 0, max: 1, unit: '' },
+  resumed: FLAG,
+  mocked: FLAG,
 } as const satisfies Record<string, Range>;
 
 export type ColumnName = keyof typeof COLUMNS;

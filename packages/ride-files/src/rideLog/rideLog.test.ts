@@ -137,8 +137,8 @@ describe('writing a ride log', () => {
     expect(readRideFile(writeRideLog(ride))).toEqual(ride);
   });
 
-  it('puts late fixes in time order, and keeps the mark of a mocked one', () => {
-    const fixes = [SAMPLES.fixes[0], { ...SAMPLES.fixes[1], mocked: true }];
+  it.each(['mocked', 'resumed'])('puts late fixes in time order, and keeps the mark of a %s one', (flag) => {
+    const fixes = [SAMPLES.fixes[0], { ...SAMPLES.fixes[1], [flag]: true }];
     expect(readRideFile(writeRideLog({ ...SAMPLES, fixes: [fixes[1], fixes[0]] })).fixes).toEqual(fixes);
   });
 

@@ -38,6 +38,7 @@ function toFix(row: Float64Array): Fix {
     vAccM: reportedOrNull(row[SLOT.v_acc_m]),
     speedMs: reportedOrNull(row[SLOT.speed_ms]),
     courseDeg: reportedOrNull(row[SLOT.course_deg]),
+    ...(row[SLOT.resumed] === 1 && { resumed: true }),
     ...(row[SLOT.mocked] === 1 && { mocked: true }),
   };
 }

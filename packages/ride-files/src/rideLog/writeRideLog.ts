@@ -14,6 +14,7 @@ function putFix(row: (number | null)[], fix: Fix): void {
   row[SLOT.v_acc_m] = fix.vAccM;
   row[SLOT.speed_ms] = fix.speedMs;
   row[SLOT.course_deg] = fix.courseDeg;
+  if (fix.resumed) row[SLOT.resumed] = 1;
   if (fix.mocked) row[SLOT.mocked] = 1;
 }
 
@@ -37,7 +38,9 @@ export function writeRideLog(samples: RideSamples): string {
       offset: index * MOTION_STRIDE,
     })),
   );
-  const names = fixes.some((fix) => fix.mocked) ? COLUMN_NAMES : COLUMN_NAMES.slice(0, SLOT.mocked);
+  // The flags come last, and are left off where they would stay empty.
+  const lastFlag = (['mocked', 'resumed'] as const).find((flag) => fixes.some((fix) => fix[flag]));
+  const names = COLUMN_NAMES.slice(0, SLOT[lastFlag ?? 'pressure_hpa'] + 1);
   const lines = [names.join(',')];
   const row: (number | null)[] = names.map(() => null);
 
