@@ -22,7 +22,7 @@ async function openRun(page: Page, rides = [rideOf('2025-01-15', 0.6)]) {
   await page.getByTestId('run-row').click();
   // Charts and maps are drawn, and take taps, only once they have been measured.
   await expect(page.getByTestId(/^best-turn-bar-/)).toHaveCount(8);
-  await expect(page.getByTestId('map-marker-start')).toBeVisible();
+  await expect(page.getByTestId('route-map').getByTestId('map-marker-start')).toBeVisible();
   return runs;
 }
 
