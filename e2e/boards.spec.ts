@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { dayKeyAt, previousSeasonKey, seasonKeyOf } from '@ski/contract';
 import { format, parseISO, subYears } from 'date-fns';
 import { newUpload } from '../backend/src/services/newUpload';
@@ -10,6 +10,7 @@ import {
   openBoard,
   register,
   registerWithRun,
+  returnToBoard,
   rowOf,
   test,
 } from './support/accounts';
@@ -67,6 +68,9 @@ test('a long board loads page by page, with the true rank pinned from the start'
     await (await register(newRider('Tied', { country }))).uploadRun(newUpload(betterRun));
   }
   await openAndSignIn(page, last);
+  // The end of a sync refreshes the board, so it is waited out to leave that to this test.
+  await openTab(page, 'settings');
+  await expect(page.getByTestId('sync-status')).toContainText(/Up to date.*Last synced/);
   await openBoard(page, country);
   await chooseFilter(page, 'Period', seasonKeyOf(dayKey));
   await expect(page.getByTestId('own-row').getByTestId('rider-rank')).toHaveText('56');
@@ -78,7 +82,13 @@ test('a long board loads page by page, with the true rank pinned from the start'
       await page.mouse.move(200, 500);
       await page.mouse.wheel(0, 1500);
       await expect(target).toBeInViewport({ timeout: 500 });
-    }).toPass();
+    }).toPass({ timeout: 60_000 });
+  // The end is reached during a refresh.
+  const refreshing = new Promise<Route>((onHeld) => void page.route(/leaderboard/, onHeld, { times: 1 }));
+  await returnToBoard(page);
+  const refresh = await refreshing;
+  await scrollUntilVisible(page.getByTestId('board').getByRole('progressbar'));
+  await refresh.continue();
   const retry = page.getByRole('button', { name: /could not be loaded/ });
   await scrollUntilVisible(retry);
   await page.unrouteAll();

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { BoardQuery, BoardRow } from '@ski/contract';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoardResult } from '../../hooks/useServerQuery';
 import { Button, Spinner, StateMessage } from '../common';
@@ -25,6 +25,13 @@ export function BoardList({ board, query, obstacle, header, onRowPress }: BoardL
   const rows = useMemo(() => (data && !obstacle ? joinPages(data.pages) : []), [data, obstacle]);
   const ownId = data?.pages[0].own?.profileId;
   const whyEmpty = period === 'day' && ageGroup === 'under18' ? 'noMinors' : 'empty';
+
+  // The list tells of its end only once, and that may be during a refresh, which the next page must wait for.
+  const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
+  const isNextDue = rowCountAtEnd === rows.length && hasNextPage && !isFetching && !board.isError && !obstacle;
+  useEffect(() => {
+    if (isNextDue) void fetchNextPage();
+  }, [isNextDue, fetchNextPage]);
 
   function footer(): ReactElement | null {
     if (obstacle || !hasNextPage) return null;
@@ -53,9 +60,7 @@ export function BoardList({ board, query, obstacle, header, onRowPress }: BoardL
           />
         )
       }
-      onEndReached={() => {
-        if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
-      }}
+      onEndReached={() => setRowCountAtEnd(rows.length)}
       refreshing={isPulled}
       onRefresh={() => {
         setIsPulled(true);
