@@ -1,12 +1,13 @@
 // Fixes that are not where the rider was.
 import { greatest } from 'd3-array';
-import { eastOfM, northOfM, paceBetweenMs, type Position } from './geo';
+import { eastOfM, METRES_PER_DEG, northOfM, paceBetweenMs, type Position } from './geo';
 import type { Timed } from './timeOrder';
 
 type Placed = Position & Timed;
 
 /** A fix that implies more than this from the last kept one is dropped. */
 export const MAX_IMPLIED_SPEED_MS = 45;
+const MAX_DEG_PER_MS = MAX_IMPLIED_SPEED_MS / 1000 / METRES_PER_DEG;
 /** This many dropped fixes in a row that agree with each other show that the kept one was wrong. */
 const AGREEING_FIXES = 3;
 /** The hardest that a rider carves or brakes. */
@@ -15,6 +16,11 @@ export const MAX_GRIP_MS2 = 12;
 const FIX_SCATTER_M = 4;
 
 function isReachable(from: Placed, to: Placed): boolean {
+  const northDeg = to.lat - from.lat;
+  const eastDeg = to.lon - from.lon;
+  const allowedDeg = MAX_DEG_PER_MS * (to.t - from.t);
+  // A degree east is never longer than one north, so nearly every fix passes without any trigonometry.
+  if (northDeg * northDeg + eastDeg * eastDeg < allowedDeg * allowedDeg) return true;
   return paceBetweenMs(from, to) <= MAX_IMPLIED_SPEED_MS;
 }
 

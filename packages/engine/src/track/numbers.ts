@@ -16,8 +16,8 @@ export function medianInPlace(values: number[], count: number): number | null {
   for (let sorted = 1; sorted < count; sorted++) {
     const value = values[sorted];
     let i = sorted;
-    for (; i > 0 && values[i - 1] > value; i--) values[i] = values[i - 1];
-    values[i] = value;
+    for (let before: number; i > 0 && (before = values[i - 1]) > value; i--) values[i] = before;
+    if (i < sorted) values[i] = value;
   }
   return count === 0 ? null : (values[(count - 1) >> 1] + values[count >> 1]) / 2;
 }
