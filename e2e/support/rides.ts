@@ -21,6 +21,8 @@ export function descentOf(turns: number, seed = 1): Script {
 
 export async function openPreviewControls(page: Page) {
   await page.getByTestId('preview-bar').click();
+  // A sheet is a dialog only once it has faded in, and until then would pass for closed.
+  await expect(page.getByRole('dialog')).toBeVisible();
 }
 
 export async function closePreviewControls(page: Page) {
