@@ -15,6 +15,7 @@ import {
   test,
 } from './support/accounts';
 import { button, openApp, openTab } from './support/app';
+import { descentOf, seedRuns } from './support/rides';
 
 const values = (page: Page) => page.getByTestId('board-row').getByTestId('rider-value');
 
@@ -55,6 +56,17 @@ test('the tabs and periods rank different runs, and a hidden rider is told so', 
   await expect(rowOf(page, sharp)).toBeVisible();
   await chooseFilter(page, 'Period', dayKeyAt(endT - 2 * DAY_MS));
   await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
+});
+
+test('a board that is still loading as a run syncs is asked for again', async ({ page, newRider }) => {
+  const ada = newRider('Ada', { country: 'MN' });
+  await register(ada);
+  await openAndSignIn(page, ada);
+  const unanswered = new Promise((onAsked) => void page.route(/leaderboard.*country=MN/, onAsked, { times: 1 }));
+  await chooseFilter(page, 'Country', 'MN');
+  await unanswered;
+  await seedRuns(page, [descentOf(12)]);
+  await expect(rowOf(page, ada)).toBeVisible();
 });
 
 test('a long board loads page by page, with the true rank pinned from the start', async ({ page, newRider }) => {

@@ -37,7 +37,9 @@ export const cloud: Cloud = createCloud({
 });
 
 export function refreshServerQueries(): void {
-  void queryClient.invalidateQueries({ queryKey: [SERVER_QUERY] });
+  const filters = { queryKey: [SERVER_QUERY] };
+  // A query's first answer would otherwise be waited for and kept, though it was asked for before the change.
+  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
 /** The form opens once, when the session ends. A later launch only reminds, since the rider may be about to start. */
