@@ -1,8 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { TopRidersScreen } from '../../src/screens/boards/TopRidersScreen';
 import { cloud } from '../../src/services/sync/appCloud';
 import { refreshAccount } from '../../src/stores/account';
 import { ScreenAlone } from '../support/ScreenAlone';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('../../src/services/tokenStore', () => jest.requireActual('../../src/services/tokenStore.web'));
 jest.mock('../../src/services/ridersApi', () => {
@@ -20,11 +22,11 @@ test('a board that failed comes back on Retry, with the own rank pinned in the r
   server.script.fail = () => 'internal';
   render(<ScreenAlone screen={TopRidersScreen} />);
   fireEvent.press(screen.getByRole('tab', { name: 'Vertical' }));
-  const retry = await screen.findByRole('button', { name: 'Retry' }, { timeout: 30_000 });
+  const retry = await screen.findByRole('button', { name: 'Retry' });
   expect(screen.queryByTestId('own-row')).toBeNull();
 
   server.script.fail = undefined;
   fireEvent.press(retry);
-  const own = await screen.findByTestId('own-row', {}, { timeout: 30_000 });
+  const own = await screen.findByTestId('own-row');
   expect(own).toHaveAccessibleName('Rank 1,204, Ada, 1,000 ft, You · Unknown area');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform, Text } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
@@ -6,6 +6,8 @@ import { ScreenAlone } from '../../../tests/support/ScreenAlone';
 import { databaseWith, runOn } from '../../../tests/support/storedRuns';
 import { appDatabase } from '../../db/appDatabase';
 import { CardBuilderScreen } from './CardBuilderScreen';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const mockCopy = jest.fn();
 
@@ -26,7 +28,7 @@ const pressShare = () => fireEvent.press(screen.getByRole('button', { name: 'Sha
 
 async function show() {
   render(<ScreenAlone screen={CardBuilderScreen} params={{ kind: 'day', dayKey: '2025-01-15' }} />);
-  const stage = await screen.findByTestId('card-preview', {}, { timeout: 30_000 });
+  const stage = await screen.findByTestId('card-preview');
   fireEvent(stage, 'layout', { nativeEvent: { layout: { width: 350, height: 450 } } });
 }
 
@@ -89,7 +91,7 @@ test('Share waits for the chosen card, so that the one before is not sent under 
   const share = screen.getByRole('button', { name: 'Share image' });
   expect(share).toBeDisabled();
   release();
-  await waitFor(() => expect(share).toBeEnabled(), { timeout: 30_000 });
+  await waitFor(() => expect(share).toBeEnabled());
 });
 
 test("no text of a card follows the system's font size", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 import { gFor, paperRun, paperTurns } from '../../../tests/support/paperRuns';
 import { PHONE_LAYOUT, RunDetailAlone, setTextScale } from '../../../tests/support/RunDetailAlone';
@@ -8,13 +8,15 @@ import { appDatabase } from '../../db/appDatabase';
 import { insertRun } from '../../db/runs';
 import { useSettings } from '../../stores/settings';
 
+configure({ asyncUtilTimeout: 30_000 });
+
 let runCount = 0;
 
 async function show(run) {
   const id = `run-${runCount++}`;
   await appDatabase.write((db) => insertRun(db, { ...run, id, sessionId: 'day' }));
   render(<RunDetailAlone runId={id} />);
-  const map = await screen.findByTestId('route-map', {}, { timeout: 30_000 });
+  const map = await screen.findByTestId('route-map');
   for (const view of [...screen.getAllByRole('img'), map]) fireEvent(view, 'layout', PHONE_LAYOUT);
 }
 
