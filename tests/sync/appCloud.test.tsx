@@ -3,7 +3,7 @@ import '../../src/services/sync/backgroundFetch';
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, configure } from '@react-native-community/netinfo';
-import { configure, waitFor } from '@testing-library/react-native';
+import { configure as configureWaits, waitFor } from '@testing-library/react-native';
 import { BackgroundFetchResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-fetch';
 import { setItemAsync } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
@@ -16,7 +16,7 @@ import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
 import { madeUpRun } from '../support/madeUpRun';
 
-configure({ asyncUtilTimeout: 30_000 });
+configureWaits({ asyncUtilTimeout: 30_000 });
 
 jest.mock('../../src/services/crashReports', () => ({ reportError: jest.fn(), setCrashAccount: jest.fn() }));
 jest.mock('../../src/services/ridersApi', () => {
