@@ -1,5 +1,6 @@
 import { BackgroundFetchResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-fetch';
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
+import { createSerialQueue } from '../../db/serialQueue';
 import { useAccount } from '../../stores/account';
 import { useSync } from '../../stores/sync';
 import { reportError } from '../crashReports';
@@ -21,8 +22,8 @@ async function setRegistered(isWanted: boolean): Promise<void> {
   return registerTaskAsync(TASK, { minimumInterval: INTERVAL_S, stopOnTerminate: false, startOnBoot: true });
 }
 
+const inTurn = createSerialQueue();
 // A phone that is signed out is never woken.
-let lastChange = Promise.resolve();
 useAccount.subscribe(({ account }) => {
-  lastChange = lastChange.then(() => setRegistered(account?.state === 'signedIn')).catch(reportError);
+  inTurn(() => setRegistered(account?.state === 'signedIn')).catch(reportError);
 });

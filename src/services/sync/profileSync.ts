@@ -1,6 +1,7 @@
 import { profileFieldsSchema, type Account, type ProfileFields, type RidersApi } from '@ski/contract';
 import type { Database } from '../../db/database';
 import type { StoredAccount } from '../../db/schema';
+import { createSerialQueue } from '../../db/serialQueue';
 import {
   addProfileEdits,
   getSignedInAccount,
@@ -40,7 +41,7 @@ async function putEdits(api: RidersApi, { profileEdits, timesHidden }: StoredAcc
 
 /** Only edited fields are sent, so a phone that is out of date undoes nothing. */
 export function createProfileSync({ database, session, applyProfile, onStillHidden }: ProfileSyncParts): ProfileSync {
-  let lastExchange: Promise<unknown> = Promise.resolve();
+  const inTurn = createSerialQueue();
 
   async function sendAndFetch(accountId: string): Promise<void> {
     const before = await database.read((db) => getSignedInAccount(db, accountId));
@@ -60,9 +61,7 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
   }
 
   function exchange(accountId: string): Promise<void> {
-    const turn = lastExchange.then(() => sendAndFetch(accountId));
-    lastExchange = turn.catch(() => undefined);
-    return turn;
+    return inTurn(() => sendAndFetch(accountId));
   }
 
   return {

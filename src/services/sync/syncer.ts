@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database';
 import type { StoredAccount } from '../../db/schema';
+import { createSerialQueue } from '../../db/serialQueue';
 import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from '../../db/syncAccounts';
 import { listEarlyRunIds, listUnsentRuns, queueLocalRuns, queueRunsAgain } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
@@ -46,7 +47,7 @@ function isOutage(error: unknown): boolean {
 export function createSyncer(parts: SyncerParts): Syncer {
   const { database, session, profile, storage, canSync, onStatus, reportError } = parts;
   const perform = { ...createRunTasks(database, session), profile: profile.exchange };
-  let lastPass: Promise<void> = Promise.resolve();
+  const inTurn = createSerialQueue();
   let nextPass: Promise<void> | null = null;
   let startsAfresh = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -121,7 +122,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
   }
 
   function syncDue(): Promise<void> {
-    nextPass ??= lastPass = lastPass.then(() => {
+    nextPass ??= inTurn(() => {
       nextPass = null;
       return pass().catch((error: unknown) => {
         reportError(error);
