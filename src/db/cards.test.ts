@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { databaseWith, runOn } from '../../tests/support/storedRuns';
 import { getCard, type CardSubject } from './cards';
+import { rememberResort } from './resorts';
 import type { NewRun } from './runs';
 
 const RUNS = [
@@ -35,4 +36,16 @@ test('a season with no G-Rank draws its longest day', async () => {
 
 test.each(['run', 'day', 'season'] as const)('there is no %s card without a run', async (kind) => {
   expect(await cardOf({ kind, dayKey: '2026-01-15' })).toBeNull();
+});
+
+test("a run's card names its own resort, and none for a run outside any", async () => {
+  const database = await databaseWith([
+    runOn('2025-01-15', 9, { id: 'inside', resortId: 'z' }),
+    runOn('2025-01-15', 10, { id: 'outside' }),
+  ]);
+  const resort = { id: 'z', name: 'Zürs', country: 'AT', centerLat: 47, centerLon: 10 };
+  await database.write((db) => rememberResort(db, resort));
+  const namesOn = async (runId: string) =>
+    (await database.read((db) => getCard(db, 'rider', { kind: 'run', dayKey: '2025-01-15', runId })))?.resortNames;
+  expect([await namesOn('inside'), await namesOn('outside')]).toEqual([['Zürs'], []]);
 });

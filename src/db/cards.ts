@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import { badgesOf, listAchievements, type Badge } from './achievements';
 import type { Db } from './database';
 import { getDay, listDays, type DayRun } from './days';
-import { getRunWithDetail } from './runs';
+import { getResortName } from './resorts';
 import { getTotals, type Totals } from './totals';
 
 export const CARD_KINDS = ['run', 'day', 'season'] as const;
@@ -46,8 +46,8 @@ async function getRunCard(db: Db, profileId: string, { dayKey, runId }: CardSubj
   const { runs: dayRuns, bestRun } = await getDay(db, dayKey);
   const leadRun = dayRuns.find((run) => run.id === runId) ?? bestRun ?? dayRuns.at(0);
   if (!leadRun) return null;
-  const { id, distanceM, verticalM, maxSpeedMs, gRank, polyline } = leadRun;
-  const resortName = (await getRunWithDetail(db, id))?.resortName;
+  const { id, resortId, distanceM, verticalM, maxSpeedMs, gRank, polyline } = leadRun;
+  const resortName = resortId && (await getResortName(db, resortId));
   const achievements = await listAchievements(db, profileId, { firstDayKey: dayKey, lastDayKey: dayKey });
   return {
     kind: 'run',

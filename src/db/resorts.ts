@@ -1,5 +1,5 @@
 import { resortAt, type LatLon, type Resort, type ResortSummary } from '@ski/contract';
-import { getTableColumns, isNotNull } from 'drizzle-orm';
+import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import type { Db } from './database';
 import { resorts } from './schema';
 
@@ -11,6 +11,11 @@ export async function rememberResort(db: Db, resort: Resort | ResortSummary): Pr
 export function listResorts(db: Db): Promise<ResortSummary[]> {
   const { boundary, areaM2, ...summary } = getTableColumns(resorts);
   return db.select(summary).from(resorts).orderBy(resorts.name);
+}
+
+export async function getResortName(db: Db, resortId: string): Promise<string | undefined> {
+  const [resort] = await db.select({ name: resorts.name }).from(resorts).where(eq(resorts.id, resortId));
+  return resort?.name;
 }
 
 export async function listBoundedResorts(db: Db): Promise<Resort[]> {

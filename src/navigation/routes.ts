@@ -1,6 +1,7 @@
 import type { BoardPeriod } from '@ski/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CardSubject } from '../db/cards';
 
 /** Every tab has its own stack, and any of these can be opened in any of them. */
 export type StackRoutes = {
@@ -12,7 +13,7 @@ export type StackRoutes = {
   History: undefined;
   Progress: { seasonKey: string };
   CompareSeasons: { seasonKey: string };
-  CardBuilder: { kind: 'run' | 'day' | 'season'; dayKey: string; runId?: string };
+  CardBuilder: CardSubject;
   TopRiders: undefined;
   BestTracks: BoardPeriod & { resortId: string; profileId?: string };
   Settings: undefined;
