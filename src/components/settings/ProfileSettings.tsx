@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { displayNameSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { COUNTRIES } from '../../i18n/countries';
 import { useAccount } from '../../stores/account';
 import { useSettings } from '../../stores/settings';
-import { Card, PickerField, Section, SwitchField } from '../common';
+import { Card, Section, SwitchField } from '../common';
 import { birthYearTextSchema } from './birthYearText';
+import { CountryField } from './CountryField';
 import { SavedField } from './SavedField';
 
 /** Who the rider is on the boards. Sync watches the settings, and sends each change. */
@@ -37,12 +37,7 @@ export function ProfileSettings(): ReactElement {
           schema={birthYearTextSchema}
           onSave={(year) => useSettings.setState({ birthYear: year })}
         />
-        <PickerField
-          label={t('settings.country')}
-          choices={[{ value: '', label: t('settings.noCountry') }, ...COUNTRIES]}
-          value={country ?? ''}
-          onChange={(code) => useSettings.setState({ country: code || null })}
-        />
+        <CountryField value={country} onChange={(code) => useSettings.setState({ country: code })} />
         <SwitchField
           label={t('account.signUp.visibility')}
           hint={t(hasAccount ? 'settings.visibilityHint' : 'settings.visibilitySignedOut')}

@@ -5,9 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
-import { FormField, PickerField, SwitchField } from '../../components/common';
+import { FormField, SwitchField } from '../../components/common';
 import { birthYearTextSchema } from '../../components/settings/birthYearText';
-import { COUNTRIES } from '../../i18n/countries';
+import { CountryField } from '../../components/settings/CountryField';
 import { cloud } from '../../services/sync/appCloud';
 import { useSettings } from '../../stores/settings';
 
@@ -55,14 +55,7 @@ export function SignUpScreen(): ReactElement {
           <Controller
             control={control}
             name="profile.country"
-            render={({ field: { value, onChange } }) => (
-              <PickerField
-                label={t('settings.country')}
-                choices={[{ value: '', label: t('settings.noCountry') }, ...COUNTRIES]}
-                value={value ?? ''}
-                onChange={(code) => onChange(code || null)}
-              />
-            )}
+            render={({ field: { value, onChange } }) => <CountryField value={value} onChange={onChange} />}
           />
           <Controller
             control={control}
