@@ -1,9 +1,13 @@
-// Real days as a worse phone would have recorded them.
+// Recordings as a worse phone would have made them.
 import { randomLcg, randomNormal } from 'd3-random';
-import type { Fix, RideSamples } from '../src';
+import { MOTION_QUAT, MOTION_STRIDE, type Fix, type RideSamples } from '../src';
 import { METRES_PER_DEG, RAD_PER_DEG } from '../src/track/geo';
 
 type Degrade = (samples: RideSamples) => RideSamples;
+
+export function withoutAttitude(samples: RideSamples): RideSamples {
+  return { ...samples, motion: samples.motion.map((value, i) => (i % MOTION_STRIDE < MOTION_QUAT ? value : NaN)) };
+}
 
 function thinned(stepMs: number): Degrade {
   return (samples) => {

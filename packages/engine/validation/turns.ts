@@ -1,9 +1,10 @@
 // Measures turn detection on labelled clips: npm run validate:turns -- DATA_FOLDER
 import { join } from 'node:path';
 import { greatest, median, rollup, sum } from 'd3-array';
-import { analyzeSingleRun, MOTION_QUAT, MOTION_STRIDE, type RideSamples, type TurnDirection } from '../src';
+import { analyzeSingleRun, type RideSamples, type TurnDirection } from '../src';
 import { findRunTurns } from '../src/turns/runTurns';
 import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
+import { withoutAttitude } from './degrade';
 import { f1Of, matchTurns, type KnownTurn, type TurnMatch } from './matchTurns';
 import { readIndexed, type Span } from './recordedDays';
 
@@ -88,11 +89,7 @@ console.table({
   'shipped settings': figures(shipped),
   'leaving one day out': figures(days.flatMap(({ leftOut }) => leftOut)),
   'no GPS': figures(matchWithout(() => ({ fixes: [] }))),
-  'no attitude': figures(
-    matchWithout(({ motion }) => ({
-      motion: motion.map((value, i) => (i % MOTION_STRIDE < MOTION_QUAT ? value : NaN)),
-    })),
-  ),
+  'no attitude': figures(matchWithout(withoutAttitude)),
 });
 const byStyle = rollup(
   allClips,

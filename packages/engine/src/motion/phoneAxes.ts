@@ -13,12 +13,10 @@ interface PhoneView {
 export function inPhoneAxes({ isLevel, forceMs2, attitudes }: Frames, [upX, upY, upZ]: Vectors): PhoneView {
   const [forceX, forceY, forceZ] = forceMs2;
   const count = forceX.length;
-  const view = { feltMs2: vectors(count), up: vectors(count), twistRadS: new Float64Array(count) };
-  const {
-    feltMs2: [feltX, feltY, feltZ],
-    up: [ownUpX, ownUpY, ownUpZ],
-    twistRadS,
-  } = view;
+  const [feltMs2, up] = [vectors(count), vectors(count)];
+  const [feltX, feltY, feltZ] = feltMs2;
+  const [ownUpX, ownUpY, ownUpZ] = up;
+  const twistRadS = new Float64Array(count);
   const toRadS = 2 / FRAME_S;
 
   let [w0, x0, y0, z0] = attitudes;
@@ -65,5 +63,5 @@ export function inPhoneAxes({ isLevel, forceMs2, attitudes }: Frames, [upX, upY,
     y0 = y1;
     z0 = z1;
   }
-  return view;
+  return { feltMs2, up, twistRadS };
 }

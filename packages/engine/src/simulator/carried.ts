@@ -71,11 +71,7 @@ export function rideLift(path: Path, lift: Lift): void {
     type === 'tram' || crossesValley ? Math.sqrt(2 * LARGE_CABIN_MS2 * clearM) + CREEP_MS : Infinity;
   const travelTo = (endM: number): void => {
     const startM = distanceBetweenM(station, path);
-    for (
-      let doneM = distanceBetweenM(station, path);
-      doneM < endM - STOPPING_M;
-      doneM = distanceBetweenM(station, path)
-    ) {
+    for (let doneM = startM; doneM < endM - STOPPING_M; doneM = distanceBetweenM(station, path)) {
       const brakingMs = (endM - doneM) / BRAKING_S + CREEP_MS;
       path.step(
         Math.min(speedMs, brakingMs, gentlyMs(Math.min(doneM - startM, endM - doneM))),

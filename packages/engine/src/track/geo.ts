@@ -9,6 +9,8 @@ export interface Position {
   lon: number;
 }
 
+export type Placed = Position & Timed;
+
 /** Distance over the ground, taking no account of height. */
 export function haversineM(a: Position, b: Position): number {
   const sinLat = Math.sin(((b.lat - a.lat) * RAD_PER_DEG) / 2);
@@ -18,7 +20,7 @@ export function haversineM(a: Position, b: Position): number {
 }
 
 /** The mean speed from one timed position to another, in either order. */
-export function paceBetweenMs(a: Position & Timed, b: Position & Timed): number {
+export function paceBetweenMs(a: Placed, b: Placed): number {
   return a.t === b.t ? 0 : (1000 * haversineM(a, b)) / Math.abs(b.t - a.t);
 }
 

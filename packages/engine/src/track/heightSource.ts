@@ -1,13 +1,10 @@
-import { haversineM, type Position } from './geo';
-import type { Timed } from './timeOrder';
+import { haversineM, type Placed } from './geo';
 import { FIX_GAP_MS } from './trackPoints';
 
 /** Beyond its noise, GPS altitude changes by no more than the way travelled: no piste or lift is steeper than 45°. */
 const STEP_NOISE_M = 30;
 /** Across a gap the way travelled is unknown, and the steepest descent bounds the change. */
 const MAX_SINK_MS = 15;
-
-type Placed = Position & Timed;
 
 function isPossibleStep(stepM: number, from: Placed, to: Placed): boolean {
   if (stepM <= STEP_NOISE_M) return true;

@@ -1,9 +1,6 @@
 // Fixes that are not where the rider was.
 import { greatest } from 'd3-array';
-import { eastOfM, METRES_PER_DEG, northOfM, paceBetweenMs, type Position } from './geo';
-import type { Timed } from './timeOrder';
-
-type Placed = Position & Timed;
+import { eastOfM, METRES_PER_DEG, northOfM, paceBetweenMs, type Placed } from './geo';
 
 /** A fix that implies more than this from the last kept one is dropped. */
 export const MAX_IMPLIED_SPEED_MS = 45;
