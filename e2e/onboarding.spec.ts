@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openApp, openTab } from './support/app';
+import { button, openApp, openTab } from './support/app';
 import { setPermission } from './support/rides';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const press = (page: Page, name: string) => button(page, name).click();
 const card = (page: Page) => page.getByTestId('permission-card');
 const expectStep = (page: Page, step: number) =>
   expect(page.getByRole('progressbar', { name: `Step ${step} of 4` })).toBeVisible({ timeout: 90_000 });

@@ -1,16 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
-import { field, openApp, openTab, watchAlerts } from './support/app';
+import { enter, field, openApp, openTab, watchAlerts } from './support/app';
 import { onCard } from './support/cards';
 import { descentOf, seedRuns } from './support/rides';
 
 const picker = (page: Page, name: string) => page.getByRole('combobox', { name, exact: true });
 const stored = (page: Page) => page.evaluate(() => JSON.parse(localStorage.getItem('settings')!).state);
-
-async function enter(page: Page, name: string, text: string) {
-  await field(page, name).fill(text);
-  await field(page, name).press('Enter');
-}
 
 test('bad input stays in its field with the reason, and saves nothing', async ({ page }) => {
   await openApp(page, { displayName: 'Ada', birthYear: 1990 });

@@ -1,15 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import { AGE_GROUPS } from '@ski/contract';
 import { chooseFilter, openAndSignUp, openBoard, registerWithRun, rowOf, test } from '../support/accounts';
-import { field, openTab } from '../support/app';
+import { enter, openTab } from '../support/app';
 import { descentOf, recordRide } from '../support/rides';
 
 const country = 'FI';
 
 async function setBirthYear(page: Page, year: string) {
   await openTab(page, 'settings');
-  await field(page, 'Birth year').fill(year);
-  await field(page, 'Birth year').press('Enter');
+  await enter(page, 'Birth year', year);
 }
 
 test('8. Age filter', async ({ page, newRider }) => {

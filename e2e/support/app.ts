@@ -4,6 +4,11 @@ import type { Settings } from '../../src/stores/settings';
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
+export async function enter(page: Page, name: string, text: string) {
+  await field(page, name).fill(text);
+  await field(page, name).press('Enter');
+}
+
 /** Opens the preview as a rider who has been through onboarding. */
 export async function openApp(page: Page, settings: Partial<Settings> = {}) {
   // Against a development server, an edit would reload the page in the middle of a test.

@@ -3,7 +3,7 @@ import type { RunWithDetail } from '../../src/db/runs';
 import { HOUR_MS, MINUTE_MS } from '../support/units';
 import { clocks, fakeTheClocks, relaunch, startAndPocket } from './nativeApp';
 import { SYSTEMS } from './nativePhone';
-import { androidEvents, iosEvents, SOURCE_RATE_HZ } from './payloads';
+import { eventsOf, SOURCE_RATE_HZ } from './payloads';
 
 const { samples, truth } = simulateRide({
   segments: [
@@ -15,7 +15,7 @@ const { samples, truth } = simulateRide({
   ],
   sensors: { rateHz: SOURCE_RATE_HZ },
 });
-const EVENTS = { ios: iosEvents(samples, truth.startT), android: androidEvents(samples, truth.startT, truth.endT) };
+const EVENTS = eventsOf({ samples, truth });
 const MID_RUN_T = truth.descents[1].startT + 14_500;
 const RESTING_T = truth.descents[1].startT - 20_000;
 

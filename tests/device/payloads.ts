@@ -1,5 +1,6 @@
 // A simulated ride as each system's native code hands it over. This shares no arithmetic with src/device.
 import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
+import type { SimulatedRide } from '@ski/engine/simulator';
 import { clocks } from './nativeApp';
 import { NO_READINGS, type NativePhone } from './nativePhone';
 
@@ -56,7 +57,7 @@ export function deviceMotionOf([, fx, fy, fz, rx, ry, rz, w, x, y, z]: number[],
 }
 
 /** One event a reading, some overtaking the one before, with JavaScript blocked for 2.5 s in every 20. */
-export function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
+function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
   const sinceBootS = (t: number) => (t - startT + UPTIME_MS) / 1000;
   const events: NativeEvent[] = [
     ...rowsOf(ride, 0).map((row, index) => ({
@@ -83,7 +84,7 @@ export function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
 }
 
 /** Sensors that tick out of step, in batches of a second. Fixes come ten at a time, and every third job is late. */
-export function androidEvents(ride: RideSamples, startT: number, endT: number): NativeEvent[] {
+function androidEvents(ride: RideSamples, startT: number, endT: number): NativeEvent[] {
   const sinceBootNs = (t: number) => Math.round((t - startT + UPTIME_MS) * 1e6);
   const streams = {
     accelerometer: rowsOf(ride, 1).map((row) => row.slice(0, 4)),
@@ -110,4 +111,8 @@ export function androidEvents(ride: RideSamples, startT: number, endT: number): 
     events.push({ at, send: (phone) => phone.runTask({ locations: locations() }) });
   }
   return events.sort((a, b) => a.at - b.at);
+}
+
+export function eventsOf({ samples, truth }: SimulatedRide) {
+  return { ios: iosEvents(samples, truth.startT), android: androidEvents(samples, truth.startT, truth.endT) };
 }

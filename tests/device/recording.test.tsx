@@ -4,7 +4,7 @@ import type { RunWithDetail } from '../../src/db/runs';
 import { settle } from '../support/fakePhone';
 import { clocks, relaunch, startAndPocket, fakeTheClocks } from './nativeApp';
 import { answer, launch, SYSTEMS, type System } from './nativePhone';
-import { androidEvents, iosEvents, locationOf, rowsOf, SOURCE_RATE_HZ } from './payloads';
+import { eventsOf, locationOf, rowsOf, SOURCE_RATE_HZ } from './payloads';
 
 const { samples, truth } = simulateRide({
   segments: [
@@ -16,7 +16,7 @@ const { samples, truth } = simulateRide({
   ],
   sensors: { rateHz: SOURCE_RATE_HZ },
 });
-const EVENTS = { ios: iosEvents(samples, truth.startT), android: androidEvents(samples, truth.startT, truth.endT) };
+const EVENTS = eventsOf({ samples, truth });
 
 fakeTheClocks();
 
