@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
-import { queryClient } from './src/hooks/useDbQuery';
+import { queryClient } from './src/app/queryClient';
 import { Root } from './src/navigation/Root';
 import { PreviewFrame } from './src/preview/PreviewFrame';
 import { loadSettings } from './src/stores/settings';

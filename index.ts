@@ -1,10 +1,10 @@
 import './src/i18n';
 // Before any screen: the system may start the app with none, only to deliver samples.
-import './src/stores/recording';
-import './src/services/sync/backgroundFetch';
+import './src/app/recordingStore';
+import './src/app/backgroundFetch';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { startSync } from './src/services/sync/appCloud';
+import { startSync } from './src/app/cloud';
 
 void startSync();
 registerRootComponent(App);

@@ -1,5 +1,5 @@
 import { decodePolyline, type LatLon } from '@ski/contract';
-import { splitAtGaps, type MissedDescent, type TrackPoint } from '@ski/engine';
+import { unbrokenParts, type MissedDescent, type TrackPoint } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from './database';
@@ -59,7 +59,7 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
     .orderBy(runs.startedAt);
   return rows.map(({ points, ...run }) => ({
     ...run,
-    stretches: points ? splitAtGaps(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
+    stretches: points ? unbrokenParts(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
   }));
 }
 

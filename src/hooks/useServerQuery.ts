@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { cloud, SERVER_QUERY } from '../services/sync/appCloud';
+import { cloud, SERVER_QUERY } from '../app/cloud';
 import { useAccount } from '../stores/account';
 
 function useSignedInId(): string | undefined {

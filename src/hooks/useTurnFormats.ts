@@ -1,4 +1,4 @@
-import type { TurnDirection } from '@ski/engine';
+import type { TurnSide } from '@ski/engine';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../stores/settings';
 import { useFormats } from './useFormats';
@@ -16,7 +16,7 @@ interface TurnFormats {
   /** Turns are numbered from 1. */
   turnNumber(index: number): string;
   /** Left or right on skis, and heelside or toeside on a snowboard. */
-  side(direction: TurnDirection, form?: 'side' | 'sideInSentence' | 'sideLetter'): string;
+  side(direction: TurnSide, form?: 'side' | 'sideInSentence' | 'sideLetter'): string;
 }
 
 export function useTurnFormats(): TurnFormats {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionStrip } from '../components/account/ConnectionStrip';
 import { Icon } from '../components/common';
 import { haptics } from '../device/haptics';
-import { useRecording } from '../stores/recording';
+import { useRecording } from '../app/recordingStore';
 import { FONT, usePalette } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabStack } from './TabStack';

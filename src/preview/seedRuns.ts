@@ -11,7 +11,7 @@ import { findKnownResort, rememberResort } from '../db/resorts';
 import { insertRun } from '../db/runs';
 import { insertRunSamples } from '../db/runSamples';
 import type { Run } from '../db/schema';
-import { packCompactly } from '../recorder/packing/compactSamples';
+import { packCompactly } from '../db/packing/compactSamples';
 import { lengthMs, movedTo } from './movedSamples';
 import { findFreeStart } from './placement';
 import { simulatedRider, simulateScript } from './scripts';

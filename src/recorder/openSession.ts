@@ -3,7 +3,7 @@ import { sliceSamples, type EngineOutput, type LiveReading, type RideSamples } f
 import type { JournalEntry } from '../db/journal';
 import type { Session } from '../db/schema';
 import { getSessionRuns, type SessionRun } from '../db/sessions';
-import { unpackExactly } from './packing/exactSamples';
+import { unpackExactly } from '../db/packing/exactSamples';
 import { mergeSamples, spanOf } from './sampleOrder';
 import { createSerialQueue } from '../db/serialQueue';
 import { writeCheckpoint, type FinishedRun } from './sessionWriter';

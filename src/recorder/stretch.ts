@@ -8,8 +8,8 @@ import {
   type ScoredRun,
 } from '@ski/engine';
 import type { JournalEntry } from '../db/journal';
-import { packCompactly } from './packing/compactSamples';
-import { packExactly } from './packing/exactSamples';
+import { packCompactly } from '../db/packing/compactSamples';
+import { packExactly } from '../db/packing/exactSamples';
 import { mergeSamples, spanOf } from './sampleOrder';
 
 /** Fixes and pressure are kept this far either side of a run, so that its start and end can be found again. */

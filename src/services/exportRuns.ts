@@ -3,7 +3,7 @@ import { writeGpx, writeRideLog } from '@ski/ride-files';
 import type { Database } from '../db/database';
 import { getRunWithDetail, type RunWithDetail } from '../db/runs';
 import { getRunSamples } from '../db/runSamples';
-import { unpackCompactly } from '../recorder/packing/compactSamples';
+import { unpackCompactly } from '../db/packing/compactSamples';
 import { mergeSamples } from '../recorder/sampleOrder';
 
 export const EXPORT_FORMATS = {

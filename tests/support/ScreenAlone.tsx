@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import '../../src/i18n';
-import { queryClient } from '../../src/hooks/useDbQuery';
+import { queryClient } from '../../src/app/queryClient';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,5 +1,5 @@
 import '../../src/i18n';
-import '../../src/services/sync/backgroundFetch';
+import '../../src/app/backgroundFetch';
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, configure } from '@react-native-community/netinfo';
@@ -11,7 +11,7 @@ import { AppState } from 'react-native';
 import { appDatabase } from '../../src/db/appDatabase';
 import { getRunWithDetail, insertRun } from '../../src/db/runs';
 import { setCrashAccount } from '../../src/services/crashReports';
-import { cloud, startSync } from '../../src/services/sync/appCloud';
+import { cloud, startSync } from '../../src/app/cloud';
 import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
 import { madeUpRun } from '../support/madeUpRun';

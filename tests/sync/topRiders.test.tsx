@@ -1,6 +1,6 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { TopRidersScreen } from '../../src/screens/boards/TopRidersScreen';
-import { cloud } from '../../src/services/sync/appCloud';
+import { cloud } from '../../src/app/cloud';
 import { refreshAccount } from '../../src/stores/account';
 import { ScreenAlone } from '../support/ScreenAlone';
 

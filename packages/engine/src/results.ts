@@ -15,13 +15,13 @@ export interface TrackPoint {
 }
 
 /** Left is anticlockwise seen from above. */
-export type TurnDirection = 'left' | 'right';
+export type TurnSide = 'left' | 'right';
 
 export interface Turn {
   index: number;
   startT: number;
   endT: number;
-  direction: TurnDirection;
+  direction: TurnSide;
   peakLatG: number;
   durationMs: number;
   /** How far the direction of travel changed. Null where it could not be measured. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeRide, measureTrack, splitAtGaps, type Fix, type RideSamples } from '../src';
+import { analyzeRide, measureTrack, unbrokenParts, type Fix, type RideSamples } from '../src';
 import type { Segment } from '../src/simulator';
 import { METRES_PER_DEG } from '../src/track/geo';
 import { changeFixes, expectWithin, rest, ride } from './rides';
@@ -159,7 +159,7 @@ describe('a stretch without fixes', () => {
     expect(runs).toHaveLength(1);
     expectWithin(runs[0].verticalM, truth.descents[0].verticalM, 0.02);
     expectWithin(runs[0].quality.fixGapMs, outageS * 1000, 0.1);
-    expect(splitAtGaps(runs[0].points)).toHaveLength(2);
+    expect(unbrokenParts(runs[0].points)).toHaveLength(2);
   });
 
   it('is a rest when the rider stayed put', () => {

@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { haversineM, measureTrack, pointsBetween, positionAt, speedAtMs, splitAtGaps, type TrackPoint } from '../src';
+import {
+  haversineM,
+  measureTrack,
+  pointsBetween,
+  positionAt,
+  speedAtMps,
+  unbrokenParts,
+  type TrackPoint,
+} from '../src';
 import { METRES_PER_DEG } from '../src/track/geo';
 
 function point(timeS: number, northM: number, altM = 0, speedMs: number | null = null): TrackPoint {
@@ -36,7 +44,7 @@ describe('reading a track', () => {
   const points = [point(0, 0, 100, 4), point(2, 10, 90, 6), point(22, 210, 50, 2), point(23, 213, 49)];
 
   it('splits where fixes are more than 10 s apart', () => {
-    expect(splitAtGaps(points)).toEqual([points.slice(0, 2), points.slice(2)]);
+    expect(unbrokenParts(points)).toEqual([points.slice(0, 2), points.slice(2)]);
   });
 
   it('interpolates a position, and holds it beyond the ends', () => {
@@ -52,6 +60,6 @@ describe('reading a track', () => {
   });
 
   it("gives the receiver's speed, and the pace across a gap or where that is unknown", () => {
-    expect([1, 12, 22.5].map((timeS) => Math.round(speedAtMs(points, timeS * 1000)))).toEqual([5, 10, 3]);
+    expect([1, 12, 22.5].map((timeS) => Math.round(speedAtMps(points, timeS * 1000)))).toEqual([5, 10, 3]);
   });
 });

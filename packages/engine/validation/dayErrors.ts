@@ -15,7 +15,7 @@ interface DayErrors {
   vertical: number | undefined;
   distance: number | undefined;
   topSpeeds: number[];
-  highestSpeedMs: number;
+  highestSpeedMps: number;
 }
 
 function sharedMs(run: RunFigures, { start, end }: Span): number {
@@ -43,7 +43,7 @@ export function dayErrors({ descents, rides }: Reference, runs: readonly RunFigu
     vertical: totalError('verticalM'),
     distance: totalError('distanceM'),
     topSpeeds: descents.map((descent) => topSpeedMs(runsIn(descent)) / descent.topSpeedMs - 1),
-    highestSpeedMs: topSpeedMs(runs),
+    highestSpeedMps: topSpeedMs(runs),
   };
 }
 
@@ -66,6 +66,6 @@ export function summary(days: readonly DayErrors[]): Record<string, string | num
     'vertical, worst': percent(max(vertical)),
     distance: percent(median(sizes(days.map((day) => day.distance)))),
     'top speed': percent(median(sizes(days.flatMap((day) => day.topSpeeds)))),
-    'highest m/s': (max(days, (day) => day.highestSpeedMs) ?? 0).toFixed(1),
+    'highest m/s': (max(days, (day) => day.highestSpeedMps) ?? 0).toFixed(1),
   };
 }

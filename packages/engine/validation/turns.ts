@@ -1,7 +1,7 @@
 // Measures turn detection on labelled clips: npm run validate:turns -- DATA_FOLDER
 import { join } from 'node:path';
 import { greatest, median, rollup, sum } from 'd3-array';
-import { analyzeSingleRun, type RideSamples, type TurnDirection } from '../src';
+import { analyzeSingleRun, type RideSamples, type TurnSide } from '../src';
 import { findRunTurns } from '../src/turns/runTurns';
 import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
 import { withoutAttitude } from './degrade';
@@ -11,7 +11,7 @@ import { readIndexed, type Span } from './recordedDays';
 interface LabelledClip {
   file: string;
   style: string;
-  turns: (Span & { direction: TurnDirection; optional?: boolean })[];
+  turns: (Span & { direction: TurnSide; optional?: boolean })[];
 }
 
 type Match = TurnMatch<KnownTurn>;

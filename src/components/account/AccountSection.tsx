@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countUnownedRuns } from '../../db/syncAccounts';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { useAccount, type CurrentAccount } from '../../stores/account';
 import { useNetwork } from '../../stores/network';
 import { useSync } from '../../stores/sync';

@@ -5,7 +5,7 @@ import { appDatabase } from '../../db/appDatabase';
 import { clearUnownedRides } from '../../db/syncAccounts';
 import { useAction } from '../../hooks/useAction';
 import { isApiError } from '../../services/ridersApiError';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { useAccount, type CurrentAccount } from '../../stores/account';
 import { useSettings } from '../../stores/settings';
 import { showToast } from '../../stores/toasts';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useWaitingCount } from '../../hooks/useWaitingCount';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { Button, Failure, Sheet, Text } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {

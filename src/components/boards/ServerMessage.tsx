@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshServerQueries } from '../../services/sync/appCloud';
+import { refreshServerQueries } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 import { refreshNetwork, useNetwork } from '../../stores/network';
 import { Button, Spinner, StateMessage } from '../common';

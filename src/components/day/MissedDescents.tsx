@@ -1,4 +1,4 @@
-import { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS, type MissedDescent } from '@ski/engine';
+import { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MPS, type MissedDescent } from '@ski/engine';
 import { rollups } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ export function MissedDescents({ descents }: { descents: readonly MissedDescent[
   const formats = useFormats();
   if (descents.length === 0) return null;
   const limits = {
-    speed: formats.speed(START_SPEED_MS).text,
+    speed: formats.speed(START_SPEED_MPS).text,
     seconds: MIN_RUN_MS / 1000,
     vertical: formats.vertical(MIN_VERTICAL_M).text,
   };

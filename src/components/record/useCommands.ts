@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../../device/haptics';
-import { recorder } from '../../recorder/appRecorder';
+import { recorder } from '../../app/recorder';
 import type { Refusal } from '../../recorder/types';
 import { showToast } from '../../stores/toasts';
 

@@ -3,7 +3,7 @@ import type { Fix } from '@ski/engine';
 import { useCallback, useState } from 'react';
 import { device } from '../../device';
 import { useResortAt } from '../../hooks/useResortAt';
-import { useRecording } from '../../stores/recording';
+import { useRecording } from '../../app/recordingStore';
 
 interface Whereabouts {
   /** Null while there is no current fix. */

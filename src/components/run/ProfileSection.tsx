@@ -1,4 +1,4 @@
-import { middleT, positionAt, steadySpeedMs, turnIndexAt, type ProfilePoint } from '@ski/engine';
+import { middleT, positionAt, steadySpeedMps, turnIndexAt, type ProfilePoint } from '@ski/engine';
 import { extent } from 'd3-array';
 import { area, line } from 'd3-shape';
 import { scaleUtc } from 'd3-scale';
@@ -26,7 +26,7 @@ function SelectedMoment({ plot, run, selection, field }: ProfileChartProps & { p
   const turnIndex = useSelectedTurnIndex(selection);
   if (turnIndex === null) return null;
   const t = middleT(run.turns[turnIndex]);
-  const value = field === 'altM' ? positionAt(run.points, t).altM : steadySpeedMs(run, t);
+  const value = field === 'altM' ? positionAt(run.points, t).altM : steadySpeedMps(run, t);
   const x = plot.x(t);
   return (
     <G testID="selected-moment">

@@ -2,7 +2,7 @@ import {
   middleT,
   pointsBetween,
   positionAt,
-  splitAtGaps,
+  unbrokenParts,
   turnIndexNear,
   type TrackPoint,
   type WindowAnalysis,
@@ -31,9 +31,9 @@ type Framing = 'run' | 'best';
 /** Close up, each turn is a line of its own, since a fix a second is too coarse to show where one ends. */
 function linesOf(points: TrackPoint[], spans: { startT: number; endT: number }[], bestColor: string): MapLine[] {
   return [
-    ...routeLines('run', splitAtGaps(points), MAP_INK.ownRoute, ROUTE_WIDTH),
+    ...routeLines('run', unbrokenParts(points), MAP_INK.ownRoute, ROUTE_WIDTH),
     ...spans.flatMap(({ startT, endT }) =>
-      routeLines('best', splitAtGaps(pointsBetween(points, startT, endT)), bestColor, BEST_WIDTH),
+      routeLines('best', unbrokenParts(pointsBetween(points, startT, endT)), bestColor, BEST_WIDTH),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { middleT, steadySpeedMs, type Turn } from '@ski/engine';
+import { middleT, steadySpeedMps, type Turn } from '@ski/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
@@ -24,7 +24,7 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
 
   const turn = run.turns[turnIndex];
   const isBest = analysis.window?.turns.includes(turn);
-  const speed = formats.speed(steadySpeedMs(run, middleT(turn)));
+  const speed = formats.speed(steadySpeedMps(run, middleT(turn)));
   const angle = turn.angleDeg === null ? NO_VALUE : t('run.degrees', { value: formats.number(turn.angleDeg) });
   const figures = [
     [t('run.panel.score'), formats.number(turn.score, 1)],

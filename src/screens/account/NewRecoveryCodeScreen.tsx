@@ -10,7 +10,7 @@ import { Button, Failure, Screen, Text } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { isApiError } from '../../services/ridersApiError';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { showToast } from '../../stores/toasts';
 
 export function NewRecoveryCodeScreen({ navigation, route }: ScreenProps<'NewRecoveryCode'>): ReactElement {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { FormField } from '../../components/common';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();

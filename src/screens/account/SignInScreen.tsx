@@ -7,7 +7,7 @@ import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { Button } from '../../components/common';
 import type { ScreenProps } from '../../navigation/routes';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {

@@ -8,7 +8,7 @@ import { EmailField, PasswordField } from '../../components/account/CredentialFi
 import { FormField, SwitchField } from '../../components/common';
 import { birthYearTextSchema } from '../../components/settings/birthYearText';
 import { CountryField } from '../../components/settings/CountryField';
-import { cloud } from '../../services/sync/appCloud';
+import { cloud } from '../../app/cloud';
 import { useSettings } from '../../stores/settings';
 
 const formSchema = signUpSchema.extend({ profile: profileFieldsSchema.extend({ birthYear: birthYearTextSchema }) });

@@ -10,7 +10,7 @@ import { ServerMessage, useObstacle } from '../../components/boards/ServerMessag
 import { IconButton, Screen } from '../../components/common';
 import { useBoard } from '../../hooks/useServerQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { refreshServerQueries } from '../../services/sync/appCloud';
+import { refreshServerQueries } from '../../app/cloud';
 import { showToast } from '../../stores/toasts';
 
 export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): ReactElement {

@@ -7,7 +7,7 @@ import { useWhereabouts } from '../../components/record/useWhereabouts';
 import { getDay } from '../../db/days';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
-import { followLiveFigures, useRecording } from '../../stores/recording';
+import { followLiveFigures, useRecording } from '../../app/recordingStore';
 import { ReadyView } from './ReadyView';
 import { RecordingView } from './RecordingView';
 

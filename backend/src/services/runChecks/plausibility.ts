@@ -4,7 +4,7 @@ import type { RunUpload } from '@ski/contract';
 import {
   bestWindowTurns,
   haversineM,
-  MAX_IMPLIED_SPEED_MS,
+  MAX_IMPLIED_SPEED_MPS,
   MIN_RUN_MS,
   MIN_VERTICAL_M,
   RHYTHM_POINTS,
@@ -26,7 +26,7 @@ const MAX_MEAN_SINK_MS = 35;
 /** For a single step. The mean speed has no such slack. */
 const JUMP_SLACK_M = 100;
 /** The speed skiing record is 71 m/s. */
-const MAX_TOP_SPEED_MS = 75;
+const MAX_TOP_SPEED_MPS = 75;
 /** No receiver comes near it, and the time that max speed takes to work out grows with it. */
 const MAX_POINTS_PER_S = 100;
 /** Hard carving peaks near 2 g. */
@@ -61,9 +61,9 @@ export function trackFault(run: RunUpload, measured: TrackFigures): string | nul
   }
   const jumps = points.some(
     (to, i) =>
-      i > 0 && haversineM(points[i - 1], to) > (MAX_IMPLIED_SPEED_MS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
+      i > 0 && haversineM(points[i - 1], to) > (MAX_IMPLIED_SPEED_MPS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
   );
-  if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MS) {
+  if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MPS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MPS) {
     return 'No rider is that fast.';
   }
   const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MS * durationS, 2 * measured.distanceM);

@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
 
 import type { ScoredRun } from '../results';
-import { speedAtMs, splitAtGaps } from '../track/trackPoints';
+import { speedAtMps, unbrokenParts } from '../track/trackPoints';
 
 /** More would not show on a phone's width. */
 const MAX_PROFILE_POINTS = 240;
@@ -15,16 +15,16 @@ export interface ProfilePoint {
 type Track = Pick<ScoredRun, 'points' | 'maxSpeedMs'>;
 
 /** The mean of three readings a second apart, so that no spike shows that the run's max speed ignores. */
-export function steadySpeedMs({ points, maxSpeedMs }: Track, t: number): number {
-  return Math.min(maxSpeedMs, mean([-1000, 0, 1000], (offsetMs) => speedAtMs(points, t + offsetMs)) ?? 0);
+export function steadySpeedMps({ points, maxSpeedMs }: Track, t: number): number {
+  return Math.min(maxSpeedMs, mean([-1000, 0, 1000], (offsetMs) => speedAtMps(points, t + offsetMs)) ?? 0);
 }
 
 /** Speed and altitude through a run, as one list for each stretch that has fixes. */
 export function profileOf({ points, maxSpeedMs }: Track): ProfilePoint[][] {
   const stride = Math.ceil(points.length / MAX_PROFILE_POINTS);
-  return splitAtGaps(points).map((stretch) =>
+  return unbrokenParts(points).map((stretch) =>
     stretch
       .filter((_, index) => index % stride === 0 || index === stretch.length - 1)
-      .map(({ t, altM }) => ({ t, altM, speedMs: steadySpeedMs({ points: stretch, maxSpeedMs }, t) })),
+      .map(({ t, altM }) => ({ t, altM, speedMs: steadySpeedMps({ points: stretch, maxSpeedMs }, t) })),
   );
 }

@@ -1,4 +1,4 @@
-import type { Turn, TurnDirection } from '../results';
+import type { Turn, TurnSide } from '../results';
 import { averageTurns, type TurnAverages } from './turnAverages';
 
 /** Sides are called even unless their mean scores differ by this much, over at least this many turns each. */
@@ -6,13 +6,13 @@ const EVEN_SIDES_POINTS = 3;
 const MIN_SIDE_TURNS = 3;
 
 /** Null for a side with no turns. */
-export type Sides = Record<TurnDirection, TurnAverages | null>;
+export type Sides = Record<TurnSide, TurnAverages | null>;
 
 /** Null where there are too few turns to tell. */
-export type SideVerdict = { stronger: TurnDirection; leadPoints: number } | 'even' | null;
+export type SideVerdict = { stronger: TurnSide; leadPoints: number } | 'even' | null;
 
 export function splitBySide(turns: readonly Turn[]): Sides {
-  const side = (direction: TurnDirection): TurnAverages | null => {
+  const side = (direction: TurnSide): TurnAverages | null => {
     const sideTurns = turns.filter((turn) => turn.direction === direction);
     return sideTurns.length > 0 ? averageTurns(sideTurns) : null;
   };

@@ -1,6 +1,6 @@
 import { greatest, least, sum, variance } from 'd3-array';
 
-import type { Turn, TurnDirection } from '../results';
+import type { Turn, TurnSide } from '../results';
 import { bestWindow, bestWindowTurns, RHYTHM_POINTS, turnScores, type TurnMeasure } from '../score';
 import { roundTo } from '../track/numbers';
 import { LOW_RATE_HZ } from './caveats';
@@ -16,7 +16,7 @@ const TIMING_NOISE_MS = 60;
 export type TipChange =
   | { kind: 'weakestTurn'; turnIndex: number; score: number; othersScore: number }
   | { kind: 'evenTiming'; durationMs: number; shortestMs: number; longestMs: number }
-  | { kind: 'weakerSide'; direction: TurnDirection; peakLatG: number; strongerPeakLatG: number };
+  | { kind: 'weakerSide'; direction: TurnSide; peakLatG: number; strongerPeakLatG: number };
 
 export type Tip = TipChange & { gainPoints: number; gRank: number };
 

@@ -1,8 +1,8 @@
 import { greatest, pairs } from 'd3-array';
 
 import type { TrackPoint, Turn } from '../results';
-import { REST_SPEED_MS } from '../track/smoother';
-import { pointsBetween, speedAtMs } from '../track/trackPoints';
+import { REST_SPEED_MPS } from '../track/smoother';
+import { pointsBetween, speedAtMps } from '../track/trackPoints';
 
 /** Nobody halts and sets off again in less. */
 const MIN_STOP_MS = 3000;
@@ -19,7 +19,7 @@ export function findWindowStop(windowTurns: readonly Turn[], points: readonly Tr
     const breakMs = after.startT - before.endT;
     const cameToRest =
       breakMs >= MIN_STOP_MS &&
-      pointsBetween(points, before.endT, after.startT).some(({ t }) => speedAtMs(points, t) < REST_SPEED_MS);
+      pointsBetween(points, before.endT, after.startT).some(({ t }) => speedAtMps(points, t) < REST_SPEED_MPS);
     return cameToRest ? [{ afterTurnIndex: before.index, breakMs }] : [];
   });
   return greatest(stops, (stop) => stop.breakMs) ?? null;

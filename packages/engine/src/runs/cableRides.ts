@@ -1,7 +1,7 @@
 // A cable carries its cabin along a straight line at one speed. No rider keeps to both for long on a slope.
 import { max, min } from 'd3-array';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
-import { eastOfM, haversineM, northOfM, paceBetweenMs, RAD_PER_DEG } from '../track/geo';
+import { eastOfM, haversineM, northOfM, paceBetweenMps, RAD_PER_DEG } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
 import { greatestFall, type TrackSample } from '../track/trackSample';
 import { swingsOff } from './course';
@@ -88,7 +88,7 @@ function gradeOf(samples: readonly TrackSample[]): number {
 
 /** Whether a rider going straight would speed up here. */
 function isTooSteepToGlide(samples: readonly TrackSample[]): boolean {
-  const speedMs = paceBetweenMs(samples[0], samples[samples.length - 1]);
+  const speedMs = paceBetweenMps(samples[0], samples[samples.length - 1]);
   const { friction, dragPerM } = MOST_RESISTANCE;
   return gradeOf(samples) > Math.max(MIN_CABLE_GRADE, friction + (dragPerM * speedMs ** 2) / STANDARD_GRAVITY_MS2);
 }

@@ -6,7 +6,7 @@ import { greatestFall, type TrackSample } from '../track/trackSample';
 import type { Tuning } from '../track/tuning';
 import { findCableSpans, isShortCableRide } from './cableRides';
 import { isRoadRide } from './roadRides';
-import { meetsStartRule, MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MS } from './runRules';
+import { meetsStartRule, MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MPS } from './runRules';
 import { isCalm } from './shaking';
 import { trimDescent } from './trimDescent';
 
@@ -33,7 +33,7 @@ function missedRule(
   { tuning, motion }: Evidence,
 ): MissedDescent['reason'] | null {
   const [startT, endT] = [descent[0].t, descent[descent.length - 1].t];
-  const isFastEnough = descent.some(({ paceMs }) => paceMs > START_SPEED_MS);
+  const isFastEnough = descent.some(({ paceMps }) => paceMps > START_SPEED_MPS);
   // A straight glide down a nursery slope moves like a cabin, and is no run either way.
   if (track.figures.verticalM < MIN_VERTICAL_M) return isFastEnough ? 'tooLittleVertical' : 'tooSlow';
   if (isRoadRide(descent, () => isCalmOver(descent, motion))) return 'ride';

@@ -3,7 +3,7 @@ import type { Fix } from '../samples';
 import { haversineM } from '../track/geo';
 import { dropUntil } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
-import { MAX_IMPLIED_SPEED_MS } from '../track/jumps';
+import { MAX_IMPLIED_SPEED_MPS } from '../track/jumps';
 import { meetsStartRule } from './runRules';
 import { LEAD_IN_MS, trimDescent } from './trimDescent';
 
@@ -18,7 +18,7 @@ interface OpenRun {
 
 function extend(run: OpenRun, from: TrackSample, to: TrackSample): void {
   const stepM = haversineM(from, to);
-  if (to.isMoving && stepM <= (MAX_IMPLIED_SPEED_MS * (to.t - from.t)) / 1000) run.travelledM += stepM;
+  if (to.isMoving && stepM <= (MAX_IMPLIED_SPEED_MPS * (to.t - from.t)) / 1000) run.travelledM += stepM;
   if (to.heightM < run.lowestM + to.noiseM) run.distanceM = run.travelledM;
   run.lowestM = Math.min(run.lowestM, to.heightM);
 }
@@ -42,7 +42,7 @@ export class LiveMeter {
       isInRun: open !== null,
       distanceM: open?.distanceM ?? 0,
       verticalM: open ? open.topM - open.lowestM : 0,
-      speedMs: newest?.speedMs ?? last?.paceMs ?? null,
+      speedMs: newest?.speedMs ?? last?.paceMps ?? null,
     };
   }
 

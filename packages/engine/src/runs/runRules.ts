@@ -4,7 +4,7 @@ import { haversineM } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
 import { heightAtM, type TrackSample } from '../track/trackSample';
 
-export const START_SPEED_MS = 2.5;
+export const START_SPEED_MPS = 2.5;
 const START_DROP_M = 15;
 const START_WINDOW_MS = 30_000;
 export const REST_MS = 45_000;
@@ -19,14 +19,14 @@ const LIFT_TRAVEL_M = 20;
 /** Whether the start rule holds at `sample`, one of `samples`. */
 export function meetsStartRule(samples: readonly TrackSample[], sample: TrackSample): boolean {
   return (
-    sample.paceMs > START_SPEED_MS && heightAtM(samples, sample.t - START_WINDOW_MS) - sample.heightM > START_DROP_M
+    sample.paceMps > START_SPEED_MPS && heightAtM(samples, sample.t - START_WINDOW_MS) - sample.heightM > START_DROP_M
   );
 }
 
 /** Whether the newest sample is in a sustained ascent from `foot`. */
 export function isAscending(samples: readonly TrackSample[], foot: TrackSample): boolean {
   const newest = samples[samples.length - 1];
-  const coastedM = foot.paceMs ** 2 / (2 * STANDARD_GRAVITY_MS2);
+  const coastedM = foot.paceMps ** 2 / (2 * STANDARD_GRAVITY_MS2);
   const sinceT = newest.t - LIFT_MS;
   if (newest.heightM - foot.heightM < LIFT_GAIN_M + newest.noiseM + coastedM || foot.t > sinceT) return false;
   // A step in the altitude gains as much, but does not rise in both halves of the time.

@@ -2,9 +2,9 @@
 import { quantileSorted } from 'd3-array';
 import { MOTION_ACC, MOTION_STRIDE, type MotionBatch } from '../samples';
 import { medianInPlace } from '../track/numbers';
-import { REST_SPEED_MS } from '../track/smoother';
+import { REST_SPEED_MPS } from '../track/smoother';
 import { indexAfter } from '../track/timeOrder';
-import { ownSpeedMs, type TrackSample } from '../track/trackSample';
+import { ownSpeedMps, type TrackSample } from '../track/trackSample';
 
 // Metro reads an import through a getter, which is too slow for a loop over every sample.
 const STRIDE = MOTION_STRIDE;
@@ -40,8 +40,8 @@ function joltsPerSpeed(track: readonly TrackSample[], motion: MotionBatch): numb
     if (count < BLOCK_STEPS) continue;
     count = 0;
     const next = Math.max(1, Math.min(track.length - 1, indexAfter(track, t - (BLOCK_STEPS * STEP_MS) / 2)));
-    const speedMs = Math.min(ownSpeedMs(track[next - 1]), ownSpeedMs(track[next]));
-    if (speedMs >= REST_SPEED_MS) blocks.push((medianInPlace(joltsMs2, BLOCK_STEPS) ?? 0) / speedMs);
+    const speedMs = Math.min(ownSpeedMps(track[next - 1]), ownSpeedMps(track[next]));
+    if (speedMs >= REST_SPEED_MPS) blocks.push((medianInPlace(joltsMs2, BLOCK_STEPS) ?? 0) / speedMs);
   }
   return blocks;
 }

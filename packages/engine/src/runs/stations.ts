@@ -1,8 +1,8 @@
 // Nobody boards or leaves a cabin at speed: it comes to a halt at a station on its own line.
-import { eastOfM, haversineM, northOfM, paceBetweenMs } from '../track/geo';
-import { REST_SPEED_MS } from '../track/smoother';
+import { eastOfM, haversineM, northOfM, paceBetweenMps } from '../track/geo';
+import { REST_SPEED_MPS } from '../track/smoother';
 import { FIX_GAP_MS } from '../track/trackPoints';
-import { ownSpeedMs, type TrackSample } from '../track/trackSample';
+import { ownSpeedMps, type TrackSample } from '../track/trackSample';
 import { MAX_H_ACC_M } from '../track/usableFix';
 import { bearingDeg, swingsOff } from './course';
 
@@ -32,12 +32,14 @@ function offLineM(from: TrackSample, to: TrackSample, sample: TrackSample): numb
 }
 
 function isTooSudden(cruising: TrackSample, halted: TrackSample): boolean {
-  return 1000 * (ownSpeedMs(cruising) - ownSpeedMs(halted)) > LARGE_CABIN.brakingMs2 * Math.abs(halted.t - cruising.t);
+  return (
+    1000 * (ownSpeedMps(cruising) - ownSpeedMps(halted)) > LARGE_CABIN.brakingMs2 * Math.abs(halted.t - cruising.t)
+  );
 }
 
 /** The last halt on a stretch's line, before it (-1) or after it (1). Where the fixes give out, a roof may hide one. */
 function lastHalt(samples: readonly TrackSample[], { from, to }: Span, outward: -1 | 1): number | null {
-  const cableMs = paceBetweenMs(samples[from], samples[to]);
+  const cableMs = paceBetweenMps(samples[from], samples[to]);
   const lineDeg = bearingDeg(samples[from], samples[to]);
   const middle = (from + to) >> 1;
   let halt: number | null = null;
@@ -46,15 +48,15 @@ function lastHalt(samples: readonly TrackSample[], { from, to }: Span, outward: 
   let cruising: TrackSample | null = samples[middle];
   for (let i = middle; samples[i]; i += outward) {
     const sample = samples[i];
-    const isCruising = SPEED_SPREAD * ownSpeedMs(sample) >= cableMs;
+    const isCruising = SPEED_SPREAD * ownSpeedMps(sample) >= cableMs;
     if (i < from || i > to) {
       if (isCruising && i > 0) swings = Math.max(0, swings + (swingsOff(lineDeg, samples[i - 1], sample) ? 1 : -1));
       const isOffLine = offLineM(samples[from], samples[to], sample) > MAX_H_ACC_M;
-      if (isOffLine || swings > MAX_SWINGS || sample.paceMs > SPEED_SPREAD * cableMs) break;
+      if (isOffLine || swings > MAX_SWINGS || sample.paceMps > SPEED_SPREAD * cableMs) break;
     }
     if (isCruising) cruising = sample;
     if (!cruising) continue;
-    if (ownSpeedMs(sample) < REST_SPEED_MS) {
+    if (ownSpeedMps(sample) < REST_SPEED_MPS) {
       if (cableMs <= LARGE_CABIN.speedMs || !isTooSudden(cruising, sample)) halt = i;
       cruising = null;
     } else if (!(Math.abs(samples[i + outward]?.t - sample.t) <= FIX_GAP_MS)) halt = i;
@@ -70,6 +72,6 @@ export function followLine(samples: readonly TrackSample[], stretch: Span): Line
     from: Math.min(from, top ?? from),
     to: Math.max(to, foot ?? to),
     hasStation: top !== null || foot !== null,
-    needsStation: paceBetweenMs(samples[from], samples[to]) > LARGE_CABIN.speedMs,
+    needsStation: paceBetweenMps(samples[from], samples[to]) > LARGE_CABIN.speedMs,
   };
 }

@@ -1,6 +1,6 @@
-import { REST_SPEED_MS } from '../track/smoother';
+import { REST_SPEED_MPS } from '../track/smoother';
 import { FIX_GAP_MS } from '../track/trackPoints';
-import { greatestFall, ownSpeedMs, type TrackSample } from '../track/trackSample';
+import { greatestFall, ownSpeedMps, type TrackSample } from '../track/trackSample';
 
 /** A level glide to the top or from the bottom belongs to the run if the rider stood still within this time. */
 const MAX_GLIDE_MS = 45_000;
@@ -24,7 +24,7 @@ function slowestNear(samples: readonly TrackSample[], index: number): number {
   for (let i = Math.max(0, index - HALT_FIXES); i < samples.length && i <= index + HALT_FIXES; i++) {
     if (
       Math.abs(samples[i].t - samples[index].t) <= FIX_GAP_MS &&
-      ownSpeedMs(samples[i]) < ownSpeedMs(samples[slowest])
+      ownSpeedMps(samples[i]) < ownSpeedMps(samples[slowest])
     )
       slowest = i;
   }
@@ -34,7 +34,7 @@ function slowestNear(samples: readonly TrackSample[], index: number): number {
 /** The station near `turning`. Where a long gap hides it, the descent is known only on the inner side of the gap. */
 function clearOfLift(samples: readonly TrackSample[], turning: number, outward: Outward): number {
   const station = slowestNear(samples, turning);
-  for (let i = station; samples[i - outward] && ownSpeedMs(samples[i]) >= REST_SPEED_MS; i -= outward) {
+  for (let i = station; samples[i - outward] && ownSpeedMps(samples[i]) >= REST_SPEED_MPS; i -= outward) {
     if (Math.abs(samples[i].t - samples[station].t) > 2 * FIX_GAP_MS) break;
     if (Math.abs(samples[i - outward].t - samples[i].t) > MAX_GLIDE_MS) return i - outward;
   }

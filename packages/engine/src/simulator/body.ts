@@ -10,7 +10,7 @@ import {
   LEFT_MS2,
   LEG_RAD,
   ROLL_RAD,
-  SPEED_MS,
+  SPEED_MPS,
   SWAY_MS2,
   UP_MS2,
   YAW_RAD,
@@ -93,7 +93,7 @@ export function carryPhone(path: Table, rider: Rider, phone: Phone, seed: number
     const headingRad = path.get(row, HEADING_RAD);
     const gliding = path.get(row, GLIDING);
     const leftG = path.get(row, LEFT_MS2) / STANDARD_GRAVITY_MS2;
-    const shake = shakeShare * gliding * path.get(row, SPEED_MS);
+    const shake = shakeShare * gliding * path.get(row, SPEED_MPS);
     const fallLineRad = path.get(row, FALL_LINE_RAD);
     const aheadRad = path.get(Math.min(path.rows - 1, row + leadRows), HEADING_RAD);
     const twistRad = fallLineRad + yawShare * (aheadRad - fallLineRad) - headingRad + WOBBLE_RAD * yawWobble();

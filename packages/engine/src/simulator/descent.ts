@@ -4,7 +4,7 @@ import { distanceBetweenM, headingBetweenRad, RIDING, SOUTH_RAD, type Path } fro
 import type { Random } from './random';
 import type { Descent, Place, Rider, ScriptedTurn } from './script';
 import { STEP_MS, STEP_S } from './table';
-import { lowestSpeedMs, STYLES, sweepRad, turnInventor, type Style } from './turnPlan';
+import { lowestSpeedMps, STYLES, sweepRad, turnInventor, type Style } from './turnPlan';
 
 /** A turn as it was ridden, by rows of the path. */
 export interface RiddenTurn {
@@ -34,7 +34,7 @@ function styleOf(descent: Descent, rider: Rider): Style {
     peakLatG,
     grade: descent.grade ?? usual.grade,
     irregularity: descent.irregularity ?? usual.irregularity,
-    speedMs: Math.max(descent.speedMs ?? usual.speedMs, ...planned.map(lowestSpeedMs)),
+    speedMs: Math.max(descent.speedMs ?? usual.speedMs, ...planned.map(lowestSpeedMps)),
   };
 }
 

@@ -8,7 +8,7 @@ export const EAST_M = 0;
 export const NORTH_M = 1;
 export const UP_M = 2;
 /** Horizontal. */
-export const SPEED_MS = 3;
+export const SPEED_MPS = 3;
 export const HEADING_RAD = 4;
 export const FALL_LINE_RAD = 5;
 export const FORWARD_MS2 = 6;
@@ -76,8 +76,8 @@ export class Path implements Place {
   }
 
   /** Speed and climb follow the wish with a lag, so that accelerations stay finite. The heading rate is exact. */
-  step(wantedSpeedMs: number, grade: number, headingRateRadS = 0): void {
-    const pushMs2 = clamp((wantedSpeedMs - this.speedMs) / SPEED_RESPONSE_S, -MAX_BRAKE_MS2, MAX_PUSH_MS2);
+  step(wantedSpeedMps: number, grade: number, headingRateRadS = 0): void {
+    const pushMs2 = clamp((wantedSpeedMps - this.speedMs) / SPEED_RESPONSE_S, -MAX_BRAKE_MS2, MAX_PUSH_MS2);
     this.forwardMs2 += ((pushMs2 - this.forwardMs2) * STEP_S) / (SPEED_RESPONSE_S / 4);
     const speedMs = this.speedMs + (this.forwardMs2 * STEP_S) / 2;
     const headingRad = this.headingRad + (headingRateRadS * STEP_S) / 2;
@@ -101,7 +101,7 @@ export class Path implements Place {
     table.set(row, EAST_M, this.eastM);
     table.set(row, NORTH_M, this.northM);
     table.set(row, UP_M, this.upM);
-    table.set(row, SPEED_MS, this.speedMs);
+    table.set(row, SPEED_MPS, this.speedMs);
     table.set(row, HEADING_RAD, this.headingRad);
     table.set(row, FALL_LINE_RAD, this.easedFallLineRad);
     table.set(row, FORWARD_MS2, this.forwardMs2);

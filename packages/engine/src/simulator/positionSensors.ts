@@ -1,7 +1,7 @@
 import type { Fix, PressureSample } from '../samples';
 import { RAD_PER_DEG } from './maths';
 import { isWithin } from './motionSensors';
-import { EAST_M, HEADING_RAD, NORTH_M, SPEED_MS, UP_M } from './path';
+import { EAST_M, HEADING_RAD, NORTH_M, SPEED_MPS, UP_M } from './path';
 import { randomStream, wander } from './random';
 import type { Origin, Sensors } from './script';
 import type { Table } from './table';
@@ -11,7 +11,7 @@ const READING_MS = 1000;
 const USUAL_GPS_NOISE_M = 2;
 /** A receiver's error changes slowly: this many fixes share most of it. */
 const GPS_MEMORY_FIXES = 60;
-const SPEED_NOISE_MS = 0.12;
+const SPEED_NOISE_MPS = 0.12;
 const COURSE_NOISE_DEG = 2;
 const COURSE_LAG_MS = 1600;
 /** Receivers give no course below this speed. */
@@ -31,7 +31,7 @@ export function senseFixes(path: Table, startT: number, origin: Origin, sensors:
   const [east, north, up, accuracy] = [0, 1, 2, 3].map(() => wander(random, GPS_MEMORY_FIXES));
   const fixes: Fix[] = [];
   for (let elapsedMs = 0; elapsedMs <= path.durationMs; elapsedMs += READING_MS) {
-    const speedMs = path.at(elapsedMs, SPEED_MS);
+    const speedMs = path.at(elapsedMs, SPEED_MPS);
     const headingDeg = path.at(Math.max(0, elapsedMs - COURSE_LAG_MS), HEADING_RAD) / RAD_PER_DEG;
     const courseDeg = 90 - headingDeg + COURSE_NOISE_DEG * random.normal();
     const hAccM = 3 + gpsNoiseM * (1 + Math.abs(accuracy()) / 2);
@@ -45,7 +45,7 @@ export function senseFixes(path: Table, startT: number, origin: Origin, sensors:
       altM: origin.altM + path.at(elapsedMs, UP_M) + 2 * gpsNoiseM * up(),
       hAccM,
       vAccM: 1.5 * hAccM,
-      speedMs: Math.max(0, speedMs + SPEED_NOISE_MS * random.normal()),
+      speedMs: Math.max(0, speedMs + SPEED_NOISE_MPS * random.normal()),
       courseDeg: speedMs < COURSE_FROM_MS ? null : ((courseDeg % 360) + 360) % 360,
     };
     if (!isWithin(sensors.gpsOutages, elapsedMs)) fixes.push(fix);

@@ -1,5 +1,5 @@
 // What to simulate. Times within a ride are seconds from its start.
-import type { TurnDirection } from '../results';
+import type { TurnSide } from '../results';
 
 export type Level = 'beginner' | 'intermediate' | 'expert';
 
@@ -14,7 +14,7 @@ export interface ScriptedTurn {
   durationMs: number;
   peakLatG: number;
   /** By default the opposite of the turn before, starting with left. */
-  direction?: TurnDirection;
+  direction?: TurnSide;
   /** A straight traverse after the turn. */
   traverseMs?: number;
 }

@@ -1,7 +1,7 @@
 import type { Turn } from '../results';
 import type { RiddenTurn } from './descent';
 import { RAD_PER_DEG } from './maths';
-import { HEADING_RAD, SPEED_MS, UP_M } from './path';
+import { HEADING_RAD, SPEED_MPS, UP_M } from './path';
 import type { Segment } from './script';
 import { STEP_MS, STEP_S, type Table } from './table';
 
@@ -35,11 +35,11 @@ export function trueDescent(path: Table, startT: number, fromRow: number, turns:
   let maxSpeedMs = 0;
   let firstRow = fromRow;
   // The rider may first turn on the spot.
-  while (firstRow < path.rows - 1 && path.get(firstRow, SPEED_MS) < 0.2) firstRow++;
+  while (firstRow < path.rows - 1 && path.get(firstRow, SPEED_MPS) < 0.2) firstRow++;
   for (let row = firstRow + 1; row < path.rows; row++) {
-    distanceM += path.get(row, SPEED_MS) * STEP_S;
+    distanceM += path.get(row, SPEED_MPS) * STEP_S;
     verticalM += Math.max(0, path.get(row - 1, UP_M) - path.get(row, UP_M));
-    maxSpeedMs = Math.max(maxSpeedMs, path.get(row, SPEED_MS));
+    maxSpeedMs = Math.max(maxSpeedMs, path.get(row, SPEED_MPS));
   }
   return {
     startT: timeOf(firstRow),

@@ -26,7 +26,7 @@ export function sweepRad({ peakLatG, durationMs }: ScriptedTurn, speedMs: number
 }
 
 /** The lowest speed at which a turn does not curl back up the hill. */
-export function lowestSpeedMs(turn: ScriptedTurn): number {
+export function lowestSpeedMps(turn: ScriptedTurn): number {
   return sweepRad(turn, 1) / MAX_SWEEP_RAD;
 }
 
@@ -49,6 +49,6 @@ export function turnInventor(
     const neededRad = usualRad / 2 - side * offCourseRad;
     const steering = clamp(STEERING_GAIN * (neededRad / usualRad - 1), -2 * irregularity, 2 * irregularity);
     const turn = { peakLatG, durationMs: (style.turnMs / edge) * (1 + steering) * spread(0.8 * random.normal()) };
-    return { peakLatG, durationMs: turn.durationMs * Math.min(1, speedMs / lowestSpeedMs(turn)) };
+    return { peakLatG, durationMs: turn.durationMs * Math.min(1, speedMs / lowestSpeedMps(turn)) };
   };
 }

@@ -20,7 +20,7 @@ export function haversineM(a: Position, b: Position): number {
 }
 
 /** The mean speed from one timed position to another, in either order. */
-export function paceBetweenMs(a: Placed, b: Placed): number {
+export function paceBetweenMps(a: Placed, b: Placed): number {
   return a.t === b.t ? 0 : (1000 * haversineM(a, b)) / Math.abs(b.t - a.t);
 }
 

@@ -1,10 +1,10 @@
 // Fixes that are not where the rider was.
 import { greatest } from 'd3-array';
-import { eastOfM, METRES_PER_DEG, northOfM, paceBetweenMs, type Placed } from './geo';
+import { eastOfM, METRES_PER_DEG, northOfM, paceBetweenMps, type Placed } from './geo';
 
 /** A fix that implies more than this from the last kept one is dropped. */
-export const MAX_IMPLIED_SPEED_MS = 45;
-const MAX_DEG_PER_MS = MAX_IMPLIED_SPEED_MS / 1000 / METRES_PER_DEG;
+export const MAX_IMPLIED_SPEED_MPS = 45;
+const MAX_DEG_PER_MS = MAX_IMPLIED_SPEED_MPS / 1000 / METRES_PER_DEG;
 /** This many dropped fixes in a row that agree with each other show that the kept one was wrong. */
 const AGREEING_FIXES = 3;
 /** The hardest that a rider carves or brakes. */
@@ -18,7 +18,7 @@ function isReachable(from: Placed, to: Placed): boolean {
   const allowedDeg = MAX_DEG_PER_MS * (to.t - from.t);
   // A degree east is never longer than one north, so nearly every fix passes without any trigonometry.
   if (northDeg * northDeg + eastDeg * eastDeg < allowedDeg * allowedDeg) return true;
-  return paceBetweenMs(from, to) <= MAX_IMPLIED_SPEED_MS;
+  return paceBetweenMps(from, to) <= MAX_IMPLIED_SPEED_MPS;
 }
 
 /** Applies the 45 m/s rule to fixes in time order, and re-anchors when several dropped fixes agree. */

@@ -1,5 +1,5 @@
 import type { TrackPoint } from '../results';
-import { paceBetweenMs } from './geo';
+import { paceBetweenMps } from './geo';
 import { median } from './numbers';
 import { withoutBursts, type SpeedReading } from './speedBursts';
 
@@ -41,7 +41,7 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
   let from = points[0];
   for (const to of points) {
     if (to.t - from.t < MIN_STEP_MS) continue;
-    steps.push({ t: (from.t + to.t) / 2, durationMs: to.t - from.t, speedMs: paceBetweenMs(from, to) });
+    steps.push({ t: (from.t + to.t) / 2, durationMs: to.t - from.t, speedMs: paceBetweenMps(from, to) });
     from = to;
   }
   const usualMs = median(steps.map(({ durationMs }) => durationMs)) ?? 0;

@@ -1,5 +1,5 @@
 import type { Fix } from '../samples';
-import { haversineM, paceBetweenMs } from './geo';
+import { haversineM, paceBetweenMps } from './geo';
 import { HeightSource } from './heightSource';
 import { medianInPlace } from './numbers';
 import { FIX_GAP_MS } from './trackPoints';
@@ -7,7 +7,7 @@ import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 
 /** Below this the rider is waiting. */
-export const REST_SPEED_MS = 1.5;
+export const REST_SPEED_MPS = 1.5;
 /** Wind and clothing move a pocketed barometer by a few metres. */
 const BAROMETER_NOISE_M = 5;
 /** A reading this many times the noise away from the median is a fault. */
@@ -45,7 +45,7 @@ export class Smoother {
       heightM: 0,
       ownHeightM: 0,
       noiseM: 0,
-      paceMs: 0,
+      paceMps: 0,
       isMoving: false,
     });
     if (this.window.length - this.next > this.tuning.smoothingFixes) this.passNext();
@@ -84,7 +84,7 @@ export class Smoother {
     sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
     const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
     sample.ownHeightM = sample.heightM + (Math.abs(offM) > FAULT_NOISES * sample.noiseM ? 0 : offM);
-    sample.paceMs = this.paceMs(reach);
+    sample.paceMps = this.paceMps(reach);
     sample.isMoving = next > 0 && hasMoved(window[next - 1], sample);
     if (next < this.tuning.smoothingFixes) this.next++;
     else window.shift();
@@ -112,7 +112,7 @@ export class Smoother {
   }
 
   /** Speed is not smoothed across a gap, in which the rider may have stopped. */
-  private paceMs(reach: number): number {
+  private paceMps(reach: number): number {
     const { window, next, scratch } = this;
     const gapMs = FIX_GAP_MS;
     let from = next;
@@ -129,7 +129,7 @@ export class Smoother {
       if (speedMs !== null) scratch[count++] = speedMs;
     }
     return (
-      medianInPlace(scratch, count) ?? paceBetweenMs(window[from === to ? Math.max(0, from - 1) : from], window[to])
+      medianInPlace(scratch, count) ?? paceBetweenMps(window[from === to ? Math.max(0, from - 1) : from], window[to])
     );
   }
 }
@@ -139,10 +139,10 @@ function offByM(ownM: number | null, medianM: number | null): number {
 }
 
 function hasMoved(before: TrackSample, sample: TrackSample): boolean {
-  if (sample.t - before.t <= FIX_GAP_MS) return sample.paceMs >= REST_SPEED_MS;
+  if (sample.t - before.t <= FIX_GAP_MS) return sample.paceMps >= REST_SPEED_MPS;
   // The first fix after a blackout often repeats the old position, so speed at either end also shows a descent.
   const hasTravelled =
-    haversineM(before, sample) > STAYED_PUT_M || Math.max(before.paceMs, sample.paceMs) >= REST_SPEED_MS;
+    haversineM(before, sample) > STAYED_PUT_M || Math.max(before.paceMps, sample.paceMps) >= REST_SPEED_MPS;
   const hasDescended = hasTravelled && before.heightM - sample.heightM > sample.noiseM;
-  return hasDescended || paceBetweenMs(before, sample) >= REST_SPEED_MS;
+  return hasDescended || paceBetweenMps(before, sample) >= REST_SPEED_MPS;
 }

@@ -8,7 +8,7 @@ export interface SpeedReading {
 
 /** Gravity along a 30° slope, less friction. */
 const MAX_GAIN_MS2 = 4.5;
-const SPEED_NOISE_MS = 1;
+const SPEED_NOISE_MPS = 1;
 /** A receiver that comes back from a gap overshoots while it catches up, so a gap earns no more time than this. */
 const MAX_CREDIT_MS = 3000;
 const OPENING_READINGS = 5;
@@ -19,7 +19,7 @@ function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: num
   let creditMs = MAX_CREDIT_MS;
   return readings.filter(({ t, speedMs }, i) => {
     if (i > 0) creditMs += Math.min(MAX_CREDIT_MS, Math.abs(t - readings[i - 1].t));
-    if (speedMs > believedMs + SPEED_NOISE_MS + (limitMs2 * creditMs) / 1000) return false;
+    if (speedMs > believedMs + SPEED_NOISE_MPS + (limitMs2 * creditMs) / 1000) return false;
     believedMs = speedMs;
     creditMs = 0;
     return true;

@@ -1,12 +1,12 @@
 import type { TrackPoint } from '../results';
-import { paceBetweenMs } from './geo';
+import { paceBetweenMps } from './geo';
 import { indexAfter } from './timeOrder';
 
 /** Receivers that save power report every few seconds. A longer silence is a gap in the track. */
 export const FIX_GAP_MS = 10_000;
 
 /** The stretches of a track that have fixes, so that a gap is not drawn as a line. */
-export function splitAtGaps(points: readonly TrackPoint[]): TrackPoint[][] {
+export function unbrokenParts(points: readonly TrackPoint[]): TrackPoint[][] {
   const stretches: TrackPoint[][] = [];
   points.forEach((point, i) => {
     if (i === 0 || point.t - points[i - 1].t > FIX_GAP_MS) stretches.push([]);
@@ -51,9 +51,9 @@ export function pointsBetween(points: readonly TrackPoint[], startT: number, end
 }
 
 /** The receiver's speed at `t`, else the pace between the fixes on either side. 0 for an empty track. */
-export function speedAtMs(points: readonly TrackPoint[], t: number): number {
+export function speedAtMps(points: readonly TrackPoint[], t: number): number {
   if (points.length === 0) return 0;
   const [a, b] = around(points, t);
   const reportedMs = b.t - a.t > FIX_GAP_MS ? null : pointAt(points, t).speedMs;
-  return reportedMs ?? paceBetweenMs(a, b);
+  return reportedMs ?? paceBetweenMps(a, b);
 }

@@ -12,14 +12,14 @@ export interface TrackSample extends Fix {
   /** Unsmoothed, in the standard atmosphere. */
   barometerAltM: number | null;
   /** Smoothed speed: the receiver's, else from the positions. */
-  paceMs: number;
+  paceMps: number;
   /** Whether the rider moved, rather than waited, between the sample before and this one. */
   isMoving: boolean;
 }
 
 /** Unsmoothed, where the receiver gives it. */
-export function ownSpeedMs(sample: TrackSample): number {
-  return sample.speedMs ?? sample.paceMs;
+export function ownSpeedMps(sample: TrackSample): number {
+  return sample.speedMs ?? sample.paceMps;
 }
 
 /** The height at `t`, held before the first sample. `t` must be before the last. */

@@ -1,5 +1,5 @@
 import type { Fix } from '../samples';
-import { MAX_IMPLIED_SPEED_MS } from './jumps';
+import { MAX_IMPLIED_SPEED_MPS } from './jumps';
 import { roundTo } from './numbers';
 
 /** A fix with worse horizontal accuracy is dropped. */
@@ -16,7 +16,7 @@ function within(value: number | null, lowest: number, highest: number): number |
 export function usableFix(fix: Fix): Fix | null {
   if (!(Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180) || (fix.hAccM ?? 0) > MAX_H_ACC_M) return null;
   const hAccM = within(fix.hAccM, Number.MIN_VALUE, MAX_H_ACC_M);
-  const speedMs = within(fix.speedMs, 0, MAX_IMPLIED_SPEED_MS);
+  const speedMs = within(fix.speedMs, 0, MAX_IMPLIED_SPEED_MPS);
   return {
     t: Math.round(fix.t),
     lat: roundTo(fix.lat, 1e6),

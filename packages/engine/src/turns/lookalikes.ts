@@ -7,7 +7,7 @@ import type { RiderMotion } from '../motion/riderMotion';
 import type { Vectors } from '../motion/vectors';
 import type { TrackPoint, Turn } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
-import { REST_SPEED_MS } from '../track/smoother';
+import { REST_SPEED_MPS } from '../track/smoother';
 import { positionAt } from '../track/trackPoints';
 import { peakOver, sumOver, type Arc } from './arcs';
 import type { Fused } from './fusion';
@@ -16,7 +16,7 @@ import type { Pace } from './pace';
 /** A chest pocket shows about 0.8 of the acceleration by turning and leaning, and a thigh pocket 1.6. */
 const MIN_BODY_SHARE = 0.5;
 /** Stands in where the track has a gap. */
-const USUAL_SPEED_MS = 8;
+const USUAL_SPEED_MPS = 8;
 /** A receiver that has just woken reads too slow, so no rider is taken to be slower than this. */
 const SLOWEST_MS = 4;
 /** Skidding swings the hips up to about three times as far as the path. */
@@ -52,7 +52,7 @@ export function lacksBody(
   pace: Pace | null,
 ): boolean {
   const i = blockOf((arc.from + arc.to) / 2);
-  const speedMs = pace?.highestMs ?? USUAL_SPEED_MS;
+  const speedMs = pace?.highestMs ?? USUAL_SPEED_MPS;
   // A slow rider's heading swings far, so neither a gap nor a jump in the track nearby may count as speed.
   const isTwisting =
     Math.sqrt(hh[i] / gg[i]) * Math.max(pace?.middleMs ?? 0, SLOWEST_MS) > MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
@@ -76,7 +76,7 @@ export function lacksBody(
  * Where the rider comes to rest, the turn ends once its acceleration has died away.
  */
 export function withoutBraking(latG: Float64Array, arc: Arc, pace: Pace | null, traverseShare: number): Arc {
-  if (!pace || pace.lowestMs > REST_SPEED_MS) return arc;
+  if (!pace || pace.lowestMs > REST_SPEED_MPS) return arc;
   const peakG = peakOver(latG, arc);
   let to = arc.from;
   while (to < arc.to && arc.side * latG[to] < peakG) to++;
@@ -109,7 +109,7 @@ function liesStillAfter(feltMs2: Vectors, frame: number): boolean {
 }
 
 export function isFall(feltMs2: Vectors, { from, to }: Arc, pace: Pace | null): boolean {
-  if (pace ? pace.lowestMs > REST_SPEED_MS : !liesStillAfter(feltMs2, to)) return false;
+  if (pace ? pace.lowestMs > REST_SPEED_MPS : !liesStillAfter(feltMs2, to)) return false;
   const meanOver = (first: number, end: number): vec3 =>
     feltMs2.map((axis) => sumOver(axis, { side: 1, from: Math.max(0, first), to: Math.min(axis.length, end) })) as vec3;
   return vec3.angle(meanOver(from - FALL.spanFrames, from + 1), meanOver(to - 1, to + FALL.spanFrames)) > FALL.tiltRad;

@@ -11,7 +11,7 @@ import { paceAround } from './pace';
 import type { TurnSettings } from './settings';
 
 /** Slower than this, the speed is too uncertain to turn an acceleration into an angle. */
-const MIN_ANGLE_SPEED_MS = 2;
+const MIN_ANGLE_SPEED_MPS = 2;
 /** Half of the gentlest valid turn. Less is the ordinary wander of a straight line, not a turn that was too gentle. */
 const FAINTEST_G = MIN_PEAK_LAT_G / 2;
 /** A turn this gentle needs no lean, so it stands where both the accelerometer and the heading show it. */
@@ -69,7 +69,7 @@ export function findStretchTurns(
     // From the acceleration, since a chest pocket turns far less than the path does.
     const sidewaysMs = Math.max(0, sumOver(latG, arc)) * FRAME_S * STANDARD_GRAVITY_MS2;
     const angleDeg =
-      pace && pace.middleMs >= MIN_ANGLE_SPEED_MS ? Math.round((sidewaysMs / pace.middleMs) * (180 / Math.PI)) : null;
+      pace && pace.middleMs >= MIN_ANGLE_SPEED_MPS ? Math.round((sidewaysMs / pace.middleMs) * (180 / Math.PI)) : null;
     turns.push({
       startT,
       endT,

@@ -1,4 +1,4 @@
-import { splitAtGaps, type TrackPoint } from '@ski/engine';
+import { unbrokenParts, type TrackPoint } from '@ski/engine';
 import { XMLBuilder } from 'fast-xml-parser';
 
 /** Characters that XML 1.0 cannot hold, even escaped. */
@@ -27,7 +27,7 @@ export function writeGpx(tracks: { name: string; points: TrackPoint[] }[]): stri
       '@xmlns:gpxtpx': 'http://www.garmin.com/xmlschemas/TrackPointExtension/v2',
       trk: tracks.map(({ name, points }) => ({
         name: name.replace(NOT_XML, ' '),
-        trkseg: splitAtGaps(points).map((segment) => ({ trkpt: segment.map(toTrkpt) })),
+        trkseg: unbrokenParts(points).map((segment) => ({ trkpt: segment.map(toTrkpt) })),
       })),
     },
   });

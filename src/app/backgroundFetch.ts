@@ -1,10 +1,10 @@
 import { BackgroundFetchResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-fetch';
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
-import { createSerialQueue } from '../../db/serialQueue';
-import { useAccount } from '../../stores/account';
-import { useSync } from '../../stores/sync';
-import { reportError } from '../crashReports';
-import { syncInBackground } from './appCloud';
+import { createSerialQueue } from '../db/serialQueue';
+import { useAccount } from '../stores/account';
+import { useSync } from '../stores/sync';
+import { reportError } from '../services/crashReports';
+import { syncInBackground } from './cloud';
 
 const TASK = 'sync';
 /** The least that either system allows. It is a wish: the system picks the moment. */

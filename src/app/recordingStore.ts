@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { recorder } from '../recorder/appRecorder';
+import { recorder } from './recorder';
 import type { RecorderStatus } from '../recorder/types';
 
 const LIVE_UPDATE_MS = 500;

@@ -1,18 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
-import { appDatabase } from '../../db/appDatabase';
-import { queryClient } from '../../hooks/useDbQuery';
-import { navigationRef } from '../../navigation/navigationRef';
-import { refreshAccount, useAccount } from '../../stores/account';
-import { refreshNetwork, useNetwork } from '../../stores/network';
-import { loadSettings, useSettings } from '../../stores/settings';
-import { useSync } from '../../stores/sync';
-import { showToast } from '../../stores/toasts';
-import { reportError, setCrashAccount } from '../crashReports';
-import { ridersApiFor } from '../ridersApi';
-import { tokenStore } from '../tokenStore';
-import { createCloud, type Cloud } from './cloud';
+import { appDatabase } from '../db/appDatabase';
+import { queryClient } from './queryClient';
+import { navigationRef } from '../navigation/navigationRef';
+import { refreshAccount, useAccount } from '../stores/account';
+import { refreshNetwork, useNetwork } from '../stores/network';
+import { loadSettings, useSettings } from '../stores/settings';
+import { useSync } from '../stores/sync';
+import { showToast } from '../stores/toasts';
+import { reportError, setCrashAccount } from '../services/crashReports';
+import { ridersApiFor } from '../services/ridersApi';
+import { tokenStore } from '../services/tokenStore';
+import { createCloud, type Cloud } from '../services/sync/cloud';
 
 /** The first part of the key of every query that the server answers. */
 export const SERVER_QUERY = 'server';
