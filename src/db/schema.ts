@@ -1,5 +1,24 @@
-import type { Boundary, ProfileFields, RejectionReason } from '@ski/contract';
-import type { LateralTrace, MissedDescent, RunQuality, TrackPoint, Turn } from '@ski/engine';
+import type {
+  Boundary,
+  Equipment,
+  ProfileFields,
+  RejectionReason,
+  RideSource,
+  RunStanding,
+  Stance,
+} from '@ski/contract';
+import type {
+  LateralTrace,
+  MissedDescent,
+  OutlinePoint,
+  RunPiste,
+  RunQuality,
+  Segment,
+  SegmentKind,
+  TimeSpan,
+  TrackPoint,
+  Turn,
+} from '@ski/engine';
 import { desc } from 'drizzle-orm';
 import { customType, index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -11,6 +30,16 @@ export const sessions = sqliteTable(
   {
     id: text('id').primaryKey(),
     profileId: text('profile_id').notNull(),
+    /** The account that the session belongs to. Null until one adopts it. */
+    accountId: text('account_id'),
+    source: text('source').$type<RideSource>().notNull().default('recorded'),
+    /** Null where it is not known, and turns are then called left and right. */
+    equipment: text('equipment').$type<Equipment>(),
+    stance: text('stance').$type<Stance>(),
+    /** Of local time at the place. Null where it is not known, and the phone's zone then stands in. */
+    utcOffsetMin: integer('utc_offset_min'),
+    /** The algorithm version that derived its segments and runs. A lower one than today's means that it is due again. */
+    derivedVersion: integer('derived_version').notNull().default(0),
     startedAt: integer('started_at').notNull(),
     endedAt: integer('ended_at'),
     state: text('state', { enum: ['recording', 'paused', 'finished'] }).notNull(),
@@ -40,6 +69,45 @@ export const sampleJournal = sqliteTable('sample_journal', {
   samples: bytes('samples').notNull(),
 });
 
+/** The record: a session's fixes and pressure, and the thinned motion of its descents, packed in consecutive parts. */
+export const recordingParts = sqliteTable(
+  'recording_parts',
+  {
+    id: integer('id').primaryKey({ autoIncrement: true }),
+    sessionId: text('session_id')
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    firstT: integer('first_t').notNull(),
+    lastT: integer('last_t').notNull(),
+    samples: bytes('samples').notNull(),
+  },
+  (table) => [index('recording_parts_by_session').on(table.sessionId, table.firstT)],
+);
+
+/** A session's timeline, as last derived. */
+export const segments = sqliteTable(
+  'segments',
+  {
+    sessionId: text('session_id')
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    dayKey: text('day_key').notNull(),
+    kind: text('kind').$type<SegmentKind>().notNull(),
+    startedAt: integer('started_at').notNull(),
+    endedAt: integer('ended_at').notNull(),
+    verticalM: real('vertical_m').notNull(),
+    distanceM: real('distance_m').notNull(),
+    turnCount: integer('turn_count'),
+    isDescent: integer('is_descent', { mode: 'boolean' }).notNull(),
+    lift: text('lift', { mode: 'json' }).$type<Segment['lift']>(),
+    outline: text('outline', { mode: 'json' }).$type<OutlinePoint[]>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.startedAt] }),
+    index('segments_by_day').on(table.dayKey, table.kind),
+  ],
+);
+
 export const runs = sqliteTable(
   'runs',
   {
@@ -58,6 +126,19 @@ export const runs = sqliteTable(
     turnCount: integer('turn_count').notNull(),
     gRank: real('g_rank'),
     bestWindowStartTurn: integer('best_window_start_turn'),
+    source: text('source').$type<RideSource>().notNull().default('recorded'),
+    standing: text('standing').$type<RunStanding>().notNull().default('found'),
+    /** The ends that the rider gave the run. With `standing`, this is all of the rider's corrections, so they sync with it. */
+    trim: text('trim', { mode: 'json' }).$type<TimeSpan>(),
+    equipment: text('equipment').$type<Equipment>(),
+    stance: text('stance').$type<Stance>(),
+    utcOffsetMin: integer('utc_offset_min'),
+    /** Null until a map has been matched. Each phone works them out for itself. */
+    pistes: text('pistes', { mode: 'json' }).$type<RunPiste[]>(),
+    /** Raised by every change that other phones should see. The higher revision wins. */
+    revision: integer('revision').notNull().default(0),
+    /** The revision that the server is known to have. */
+    syncedRevision: integer('synced_revision').notNull().default(0),
     /** The account that the run belongs to. Null until one adopts it. */
     accountId: text('account_id'),
     syncState: text('sync_state', { enum: ['local', 'queued', 'synced', 'rejected'] })
@@ -136,4 +217,5 @@ export const purgedRuns = sqliteTable(
 
 export type StoredAccount = typeof accounts.$inferSelect;
 export type Session = typeof sessions.$inferSelect;
+export type StoredSegment = typeof segments.$inferSelect;
 export type Run = typeof runs.$inferSelect;

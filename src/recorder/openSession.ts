@@ -19,6 +19,12 @@ export function newSession(id: string, profileId: string, now: number): Session 
   return {
     id,
     profileId,
+    accountId: null,
+    source: 'recorded',
+    equipment: null,
+    stance: null,
+    utcOffsetMin: null,
+    derivedVersion: 0,
     startedAt: now,
     endedAt: null,
     state: 'paused',

@@ -1,19 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ProfileFields } from '@ski/contract';
+import type { Gear, ProfileFields } from '@ski/contract';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Equipment = 'ski' | 'snowboard';
-export type Stance = 'regular' | 'goofy';
-
 /** `displayName` is empty until the rider sets one. */
-export interface Settings extends ProfileFields {
+export interface Settings extends ProfileFields, Gear {
   profileId: string;
   createdAt: number;
-  equipment: Equipment;
-  stance: Stance;
   appearance: 'system' | 'light' | 'dark';
   isOnboarded: boolean;
 }

@@ -1,6 +1,7 @@
 export * from './analysis';
 export * from './analyzeRide';
 export * from './durationText';
+export * from './map/mountain';
 export * from './results';
 export * from './rideEngine';
 export { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MPS } from './runs/runRules';
@@ -8,6 +9,7 @@ export * from './samples';
 export * from './sampleSlices';
 export * from './score';
 export { thinMotion } from './thinMotion';
+export * from './timeline';
 export { haversineM } from './track/geo';
 export { insertByTime } from './track/timeOrder';
 export { rankFixes, usableFix } from './track/usableFix';

@@ -17,6 +17,21 @@ export interface TrackPoint {
 /** Left is anticlockwise seen from above. */
 export type TurnSide = 'left' | 'right';
 
+/** What a pocket can measure of a turn besides its peak. A measure that could not be taken is null. */
+export interface TurnShape {
+  radiusM: number | null;
+  angleDeg: number | null;
+  speedMps: number | null;
+  /** Where the middle of the load lies, from 0 at the turn's start to 1 at its end. */
+  loadCentre: number;
+  /** From the turn's start to half of its peak load. */
+  buildMs: number;
+  /** The mean load over the peak, from 0 to 1: high when the load is held. */
+  hold: number;
+  /** Unloaded time before the next turn. Null for the last turn, and before a stop. */
+  deadMs: number | null;
+}
+
 export interface Turn {
   index: number;
   startT: number;
@@ -27,6 +42,8 @@ export interface Turn {
   /** How far the direction of travel changed. Null where it could not be measured. */
   angleDeg: number | null;
   score: number;
+  /** Absent from the turns of algorithm version 1. */
+  shape?: TurnShape;
 }
 
 /** Signed lateral acceleration at even steps. Left is positive. */
@@ -53,6 +70,8 @@ export interface MotionQuality {
   /** Time within the run that has no motion samples. */
   motionGapMs: number;
   skippedTurns: SkippedTurns;
+  /** Time within the run in which the phone was moved by hand. Absent from algorithm version 1. */
+  handledMs?: number;
   /** Set exactly when the run has no G-Rank. */
   noGRankReason: NoGRankReason | null;
 }
