@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { runUploadSchema } from '@ski/contract';
-import { analyzeRide } from '@ski/engine';
+import { deriveDay } from '@ski/engine';
 import { readRideFile } from '@ski/ride-files';
 import { fromCallersFolder } from '../src/paths';
 import { newUpload } from '../src/services/newUpload';
@@ -17,7 +17,7 @@ const files: string[] = process.argv
 let runCount = 0;
 let rejectedCount = 0;
 for (const file of files) {
-  const { runs } = analyzeRide(readRideFile(readFileSync(file, 'utf8')));
+  const { runs } = deriveDay(readRideFile(readFileSync(file, 'utf8')));
   for (const [i, run] of runs.entries()) {
     const asReceived = runUploadSchema.parse(JSON.parse(JSON.stringify(newUpload(run))));
     const overlaps = i > 0 && run.startedAt < runs[i - 1].endedAt;

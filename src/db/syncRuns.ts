@@ -110,7 +110,7 @@ async function applyServerRun(db: Db, accountId: string, run: RunUpload, resort:
   const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
   if (!stored) {
     const { polyline, ...restored } = run;
-    await insertRun(db, { ...restored, ...fields });
+    await insertRun(db, { ...restored, ...fields, pistes: null });
   } else if ((stored.accountId ?? accountId) === accountId) {
     const name = stored.renamePending ? stored.name : run.name;
     await db

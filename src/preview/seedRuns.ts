@@ -1,5 +1,5 @@
 import { dayKeyAt } from '@ski/contract';
-import { analyzeRide, sliceSamples } from '@ski/engine';
+import { deriveDay, sliceSamples } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
@@ -30,7 +30,7 @@ async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]>
   const latestT = Math.min(Date.now(), dayKey ? endOfDay(parseISO(dayKey)).getTime() : Infinity);
   const startT = await appDatabase.read((db) => findFreeStart(db, lengthMs(ride), latestT));
   const samples = movedTo(ride, startT);
-  const { runs } = analyzeRide(samples);
+  const { runs } = deriveDay(samples);
   const sessionId = randomUUID();
 
   return appDatabase.write(async (db) => {

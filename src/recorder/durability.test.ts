@@ -51,7 +51,7 @@ describe('when the process is killed', () => {
   });
 
   test('and the lost seconds come again, the journal rebuilds the same runs', async () => {
-    const expected = engine.analyzeRide(ride.samples).runs;
+    const expected = engine.deriveDay(ride.samples).runs;
     const runs = await recordedWithKills(ride, 40, true);
     expect(runs).toHaveLength(3);
     runs.forEach((run, i) => {
@@ -164,7 +164,7 @@ describe('when the disk is full', () => {
     await phone.deliver(deliveriesOf(ride.samples, phone.now));
     expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([[], []]);
     await phone.recorder.stop();
-    expect((await phone.runs()).map(figuresOf)).toEqual(engine.analyzeRide(ride.samples).runs.map(figuresOf));
+    expect((await phone.runs()).map(figuresOf)).toEqual(engine.deriveDay(ride.samples).runs.map(figuresOf));
   });
 
   test("by SQLite's own limit, Stop keeps the unsaved runs until a later Stop can save them", async () => {

@@ -100,7 +100,7 @@ export class Stretch {
     } catch (error) {
       this.reportError(error);
       this.engine = createRideEngine();
-      return { runs: [], missedDescents: [] };
+      return { segments: [], runs: [], missedDescents: [] };
     }
   }
 }

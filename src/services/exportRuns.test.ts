@@ -1,4 +1,4 @@
-import { analyzeRide, measureTrack } from '@ski/engine';
+import { deriveDay, measureTrack } from '@ski/engine';
 import { readRideFile } from '@ski/ride-files';
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, type FakePhone } from '../../tests/support/fakePhone';
@@ -9,7 +9,7 @@ import { exportGpx, exportRideLog } from './exportRuns';
 const idsOf = (runs: RunWithDetail[]) => runs.map((run) => run.id);
 
 async function expectSameRunsFromRideLog(phone: FakePhone, runs: RunWithDetail[]) {
-  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, idsOf(runs).reverse()))).runs;
+  const again = deriveDay(readRideFile(await exportRideLog(phone.database, idsOf(runs).reverse()))).runs;
   expect(again).toHaveLength(runs.length);
   again.forEach((run, i) => {
     expect(runs[i].gRank).not.toBeNull();
@@ -50,7 +50,7 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
 
     phone.sqlite.exec('delete from run_samples');
     const tracks = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
-    expect(analyzeRide(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
+    expect(deriveDay(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
   });
 });
 
@@ -58,7 +58,7 @@ test('a straight, steady descent, known from a gondola only by its shaking, is s
   const straight = { kind: 'descent', turns: 0, durationS: 100, speedMs: 8, grade: 0.15 } as const;
   const phone = await recorded(laps(1, { segments: [straight] }));
   const runs = await phone.runs();
-  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, idsOf(runs)))).runs;
+  const again = deriveDay(readRideFile(await exportRideLog(phone.database, idsOf(runs)))).runs;
   expect([runs.length, again.length]).toEqual([1, 1]);
 });
 

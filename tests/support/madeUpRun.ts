@@ -47,6 +47,7 @@ export function madeUpRun(startedAt: number, overrides: Partial<NewRun> = {}, ty
     id: randomUUID(),
     sessionId: 'session',
     algorithmVersion: ALGORITHM_VERSION,
+    pistes: null,
     startedAt,
     endedAt: startedAt + DURATION_S * 1000,
     ...measureTrack(points),

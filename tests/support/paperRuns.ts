@@ -46,6 +46,7 @@ export function paperRun(turns: Turn[], startedAt = turns[0]?.startT ?? 0): Scor
   );
   return {
     algorithmVersion: 1,
+    pistes: null,
     startedAt,
     endedAt: startedAt + seconds * 1000,
     distanceM: seconds * 10,

@@ -18,10 +18,11 @@ function lastMotionT({ motion }: RideSamples): number {
 /** Feeds the engine as a phone does, so that memory does not grow with the samples. */
 export async function analyzeAsDay(pieces: AsyncIterable<RideSamples>, onRun?: RunListener): Promise<EngineOutput> {
   const engine = createRideEngine();
-  const found: EngineOutput = { runs: [], missedDescents: [] };
+  const found: EngineOutput = { segments: [], runs: [], missedDescents: [] };
   let recent: RideSamples[] = [];
 
-  function collect({ runs, missedDescents }: EngineOutput): void {
+  function collect({ segments, runs, missedDescents }: EngineOutput): void {
+    found.segments.push(...segments);
     found.runs.push(...runs);
     found.missedDescents.push(...missedDescents);
     for (const run of runs) onRun?.(run, joinSamples(recent));
@@ -42,5 +43,5 @@ export async function analyzeAsOneRun(pieces: AsyncIterable<RideSamples>, onRun?
   const samples = joinSamples(parts);
   const run = analyzeSingleRun(samples);
   if (run) onRun?.(run, samples);
-  return { runs: run ? [run] : [], missedDescents: [] };
+  return { segments: [], runs: run ? [run] : [], missedDescents: [] };
 }

@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 import { FRAME_MS } from './motion/frames';
 import { createMotionBuffer, type MotionBuffer } from './motion/motionBuffer';
 import type { LateralTrace, ScoredRun } from './results';
-import { createRideEngine, type EngineOutput } from './rideEngine';
+import { createRideEngine, type DeriveOptions, type EngineOutput } from './rideEngine';
 import { runMotion, scoreRun } from './runs/scoreRun';
 import { MOTION_STRIDE, type RideSamples } from './samples';
 import { withoutDisplaced } from './track/jumps';
@@ -10,7 +10,7 @@ import { toRunTrack } from './track/runTrack';
 import { isTime } from './track/timeOrder';
 import type { TrackSample } from './track/trackSample';
 import { createTrackStream } from './track/trackStream';
-import { DEFAULT_TUNING, type Tuning } from './track/tuning';
+import { DEFAULT_TUNING } from './track/tuning';
 import { findRunTurns } from './turns/runTurns';
 
 /** One unbroken stretch of a run's filtered signals. Left is positive. */
@@ -24,11 +24,15 @@ function bufferOf({ motion }: RideSamples): MotionBuffer {
   return buffer;
 }
 
-/** The runs of a whole recording, found by the engine that the phone runs. */
-export function analyzeRide(samples: RideSamples, tuning?: Tuning): EngineOutput {
-  const engine = createRideEngine(tuning);
+/** The segments and runs of a whole recording, found by the engine that the phone runs. */
+export function deriveDay(samples: RideSamples, options?: DeriveOptions): EngineOutput {
+  const engine = createRideEngine(options);
   const [early, last] = [engine.add(samples), engine.finish()];
-  return { runs: [...early.runs, ...last.runs], missedDescents: [...early.missedDescents, ...last.missedDescents] };
+  return {
+    segments: [...early.segments, ...last.segments],
+    runs: [...early.runs, ...last.runs],
+    missedDescents: [...early.missedDescents, ...last.missedDescents],
+  };
 }
 
 /** Takes the whole recording as one run, with or without fixes. Null when it has neither fixes nor motion. */

@@ -1,7 +1,9 @@
 // What the engine reports. Times are Unix milliseconds.
+import type { RunPiste } from './map/mountain';
+import type { SegmentKind } from './timeline';
 
 /** Raised whenever the same samples would give other figures. Stored with each run. */
-export const ALGORITHM_VERSION = 1;
+export const ALGORITHM_VERSION = 2;
 
 export interface TrackPoint {
   t: number;
@@ -104,7 +106,10 @@ export interface RunDetail {
   quality: RunQuality;
 }
 
-export type ScoredRun = RunFigures & RunDetail;
+export interface ScoredRun extends RunFigures, RunDetail {
+  /** In riding order. Null with no map. */
+  pistes: RunPiste[] | null;
+}
 
 /** A descent that did not become a run, and the rule that it missed. */
 export interface MissedDescent {
@@ -115,6 +120,8 @@ export interface MissedDescent {
 
 /** The state at the newest fix. The totals are those of the open run alone, and 0 between runs. */
 export interface LiveReading {
+  /** What the rider is doing, as far as can be told yet. Null before the first fixes. */
+  kind: SegmentKind | null;
   isInRun: boolean;
   distanceM: number;
   verticalM: number;

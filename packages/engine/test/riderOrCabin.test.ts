@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeRide, MOTION_ACC, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
+import { deriveDay, MOTION_ACC, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
 import type { Descent, Segment } from '../src/simulator';
 import { changeFixes, expectWithin, rest, ride } from './rides';
 
@@ -14,7 +14,7 @@ function expectOneWholeRun({ runs, missedDescents, truth }: ReturnType<typeof ri
 }
 
 function expectOnlyRides(samples: RideSamples) {
-  const { runs, missedDescents } = analyzeRide(samples);
+  const { runs, missedDescents } = deriveDay(samples);
   expect(runs).toEqual([]);
   expect(new Set(missedDescents.map(({ reason }) => reason))).toEqual(new Set(['ride']));
 }
@@ -46,7 +46,7 @@ describe('with no motion, a dead straight and steady descent is a run', () => {
 
   it('when the air alone could hold the rider at that speed', () => {
     const { samples, truth } = ride([straight({ speedMs: 12, grade: 0.17, durationS: 120 })], noMotion);
-    expect(analyzeRide(sliceSamples(samples, truth.startT + 20_000, truth.endT - 20_000)).runs).toHaveLength(1);
+    expect(deriveDay(sliceSamples(samples, truth.startT + 20_000, truth.endT - 20_000)).runs).toHaveLength(1);
   });
 });
 

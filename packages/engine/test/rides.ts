@@ -1,7 +1,7 @@
 // Shared by the tests of run detection.
 import { expect } from 'vitest';
 import {
-  analyzeRide,
+  deriveDay,
   createRideEngine,
   sliceSamples,
   type EngineOutput,
@@ -15,7 +15,7 @@ export const rest = (durationS: number): Segment => ({ kind: 'rest', durationS }
 
 export function ride(segments: Segment[], options: Omit<RideOptions, 'segments'> = {}): SimulatedRide & EngineOutput {
   const simulated = simulateRide({ segments, ...options });
-  return { ...simulated, ...analyzeRide(simulated.samples) };
+  return { ...simulated, ...deriveDay(simulated.samples) };
 }
 
 export function expectWithin(actual: number, expected: number, share: number) {
@@ -45,5 +45,9 @@ export function feed(
     return output;
   });
   outputs.push(engine.finish());
-  return { runs: outputs.flatMap((o) => o.runs), missedDescents: outputs.flatMap((o) => o.missedDescents) };
+  return {
+    segments: outputs.flatMap((o) => o.segments),
+    runs: outputs.flatMap((o) => o.runs),
+    missedDescents: outputs.flatMap((o) => o.missedDescents),
+  };
 }

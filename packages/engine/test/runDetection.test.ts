@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeRide, analyzeSingleRun, sliceSamples } from '../src';
+import { deriveDay, analyzeSingleRun, sliceSamples } from '../src';
 import { simulateDay, type Segment } from '../src/simulator';
 import { changeFixes, expectWithin, rest, ride } from './rides';
 
@@ -15,7 +15,7 @@ describe.each([
 
   it('dates each run of a day from pushing off to stopping', () => {
     const { samples, truth } = simulateDay({ runs: 4, ...noMotion });
-    const { runs, missedDescents } = analyzeRide(samples);
+    const { runs, missedDescents } = deriveDay(samples);
     expect(runs).toHaveLength(4);
     expect(missedDescents).toEqual([]);
     truth.descents.forEach((real, i) => {
@@ -96,14 +96,14 @@ describe.each([
     [71, 0.755],
     [89, 0.895],
   ])('cuts no ride out of gentle turns (seed %i)', (seed, form) => {
-    const found = analyzeRide(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
+    const found = deriveDay(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
     expect([found.runs.length, found.missedDescents]).toEqual([4, []]);
   });
 
   it('tells linked turns down the fall line from a gondola by positions alone', () => {
     const { samples } = ride([descent(120)], noMotion);
     const fixes = samples.fixes.map((fix) => ({ ...fix, speedMs: null, courseDeg: null }));
-    expect(analyzeRide({ ...samples, fixes }).runs).toHaveLength(1);
+    expect(deriveDay({ ...samples, fixes }).runs).toHaveLength(1);
   });
 
   it.each<[string, Segment]>([
@@ -155,7 +155,7 @@ describe.each([
 
 it('ends a run at a marked break in the recording, though the fix after it is unusable', () => {
   const { samples, truth } = ride([descent(120)], { sensors: { hasMotion: false } });
-  const { runs } = analyzeRide(changeFixes(samples, 60, 1, () => ({ resumed: true, hAccM: 80 })));
+  const { runs } = deriveDay(changeFixes(samples, 60, 1, () => ({ resumed: true, hAccM: 80 })));
   expect(runs).toMatchObject([{ endedAt: truth.startT + 59_000 }, { startedAt: truth.startT + 61_000 }]);
 });
 
@@ -165,7 +165,7 @@ describe('a clip from the middle of a descent', () => {
   const clip = sliceSamples(samples, fromT, toT + 1);
 
   it('is one run from end to end', () => {
-    expect(analyzeRide(clip).runs).toMatchObject([{ startedAt: fromT, endedAt: toT }]);
+    expect(deriveDay(clip).runs).toMatchObject([{ startedAt: fromT, endedAt: toT }]);
   });
 
   it('is taken whole as a single run, also without fixes', () => {

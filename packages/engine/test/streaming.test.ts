@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { analyzeRide, createRideEngine, joinSamples, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
+import { deriveDay, createRideEngine, joinSamples, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
 import { changeFixes, expectWithin, feed, inBatches, rest, ride } from './rides';
 
 const laps = ride(
@@ -16,7 +16,7 @@ const laps = ride(
   { sensors: { rateHz: 10 } },
 );
 const { samples, truth } = laps;
-const inOrder = { runs: laps.runs, missedDescents: laps.missedDescents };
+const inOrder = { segments: laps.segments, runs: laps.runs, missedDescents: laps.missedDescents };
 const seconds = inBatches(laps, 1000);
 const tens = inBatches(laps, 10_000);
 
@@ -61,7 +61,7 @@ describe('the same runs come out', () => {
 });
 
 it('20 s without fixes leave the turns and the G-Rank as they were', () => {
-  const [run] = analyzeRide({ ...samples, fixes: samples.fixes.filter((_, i) => i < 40 || i >= 60) }).runs;
+  const [run] = deriveDay({ ...samples, fixes: samples.fixes.filter((_, i) => i < 40 || i >= 60) }).runs;
   expect(run.turns.map(({ startT }) => startT)).toEqual(inOrder.runs[0].turns.map(({ startT }) => startT));
   expect(Math.abs(run.gRank! - inOrder.runs[0].gRank!)).toBeLessThanOrEqual(1);
 });
@@ -103,7 +103,7 @@ describe('as time passes', () => {
     let returned = 0;
     feed(tens, (engine, { runs }) => {
       returned += runs.length;
-      const replayed = analyzeRide({
+      const replayed = deriveDay({
         ...sliceSamples(samples, engine.replayFromT(), Infinity),
         motion: new Float64Array(),
       });

@@ -39,6 +39,7 @@ export class LiveMeter {
   read(newest: Fix | null): LiveReading {
     const { open, last } = this;
     return {
+      kind: open ? 'run' : last && 'rest',
       isInRun: open !== null,
       distanceM: open?.distanceM ?? 0,
       verticalM: open ? open.topM - open.lowestM : 0,

@@ -26,6 +26,7 @@ export function scoreRun(startedAt: number, endedAt: number, track: RunTrack, mo
     gRank,
     bestWindowStartTurn,
     points,
+    pistes: null,
     turns,
     bestWindowTrace,
     quality: { ...quality, ...track.quality },
