@@ -1,6 +1,7 @@
 import { getBatteryLevelAsync } from 'expo-battery';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { requireRideMotion } from '../../modules/ride-motion';
 import { reportError } from '../services/crashReports';
 import { defineLocationTask, startLocation, stopLocation, watchPosition } from './location';
 import { createAndroidMotion } from './motion/androidMotion';
@@ -57,6 +58,8 @@ export const device: Device = {
     // Unknown is -1, which would pass for nearly empty.
     return level < 0 ? null : level;
   },
+
+  isGpsOffWhenLocked: async () => Platform.OS === 'android' && requireRideMotion().isGpsOffWhenLocked(),
 
   notify,
   cancelNotification,

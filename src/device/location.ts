@@ -23,7 +23,7 @@ const fixClock = createFixClock();
 const runtimeHold = createRuntimeHold();
 
 /** Call as the bundle loads: the system may start the app with no screen, and drops a task that is not defined. */
-export function defineLocationTask(listener: SampleListener, now: () => number): void {
+export function defineLocationTask(listener: Omit<SampleListener, 'onClockWrong'>, now: () => number): void {
   defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
     if (error) return error.code === IOS_DENIED ? listener.onLocationDenied() : undefined;
     const fixes = data.locations.flatMap((location) => toFix(location) ?? []);

@@ -16,6 +16,8 @@ export interface SampleListener {
   onSamples(samples: Partial<RideSamples>): Promise<void>;
   /** The system reported that it will not deliver locations. */
   onLocationDenied(): Promise<void>;
+  /** The satellites show that `now()` is far out. It jumps to their time when `takeTrueTime` is called. */
+  onClockWrong(takeTrueTime: () => void): Promise<void>;
 }
 
 export interface Notice {
@@ -51,6 +53,8 @@ export interface Device {
 
   /** From 0 to 1, or null when unknown. */
   getBatteryLevel(): Promise<number | null>;
+  /** Whether Android's Battery Saver is on, and set to cut GPS while the screen is off. */
+  isGpsOffWhenLocked(): Promise<boolean>;
 
   /** Shows a notification now, or after `delayMs`. It replaces any other with the same `id`. */
   notify(id: string, notice: Notice, delayMs?: number): Promise<void>;

@@ -54,6 +54,7 @@ export const previewDevice: Device = {
   },
 
   getBatteryLevel: async () => BATTERY_LEVELS[usePreview.getState().battery],
+  isGpsOffWhenLocked: async () => usePreview.getState().battery === 'saver',
 
   async notify(id, notice, delayMs) {
     if (currentPermissions().notifications === 'granted') postNotification(id, notice, delayMs);

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import type { Notice, Permissions } from '../device/types';
 
 export const SPEEDS = ['1', '10', '60', 'max'] as const;
-export const BATTERY_LEVELS = { charged: 0.8, low: 0.05, unknown: null } as const;
+export const BATTERY_LEVELS = { charged: 0.8, saver: 0.3, low: 0.05, unknown: null } as const;
 
 export type Script = RideOptions | DayOptions;
 

@@ -84,6 +84,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
   device.setSampleListener({
     onSamples: (delivery) => onSamples(delivery).catch(reportError),
     onLocationDenied: () => command(() => control.pause('permission'), undefined),
+    onClockWrong: (takeTrueTime) => command(() => control.correctClock(takeTrueTime), undefined),
   });
   database.onChange(() => void control.session?.rereadRuns().then(announce, reportError));
   void command(load, undefined);

@@ -2,6 +2,9 @@ import { LocationOffError, type MotionRateHz } from '../device/types';
 import { Signals } from './signals';
 import type { RecorderParts, Refusal } from './types';
 
+export const TROUBLES = ['batterySaver', 'noFix', 'motionPermission', 'noMotion', 'lowBattery'] as const;
+export type Trouble = (typeof TROUBLES)[number];
+
 const LOW_BATTERY = 0.1;
 /** Higher than the low mark, since a cold battery's level wavers. */
 const RECHARGED = 0.2;
@@ -10,6 +13,10 @@ const RECHARGED = 0.2;
 export class Sampling {
   signals: Signals;
   isBatteryLow: boolean = false;
+  /** As of the last call of `isAllowed`. */
+  hasLocationAccess: boolean = true;
+  private hasMotionAccess: boolean = true;
+  private isGpsOffWhenLocked: boolean = false;
 
   constructor(private readonly parts: RecorderParts) {
     this.signals = new Signals(parts.device.now());
@@ -18,7 +25,20 @@ export class Sampling {
   /** A check that fails is no reason to stop a recording. */
   async isAllowed(): Promise<boolean> {
     const permissions = await this.parts.device.getPermissions().catch(this.parts.reportError);
-    return !permissions || permissions.location === 'granted';
+    this.hasLocationAccess = !permissions || permissions.location === 'granted';
+    this.hasMotionAccess = !permissions || permissions.motion === 'granted';
+    return this.hasLocationAccess;
+  }
+
+  /** What is wrong while sampling. A silent sensor is reported by its cause, where that is known. */
+  troubles(now: number): Record<Trouble, boolean> {
+    return {
+      batterySaver: this.isGpsOffWhenLocked,
+      noFix: !this.isGpsOffWhenLocked && this.signals.hasNoFix(now),
+      motionPermission: !this.hasMotionAccess,
+      noMotion: this.hasMotionAccess && this.signals.motionRateHz(now) === 0,
+      lowBattery: this.isBatteryLow,
+    };
   }
 
   start(): Promise<Refusal | null> {
@@ -56,5 +76,6 @@ export class Sampling {
   private async readBattery(): Promise<void> {
     const level = await this.parts.device.getBatteryLevel().catch(this.parts.reportError);
     if (typeof level === 'number') this.isBatteryLow = level < (this.isBatteryLow ? RECHARGED : LOW_BATTERY);
+    this.isGpsOffWhenLocked = (await this.parts.device.isGpsOffWhenLocked().catch(this.parts.reportError)) === true;
   }
 }

@@ -55,7 +55,9 @@ export class SessionControl {
     else await this.silence();
     await this.saveIfDue(Infinity);
     const row = this.session?.row;
-    if (row?.pauseReason === 'rider') await this.alerts.remindOfPause(this.now() - row.activeAt);
+    const canResume = row?.state === 'paused' && (await this.sampling.isAllowed());
+    if (canResume) await this.alerts.cancel('permission');
+    if (row && (canResume || row.pauseReason === 'rider')) await this.alerts.remindOfPause(this.now() - row.activeAt);
     else await this.alerts.cancel('stillPaused');
   }
 
@@ -101,6 +103,17 @@ export class SessionControl {
     return session.savedRuns[0]?.dayKey ?? session.row.dayKey;
   }
 
+  /** What was recorded on a wrong clock ends there, and a new session goes on at the true time. The sensors run on. */
+  async correctClock(takeTrueTime: () => void): Promise<void> {
+    const misdated = this.isRecording() ? this.session : null;
+    if (!misdated) return takeTrueTime();
+    misdated.pause(this.now(), 'rider');
+    if (!(await misdated.finish(this.now()))) return misdated.resume(this.now());
+    takeTrueTime();
+    this.session = null;
+    await this.start();
+  }
+
   /** The checks that samples drive, since timers do not run in a pocket. */
   async check(): Promise<void> {
     const { session, sampling, alerts } = this;
@@ -112,10 +125,8 @@ export class SessionControl {
     }
     if (!this.isRecording()) return;
     if (!(await sampling.isAllowed())) return this.pause('permission');
-    await alerts.postponeStopped(this.now());
-    await alerts.track('noFix', sampling.signals.hasNoFix(this.now()));
-    await alerts.track('noMotion', sampling.signals.hasNoMotion(this.now()));
     await sampling.followBattery();
+    await alerts.followSampling(sampling, this.now());
     if (sampling.isBatteryLow && !session.row.hasWarnedOfBattery) {
       session.note({ hasWarnedOfBattery: true });
       await alerts.show('lowBattery');
@@ -165,8 +176,6 @@ export class SessionControl {
   /** Stopping delivers what is still buffered, so the stretch is closed only afterwards. */
   private async silence(): Promise<void> {
     await this.sampling.stop();
-    await this.alerts.cancelStopped();
-    await this.alerts.track('noFix', false);
-    await this.alerts.track('noMotion', false);
+    await this.alerts.cancelSamplingNotices();
   }
 }

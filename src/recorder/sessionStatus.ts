@@ -3,17 +3,16 @@ import type { OpenSession } from './openSession';
 import type { Sampling } from './sampling';
 import { WARNINGS, type SessionStatus, type Warning } from './types';
 
-export function sessionStatus(session: OpenSession, { signals, isBatteryLow }: Sampling, now: number): SessionStatus {
+export function sessionStatus(session: OpenSession, sampling: Sampling, now: number): SessionStatus {
+  const { signals } = sampling;
   const live = session.live();
   const runs = [...session.savedRuns, ...session.unsavedRuns.map(({ run }) => run)];
   const fix = live && signals.fix(now);
   const motionRateHz = live && signals.motionRateHz(now);
-  const holds: Record<Warning, boolean> = {
+  const holds: Partial<Record<Warning, boolean>> = {
+    ...(live && sampling.troubles(now)),
     saveFailed: session.hasSaveFailed,
-    permission: session.row.pauseReason === 'permission',
-    noFix: live !== null && signals.hasNoFix(now),
-    noMotion: motionRateHz === 0,
-    lowBattery: live !== null && isBatteryLow,
+    permission: session.row.pauseReason === 'permission' && !sampling.hasLocationAccess,
   };
   return {
     state: session.row.state,

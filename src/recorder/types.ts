@@ -5,7 +5,15 @@ import type { SessionRun } from '../db/sessions';
 import type { Device, Notice } from '../device/types';
 
 /** What is wrong with a recording, worst first. */
-export const WARNINGS = ['saveFailed', 'permission', 'noFix', 'noMotion', 'lowBattery'] as const;
+export const WARNINGS = [
+  'saveFailed',
+  'permission',
+  'batterySaver',
+  'noFix',
+  'motionPermission',
+  'noMotion',
+  'lowBattery',
+] as const;
 export type Warning = (typeof WARNINGS)[number];
 
 /** Also the notification's id. */

@@ -21,6 +21,7 @@ function systemState(system: System) {
     notifications: answer('granted'),
     isLocationOn: true,
     batteryLevel: 0.8,
+    isGpsOffWhenLocked: false,
     /** The registered location task. */
     task: null as { name: string; options: Record<string, unknown> } | null,
   };
@@ -65,7 +66,11 @@ function nativeModules(system: System, state: SystemState, appState: { currentSt
       requestPermissionsAsync: call(() => state.motion),
     }),
     ExpoBarometer: module({}),
-    RideMotion: module({ start: call(), stop: call(() => NO_READINGS) }),
+    RideMotion: module({
+      start: call(),
+      stop: call(() => NO_READINGS),
+      isGpsOffWhenLocked: call(() => state.isGpsOffWhenLocked),
+    }),
     ExpoBattery: module({ getBatteryLevelAsync: call(() => state.batteryLevel) }),
     ExpoNotificationPermissionsModule: module({
       getPermissionsAsync: call(() => state.notifications),

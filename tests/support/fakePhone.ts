@@ -55,6 +55,8 @@ export function readRuns(database: Database): Promise<RunWithDetail[]> {
 /** What outlives the app's process: the clock, the disk, the system's settings and its notifications. */
 export class FakePhone {
   permission: Permissions['location'] = 'granted';
+  motionPermission: Permissions['motion'] = 'granted';
+  isGpsOffWhenLocked = false;
   /** Called as the sensors start. Throw to refuse. */
   onStartSampling: () => Promise<void> | void = () => undefined;
   batteryLevel: number | null = 0.8;
@@ -153,7 +155,11 @@ export class FakePhone {
     const nothing = async (): Promise<void> => undefined;
     return {
       now: () => this.now,
-      getPermissions: async () => ({ location: this.permission, motion: 'granted', notifications: 'granted' }),
+      getPermissions: async () => ({
+        location: this.permission,
+        motion: this.motionPermission,
+        notifications: 'granted',
+      }),
       requestPermission: nothing,
       openSettings: nothing,
       prepareSession: nothing,
@@ -172,6 +178,7 @@ export class FakePhone {
       },
       watchPosition: () => () => undefined,
       getBatteryLevel: async () => this.batteryLevel,
+      isGpsOffWhenLocked: async () => this.isGpsOffWhenLocked,
       notify: async (id, _notice, delayMs = 0) => {
         this.dueAt.set(id, this.now + delayMs);
         if (delayMs === 0) this.notified.push(id);

@@ -8,6 +8,8 @@ import { Card, Icon, Text, type IconName } from '../common';
 const ICONS: Record<Warning, IconName> = {
   saveFailed: 'alert-circle',
   permission: 'location',
+  batterySaver: 'battery-half',
+  motionPermission: 'pulse',
   noFix: 'navigate-outline',
   noMotion: 'pulse',
   lowBattery: 'battery-dead',
