@@ -3,7 +3,7 @@ import { and, between, count, lt, max } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import { ACHIEVEMENT_CODES, seasonEarnings, type AchievementCode } from './achievementRules';
 import type { Db } from './database';
-import { isKept } from './runs';
+import { isKept } from './riderScope';
 import { runs } from './schema';
 
 const ID_NAMESPACE = '6f1d0c52-8b7e-4a39-9c64-2e5a7d3b91f8';

@@ -3,7 +3,8 @@ import { unbrokenParts, type MissedDescent, type TrackPoint } from '@ski/engine'
 import { greatest } from 'd3-array';
 import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { isKept, numberInDay } from './runs';
+import { isKept, isRidersSession } from './riderScope';
+import { numberInDay } from './runs';
 import { resorts, runDetails, runs, sessions, type Run } from './schema';
 import { totalsColumns, type Totals } from './totals';
 
@@ -70,7 +71,7 @@ export async function getDay(db: Db, dayKey: string): Promise<Day> {
   const daySessions = await db
     .select({ missedDescents: sessions.missedDescents })
     .from(sessions)
-    .where(eq(sessions.dayKey, dayKey));
+    .where(and(isRidersSession, eq(sessions.dayKey, dayKey)));
   return {
     totals,
     runs: dayRuns,

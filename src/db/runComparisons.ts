@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
-import { getRunWithDetail, isKept, numberInDay, type RunWithDetail } from './runs';
+import { isKept } from './riderScope';
+import { getRunWithDetail, numberInDay, type RunWithDetail } from './runs';
 import { resorts, runs, type Run } from './schema';
 
 /** The run that another is held against by default: the personal best or, for the personal best, the next best. */

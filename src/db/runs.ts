@@ -2,16 +2,14 @@ import { dayKeyAt, encodePolyline } from '@ski/contract';
 import type { RunDetail, ScoredRun } from '@ski/engine';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
+import { isKept, isKeptAs, isRidersRun } from './riderScope';
 import { resorts, runDetails, runs, type Run } from './schema';
 import { getCurrentAccount } from './syncAccounts';
-
-/** Every query for a screen has this condition: a deleted run only waits for the server to hear of it. */
-export const isKept: SQL = eq(runs.deleted, false);
 
 /** Selects a run's place among its day's kept runs, from 1. In raw SQL, since Drizzle drops table names without a join. */
 export const numberInDay: SQL<number> = sql<number>`(
   select count(*) from runs as earlier
-  where earlier.day_key = runs.day_key and earlier.started_at <= runs.started_at and not earlier.deleted
+  where earlier.day_key = runs.day_key and earlier.started_at <= runs.started_at and ${isKeptAs('earlier')}
 )`;
 
 export type NewRun = ScoredRun &
@@ -46,11 +44,12 @@ export async function renameRun(db: Db, runId: string, name: string): Promise<vo
   await db
     .update(runs)
     .set({ name: name || null, renamePending: true, updatedAt: Date.now() })
-    .where(eq(runs.id, runId));
+    .where(and(eq(runs.id, runId), isRidersRun));
 }
 
 /** Hides a run at once. It is purged now if it was never sent, and otherwise once the server knows. */
 export async function deleteRun(db: Db, runId: string): Promise<void> {
-  await db.delete(runs).where(and(eq(runs.id, runId), eq(runs.syncState, 'local')));
-  await db.update(runs).set({ deleted: true, updatedAt: Date.now() }).where(eq(runs.id, runId));
+  const isTheRun = and(eq(runs.id, runId), isRidersRun);
+  await db.delete(runs).where(and(isTheRun, eq(runs.syncState, 'local')));
+  await db.update(runs).set({ deleted: true, updatedAt: Date.now() }).where(isTheRun);
 }

@@ -189,12 +189,15 @@ export const resorts = sqliteTable('resorts', {
   boundary: text('boundary', { mode: 'json' }).$type<Boundary>(),
 });
 
-/** The accounts that have signed in on this phone. All but one, at most, are signed out. */
+/** The accounts that have signed in on this phone. All but one, at most, are `replaced`. */
 export const accounts = sqliteTable('accounts', {
   id: text('id').primaryKey(),
   email: text('email').notNull(),
-  /** `expired`: the server refused the token. New runs still belong to the account. */
-  state: text('state', { enum: ['signedIn', 'expired', 'signedOut'] }).notNull(),
+  /**
+   * `expired`: the server refused the token, and new rides still belong to the account.
+   * `replaced`: another account has signed in since, so its rides are hidden.
+   */
+  state: text('state', { enum: ['signedIn', 'expired', 'signedOut', 'replaced'] }).notNull(),
   /** How far the server's list of changed runs has been applied. */
   runCursor: integer('run_cursor').notNull().default(0),
   /** The account's `timesHidden`, as last heard. */

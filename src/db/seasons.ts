@@ -3,7 +3,8 @@ import { greatest, groups } from 'd3-array';
 import { and, between, desc, isNotNull, lt, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { listDays, type DayTotals } from './days';
-import { isKept, numberInDay } from './runs';
+import { isKept } from './riderScope';
+import { numberInDay } from './runs';
 import { runs, type Run } from './schema';
 import { getTotals, type Totals } from './totals';
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, ne } from 'drizzle-orm';
 import type { Db } from './database';
-import { isKept } from './runs';
+import { isKept } from './riderScope';
 import { runs, sessions, type Run, type Session } from './schema';
 
 export type SessionRun = Pick<Run, 'id' | 'dayKey' | 'distanceM' | 'verticalM' | 'gRank'>;

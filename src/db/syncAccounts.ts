@@ -1,13 +1,15 @@
 import type { Account, ProfileFields } from '@ski/contract';
-import { and, count, eq, isNull, ne, notInArray } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, not, notInArray } from 'drizzle-orm';
 import type { Db } from './database';
 import { accounts, resorts, runs, sessions, type StoredAccount } from './schema';
 
 export type ProfileEdits = Partial<ProfileFields>;
 
+const isCurrent = inArray(accounts.state, ['signedIn', 'expired']);
+
 /** The account that new runs belong to, even while its session has expired. */
 export async function getCurrentAccount(db: Db): Promise<StoredAccount | null> {
-  const [account] = await db.select().from(accounts).where(ne(accounts.state, 'signedOut'));
+  const [account] = await db.select().from(accounts).where(isCurrent);
   return account ?? null;
 }
 
@@ -18,12 +20,12 @@ export async function getSignedInAccount(db: Db, accountId: string): Promise<Sto
 }
 
 export async function markSignedOut(db: Db): Promise<void> {
-  await db.update(accounts).set({ state: 'signedOut' });
+  await db.update(accounts).set({ state: 'signedOut' }).where(isCurrent);
 }
 
 /** Returns the edits that were left unsent when the account was last signed in here. */
 export async function markSignedIn(db: Db, { id, email, timesHidden }: Account): Promise<ProfileEdits> {
-  await markSignedOut(db);
+  await db.update(accounts).set({ state: 'replaced' });
   const fields = { email, state: 'signedIn' } as const;
   await db
     .insert(accounts)
@@ -68,7 +70,7 @@ export async function settleProfileEdits(db: Db, { id, timesHidden }: Account, s
 }
 
 export async function listSignedOutAccountIds(db: Db): Promise<string[]> {
-  return (await db.select().from(accounts).where(eq(accounts.state, 'signedOut'))).map(({ id }) => id);
+  return (await db.select().from(accounts).where(not(isCurrent))).map(({ id }) => id);
 }
 
 /** The runs that were recorded while nobody was signed in, or whose account has been deleted. */
@@ -79,6 +81,7 @@ export async function countUnownedRuns(db: Db): Promise<number> {
 
 export async function adoptUnownedRuns(db: Db, accountId: string): Promise<void> {
   await db.update(runs).set({ accountId }).where(isNull(runs.accountId));
+  await db.update(sessions).set({ accountId }).where(isNull(sessions.accountId));
 }
 
 /** Forgets an account that the server has deleted. Its runs stay, as if they had been recorded signed out. */
@@ -89,6 +92,7 @@ export async function releaseAccount(db: Db, accountId: string): Promise<void> {
     .update(runs)
     .set({ accountId: null, syncState: 'local', rejectionReason: null, renamePending: false })
     .where(isOwned);
+  await db.update(sessions).set({ accountId: null }).where(eq(sessions.accountId, accountId));
   await db.delete(accounts).where(eq(accounts.id, accountId));
 }
 
@@ -96,7 +100,9 @@ export async function releaseAccount(db: Db, accountId: string): Promise<void> {
 export async function clearUnownedRides(db: Db): Promise<void> {
   await db.delete(runs).where(isNull(runs.accountId));
   const sessionsInUse = db.select({ id: runs.sessionId }).from(runs);
-  await db.delete(sessions).where(and(eq(sessions.state, 'finished'), notInArray(sessions.id, sessionsInUse)));
+  await db
+    .delete(sessions)
+    .where(and(isNull(sessions.accountId), eq(sessions.state, 'finished'), notInArray(sessions.id, sessionsInUse)));
   const resortsInUse = db.select({ id: resorts.id }).from(resorts).innerJoin(runs, eq(runs.resortId, resorts.id));
   await db.delete(resorts).where(notInArray(resorts.id, resortsInUse));
 }

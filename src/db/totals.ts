@@ -1,6 +1,6 @@
 import { and, avg, between, count, countDistinct, max, sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { isKept } from './runs';
+import { isKept } from './riderScope';
 import { runs } from './schema';
 
 export interface Totals {
