@@ -2,6 +2,7 @@ import { dayKeyAt, encodePolyline } from '@ski/contract';
 import type { RunDetail, ScoredRun } from '@ski/engine';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
+import { raiseRevision } from './raiseRevision';
 import { isKept, isKeptAs, isRidersRun } from './riderScope';
 import { resorts, runDetails, runs, type Run } from './schema';
 import { getCurrentAccount } from './syncAccounts';
@@ -43,7 +44,7 @@ export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDe
 export async function renameRun(db: Db, runId: string, name: string): Promise<void> {
   await db
     .update(runs)
-    .set({ name: name || null, renamePending: true, updatedAt: Date.now() })
+    .set({ name: name || null, renamePending: true, ...raiseRevision('name') })
     .where(and(eq(runs.id, runId), isRidersRun));
 }
 

@@ -1,6 +1,7 @@
 import type {
   Boundary,
   Equipment,
+  PartRevisions,
   ProfileFields,
   RejectionReason,
   RideSource,
@@ -137,6 +138,10 @@ export const runs = sqliteTable(
     pistes: text('pistes', { mode: 'json' }).$type<RunPiste[]>(),
     /** Raised by every change that other phones should see. The higher revision wins. */
     revision: integer('revision').notNull().default(0),
+    revisedIn: text('revised_in', { mode: 'json' })
+      .$type<PartRevisions>()
+      .notNull()
+      .default({ name: 0, gear: 0, correction: 0, figures: 0 }),
     /** The revision that the server is known to have. */
     syncedRevision: integer('synced_revision').notNull().default(0),
     /** The account that the run belongs to. Null until one adopts it. */

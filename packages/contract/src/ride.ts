@@ -21,3 +21,7 @@ export interface Gear {
   equipment: Equipment;
   stance: Stance;
 }
+
+/** The revision in which each part of a run last changed. A `correction` is the rider's change of `standing` or `trim`. */
+export type PartRevisions = Record<RunPart, number>;
+export type RunPart = 'name' | 'gear' | 'correction' | 'figures';
