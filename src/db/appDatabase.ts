@@ -1,6 +1,7 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
-import type { SqlConnection, SqlValue } from './connection';
+import type { SqlConnection } from './connection';
 import { createDatabase, type Database } from './database';
+import { readRows } from './resultRows';
 
 /** Well above the number of different statements that the app repeats. */
 const MAX_KEPT_STATEMENTS = 200;
@@ -14,8 +15,7 @@ async function connect(): Promise<SqlConnection> {
       const statement = kept.get(sql) ?? (await sqlite.prepareAsync(sql));
       kept.delete(sql);
       try {
-        const result = await statement.executeForRawResultAsync(params);
-        const rows = (await result.getAllAsync()) as SqlValue[][];
+        const rows = await readRows(await statement.executeForRawResultAsync(params));
         if (kept.size < MAX_KEPT_STATEMENTS && !kept.has(sql)) kept.set(sql, statement);
         return rows;
       } finally {

@@ -8,6 +8,8 @@ import type { Commands } from './useCommands';
 
 const DISC_SIZE = 72;
 const HINT_MS = 3000;
+/** Longer than a double tap in gloves, whose second tap would otherwise undo the first. */
+const DOUBLE_TAP_MS = 800;
 
 /** Pause or Resume, and Stop, fixed under the rider's thumb. */
 export function Controls({ isPaused, commands }: { isPaused: boolean; commands: Commands }): ReactElement {
@@ -18,7 +20,15 @@ export function Controls({ isPaused, commands }: { isPaused: boolean; commands: 
     const timer = setTimeout(() => setTapCount(0), HINT_MS);
     return () => clearTimeout(timer);
   }, [tapCount]);
+  const [isJustPressed, setIsJustPressed] = useState(false);
   const action = isPaused ? 'resume' : 'pause';
+
+  async function press(): Promise<void> {
+    setIsJustPressed(true);
+    await commands[action]();
+    setTimeout(() => setIsJustPressed(false), DOUBLE_TAP_MS);
+  }
+
   return (
     <View style={styles.bar}>
       {tapCount > 0 && (
@@ -31,7 +41,8 @@ export function Controls({ isPaused, commands }: { isPaused: boolean; commands: 
           testID={action}
           aria-label={t(`record.${action}`)}
           style={[styles.disc, isPaused && styles.resume]}
-          onPress={commands[action]}
+          disabled={isJustPressed}
+          onPress={press}
         >
           <Icon name={isPaused ? 'play' : 'pause'} size={30} tone={isPaused ? 'onBrand' : 'ink'} />
         </Touchable>
