@@ -19,8 +19,12 @@ export interface TrackPoint {
 /** Left is anticlockwise seen from above. */
 export type TurnSide = 'left' | 'right';
 
-/** What a pocket can measure of a turn besides its peak. A measure that could not be taken is null. */
+/**
+ * What a pocket can measure of a turn besides its peak. Load is the lateral acceleration. A measure that could not be
+ * taken is null.
+ */
 export interface TurnShape {
+  /** At the peak of the load, where the turn is tightest. */
   radiusM: number | null;
   angleDeg: number | null;
   speedMps: number | null;
@@ -30,7 +34,7 @@ export interface TurnShape {
   buildMs: number;
   /** The mean load over the peak, from 0 to 1: high when the load is held. */
   hold: number;
-  /** Unloaded time before the next turn. Null for the last turn, and before a stop. */
+  /** Time under a quarter of the peak load before the next turn. Null for the last turn, and before a stop or a gap. */
   deadMs: number | null;
 }
 
@@ -46,6 +50,8 @@ export interface Turn {
   score: number;
   /** Absent from the turns of algorithm version 1. */
   shape?: TurnShape;
+  /** The load at each eighth of the turn between its ends, in percent of its peak. Absent where `shape` is. */
+  loadPercents?: number[];
 }
 
 /** Signed lateral acceleration at even steps. Left is positive. */

@@ -4,7 +4,7 @@ import { distanceBetweenM, headingBetweenRad, RIDING, SOUTH_RAD, type Path } fro
 import type { Random } from './random';
 import type { Descent, Place, Rider, ScriptedTurn } from './script';
 import { STEP_MS, STEP_S } from './table';
-import { lowestSpeedMps, STYLES, sweepRad, turnInventor, type Style } from './turnPlan';
+import { loadAt, lowestSpeedMps, STYLES, sweepRad, turnInventor, usualTurn, type Style } from './turnPlan';
 
 /** A turn as it was ridden, by rows of the path. */
 export interface RiddenTurn {
@@ -27,14 +27,17 @@ const REACHED_S = 6;
 
 function styleOf(descent: Descent, rider: Rider): Style {
   const usual = STYLES[descent.level ?? rider.level ?? 'intermediate'];
-  const { turnMs = usual.turnMs, peakLatG = usual.peakLatG, turns } = descent;
-  const planned = typeof turns === 'object' ? turns : turns === 0 ? [] : [{ durationMs: turnMs, peakLatG }];
+  const { peakLatG = usual.peakLatG, sweepShare = 1, turns } = descent;
+  // A shallow turn is as much shorter as it is faster.
+  const haste = 1 / Math.sqrt(sweepShare);
+  const turnMs = (descent.turnMs ?? usual.turnMs) / haste;
+  const planned = typeof turns === 'object' ? turns : turns === 0 ? [] : [usualTurn({ turnMs, peakLatG }, descent)];
   return {
     turnMs,
     peakLatG,
     grade: descent.grade ?? usual.grade,
     irregularity: descent.irregularity ?? usual.irregularity,
-    speedMs: Math.max(descent.speedMs ?? usual.speedMs, ...planned.map(lowestSpeedMps)),
+    speedMs: Math.max(haste * (descent.speedMs ?? usual.speedMs), ...planned.map(lowestSpeedMps)),
   };
 }
 
@@ -57,7 +60,7 @@ function rideTurn(path: Path, turn: ScriptedTurn, side: number, { speedMs, grade
   path.fallLineRad = fallLineRad;
   path.during(durationS, (elapsedS) => {
     const share = elapsedS / durationS;
-    const leftMs2 = side * turn.peakLatG * STANDARD_GRAVITY_MS2 * Math.sin(Math.PI * share);
+    const leftMs2 = side * turn.peakLatG * STANDARD_GRAVITY_MS2 * loadAt(turn, share);
     path.step(speedMs * (1 - SPEED_RIPPLE * Math.cos(TAU * share)), gradeAhead(), leftMs2 / path.speedMs);
   });
   const ridden = { fromRow, toRow: path.row, side, peakLatG: turn.peakLatG };
@@ -69,7 +72,7 @@ export function descend(path: Path, descent: Descent, rider: Rider, random: Rand
   const style = styleOf(descent, rider);
   const limit = turnLimit(descent);
   const scripted = typeof descent.turns === 'object' ? descent.turns : [];
-  const invent = turnInventor(style, rider.stance, random);
+  const invent = turnInventor(style, descent, rider.stance, random);
   const route = [...(descent.route ?? [])];
   const sideOf = (index: number, lastSide: number): number => {
     const direction = scripted[index]?.direction;
@@ -79,7 +82,7 @@ export function descend(path: Path, descent: Descent, rider: Rider, random: Rand
 
   let side = sideOf(0, -1);
   if (path.isStopped) {
-    const first = scripted[0] ?? { durationMs: style.turnMs, peakLatG: style.peakLatG };
+    const first = scripted[0] ?? usualTurn(style, descent);
     path.face(wantedLineRad() - (limit > 0 ? (side * sweepRad(first, style.speedMs)) / 2 : 0));
   }
   const endRow = path.row + (descent.durationS ?? 0) / STEP_S;

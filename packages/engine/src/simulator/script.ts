@@ -17,6 +17,20 @@ export interface ScriptedTurn {
   direction?: TurnSide;
   /** A straight traverse after the turn. */
   traverseMs?: number;
+  /** Where the load peaks, from 0 at the turn's start to 1 at its end. 0.5 by default. */
+  peakAt?: number;
+  /** The load is half a sine wave to this power: 1 by default, more for a brief push, less for a held one. */
+  sharpness?: number;
+}
+
+/** Habits of the rider that a coach would work on. They apply to invented turns, not to scripted ones. */
+export interface Habits extends Pick<ScriptedTurn, 'traverseMs' | 'peakAt' | 'sharpness'> {
+  /** Turns sweep this share of their usual angle: they are cut short, and the speed runs up. */
+  sweepShare?: number;
+  /** Turns to this side have `share` of the usual peak, and last longer so that the rider stays on course. */
+  weakSide?: { side: TurnSide; share: number };
+  /** Relative spread of the durations alone, in place of `irregularity`. */
+  beatSpread?: number;
 }
 
 /**
@@ -24,7 +38,7 @@ export interface ScriptedTurn {
  * `durationS` and `verticalM` that is given has been reached, and straight once it is out of turns. With none of them,
  * it has 24 turns.
  */
-export interface Descent {
+export interface Descent extends Habits {
   kind: 'descent';
   /** Sets the defaults of the options below. By default the rider's. */
   level?: Level;
@@ -40,7 +54,6 @@ export interface Descent {
   peakLatG?: number;
   /** Relative spread of the turns' durations and peaks. At 0 they are all alike. */
   irregularity?: number;
-  traverseMs?: number;
   /** Places to steer past. The descent ends at the last one, which also sets the grade. */
   route?: readonly Place[];
 }

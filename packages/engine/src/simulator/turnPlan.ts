@@ -1,8 +1,9 @@
+import { mean, range } from 'd3-array';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { clamp } from '../score/turnScore';
 import { RAD_PER_DEG } from './maths';
 import { wander, type Random } from './random';
-import type { Descent, Level, Rider, ScriptedTurn } from './script';
+import type { Descent, Habits, Level, Rider, ScriptedTurn } from './script';
 
 export type Style = Required<Pick<Descent, 'speedMs' | 'grade' | 'turnMs' | 'peakLatG' | 'irregularity'>>;
 
@@ -19,10 +20,26 @@ const TOE_SIDE_FACTOR = 1.12;
 const STEERING_GAIN = 0.5;
 /** A rider's form comes and goes over about this many turns. */
 const FORM_TURNS = 12;
+const LOAD_STEPS = 50;
 
-/** The change of heading over a turn whose lateral acceleration is half a sine wave. */
-export function sweepRad({ peakLatG, durationMs }: ScriptedTurn, speedMs: number): number {
-  return (peakLatG * STANDARD_GRAVITY_MS2 * (2 / Math.PI) * (durationMs / 1000)) / speedMs;
+/** The lateral acceleration over its peak, once `share` of a turn has passed. */
+export function loadAt({ peakAt = 0.5, sharpness = 1 }: ScriptedTurn, share: number): number {
+  return Math.sin(Math.PI * share ** (Math.log(0.5) / Math.log(peakAt))) ** sharpness;
+}
+
+function meanLoad(turn: ScriptedTurn): number {
+  const isHalfSine = turn.peakAt === undefined && turn.sharpness === undefined;
+  return isHalfSine ? 2 / Math.PI : (mean(range(LOAD_STEPS), (step) => loadAt(turn, (step + 0.5) / LOAD_STEPS)) ?? 0);
+}
+
+/** The change of heading over a turn. */
+export function sweepRad(turn: ScriptedTurn, speedMs: number): number {
+  return (turn.peakLatG * STANDARD_GRAVITY_MS2 * meanLoad(turn) * (turn.durationMs / 1000)) / speedMs;
+}
+
+/** The turn that a rider of this style and these habits makes on average. */
+export function usualTurn({ turnMs, peakLatG }: Pick<Style, 'turnMs' | 'peakLatG'>, habits: Habits): ScriptedTurn {
+  return { durationMs: turnMs, peakLatG, peakAt: habits.peakAt, sharpness: habits.sharpness };
 }
 
 /** The lowest speed at which a turn does not curl back up the hill. */
@@ -33,22 +50,27 @@ export function lowestSpeedMps(turn: ScriptedTurn): number {
 /** Invents turns in a style. `side` is 1 for left, and `offCourseRad` how far left of the wanted line the rider points. */
 export function turnInventor(
   style: Style,
+  habits: Habits,
   stance: Rider['stance'],
   random: Random,
 ): (side: number, offCourseRad: number) => ScriptedTurn {
   const { irregularity, speedMs } = style;
   const form = wander(random, FORM_TURNS);
-  const spread = (deviations: number): number => Math.exp(irregularity * clamp(deviations, -2, 2));
+  const { weakSide, beatSpread = irregularity } = habits;
+  const spread = (size: number, deviations: number): number => Math.exp(size * clamp(deviations, -2, 2));
   const toeSide = { ski: 0, regular: -1, goofy: 1 }[stance ?? 'ski'];
-  const usualRad = sweepRad({ peakLatG: style.peakLatG, durationMs: style.turnMs }, speedMs);
+  const usual = usualTurn(style, habits);
+  const usualRad = sweepRad(usual, speedMs);
 
   return (side, offCourseRad) => {
-    const edge = TOE_SIDE_FACTOR ** (side * toeSide);
-    const peakLatG = style.peakLatG * edge * spread(0.7 * form() + 0.7 * random.normal());
+    const strength = weakSide?.side === (side > 0 ? 'left' : 'right') ? weakSide.share : 1;
+    const edge = strength * TOE_SIDE_FACTOR ** (side * toeSide);
+    const peakLatG = style.peakLatG * edge * spread(irregularity, 0.7 * form() + 0.7 * random.normal());
     // The rider steers by holding one turn a little longer than the other.
     const neededRad = usualRad / 2 - side * offCourseRad;
-    const steering = clamp(STEERING_GAIN * (neededRad / usualRad - 1), -2 * irregularity, 2 * irregularity);
-    const turn = { peakLatG, durationMs: (style.turnMs / edge) * (1 + steering) * spread(0.8 * random.normal()) };
-    return { peakLatG, durationMs: turn.durationMs * Math.min(1, speedMs / lowestSpeedMps(turn)) };
+    const steering = clamp(STEERING_GAIN * (neededRad / usualRad - 1), -2 * beatSpread, 2 * beatSpread);
+    const durationMs = (style.turnMs / edge) * (1 + steering) * spread(beatSpread, 0.8 * random.normal());
+    const turn = { ...usual, peakLatG, durationMs };
+    return { ...turn, durationMs: durationMs * Math.min(1, speedMs / lowestSpeedMps(turn)) };
   };
 }

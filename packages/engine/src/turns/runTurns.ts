@@ -3,10 +3,19 @@ import { integrateGyroscope } from '../motion/integrateGyroscope';
 import { MAX_STEP_MS, usableMotion } from '../motion/stretches';
 import type { LateralTrace, MotionQuality, NoGRankReason, SkippedTurns, Turn } from '../results';
 import { MOTION_STRIDE, type MotionBatch } from '../samples';
-import { bestWindow, bestWindowTurns, MAX_TURN_MS, MIN_PEAK_LAT_G, MIN_TURN_MS, turnScores } from '../score';
+import {
+  bestWindow,
+  bestWindowTurns,
+  MAX_TURN_MS,
+  MIN_PEAK_LAT_G,
+  MIN_TURN_MS,
+  turnScores,
+  type TurnMeasure,
+} from '../score';
 import { roundTo } from '../track/numbers';
 import { TURN_SETTINGS, type TurnSettings } from './settings';
-import { findStretchTurns, type RunSpan, type SeenTurn, type StretchSignals } from './stretchTurns';
+import { withShapes } from './shape';
+import { findStretchTurns, type RunSpan, type StretchSignals } from './stretchTurns';
 
 /** With gaps over this share of a run, they and not the riding are why it has too few turns. */
 const GAPPY_SHARE = 0.25;
@@ -20,7 +29,7 @@ interface RunTurns {
   signals: StretchSignals[];
 }
 
-function brokenRule({ durationMs, peakLatG }: SeenTurn): keyof SkippedTurns | null {
+function brokenRule({ durationMs, peakLatG }: TurnMeasure): keyof SkippedTurns | null {
   if (peakLatG < MIN_PEAK_LAT_G) return 'tooGentle';
   if (durationMs > MAX_TURN_MS) return 'tooLong';
   return durationMs < MIN_TURN_MS ? 'tooShort' : null;
@@ -73,12 +82,11 @@ export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSett
   const signals = found.map((stretch) => stretch.signals);
 
   const skippedTurns: SkippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };
-  const valid: SeenTurn[] = [];
   for (const turn of found.flatMap((stretch) => stretch.turns)) {
     const rule = brokenRule(turn);
     if (rule) skippedTurns[rule]++;
-    else valid.push(turn);
   }
+  const valid = found.flatMap((stretch) => withShapes(stretch.turns).filter((turn) => !brokenRule(turn)));
   const scores = turnScores(valid);
   const turns = valid.map((turn, index): Turn => ({ index, ...turn, score: scores[index] }));
   const best = bestWindow(scores);

@@ -1,17 +1,16 @@
-import { FRAME_MS, FRAME_S, type Frames } from '../motion/frames';
+import { FRAME_MS, type Frames } from '../motion/frames';
 import { riderMotion } from '../motion/riderMotion';
-import type { TrackPoint, Turn } from '../results';
+import type { TrackPoint } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { MIN_PEAK_LAT_G } from '../score';
 import { roundTo } from '../track/numbers';
-import { edgeOf, findArcs, peakOver, sumOver, type Arc } from './arcs';
+import { edgeOf, findArcs, peakOver, type Arc } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody, withoutBraking } from './lookalikes';
 import { paceAround } from './pace';
 import type { TurnSettings } from './settings';
+import { loadTiming, type MeasuredTurn } from './shape';
 
-/** Slower than this, the speed is too uncertain to turn an acceleration into an angle. */
-const MIN_ANGLE_SPEED_MPS = 2;
 /** Half of the gentlest valid turn. Less is the ordinary wander of a straight line, not a turn that was too gentle. */
 const FAINTEST_G = MIN_PEAK_LAT_G / 2;
 /** A turn this gentle needs no lean, so it stands where both the accelerometer and the heading show it. */
@@ -24,9 +23,6 @@ export interface RunSpan {
   points: readonly TrackPoint[];
 }
 
-/** A turn as it was seen, valid or not. */
-export type SeenTurn = Omit<Turn, 'index' | 'score'>;
-
 /** A stretch's filtered signals at even steps. Left is positive. */
 export interface StretchSignals {
   startT: number;
@@ -38,11 +34,11 @@ export function findStretchTurns(
   frames: Frames,
   run: RunSpan,
   settings: TurnSettings,
-): { turns: SeenTurn[]; signals: StretchSignals } {
+): { turns: MeasuredTurn[]; signals: StretchSignals } {
   const motion = riderMotion(frames, settings);
   const fused = fuse(motion, settings);
   const { latG, turningG } = fused;
-  const turns: SeenTurn[] = [];
+  const turns: MeasuredTurn[] = [];
   let lastEndT = run.startT;
 
   const edgeT = (arc: Arc, step: 1 | -1): number => Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, step));
@@ -66,17 +62,15 @@ export function findStretchTurns(
     ) {
       continue;
     }
-    // From the acceleration, since a chest pocket turns far less than the path does.
-    const sidewaysMs = Math.max(0, sumOver(latG, arc)) * FRAME_S * STANDARD_GRAVITY_MS2;
-    const angleDeg =
-      pace && pace.middleMs >= MIN_ANGLE_SPEED_MPS ? Math.round((sidewaysMs / pace.middleMs) * (180 / Math.PI)) : null;
+    const timing = loadTiming({ startT: frames.startT, stepMs: FRAME_MS, loads: latG }, arc.side, startT, endT);
     turns.push({
       startT,
       endT,
       direction: arc.side > 0 ? 'left' : 'right',
       peakLatG,
       durationMs: endT - startT,
-      angleDeg,
+      timing,
+      pace,
     });
     lastEndT = endT;
   }

@@ -1,0 +1,109 @@
+// The shape of a turn: when its load comes and goes, and how large a curve that load makes at the rider's speed.
+import type { Turn, TurnShape } from '../results';
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { roundTo } from '../track/numbers';
+import { REST_SPEED_MPS } from '../track/smoother';
+import type { Pace } from './pace';
+
+/** A turn's load is read at this many even steps. */
+const STEPS = 16;
+/** Under this share of its peak, a turn is not yet, or no longer, loaded. */
+const LOADED_SHARE = 0.25;
+const BUILT_SHARE = 0.5;
+/** Stands in for no load, so that a turn that has none still has a shape. */
+const LEAST_LOAD = 1e-9;
+/** Slower than this, the speed is too uncertain to turn an acceleration into an angle or a radius. */
+const MIN_CURVE_SPEED_MPS = 2;
+/** A longer wait is a straight or a stop between two sets of turns, and no fault in linking them. */
+const MAX_DEAD_MS = 6000;
+
+/** Lateral acceleration at even steps, in any unit. Left is positive. */
+interface LoadSignal {
+  startT: number;
+  stepMs: number;
+  loads: Float64Array;
+}
+
+interface LoadTiming extends Pick<TurnShape, 'loadCentre' | 'buildMs' | 'hold'> {
+  loadedFromT: number;
+  loadedUntilT: number;
+  loadPercents: number[];
+}
+
+/** A turn as it was seen, valid or not. */
+export interface MeasuredTurn extends Pick<Turn, 'startT' | 'endT' | 'direction' | 'peakLatG' | 'durationMs'> {
+  timing: LoadTiming;
+  pace: Pace | null;
+}
+
+/** The share of the turn, from its start (`step` 1) or its end (-1), that passes before the load reaches `level`. */
+function shareBelow(curve: number[], level: number, step: 1 | -1): number {
+  const first = step === 1 ? 0 : STEPS;
+  let i = first;
+  while (curve[i] < level) i += step;
+  return i === first ? 0 : (step * (i - first) - (curve[i] - level) / (curve[i] - curve[i - step])) / STEPS;
+}
+
+/** `side` is 1 for a left turn and -1 for a right one. */
+export function loadTiming(signal: LoadSignal, side: number, startT: number, endT: number): LoadTiming {
+  const { loads, stepMs } = signal;
+  const durationMs = endT - startT;
+  const last = loads.length - 1;
+  const first = (startT - signal.startT) / stepMs;
+  const stride = durationMs / stepMs / STEPS;
+  const curve: number[] = [];
+  let peak = LEAST_LOAD;
+  let sum = 0;
+  let moment = 0;
+  for (let step = 0; step <= STEPS; step++) {
+    const wanted = first + step * stride;
+    const at = wanted < 0 ? 0 : wanted;
+    const i = at | 0;
+    const signed = side * (i < last ? loads[i] + (at - i) * (loads[i + 1] - loads[i]) : loads[last]);
+    const load = signed > LEAST_LOAD ? signed : LEAST_LOAD;
+    const area = step === 0 || step === STEPS ? load / 2 : load;
+    curve.push(load);
+    if (load > peak) peak = load;
+    sum += area;
+    moment += area * step;
+  }
+  const loadPercents: number[] = [];
+  for (let step = 2; step < STEPS; step += 2) loadPercents.push(((100 * curve[step]) / peak + 0.5) | 0);
+  return {
+    loadCentre: moment / sum / STEPS,
+    buildMs: durationMs * shareBelow(curve, BUILT_SHARE * peak, 1),
+    hold: sum / peak / STEPS,
+    loadedFromT: startT + durationMs * shareBelow(curve, LOADED_SHARE * peak, 1),
+    loadedUntilT: endT - durationMs * shareBelow(curve, LOADED_SHARE * peak, -1),
+    loadPercents,
+  };
+}
+
+function deadMsBetween(turn: MeasuredTurn, next: MeasuredTurn): number | null {
+  const deadMs = next.timing.loadedFromT - turn.timing.loadedUntilT;
+  const hasStopped = [turn, next].every(({ pace }) => pace !== null && pace.lowestMs < REST_SPEED_MPS);
+  return deadMs > MAX_DEAD_MS || hasStopped ? null : roundTo(deadMs, 0.1);
+}
+
+/** Finishes the turns of one unbroken piece of motion, rounded to what the measures can tell. */
+export function withShapes(turns: MeasuredTurn[]): Omit<Turn, 'index' | 'score'>[] {
+  return turns.map((turn, i) => {
+    const { startT, endT, direction, peakLatG, durationMs, timing, pace } = turn;
+    const speedMps = pace?.middleMs ?? 0;
+    const hasCurve = speedMps >= MIN_CURVE_SPEED_MPS;
+    const peakMs2 = peakLatG * STANDARD_GRAVITY_MS2;
+    // From the acceleration, since a chest pocket turns far less than the path does.
+    const angleRad = (timing.hold * peakMs2 * durationMs) / 1000 / speedMps;
+    const angleDeg = hasCurve ? Math.round((angleRad * 180) / Math.PI) : null;
+    const shape: TurnShape = {
+      radiusM: hasCurve ? roundTo(speedMps ** 2 / peakMs2, 10) : null,
+      angleDeg,
+      speedMps: pace && roundTo(speedMps, 10),
+      loadCentre: roundTo(timing.loadCentre, 1000),
+      buildMs: roundTo(timing.buildMs, 0.1),
+      hold: roundTo(timing.hold, 1000),
+      deadMs: i + 1 < turns.length ? deadMsBetween(turn, turns[i + 1]) : null,
+    };
+    return { startT, endT, direction, peakLatG, durationMs, angleDeg, shape, loadPercents: timing.loadPercents };
+  });
+}
