@@ -10,6 +10,17 @@ export const dayKeySchema = z.iso.date();
 const MAX_RUN_NAME_LENGTH = 60;
 export const runNameSchema = lineOfText(0, MAX_RUN_NAME_LENGTH, 'runNameLength');
 
+const MAX_LOAD_STEPS = 32;
+const turnShapeSchema = z.object({
+  radiusM: z.number().nullable(),
+  angleDeg: z.number().nullable(),
+  speedMps: z.number().nullable(),
+  loadCentre: z.number(),
+  buildMs: z.number(),
+  hold: z.number(),
+  deadMs: z.number().nullable(),
+});
+
 const runDetailSchema = z.object({
   points: z.array(
     z.object({
@@ -31,6 +42,8 @@ const runDetailSchema = z.object({
       durationMs: z.number(),
       angleDeg: z.number().nullable(),
       score: z.number(),
+      shape: turnShapeSchema.optional(),
+      loadPercents: z.array(z.number()).max(MAX_LOAD_STEPS).optional(),
     }),
   ),
   bestWindowTrace: z
@@ -41,6 +54,7 @@ const runDetailSchema = z.object({
     motionGapCount: countSchema,
     motionGapMs: z.number(),
     skippedTurns: z.object({ tooLong: countSchema, tooShort: countSchema, tooGentle: countSchema }),
+    handledMs: z.number().optional(),
     noGRankReason: z.enum(NO_G_RANK_REASONS).nullable(),
     altitudeSource: z.enum(['barometer', 'gps']),
     fixGapMs: z.number(),

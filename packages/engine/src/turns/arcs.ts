@@ -109,6 +109,19 @@ export function findArcs({ turningG, moments: { gg, ss } }: Fused, settings: Tur
   });
 }
 
+/** The core of the same turn in another signal, which may run up to `reachFrames` ahead or behind. */
+export function coreIn(values: Float64Array, arc: Arc, traverseShare: number, reachFrames: number): Arc {
+  const { side } = arc;
+  const traverseG = traverseShare * peakOver(values, arc);
+  if (traverseG === 0) return arc;
+  let { from, to } = arc;
+  while (side * values[from] <= traverseG) from++;
+  while (side * values[to - 1] <= traverseG) to--;
+  while (from > 0 && from > arc.from - reachFrames && side * values[from - 1] > traverseG) from--;
+  while (to < values.length && to < arc.to + reachFrames && side * values[to] > traverseG) to++;
+  return { side, from, to };
+}
+
 /** Where an arc begins (`step` -1) or ends (1), in frames and parts of a frame. */
 export function edgeOf(values: Float64Array, { side, from, to }: Arc, step: 1 | -1): number {
   const inside = step === 1 ? to - 1 : from;

@@ -25,6 +25,7 @@ interface LoadSignal {
 }
 
 interface LoadTiming extends Pick<TurnShape, 'loadCentre' | 'buildMs' | 'hold'> {
+  spanMs: number;
   loadedFromT: number;
   loadedUntilT: number;
   loadPercents: number[];
@@ -44,7 +45,7 @@ function shareBelow(curve: number[], level: number, step: 1 | -1): number {
   return i === first ? 0 : (step * (i - first) - (curve[i] - level) / (curve[i] - curve[i - step])) / STEPS;
 }
 
-/** `side` is 1 for a left turn and -1 for a right one. */
+/** Times a load between its own edges. `side` is 1 for a left turn and -1 for a right one. */
 export function loadTiming(signal: LoadSignal, side: number, startT: number, endT: number): LoadTiming {
   const { loads, stepMs } = signal;
   const durationMs = endT - startT;
@@ -73,6 +74,7 @@ export function loadTiming(signal: LoadSignal, side: number, startT: number, end
     loadCentre: moment / sum / STEPS,
     buildMs: durationMs * shareBelow(curve, BUILT_SHARE * peak, 1),
     hold: sum / peak / STEPS,
+    spanMs: durationMs,
     loadedFromT: startT + durationMs * shareBelow(curve, LOADED_SHARE * peak, 1),
     loadedUntilT: endT - durationMs * shareBelow(curve, LOADED_SHARE * peak, -1),
     loadPercents,
@@ -93,7 +95,7 @@ export function withShapes(turns: MeasuredTurn[]): Omit<Turn, 'index' | 'score'>
     const hasCurve = speedMps >= MIN_CURVE_SPEED_MPS;
     const peakMs2 = peakLatG * STANDARD_GRAVITY_MS2;
     // From the acceleration, since a chest pocket turns far less than the path does.
-    const angleRad = (timing.hold * peakMs2 * durationMs) / 1000 / speedMps;
+    const angleRad = (timing.hold * peakMs2 * timing.spanMs) / 1000 / speedMps;
     const angleDeg = hasCurve ? Math.round((angleRad * 180) / Math.PI) : null;
     const shape: TurnShape = {
       radiusM: hasCurve ? roundTo(speedMps ** 2 / peakMs2, 10) : null,

@@ -4,7 +4,7 @@ import type { TrackPoint } from '../results';
 import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { MIN_PEAK_LAT_G } from '../score';
 import { roundTo } from '../track/numbers';
-import { edgeOf, findArcs, peakOver, type Arc } from './arcs';
+import { coreIn, edgeOf, findArcs, peakOver, type Arc } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody, withoutBraking } from './lookalikes';
 import { paceAround } from './pace';
@@ -15,6 +15,8 @@ import { loadTiming, type MeasuredTurn } from './shape';
 const FAINTEST_G = MIN_PEAK_LAT_G / 2;
 /** A turn this gentle needs no lean, so it stands where both the accelerometer and the heading show it. */
 const NO_LEAN_G = 0.2;
+/** A turn's edges follow the heading, whose lead depends on the pocket. The load's own edges lie within this of them. */
+const LOAD_LAG_FRAMES = 5;
 
 export interface RunSpan {
   startT: number;
@@ -41,7 +43,8 @@ export function findStretchTurns(
   const turns: MeasuredTurn[] = [];
   let lastEndT = run.startT;
 
-  const edgeT = (arc: Arc, step: 1 | -1): number => Math.round(frames.startT + FRAME_MS * edgeOf(turningG, arc, step));
+  const edgeT = (arc: Arc, step: 1 | -1, values = turningG): number =>
+    Math.round(frames.startT + FRAME_MS * edgeOf(values, arc, step));
 
   for (const whole of findArcs(fused, settings)) {
     const startT = Math.max(lastEndT, edgeT(whole, -1));
@@ -62,7 +65,13 @@ export function findStretchTurns(
     ) {
       continue;
     }
-    const timing = loadTiming({ startT: frames.startT, stepMs: FRAME_MS, loads: latG }, arc.side, startT, endT);
+    const loaded = coreIn(latG, arc, settings.traverseShare, LOAD_LAG_FRAMES);
+    const timing = loadTiming(
+      { startT: frames.startT, stepMs: FRAME_MS, loads: latG },
+      arc.side,
+      edgeT(loaded, -1, latG),
+      edgeT(loaded, 1, latG),
+    );
     turns.push({
       startT,
       endT,
