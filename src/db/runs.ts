@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { raiseRevision } from './raiseRevision';
 import { isKept, isKeptAs, isRidersRun } from './riderScope';
+import { putRunDigest } from './runDigests';
 import { resorts, runDetails, runs, type Run } from './schema';
 import { getCurrentAccount } from './syncAccounts';
 
@@ -27,6 +28,7 @@ export async function insertRun(db: Db, run: NewRun): Promise<void> {
   await db
     .insert(runDetails)
     .values({ runId: run.id, polyline: encodePolyline(points), points, turns, bestWindowTrace, quality });
+  await putRunDigest(db, run.id, run);
 }
 
 export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDetail | null> {

@@ -9,9 +9,11 @@ import type {
   Stance,
 } from '@ski/contract';
 import type {
+  Focus,
   LateralTrace,
   MissedDescent,
   OutlinePoint,
+  RunHabits,
   RunPiste,
   RunQuality,
   Segment,
@@ -174,6 +176,28 @@ export const runDetails = sqliteTable('run_details', {
   turns: text('turns', { mode: 'json' }).$type<Turn[]>().notNull(),
   points: text('points', { mode: 'json' }).$type<TrackPoint[]>().notNull(),
 });
+
+/** What the coach, the trends and the search for twins need of a run, so that they never read its details. */
+export const runDigests = sqliteTable(
+  'run_digests',
+  {
+    runId: text('run_id')
+      .primaryKey()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    version: integer('version').notNull(),
+    /** The sketch of the track. Null for a run that has none. */
+    lat: real('lat'),
+    lon: real('lon'),
+    offsetsM: text('offsets_m', { mode: 'json' }).$type<ArrayLike<number>>(),
+    /** Two parts of the G-Rank. Null for a run that has none. */
+    gForcePoints: real('g_force_points'),
+    rhythmPoints: real('rhythm_points'),
+    habits: text('habits', { mode: 'json' }).$type<RunHabits>().notNull(),
+    /** What the rider chose to work on after this run. It alone is not derived. */
+    chosenFocus: text('chosen_focus').$type<Focus>(),
+  },
+  (table) => [index('run_digests_by_place').on(table.lat, table.lon)],
+);
 
 /** A run's samples, packed, so that a later algorithm version can score it again. */
 export const runSamples = sqliteTable('run_samples', {

@@ -6,3 +6,8 @@ export { steadySpeedMps, type ProfilePoint } from './profile';
 export type { Tip } from './tip';
 export { middleT, type TurnAverages } from './turnAverages';
 export { overlayShape, type WindowShape } from './windowShape';
+export { breakDownGRank } from './breakdown';
+export * from './coach';
+export type { Change } from './noise';
+export * from './sameSlope';
+export * from './trends';

@@ -1,0 +1,120 @@
+// What the coach can work on: the measure of each focus, and when that measure is a fault.
+import { mean, pairs } from 'd3-array';
+
+import type { Turn, TurnShape } from '../../results';
+import { clamp } from '../../score';
+
+export const FOCUSES = ['link', 'early', 'hold', 'finish', 'weakSide', 'beat'] as const;
+export type Focus = (typeof FOCUSES)[number];
+
+/** What the right value of a measure depends on. */
+export interface Setting {
+  turnMs: number;
+  speedMps: number;
+  /** Height lost per metre ridden. */
+  grade: number;
+  isSnowboard: boolean;
+}
+
+export interface FocusRule {
+  /** The measure, for each turn or pair of turns that has it. */
+  valuesOf(turns: readonly Turn[]): number[];
+  /** Its value in round, linked, even turns, and the value from which it is worth a lesson. Null where it never is. */
+  boundsIn(setting: Setting): { sound: number; limit: number } | null;
+  /** 1 where more is worse, and -1 where less is. */
+  worse: 1 | -1;
+  /** How much it differs between the runs of an unchanged rider, with slope and snow, around `level`. */
+  runSpread(level: number): number;
+  /** The measures that this fault drags with it. They are its symptoms, so they wait. */
+  explains: readonly Focus[];
+}
+
+/** A load that swings evenly from side to side is under a quarter of its peak for this share of the time. */
+const SOUND_DEAD_SHARE = 0.17;
+/** On flatter ground, open turns are the right way to keep gliding. */
+const LEAST_FINISHING_GRADE = 0.1;
+/** Turns that are further apart belong to different sets, and are not compared. */
+const MAX_PAIR_GAP_MS = 6000;
+
+function shapeValues(measure: keyof TurnShape): FocusRule['valuesOf'] {
+  return (turns) => turns.flatMap((turn) => turn.shape?.[measure] ?? []);
+}
+
+/** Left over right peak, as a logarithm, in separate pairs of neighbours: both turns then had the same slope and speed. */
+function sideGaps(turns: readonly Turn[]): number[] {
+  const gaps: number[] = [];
+  for (let i = 1; i < turns.length; i++) {
+    const [first, second] = [turns[i - 1], turns[i]];
+    if (first.direction === second.direction || second.startT - first.endT > MAX_PAIR_GAP_MS) continue;
+    gaps.push((first.direction === 'left' ? 1 : -1) * Math.log(first.peakLatG / second.peakLatG));
+    i++;
+  }
+  return gaps;
+}
+
+/** How much each turn's time differs from the last to the same side, so that unlike sides are not an uneven beat. */
+function beatChanges(turns: readonly Turn[]): number[] {
+  return ['left', 'right'].flatMap((side) =>
+    pairs(
+      turns.filter((turn) => turn.direction === side),
+      (earlier, later) => Math.abs(Math.log(later.durationMs / earlier.durationMs)),
+    ),
+  );
+}
+
+/** The same load bends a faster line less, so less is asked from 8 to 14 m/s. */
+function leastAngleDeg(speedMps: number): number {
+  return 52 - 16 * clamp((speedMps - 8) / 6, 0, 1);
+}
+
+export const FOCUS_RULES: Record<Focus, FocusRule> = {
+  link: {
+    valuesOf: shapeValues('deadMs'),
+    boundsIn: ({ turnMs }) => ({ sound: SOUND_DEAD_SHARE * turnMs, limit: 0.25 * turnMs }),
+    worse: 1,
+    runSpread: (deadMs) => 0.2 * deadMs,
+    explains: ['beat'],
+  },
+  early: {
+    valuesOf: shapeValues('loadCentre'),
+    boundsIn: () => ({ sound: 0.5, limit: 0.55 }),
+    worse: 1,
+    runSpread: () => 0.015,
+    explains: ['hold', 'link', 'finish'],
+  },
+  hold: {
+    valuesOf: shapeValues('hold'),
+    boundsIn: () => ({ sound: 0.63, limit: 0.555 }),
+    worse: -1,
+    runSpread: () => 0.02,
+    explains: ['link', 'finish'],
+  },
+  finish: {
+    valuesOf: shapeValues('angleDeg'),
+    boundsIn: ({ speedMps, grade }) =>
+      grade < LEAST_FINISHING_GRADE ? null : { sound: 1.4 * leastAngleDeg(speedMps), limit: leastAngleDeg(speedMps) },
+    worse: -1,
+    runSpread: (angleDeg) => 0.15 * angleDeg,
+    explains: [],
+  },
+  weakSide: {
+    valuesOf: sideGaps,
+    // Ankles and knees bend one way only, so a board's two edges always differ.
+    boundsIn: ({ isSnowboard }) => ({ sound: 0, limit: isSnowboard ? 0.32 : 0.15 }),
+    worse: 1,
+    runSpread: () => 0.06,
+    explains: [],
+  },
+  beat: {
+    valuesOf: beatChanges,
+    boundsIn: () => ({ sound: 0.15, limit: 0.27 }),
+    worse: 1,
+    runSpread: () => 0.04,
+    explains: [],
+  },
+};
+
+export function settingOf(turns: readonly Turn[], grade: number, isSnowboard: boolean): Setting {
+  const turnMs = mean(turns, (turn) => turn.durationMs) ?? 0;
+  return { turnMs, speedMps: mean(shapeValues('speedMps')(turns)) ?? 0, grade, isSnowboard };
+}

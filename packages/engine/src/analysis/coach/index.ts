@@ -1,0 +1,4 @@
+export { FOCUSES, type Focus } from './focusRules';
+export * from './focusWorth';
+export * from './followFocus';
+export * from './readHabits';

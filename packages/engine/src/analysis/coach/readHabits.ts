@@ -1,0 +1,87 @@
+import { greatest } from 'd3-array';
+
+import type { ScoredRun, TurnSide } from '../../results';
+import { CLEAR_EVIDENCE, estimateMean, evidenceAbove, STRONG_EVIDENCE, type Estimate } from '../noise';
+import { FOCUS_RULES, FOCUSES, settingOf, type Focus, type Setting } from './focusRules';
+
+/** Fewer turns than this show no habit. */
+export const MIN_COACHED_TURNS = 6;
+/** With the phone in a hand for more of the run than this, what is left may not be typical. */
+const MAX_HANDLED_SHARE = 0.25;
+
+/** Why a run gives no focus. */
+export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | 'fewTurns' | 'unclear' | 'sound';
+
+export interface Habit extends Estimate {
+  /** 0 when sound, and 1 at the limit from which it is worth a lesson. */
+  severity: number;
+}
+
+/** What the whole of one run shows, with no knowledge of other runs. */
+export interface RunHabits {
+  /** The mean of `weakSide` is positive when the left is the stronger. */
+  measures: Partial<Record<Focus, Habit>>;
+  focus: Focus | null;
+  /** Set exactly when there is no focus. */
+  noFocusReason: NoFocusReason | null;
+  strongerSide: TurnSide | null;
+}
+
+export type CoachableRun = Pick<
+  ScoredRun,
+  'turns' | 'quality' | 'startedAt' | 'endedAt' | 'distanceM' | 'verticalM'
+> & { equipment?: string | null };
+
+function whyUnreadable({ turns, quality, startedAt, endedAt }: CoachableRun): NoFocusReason | null {
+  if (quality.noGRankReason === 'noMotion' || quality.noGRankReason === 'noGyroscope') return 'noMotion';
+  if ((quality.handledMs ?? 0) > MAX_HANDLED_SHARE * (endedAt - startedAt)) return 'handled';
+  if (turns.length < MIN_COACHED_TURNS) {
+    return turns.length + quality.skippedTurns.tooLong >= MIN_COACHED_TURNS ? 'longTurns' : 'fewTurns';
+  }
+  return turns.some((turn) => turn.shape) ? null : 'noShape';
+}
+
+/** A fault is past its limit, and differs from sound riding by more than its noise. */
+function judge(focus: Focus, estimate: Estimate, setting: Setting): { severity: number; isFault: boolean } {
+  const { boundsIn, worse } = FOCUS_RULES[focus];
+  const bounds = boundsIn(setting);
+  if (!bounds) return { severity: 0, isFault: false };
+  // Either side can be the weak one, and a slope that hangs to one side fakes it, so that takes more evidence.
+  const isSided = focus === 'weakSide';
+  const value = isSided ? Math.abs(estimate.mean) : estimate.mean;
+  const severity = (value - bounds.sound) / (bounds.limit - bounds.sound);
+  const evidence = worse * evidenceAbove({ ...estimate, mean: value }, bounds.sound);
+  return { severity, isFault: severity >= 1 && evidence >= (isSided ? STRONG_EVIDENCE : CLEAR_EVIDENCE) };
+}
+
+/** Measures a run's habits. Its focus is the worst fault that is not a symptom of another. */
+export function readHabits(run: CoachableRun): RunHabits {
+  const unreadable = whyUnreadable(run);
+  if (unreadable) return { measures: {}, focus: null, noFocusReason: unreadable, strongerSide: null };
+
+  const setting = settingOf(run.turns, run.verticalM / (run.distanceM || Infinity), run.equipment === 'snowboard');
+  const measures: RunHabits['measures'] = {};
+  const faults: Focus[] = [];
+  for (const focus of FOCUSES) {
+    const estimate = estimateMean(FOCUS_RULES[focus].valuesOf(run.turns));
+    if (!estimate) continue;
+    const { severity, isFault } = judge(focus, estimate, setting);
+    measures[focus] = { ...estimate, severity };
+    if (isFault) faults.push(focus);
+  }
+
+  const causes = faults.filter((fault) => !faults.some((other) => FOCUS_RULES[other].explains.includes(fault)));
+  const focus = greatest(causes, (cause) => measures[cause]?.severity) ?? null;
+  const isInDoubt = Object.values(measures).some((habit) => habit.severity >= 1);
+  return {
+    measures,
+    focus,
+    noFocusReason: focus ? null : isInDoubt ? 'unclear' : 'sound',
+    strongerSide: faults.includes('weakSide') ? sideAhead(measures.weakSide?.mean ?? 0) : null,
+  };
+}
+
+/** The side that a mean of `weakSide` favours. */
+export function sideAhead(sideGap: number): TurnSide {
+  return sideGap > 0 ? 'left' : 'right';
+}

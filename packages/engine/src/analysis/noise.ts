@@ -1,0 +1,71 @@
+// The tests that a verdict must pass. Evidence is in standard deviations of a normal distribution.
+import { mean, sum } from 'd3-array';
+
+/** Chance passes this once in 20, counting both directions. */
+export const CLEAR_EVIDENCE = 1.96;
+/** Chance passes this once in 100. For a question that is asked again after every run. */
+export const STRONG_EVIDENCE = 2.58;
+/** The usual spread counts as this many values, so that two or three that happen to agree prove nothing. */
+const USUAL_SPREAD_WEIGHT = 3;
+
+/** A mean, and how sure it is. */
+export interface Estimate {
+  mean: number;
+  standardError: number;
+  count: number;
+}
+
+/** `unclear`: the difference is within its noise, or there is too little to tell. */
+export type Verdict = 'higher' | 'lower' | 'unclear';
+
+export interface Change {
+  before: number;
+  after: number;
+  verdict: Verdict;
+}
+
+function squaresAround(centre: number, values: readonly number[]): number {
+  return sum(values, (value) => (value - centre) ** 2);
+}
+
+/** Student's t as the normal deviate of the same probability, by Wallace's approximation. */
+function evidenceOf(difference: number, standardError: number, freedom: number): number {
+  if (difference === 0) return 0;
+  const size = Math.sqrt(freedom * Math.log(1 + (difference / standardError) ** 2 / freedom));
+  return (Math.sign(difference) * size * (8 * freedom + 1)) / (8 * freedom + 3);
+}
+
+export function verdictOf(evidence: number, needed: number): Verdict {
+  if (Math.abs(evidence) < needed) return 'unclear';
+  return evidence > 0 ? 'higher' : 'lower';
+}
+
+/** Null for fewer than two values. */
+export function estimateMean(values: readonly number[]): Estimate | null {
+  const count = values.length;
+  if (count < 2) return null;
+  const centre = sum(values) / count;
+  return { mean: centre, standardError: Math.sqrt(squaresAround(centre, values) / (count - 1) / count), count };
+}
+
+/** How surely the true mean lies above `level`. Negative where it lies below. */
+export function evidenceAbove(estimate: Estimate, level: number): number {
+  return evidenceOf(estimate.mean - level, estimate.standardError, estimate.count - 1);
+}
+
+/**
+ * A t-test of two groups, neither of them empty. `usualSpread` is the standard deviation that such values have when
+ * nothing changes. It steadies the spread of small groups, and gives way to that of large ones.
+ */
+export function compareGroups(
+  earlier: readonly number[],
+  later: readonly number[],
+  usualSpread: number,
+  needed: number = CLEAR_EVIDENCE,
+): Change {
+  const [before, after] = [mean(earlier) ?? NaN, mean(later) ?? NaN];
+  const freedom = earlier.length + later.length - 2 + USUAL_SPREAD_WEIGHT;
+  const squares = squaresAround(before, earlier) + squaresAround(after, later) + USUAL_SPREAD_WEIGHT * usualSpread ** 2;
+  const standardError = Math.sqrt((squares / freedom) * (1 / earlier.length + 1 / later.length));
+  return { before, after, verdict: verdictOf(evidenceOf(after - before, standardError, freedom), needed) };
+}
