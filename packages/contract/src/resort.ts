@@ -1,3 +1,4 @@
+import { boundsAround, boundsOf, boundsOverlap, nearestOnLine, type Bounds } from '@ski/engine';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 
@@ -32,11 +33,33 @@ export function boundaryContains(boundary: Boundary, { lat, lon }: LatLon): bool
   return booleanPointInPolygon([lon, lat], { type: 'MultiPolygon', coordinates: boundary });
 }
 
-/** The resort at a position. Where boundaries overlap, the smallest wins. */
-export function resortAt<T extends Pick<Resort, 'boundary' | 'areaM2'>>(
+export function boundaryBounds(boundary: Boundary): Bounds {
+  return boundsOf(boundary.flatMap(([outerRing]) => outerRing));
+}
+
+/** Boundaries are drawn tightly, and a top station often stands just outside. */
+export const RESORT_MARGIN_M = 100;
+
+function isAtEdge(boundary: Boundary, position: LatLon): boolean {
+  return boundary.some((rings) => rings.some((ring) => nearestOnLine(ring, position).offM <= RESORT_MARGIN_M));
+}
+
+/**
+ * The resort at a position. Where boundaries overlap, the smallest wins. Just outside a boundary counts as inside,
+ * unless the position lies in a neighbour. A region that holds the resort itself is no neighbour.
+ */
+export function resortAt<T extends Pick<Resort, 'boundary' | 'areaM2' | 'centerLat' | 'centerLon'>>(
   resorts: readonly T[],
   position: LatLon,
 ): T | null {
-  const containing = resorts.filter((resort) => boundaryContains(resort.boundary, position));
-  return containing.sort((a, b) => a.areaM2 - b.areaM2)[0] ?? null;
+  const margin = boundsAround(position, RESORT_MARGIN_M);
+  const smallestFirst = resorts
+    .filter(({ boundary }) => boundsOverlap(boundaryBounds(boundary), margin))
+    .sort((a, b) => a.areaM2 - b.areaM2);
+  const holder = smallestFirst.find(({ boundary }) => boundaryContains(boundary, position));
+  const isPartOfHolder = ({ centerLat, centerLon }: T): boolean =>
+    !holder || boundaryContains(holder.boundary, { lat: centerLat, lon: centerLon });
+  return (
+    smallestFirst.find((resort) => resort === holder || (isPartOfHolder(resort) && isAtEdge(resort.boundary, position))) ?? null
+  );
 }

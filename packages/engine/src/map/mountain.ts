@@ -2,6 +2,7 @@
 import type { TrackPoint } from '../results';
 
 export type LonLat = [lon: number, lat: number];
+export type Bounds = [west: number, south: number, east: number, north: number];
 
 export const DIFFICULTIES = ['novice', 'easy', 'intermediate', 'advanced', 'expert', 'freeride', 'extreme'] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
@@ -54,6 +55,7 @@ export interface LiftOffset {
 
 /** A map, made quick to ask. */
 export interface MountainIndex {
+  /** The nearest first. */
   liftsNear(position: Pick<TrackPoint, 'lat' | 'lon'>, radiusM: number): LiftOffset[];
   /** In riding order. */
   pistesAlong(points: readonly TrackPoint[]): RunPiste[];

@@ -1,0 +1,4 @@
+export { indexMountain } from './indexMountain';
+export { pisteKey } from './matchPistes';
+export * from './mountain';
+export { boundsAround, boundsOf, boundsOverlap, nearestOnLine, widenBounds } from './plane';

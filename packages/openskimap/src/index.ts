@@ -1,0 +1,2 @@
+export { ExportError } from './features';
+export { exportsIn, readExports, type ExportFiles, type MappedResort, type ReadProgress } from './readExports';
