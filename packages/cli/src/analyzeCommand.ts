@@ -1,7 +1,9 @@
 import { writeFile } from 'node:fs/promises';
+import { ExportError } from '@ski/openskimap';
 import { analyzeAsDay, analyzeAsOneRun } from './analyzeSamples';
 import { describeFailure } from './failure';
 import { jsonReport } from './jsonReport';
+import { readMountains } from './mountains';
 import { createFilePlot, plotToSvg, type FilePlot } from './plot/runPlot';
 import { createProgress } from './progress';
 import { streamSamples } from './streamSamples';
@@ -11,6 +13,7 @@ interface AnalyzeOptions {
   json?: boolean;
   singleRun?: boolean;
   plot?: string;
+  mountains?: string;
 }
 
 /** A bad file gets one line and sets the exit status. It does not stop the files after it. */
@@ -23,18 +26,27 @@ async function reportingFailure(file: string, work: () => Promise<void>): Promis
   }
 }
 
+function exitOnBadExport(error: unknown): never {
+  if (!(error instanceof ExportError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
+
 export async function analyzeCommand(files: string[], options: AnalyzeOptions): Promise<void> {
   const analyze = options.singleRun ? analyzeAsOneRun : analyzeAsDay;
   const report = options.json ? jsonReport : tableReport;
   const plotPath = options.plot;
   const plots: FilePlot[] = [];
+  const mountains = options.mountains ? await readMountains(options.mountains).catch(exitOnBadExport) : null;
 
   for (const file of files) {
     await reportingFailure(file, async () => {
       const progress = createProgress(file, process.stderr);
       const plot = plotPath ? createFilePlot(file) : null;
-      const found = await analyze(streamSamples(file, progress.update), plot?.addRun).finally(progress.clear);
-      console.log(report(file, found));
+      const found = await analyze(streamSamples(file, progress.update), plot?.addRun, mountains?.index).finally(
+        progress.clear,
+      );
+      console.log(report(file, mountains ? { ...found, runs: found.runs.map(mountains.withResort) } : found));
       if (plot) plots.push(plot);
     });
   }

@@ -4,6 +4,7 @@ import {
   createRideEngine,
   joinSamples,
   type EngineOutput,
+  type MountainIndex,
   type RideSamples,
   type ScoredRun,
 } from '@ski/engine';
@@ -16,8 +17,12 @@ function lastMotionT({ motion }: RideSamples): number {
 }
 
 /** Feeds the engine as a phone does, so that memory does not grow with the samples. */
-export async function analyzeAsDay(pieces: AsyncIterable<RideSamples>, onRun?: RunListener): Promise<EngineOutput> {
-  const engine = createRideEngine();
+export async function analyzeAsDay(
+  pieces: AsyncIterable<RideSamples>,
+  onRun?: RunListener,
+  mountain?: MountainIndex,
+): Promise<EngineOutput> {
+  const engine = createRideEngine({ mountain });
   const found: EngineOutput = { segments: [], runs: [], missedDescents: [] };
   let recent: RideSamples[] = [];
 

@@ -27,6 +27,7 @@ program
   .argument('<file...>', 'ride logs or GPX files')
   .option('--json', 'print one line of JSON for each file, with every turn')
   .option('--single-run', 'take each file as one run, without looking for lifts and rests')
+  .option('--mountains <folder>', "name resorts, pistes and lifts from a folder of OpenSkiMap's three exports")
   .option('--plot <file.svg>', "draw each run's signals, turns and best 8 turns", toPlotPath)
   .action(analyzeCommand);
 

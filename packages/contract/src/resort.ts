@@ -60,6 +60,8 @@ export function resortAt<T extends Pick<Resort, 'boundary' | 'areaM2' | 'centerL
   const isPartOfHolder = ({ centerLat, centerLon }: T): boolean =>
     !holder || boundaryContains(holder.boundary, { lat: centerLat, lon: centerLon });
   return (
-    smallestFirst.find((resort) => resort === holder || (isPartOfHolder(resort) && isAtEdge(resort.boundary, position))) ?? null
+    smallestFirst.find(
+      (resort) => resort === holder || (isPartOfHolder(resort) && isAtEdge(resort.boundary, position)),
+    ) ?? null
   );
 }

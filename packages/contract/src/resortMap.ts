@@ -55,7 +55,10 @@ function onceEach<T extends { id: string }>(features: T[]): T[] {
 /** Linked resorts share pistes and lifts, which are taken once. */
 export function unpackMaps(maps: readonly ResortMap[]): MountainMap {
   return {
-    pistes: onceEach(maps.flatMap((map) => map.pistes)).map((piste) => ({ ...piste, lines: piste.lines.map(unpackLine) })),
+    pistes: onceEach(maps.flatMap((map) => map.pistes)).map((piste) => ({
+      ...piste,
+      lines: piste.lines.map(unpackLine),
+    })),
     lifts: onceEach(maps.flatMap((map) => map.lifts)).map((lift) => ({ ...lift, line: unpackLine(lift.line) })),
   };
 }

@@ -1,7 +1,7 @@
 export * from './analysis';
 export * from './analyzeRide';
 export * from './durationText';
-export * from './map/mountain';
+export * from './map';
 export * from './results';
 export * from './rideEngine';
 export { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MPS } from './runs/runRules';

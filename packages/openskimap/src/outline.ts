@@ -32,7 +32,9 @@ function groupIntoSlopes(lines: LonLat[][]): Slope[] {
 
 function paddedRing(places: LonLat[]): LonLat[] {
   const corners = places.flatMap(([lon, lat]): LonLat[] => {
-    const [west, south, east, north] = widenBounds([lon, lat, lon, lat], PADDING_M).map((deg) => Number(deg.toFixed(5)));
+    const [west, south, east, north] = widenBounds([lon, lat, lon, lat], PADDING_M).map((deg) =>
+      Number(deg.toFixed(5)),
+    );
     return [
       [west, south],
       [east, south],
