@@ -1,6 +1,17 @@
 import type { BoardMetric } from '@ski/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import { doublePrecision, foreignKey, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { runs } from './runs';
 
 /** The scope of the boards that span all resorts, and runs with none. No resort can have this id. */
@@ -13,7 +24,7 @@ export function boardId(scope: string | SQL, periodKey: string | SQL, metric: Bo
 
 /**
  * A visible rider's best run on one board. The boards of all resorts have entries of their own, and country and birth
- * year are copied from the profile, so that any page or rank is read from one stretch of one index.
+ * year are copied from the profile, so that any page or rank is read from one range of one index.
  */
 export const boardEntries = pgTable(
   'board_entries',
@@ -43,3 +54,10 @@ export const boardEntries = pgTable(
     index('board_order_in_country').on(table.boardId, table.country, table.value, table.riderId, table.birthYear),
   ],
 );
+
+/** One row: what the entries were last built for. The operator's commands follow it, whatever their own settings. */
+export const boardRules = pgTable('board_rules', {
+  isDemoMode: boolean().notNull(),
+  /** Runs of a later version are not ranked. */
+  algorithmVersion: integer().notNull(),
+});

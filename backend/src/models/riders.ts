@@ -1,4 +1,4 @@
-import type { Units } from '@ski/contract';
+import type { Equipment, Stance, Units } from '@ski/contract';
 import {
   boolean,
   doublePrecision,
@@ -18,11 +18,21 @@ export const riders = pgTable('riders', {
   email: text().unique(),
   passwordHash: text(),
   recoveryCodeHash: text(),
+  /** Of the code that the last reset used, so that a reset whose answer was lost can be repeated. */
+  spentCodeHash: text(),
   displayName: text().notNull(),
   birthYear: smallint(),
   country: text(),
   units: text().$type<Units>().notNull(),
+  equipment: text().$type<Equipment>(),
+  stance: text().$type<Stance>(),
   publicOnBoards: boolean().notNull(),
+  /** The operator has taken the rider off the boards. */
+  isBarred: boolean().notNull().default(false),
+  /** The database was restored from a backup, and the rider stays off the boards until they sign in. */
+  awaitsSignIn: boolean().notNull().default(false),
+  /** What the rider's runs and deletion marks take of the quota. */
+  storedBytes: doublePrecision().notNull().default(0),
   timesHidden: integer().notNull().default(0),
   /** The number given to the newest change of this rider's runs. */
   lastChange: doublePrecision().notNull().default(0),
@@ -41,7 +51,7 @@ export const tokens = pgTable(
   (table) => [index('tokens_by_rider').on(table.riderId)],
 );
 
-/** Recent tries at an account's password or recovery code. Kept here so that every instance counts the same ones. */
+/** Recent tries at an account's password. Kept here so that every instance counts the same ones. */
 export const attempts = pgTable(
   'attempts',
   { key: text().primaryKey(), count: integer().notNull(), expiresAt: timestamp({ withTimezone: true }).notNull() },

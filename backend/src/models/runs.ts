@@ -1,4 +1,4 @@
-import type { RunUpload } from '@ski/contract';
+import type { PartRevisions, RideSource, RunStanding, RunUpload } from '@ski/contract';
 import { doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { riders } from './riders';
 
@@ -12,6 +12,10 @@ export const runs = pgTable(
     id: uuid().notNull(),
     change: doublePrecision().notNull(),
     name: text(),
+    revisedIn: json().$type<PartRevisions>().notNull().default({ name: 0, gear: 0, correction: 0, figures: 0 }),
+    source: text().$type<RideSource>().notNull().default('recorded'),
+    standing: text().$type<RunStanding>().notNull().default('found'),
+    algorithmVersion: integer().notNull().default(1),
     dayKey: text().notNull(),
     seasonKey: text().notNull(),
     startedAt: doublePrecision().notNull(),
@@ -25,7 +29,7 @@ export const runs = pgTable(
     resortId: text(),
     /** All of the route that others may see, as a polyline. */
     bestTrack: text(),
-    /** The run as it arrived, to hand to the rider's other phones. */
+    /** The run's newest revision, to hand to the rider's other phones. */
     upload: json().$type<Omit<RunUpload, 'name'>>().notNull(),
     uploadBytes: integer().notNull(),
   },
