@@ -2,10 +2,13 @@
 import { mean, pairs } from 'd3-array';
 
 import type { Turn, TurnShape } from '../../results';
-import { clamp } from '../../score';
+import { clamp, type TurnMeasure } from '../../score';
 
-export const FOCUSES = ['link', 'early', 'hold', 'finish', 'weakSide', 'beat'] as const;
+export const FOCUSES = ['link', 'early', 'hold', 'finish', 'weakSide', 'beat', 'evenLoad'] as const;
 export type Focus = (typeof FOCUSES)[number];
+
+/** Evenness is measured less repeatably than the rest, and follows from a sound turn, so it is taught last. */
+export const EVENNESS_FOCUSES: readonly Focus[] = ['beat', 'evenLoad'];
 
 /** What the right value of a measure depends on. */
 export interface Setting {
@@ -52,19 +55,20 @@ function sideGaps(turns: readonly Turn[]): number[] {
   return gaps;
 }
 
-/** How much each turn's time differs from the last to the same side, so that unlike sides are not an uneven beat. */
-function beatChanges(turns: readonly Turn[]): number[] {
-  return ['left', 'right'].flatMap((side) =>
-    pairs(
-      turns.filter((turn) => turn.direction === side),
-      (earlier, later) => Math.abs(Math.log(later.durationMs / earlier.durationMs)),
-    ),
-  );
+/** How much each turn differs from the last to the same side, so that a weak side does not count as unevenness. */
+function changesIn(measure: keyof TurnMeasure): FocusRule['valuesOf'] {
+  return (turns) =>
+    ['left', 'right'].flatMap((side) =>
+      pairs(
+        turns.filter((turn) => turn.direction === side),
+        (earlier, later) => Math.abs(Math.log(later[measure] / earlier[measure])),
+      ),
+    );
 }
 
 /** The same load bends a faster line less, so less is asked from 8 to 14 m/s. */
 function leastAngleDeg(speedMps: number): number {
-  return 52 - 16 * clamp((speedMps - 8) / 6, 0, 1);
+  return 50 - 15 * clamp((speedMps - 8) / 6, 0, 1);
 }
 
 export const FOCUS_RULES: Record<Focus, FocusRule> = {
@@ -73,13 +77,13 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     boundsIn: ({ turnMs }) => ({ sound: SOUND_DEAD_SHARE * turnMs, limit: 0.25 * turnMs }),
     worse: 1,
     runSpread: (deadMs) => 0.2 * deadMs,
-    explains: ['beat'],
+    explains: [],
   },
   early: {
     valuesOf: shapeValues('loadCentre'),
-    boundsIn: () => ({ sound: 0.5, limit: 0.55 }),
+    boundsIn: () => ({ sound: 0.5, limit: 0.53 }),
     worse: 1,
-    runSpread: () => 0.015,
+    runSpread: () => 0.01,
     explains: ['hold', 'link', 'finish'],
   },
   hold: {
@@ -106,8 +110,15 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     explains: [],
   },
   beat: {
-    valuesOf: beatChanges,
+    valuesOf: changesIn('durationMs'),
     boundsIn: () => ({ sound: 0.15, limit: 0.27 }),
+    worse: 1,
+    runSpread: () => 0.04,
+    explains: ['evenLoad'],
+  },
+  evenLoad: {
+    valuesOf: changesIn('peakLatG'),
+    boundsIn: () => ({ sound: 0.12, limit: 0.21 }),
     worse: 1,
     runSpread: () => 0.04,
     explains: [],

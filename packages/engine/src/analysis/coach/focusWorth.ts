@@ -2,25 +2,30 @@ import type { Turn } from '../../results';
 import { bestWindow, turnScores, type TurnMeasure } from '../../score';
 import { roundTo } from '../../track/numbers';
 import { splitBySide } from '../sides';
-import { averageTurns } from '../turnAverages';
 import type { FocusReport } from './followFocus';
 
 /** A gain this small can show in turns that were all alike, from the errors of measuring them. */
 const NOISE_POINTS = 1;
 
-function withFocusMet(turns: readonly Turn[], { focus, weakSide }: Subject): readonly TurnMeasure[] {
-  if (focus === 'beat') {
-    const { durationMs } = averageTurns(turns);
-    return turns.map(({ peakLatG }) => ({ peakLatG, durationMs }));
-  }
-  const { left, right } = splitBySide(turns);
-  if (focus !== 'weakSide' || !left || !right) return turns;
-  const [weak, strong] = weakSide === 'left' ? [left, right] : [right, left];
-  const factor = Math.max(1, strong.peakLatG / weak.peakLatG);
-  return turns.map((turn) => (turn.direction === weakSide ? { ...turn, peakLatG: factor * turn.peakLatG } : turn));
-}
-
 type Subject = Pick<FocusReport, 'focus' | 'weakSide'>;
+
+function withFocusMet(turns: readonly Turn[], { focus, weakSide }: Subject): readonly TurnMeasure[] {
+  const { left, right } = splitBySide(turns);
+  if (!left || !right) return turns;
+  const sides = { left, right };
+  switch (focus) {
+    case 'beat':
+      return turns.map((turn) => ({ ...turn, durationMs: (left.durationMs + right.durationMs) / 2 }));
+    case 'evenLoad':
+      return turns.map((turn) => ({ ...turn, peakLatG: Math.max(turn.peakLatG, sides[turn.direction].peakLatG) }));
+    case 'weakSide': {
+      const factor = Math.max(left.peakLatG, right.peakLatG) / sides[weakSide].peakLatG;
+      return turns.map((turn) => (turn.direction === weakSide ? { ...turn, peakLatG: factor * turn.peakLatG } : turn));
+    }
+    default:
+      return turns;
+  }
+}
 
 /**
  * The G-Rank points that this run would have gained with the focus met, asking only for what its other turns did.

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 import type { ScoredRun, TurnSide } from '../../results';
 import { CLEAR_EVIDENCE, estimateMean, evidenceAbove, STRONG_EVIDENCE, type Estimate } from '../noise';
-import { FOCUS_RULES, FOCUSES, settingOf, type Focus, type Setting } from './focusRules';
+import { EVENNESS_FOCUSES, FOCUS_RULES, FOCUSES, settingOf, type Focus, type Setting } from './focusRules';
 
 /** Fewer turns than this show no habit. */
 export const MIN_COACHED_TURNS = 6;
@@ -71,7 +71,8 @@ export function readHabits(run: CoachableRun): RunHabits {
   }
 
   const causes = faults.filter((fault) => !faults.some((other) => FOCUS_RULES[other].explains.includes(fault)));
-  const focus = greatest(causes, (cause) => measures[cause]?.severity) ?? null;
+  const basics = causes.filter((cause) => !EVENNESS_FOCUSES.includes(cause));
+  const focus = greatest(basics.length > 0 ? basics : causes, (cause) => measures[cause]?.severity) ?? null;
   const isInDoubt = Object.values(measures).some((habit) => habit.severity >= 1);
   return {
     measures,
