@@ -1,5 +1,6 @@
 import { randomStream, type Random } from './random';
-import { BASE, LIFT_TOPS, SUMMIT } from './resort';
+import { SUMMIT } from './resort';
+import { PEAKS, pisteRoute } from './resortMap';
 import { DEFAULT_SEED, simulate, type SimulatedRide } from './ride';
 import type { Descent, Place, Segment, Setup } from './script';
 import { STYLES, type Style } from './turnPlan';
@@ -16,26 +17,6 @@ export interface DayOptions extends Setup {
 }
 
 const DEFAULT_RUNS = 6;
-const ROUTE_PLACES = 8;
-/** How far a piste bows away from the lift line, and how far it snakes about that bow. */
-const BOW_M = 380;
-const SNAKE_M = 110;
-/** Successive multiples of this spread evenly, so that no two pistes of a day bow alike. */
-const GOLDEN_SHARE = 0.618;
-
-function pisteFrom(top: Place, bowShare: number, random: Random): Place[] {
-  const snakeM = random.between(-SNAKE_M, SNAKE_M);
-  const bends = random.between(0, 1) < 0.5 ? 2 : 3;
-  return Array.from({ length: ROUTE_PLACES }, (_, index) => {
-    const share = (index + 1) / ROUTE_PLACES;
-    const asideM = BOW_M * bowShare * Math.sin(Math.PI * share) + snakeM * Math.sin(bends * Math.PI * share);
-    return {
-      eastM: top.eastM + (BASE.eastM - top.eastM) * share + asideM,
-      northM: top.northM + (BASE.northM - top.northM) * share,
-      upM: top.upM + (BASE.upM - top.upM) * share,
-    };
-  });
-}
 
 function descentAlong(route: Place[], usual: Style, form: number, random: Random): Descent {
   const effort = form * random.between(0.82, 1.12);
@@ -49,21 +30,22 @@ function descentAlong(route: Place[], usual: Style, form: number, random: Random
   };
 }
 
-/** Laps of the simulated resort from its summit: each a descent by its own piste, a queue and a lift. */
+/** Laps of the simulated resort from its summit: each a descent by one of its pistes, a queue and a lift. */
 export function simulateDay({ hours, runs, form = 1, restS = 10, ...setup }: DayOptions = {}): SimulatedRide {
   const random = randomStream(setup.seed ?? DEFAULT_SEED, 'day');
   const usual = STYLES[setup.rider?.level ?? 'intermediate'];
   const lastRun = runs ?? (hours === undefined ? DEFAULT_RUNS : Infinity);
-  const firstBow = random.between(0, 1);
+  const firstChoice = random.between(0, 1);
   let run = 0;
 
   return simulate(setup, SUMMIT, (elapsedMs): Segment[] => {
     if (run >= lastRun || elapsedMs >= (hours ?? Infinity) * 3_600_000) return [];
-    const top = LIFT_TOPS[run % LIFT_TOPS.length];
-    const route = pisteFrom(top, 2 * ((firstBow + run * GOLDEN_SHARE) % 1) - 1, random);
+    const { top, liftType, pistes } = PEAKS[run % PEAKS.length];
+    const lap = Math.floor(run / PEAKS.length);
+    const route = pisteRoute(top, pistes[Math.floor(firstChoice * pistes.length + lap) % pistes.length]);
     const ascent: Segment[] = [
       { kind: 'rest', durationS: random.between(30, 120) },
-      { kind: 'lift', type: top.upM === 0 ? 'gondola' : 'chair', to: top },
+      { kind: 'lift', type: liftType, to: top },
     ];
     return [
       ...(run++ === 0 ? [] : ascent),

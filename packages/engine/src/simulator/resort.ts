@@ -6,12 +6,6 @@ export const SUMMIT: Origin = { lat: 46.53, lon: 8.07, altM: 2650 };
 
 export const BASE: Place = { eastM: 150, northM: -1700, upM: -440 };
 
-export const LIFT_TOPS: readonly Place[] = [
-  { eastM: 0, northM: 0, upM: 0 },
-  { eastM: 850, northM: -450, upM: -100 },
-  { eastM: -600, northM: -650, upM: -150 },
-];
-
 /** Metres east and north of the summit, anticlockwise. */
 const OUTLINE_M = [
   [0, 700],
