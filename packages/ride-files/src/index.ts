@@ -1,4 +1,11 @@
-export { writeGpx } from './gpx/writeGpx';
-export { RideFileError, checkFileSize } from './rideFileError';
-export { MAX_RIDE_FILE_BYTES, createRideFileReader, readRideFile } from './rideFileReader';
+export { fileInMemory, readWhole, type SeekableFile } from './archives/bytes';
+export type { ZipEntry } from './archives/zip';
+export { BACKUP_MANIFEST, findRides, type Finding } from './findRides';
+export { MAX_RIDE_FILE_BYTES } from './limits';
+export type { OpenRide } from './openRide';
+export type { RideFacts, Sport } from './rideFacts';
+export { RideFileError, checkFileSize, type RefusalCode } from './rideFileError';
+export { createRideFileReader, readRideFile } from './rideFileReader';
 export { writeRideLog } from './rideLog/writeRideLog';
+export { NIGHT_MS } from './tracks/trackCollector';
+export { writeGpx } from './xml/writeGpx';

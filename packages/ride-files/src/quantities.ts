@@ -5,6 +5,8 @@ export interface Range {
   unit: string;
 }
 
+export const UNIX_TIME: Range = { min: 1e11, max: 1e13, unit: 'ms' };
+export const PRESSURE: Range = { min: 200, max: 1200, unit: 'hPa' };
 export const LATITUDE: Range = { min: -90, max: 90, unit: 'degrees' };
 export const LONGITUDE: Range = { min: -180, max: 180, unit: 'degrees' };
 /** Wide, because a receiver's first fixes can be kilometres out. The engine discards those. */

@@ -1,24 +1,30 @@
 import { joinSamples, type RideSamples } from '@ski/engine';
-import { createGpxReader } from './gpx/readGpx';
+import { MAX_RIDE_FILE_BYTES } from './limits';
+import { noFacts } from './rideFacts';
 import { RideFileError, checkFileSize } from './rideFileError';
 import { createRideLogReader } from './rideLog/readRideLog';
 import { noSamples, type SampleReader } from './sampleReader';
+import { createXmlReader } from './xml/readXml';
 
-/** The largest file that `readRideFile` takes: about what one JavaScript string holds. */
-export const MAX_RIDE_FILE_BYTES = 500e6;
 /** Enough to tell the kind of file and to find a header under title rows. */
 const HEAD_CHARS = 1 << 16;
+/** UTF-16 text that is read as UTF-8 has a zero byte beside each letter. */
+const UTF_16 = /^\ufffd{0,2}\0?([\t-~]\0){4}/;
 
 function readerFor(head: string, fileBytes: number): SampleReader {
   const start = head.trimStart();
-  if (start === '') throw new RideFileError('the file is empty');
-  if (start.includes('\0')) {
-    throw new RideFileError('not a ride log or GPX file: it is not UTF-8 text. From a spreadsheet, save as CSV UTF-8');
+  if (start === '') throw new RideFileError('empty', 'the file is empty');
+  if (UTF_16.test(start)) {
+    throw new RideFileError('notUtf8', 'it is UTF-16, not UTF-8 text. Save it as UTF-8, or from a spreadsheet as CSV UTF-8');
   }
-  return start.startsWith('<') ? createGpxReader(head, fileBytes) : createRideLogReader(head);
+  if (start.startsWith('<')) return createXmlReader(fileBytes);
+  if (start.includes('\0')) {
+    throw new RideFileError('unknownKind', 'not a ride file: it is not GPX, TCX, FIT, a ride log, or a zip or gzip of those');
+  }
+  return createRideLogReader(head);
 }
 
-/** Reads a ride log or GPX file piece by piece. A ride log of any length takes the same memory. */
+/** Reads a ride log, GPX or TCX file piece by piece. A ride log of any length takes the same memory. */
 export function createRideFileReader(fileBytes: number): SampleReader {
   let head = '';
   let reader: SampleReader | null = null;
@@ -36,10 +42,11 @@ export function createRideFileReader(fileBytes: number): SampleReader {
       reader = readerFor(head, fileBytes);
       return joinSamples([reader.push(head), reader.finish()]);
     },
+    facts: () => reader?.facts() ?? noFacts(),
   };
 }
 
-/** Reads a whole ride log or GPX file. Throws `RideFileError`. */
+/** Reads a whole ride log, GPX or TCX file. Throws `RideFileError`. */
 export function readRideFile(text: string): RideSamples {
   checkFileSize(text.length, MAX_RIDE_FILE_BYTES);
   const reader = createRideFileReader(text.length);

@@ -1,4 +1,4 @@
-import { ALTITUDE, LATITUDE, LONGITUDE, type Range } from '../quantities';
+import { ALTITUDE, LATITUDE, LONGITUDE, PRESSURE, UNIX_TIME, type Range } from '../quantities';
 
 const ACCELERATION: Range = { min: -500, max: 500, unit: 'm/s²' };
 const ROTATION_RATE: Range = { min: -100, max: 100, unit: 'rad/s' };
@@ -8,7 +8,7 @@ const FLAG: Range = { min: 0, max: 1, unit: '' };
 
 /** Every column, in the order written. The first eleven are laid out as one row of a `MotionBatch`. */
 export const COLUMNS = {
-  time_ms: { min: 1e11, max: 1e13, unit: 'ms' },
+  time_ms: UNIX_TIME,
   acc_x: ACCELERATION,
   acc_y: ACCELERATION,
   acc_z: ACCELERATION,
@@ -26,7 +26,7 @@ export const COLUMNS = {
   v_acc_m: ACCURACY,
   speed_ms: { min: -1000, max: 1000, unit: 'm/s' },
   course_deg: { min: -360, max: 720, unit: 'degrees' },
-  pressure_hpa: { min: 200, max: 1200, unit: 'hPa' },
+  pressure_hpa: PRESSURE,
   resumed: FLAG,
   mocked: FLAG,
 } as const satisfies Record<string, Range>;

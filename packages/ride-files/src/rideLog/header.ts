@@ -25,18 +25,18 @@ export function toColumnName(cell: string): string {
 function checkColumns(names: string[]): void {
   const has = (name: string): boolean => names.includes(name);
   const repeated = COLUMN_NAMES.find((name) => names.indexOf(name) !== names.lastIndexOf(name));
-  if (repeated) throw new RideFileError(`the header has the column ${repeated} twice`);
+  if (repeated) throw new RideFileError('badHeader', `the header has the column ${repeated} twice`);
   for (const group of COLUMN_GROUPS) {
     const missing = group.filter((name) => !has(name));
     if (missing.length > 0 && missing.length < group.length) {
-      throw new RideFileError(`the header has ${group.filter(has).join(', ')} but lacks ${missing.join(', ')}`);
+      throw new RideFileError('badHeader', `the header has ${group.filter(has).join(', ')} but lacks ${missing.join(', ')}`);
     }
   }
   if (!has('acc_x') && !has('lat')) {
-    throw new RideFileError('the header has neither lat, lon, alt_m nor acc_x, acc_y, acc_z');
+    throw new RideFileError('badHeader', 'the header has neither lat, lon, alt_m nor acc_x, acc_y, acc_z');
   }
   if (!has('acc_x') && (has('gyro_x') || has('quat_w'))) {
-    throw new RideFileError('the header has motion columns but lacks acc_x, acc_y, acc_z');
+    throw new RideFileError('badHeader', 'the header has motion columns but lacks acc_x, acc_y, acc_z');
   }
 }
 
@@ -55,5 +55,5 @@ export function findHeader(head: string): Header {
       return { line: index + 1, endOffset, delimiter, newline, names };
     }
   }
-  throw new RideFileError('not a ride log or GPX file: no header row has a time_ms column');
+  throw new RideFileError('unknownKind', 'not a ride file: it is not GPX, TCX, FIT or a zip, and no header row has a time_ms column');
 }

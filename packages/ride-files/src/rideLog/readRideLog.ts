@@ -1,8 +1,10 @@
 import type { RideSamples } from '@ski/engine';
 import Papa, { type ParseResult } from 'papaparse';
+import { noFacts } from '../rideFacts';
 import { RideFileError } from '../rideFileError';
 import type { SampleReader } from '../sampleReader';
 import { findHeader } from './header';
+import { createPlausibilityCheck } from './plausibility';
 import { createRowParser } from './rowParser';
 import { createSampleCollector } from './sampleCollector';
 
@@ -15,13 +17,13 @@ export function createRideLogReader(head: string): SampleReader {
   const parser = new Papa.Parser({ delimiter: header.delimiter, newline: header.newline });
   const parseRow = createRowParser(header);
   const collector = createSampleCollector();
+  const plausibility = createPlausibilityCheck();
   let charsToSkip = header.endOffset;
   let unread = '';
   let line = header.line;
-  let hasSamples = false;
 
   function failOnQuote(atLine: number): never {
-    throw new RideFileError(`line ${atLine}: a quotation mark is not closed, or the file is truncated`);
+    throw new RideFileError('damaged', 'a quotation mark is not closed, or the file is truncated', atLine);
   }
 
   function read(isEnd: boolean): RideSamples {
@@ -35,9 +37,7 @@ export function createRideLogReader(head: string): SampleReader {
     }
     unread = unread.slice(meta.cursor);
     if (unread.length > MAX_ROW_CHARS) failOnQuote(line + 1);
-    const samples = collector.take();
-    hasSamples ||= samples.fixes.length > 0 || samples.motion.length > 0;
-    return samples;
+    return plausibility.pass(collector.take(), isEnd);
   }
 
   return {
@@ -46,10 +46,7 @@ export function createRideLogReader(head: string): SampleReader {
       charsToSkip = Math.max(0, charsToSkip - text.length);
       return read(false);
     },
-    finish() {
-      const samples = read(true);
-      if (!hasSamples) throw new RideFileError('the ride log has a header but no rows with a position or motion');
-      return samples;
-    },
+    finish: () => read(true),
+    facts: noFacts,
   };
 }

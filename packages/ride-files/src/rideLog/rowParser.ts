@@ -1,5 +1,5 @@
 import { rangeFault } from '../quantities';
-import { RideFileError, quoted } from '../rideFileError';
+import { RideFileError, quoted, type RefusalCode } from '../rideFileError';
 import { COLUMNS, COLUMN_NAMES, FILLED_TOGETHER, SLOT, type ColumnName } from './columns';
 import { toColumnName, type Header } from './header';
 
@@ -11,18 +11,18 @@ type RowParser = (cells: string[], line: number, isLastLine: boolean) => Float64
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
-function fail(line: number, cause: string): never {
-  throw new RideFileError(`line ${line}: ${cause}`);
+function fail(line: number, cause: string, code: RefusalCode = 'badRow'): never {
+  throw new RideFileError(code, cause, line);
 }
 
 function checkTime(cell: string, timeMs: number, line: number): void {
   const exponentAt = cell.search(/\de/i);
   if (exponentAt >= 0 && cell.slice(0, exponentAt + 1).replace(/\D/g, '').length < TIME_DIGITS) {
-    fail(line, `time_ms ${quoted(cell)} was rounded by a spreadsheet. Format the column as a number and save again`);
+    fail(line, `time_ms ${quoted(cell)} was rounded by a spreadsheet. Format the column as a number and save again`, 'badTime');
   }
   if (rangeFault(timeMs, COLUMNS.time_ms) === null) return;
   const hint = rangeFault(timeMs * 1000, COLUMNS.time_ms) === null ? ': it looks like seconds' : '';
-  fail(line, `time_ms ${quoted(cell)} is not Unix time in milliseconds${hint}`);
+  fail(line, `time_ms ${quoted(cell)} is not Unix time in milliseconds${hint}`, 'badTime');
 }
 
 function checkGroups(row: Float64Array, line: number): void {
@@ -73,7 +73,8 @@ export function createRowParser({ names }: Header): RowParser {
     if (cells.length >= names.length && cells.slice(names.length).every(isBlank)) return;
     const counts = `${cells.length} cell${cells.length > 1 ? 's' : ''} where the header has ${names.length}`;
     if (cells.length > names.length) fail(line, `${counts}. With decimal commas, separate the cells by semicolons`);
-    fail(line, isLastLine ? `the file is truncated: the last row has ${counts}` : `the row has only ${counts}`);
+    if (isLastLine) fail(line, `the file is truncated: the last row has ${counts}`, 'damaged');
+    fail(line, `the row has only ${counts}`);
   }
 
   return (cells, line, isLastLine) => {
@@ -99,7 +100,7 @@ export function createRowParser({ names }: Header): RowParser {
       row[slot] = value;
     }
     checkGroups(row, line);
-    if (row[SLOT.time_ms] < previousT) fail(line, 'time_ms goes backwards. Sort the rows by time_ms, oldest first');
+    if (row[SLOT.time_ms] < previousT) fail(line, 'time_ms goes backwards. Sort the rows by time_ms, oldest first', 'notInTimeOrder');
     previousT = row[SLOT.time_ms];
     return row;
   };
