@@ -1,12 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { ExportError } from '@ski/openskimap';
+import { RideFileError, type Finding } from '@ski/ride-files';
 import { analyzeAsDay, analyzeAsOneRun } from './analyzeSamples';
 import { describeFailure } from './failure';
 import { jsonReport } from './jsonReport';
 import { readMountains } from './mountains';
 import { createFilePlot, plotToSvg, type FilePlot } from './plot/runPlot';
-import { createProgress } from './progress';
-import { streamSamples } from './streamSamples';
+import { createProgress, type Progress } from './progress';
+import { ridesInFile } from './ridesInFile';
 import { tableReport } from './tableReport';
 
 interface AnalyzeOptions {
@@ -39,15 +40,23 @@ export async function analyzeCommand(files: string[], options: AnalyzeOptions): 
   const plots: FilePlot[] = [];
   const mountains = options.mountains ? await readMountains(options.mountains).catch(exitOnBadExport) : null;
 
+  async function reportRide(name: string, finding: Finding, progress: Progress): Promise<void> {
+    progress.clear();
+    if (finding.kind === 'refused') throw finding.error;
+    if (finding.kind === 'backup') throw new RideFileError('unknownKind', 'it is a backup, which only the app restores');
+    const plot = plotPath ? createFilePlot(name) : null;
+    const found = await analyze(finding.pieces, plot?.addRun, mountains?.index).finally(progress.clear);
+    console.log(report(name, mountains ? { ...found, runs: found.runs.map(mountains.withResort) } : found));
+    if (plot) plots.push(plot);
+  }
+
   for (const file of files) {
     await reportingFailure(file, async () => {
       const progress = createProgress(file, process.stderr);
-      const plot = plotPath ? createFilePlot(file) : null;
-      const found = await analyze(streamSamples(file, progress.update), plot?.addRun, mountains?.index).finally(
-        progress.clear,
-      );
-      console.log(report(file, mountains ? { ...found, runs: found.runs.map(mountains.withResort) } : found));
-      if (plot) plots.push(plot);
+      for await (const finding of ridesInFile(file, progress.update)) {
+        const name = finding.path === '' ? file : `${file}/${finding.path}`;
+        await reportingFailure(name, () => reportRide(name, finding, progress));
+      }
     });
   }
   if (plotPath && plots.length > 0) await reportingFailure(plotPath, () => writeFile(plotPath, plotToSvg(plots)));

@@ -23,8 +23,8 @@ const program = new Command('ski-run-tracker')
 
 program
   .command('analyze')
-  .description('List the runs in ride logs (CSV) or GPX files.')
-  .argument('<file...>', 'ride logs or GPX files')
+  .description('List the runs in recordings.')
+  .argument('<file...>', 'ride logs (CSV), GPX, TCX, FIT, .slopes or .skiz files, or zips and gzips of those')
   .option('--json', 'print one line of JSON for each file, with every turn')
   .option('--single-run', 'take each file as one run, without looking for lifts and rests')
   .option('--mountains <folder>', "name resorts, pistes and lifts from a folder of OpenSkiMap's three exports")

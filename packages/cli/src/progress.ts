@@ -5,7 +5,7 @@ const REDRAW_MS = 250;
 /** Back to the start of the line, and erase it. */
 const CLEAR_LINE = '\r\u001b[K';
 
-interface Progress {
+export interface Progress {
   update(share: number): void;
   clear(): void;
 }

@@ -142,14 +142,32 @@ async function* findIn(content: Content, spent: Spent): AsyncIterable<Finding> {
   yield { path, kind: 'ride', ...ride };
 }
 
+function withProgress(file: SeekableFile, onProgress: (share: number) => void): SeekableFile {
+  let readBytes = 0;
+  return {
+    sizeBytes: file.sizeBytes,
+    readAt(offset, length) {
+      onProgress(Math.min(1, (readBytes += length) / file.sizeBytes));
+      return file.readAt(offset, length);
+    },
+  };
+}
+
 /**
- * Every ride in a file of any format, one at a time, and at least one finding for any file. The kind of file is told from
- * its content. Read a ride's pieces before asking for the next finding.
+ * Every ride in a file or a stream of any format, and at least one finding for each. The kind of file is told from its
+ * content. Read a ride's pieces before asking for the next finding. `onProgress` gets the share read, from 0 to 1.
  */
-export function findRides(file: SeekableFile | Chunks): AsyncIterable<Finding> {
-  const seekable = 'readAt' in file ? file : null;
-  const sizeBytes = seekable?.sizeBytes ?? 0;
-  const spent: Spent = { packedBytes: sizeBytes, unpackedBytes: 0, entryCount: 0 };
-  const chunks = 'readAt' in file ? chunksOf(file) : counted(file, (count) => (spent.packedBytes += count));
-  return orRefusal('', findIn({ path: '', depth: 0, sizeBytes, chunks, seekable }, spent));
+export function findRides(
+  file: SeekableFile | Chunks,
+  onProgress: (share: number) => void = () => undefined,
+): AsyncIterable<Finding> {
+  const spent: Spent = { packedBytes: 0, unpackedBytes: 0, entryCount: 0 };
+  const whole = { path: '', depth: 0 };
+  if (!('readAt' in file)) {
+    const chunks = counted(file, (count) => (spent.packedBytes += count));
+    return orRefusal('', findIn({ ...whole, sizeBytes: 0, chunks, seekable: null }, spent));
+  }
+  const seekable = withProgress(file, onProgress);
+  spent.packedBytes = file.sizeBytes;
+  return orRefusal('', findIn({ ...whole, sizeBytes: file.sizeBytes, chunks: chunksOf(seekable), seekable }, spent));
 }
