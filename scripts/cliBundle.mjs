@@ -16,7 +16,7 @@ export async function bundleCli() {
     target: 'node20',
     format: 'esm',
     // The CommonJS libraries in the bundle require Node's own modules.
-    banner: { js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);" },
+    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
     write: false,
   });
   // Written aside and then renamed, so that a command started meanwhile never loads half a file.

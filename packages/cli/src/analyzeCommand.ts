@@ -43,7 +43,8 @@ export async function analyzeCommand(files: string[], options: AnalyzeOptions): 
   async function reportRide(name: string, finding: Finding, progress: Progress): Promise<void> {
     progress.clear();
     if (finding.kind === 'refused') throw finding.error;
-    if (finding.kind === 'backup') throw new RideFileError('unknownKind', 'it is a backup, which only the app restores');
+    if (finding.kind === 'backup')
+      throw new RideFileError('unknownKind', 'it is a backup, which only the app restores');
     const plot = plotPath ? createFilePlot(name) : null;
     const found = await analyze(finding.pieces, plot?.addRun, mountains?.index).finally(progress.clear);
     console.log(report(name, mountains ? { ...found, runs: found.runs.map(mountains.withResort) } : found));

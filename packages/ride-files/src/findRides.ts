@@ -21,9 +21,7 @@ const WORKBOOK_PATHS = ['xl/workbook.xml', 'content.xml'];
 
 /** `path` leads to it inside an archive, and is empty for the file itself. */
 export type Finding = { path: string } & (
-  | ({ kind: 'ride' } & OpenRide)
-  | { kind: 'backup'; entries: ZipEntry[] }
-  | { kind: 'refused'; error: RideFileError }
+  ({ kind: 'ride' } & OpenRide) | { kind: 'backup'; entries: ZipEntry[] } | { kind: 'refused'; error: RideFileError }
 );
 
 interface Content {
@@ -113,7 +111,10 @@ async function* findInZip(zip: Content, spent: Spent): AsyncIterable<Finding> {
   const files = entries.filter(({ path }) => !HIDDEN_NAME.test(path));
   let foundCount = 0;
   for (const [folder, inFolder] of group(files, folderOf)) {
-    for await (const finding of orRefusal(joinPath(zip.path, folder.slice(0, -1)), findInFolder(zip, inFolder, spent))) {
+    for await (const finding of orRefusal(
+      joinPath(zip.path, folder.slice(0, -1)),
+      findInFolder(zip, inFolder, spent),
+    )) {
       foundCount++;
       yield finding;
     }

@@ -21,7 +21,10 @@ function* inPieces(samples: RideSamples): Iterable<RideSamples> {
   const others = { ...samples, fixes: [] };
   for (let at = 0; at < fixes.length; at += FIXES_IN_PIECE) {
     const untilT = fixes[at + FIXES_IN_PIECE]?.t ?? Infinity;
-    yield { ...sliceSamples(others, at === 0 ? -Infinity : fixes[at].t, untilT), fixes: fixes.slice(at, at + FIXES_IN_PIECE) };
+    yield {
+      ...sliceSamples(others, at === 0 ? -Infinity : fixes[at].t, untilT),
+      fixes: fixes.slice(at, at + FIXES_IN_PIECE),
+    };
   }
 }
 

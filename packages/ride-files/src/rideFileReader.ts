@@ -15,11 +15,17 @@ function readerFor(head: string, fileBytes: number): SampleReader {
   const start = head.trimStart();
   if (start === '') throw new RideFileError('empty', 'the file is empty');
   if (UTF_16.test(start)) {
-    throw new RideFileError('notUtf8', 'it is UTF-16, not UTF-8 text. Save it as UTF-8, or from a spreadsheet as CSV UTF-8');
+    throw new RideFileError(
+      'notUtf8',
+      'it is UTF-16, not UTF-8 text. Save it as UTF-8, or from a spreadsheet as CSV UTF-8',
+    );
   }
   if (start.startsWith('<')) return createXmlReader(fileBytes);
   if (start.includes('\0')) {
-    throw new RideFileError('unknownKind', 'not a ride file: it is not GPX, TCX, FIT, a ride log, or a zip or gzip of those');
+    throw new RideFileError(
+      'unknownKind',
+      'not a ride file: it is not GPX, TCX, FIT, a ride log, or a zip or gzip of those',
+    );
   }
   return createRideLogReader(head);
 }

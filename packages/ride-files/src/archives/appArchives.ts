@@ -27,8 +27,9 @@ function readFixes(text: string, format: string): Fix[] {
   const collector = createTrackCollector(format);
   for (const [time, ...cells] of rowsOf(text)) {
     const t = toTime(time);
-    const [lat = NaN, lon = NaN, altM = NaN, courseDeg = NaN, speed = NaN, hAccM = NaN, vAccM = NaN] =
-      cells.map((cell) => toNumber(cell));
+    const [lat = NaN, lon = NaN, altM = NaN, courseDeg = NaN, speed = NaN, hAccM = NaN, vAccM = NaN] = cells.map(
+      (cell) => toNumber(cell),
+    );
     if (Number.isNaN(t)) collector.addBad(`${quoted(time)} is not a time`);
     else collector.add({ t, lat, lon, altM, courseDeg, speed, hAccM, vAccM });
   }

@@ -28,7 +28,8 @@ export interface ZipEntry {
 }
 
 const damaged = (): RideFileError => new RideFileError('damaged', 'the zip file is damaged or truncated');
-const uint64 = (view: DataView, at: number): number => view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
+const uint64 = (view: DataView, at: number): number =>
+  view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
 async function viewAt(file: SeekableFile, offset: number, length: number): Promise<DataView> {
   if (offset + length > file.sizeBytes) throw damaged();
@@ -100,7 +101,7 @@ export async function listZip(file: SeekableFile): Promise<ZipEntry[]> {
   const directory = await viewAt(file, offset, length);
   const entries: ZipEntry[] = [];
   try {
-    for (let at = 0; entries.length < count; ) {
+    for (let at = 0; entries.length < count;) {
       entries.push(readEntry(file, directory, at));
       // The name, the extra fields and the comment follow the record.
       at += [28, 30, 32].reduce((bytes, field) => bytes + directory.getUint16(at + field, true), ENTRY.bytes);

@@ -29,7 +29,10 @@ function checkColumns(names: string[]): void {
   for (const group of COLUMN_GROUPS) {
     const missing = group.filter((name) => !has(name));
     if (missing.length > 0 && missing.length < group.length) {
-      throw new RideFileError('badHeader', `the header has ${group.filter(has).join(', ')} but lacks ${missing.join(', ')}`);
+      throw new RideFileError(
+        'badHeader',
+        `the header has ${group.filter(has).join(', ')} but lacks ${missing.join(', ')}`,
+      );
     }
   }
   if (!has('acc_x') && !has('lat')) {
@@ -55,5 +58,8 @@ export function findHeader(head: string): Header {
       return { line: index + 1, endOffset, delimiter, newline, names };
     }
   }
-  throw new RideFileError('unknownKind', 'not a ride file: it is not GPX, TCX, FIT or a zip, and no header row has a time_ms column');
+  throw new RideFileError(
+    'unknownKind',
+    'not a ride file: it is not GPX, TCX, FIT or a zip, and no header row has a time_ms column',
+  );
 }

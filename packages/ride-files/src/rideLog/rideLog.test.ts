@@ -61,7 +61,9 @@ describe('reading a ride log', () => {
   it.each([
     ['', 'the file is empty'],
     [' \r\n', 'the file is empty'],
-    ['PK\u0003\u0004\u0000', 'not UTF-8 text'],
+    ['%PDF\u0003\u0004\u0000', 'not a ride file'],
+    [Buffer.from(`\ufeff${CLEAN}`, 'utf16le').toString(), 'it is UTF-16'],
+    [CLEAN.replace('9.81', '0.1').replace('9.5', '0.1'), 'are in g'],
     ['{"runs": []}', 'no header row has a time_ms column'],
     ['<html></html>', 'XML of another kind'],
     [`${HEADER}\n`, 'no rows with a position or motion'],

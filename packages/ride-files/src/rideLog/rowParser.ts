@@ -18,7 +18,11 @@ function fail(line: number, cause: string, code: RefusalCode = 'badRow'): never 
 function checkTime(cell: string, timeMs: number, line: number): void {
   const exponentAt = cell.search(/\de/i);
   if (exponentAt >= 0 && cell.slice(0, exponentAt + 1).replace(/\D/g, '').length < TIME_DIGITS) {
-    fail(line, `time_ms ${quoted(cell)} was rounded by a spreadsheet. Format the column as a number and save again`, 'badTime');
+    fail(
+      line,
+      `time_ms ${quoted(cell)} was rounded by a spreadsheet. Format the column as a number and save again`,
+      'badTime',
+    );
   }
   if (rangeFault(timeMs, COLUMNS.time_ms) === null) return;
   const hint = rangeFault(timeMs * 1000, COLUMNS.time_ms) === null ? ': it looks like seconds' : '';
@@ -100,7 +104,8 @@ export function createRowParser({ names }: Header): RowParser {
       row[slot] = value;
     }
     checkGroups(row, line);
-    if (row[SLOT.time_ms] < previousT) fail(line, 'time_ms goes backwards. Sort the rows by time_ms, oldest first', 'notInTimeOrder');
+    if (row[SLOT.time_ms] < previousT)
+      fail(line, 'time_ms goes backwards. Sort the rows by time_ms, oldest first', 'notInTimeOrder');
     previousT = row[SLOT.time_ms];
     return row;
   };

@@ -52,7 +52,6 @@ export function createSpeedCheck(): SpeedCheck {
       if (ratios.length < MIN_WINDOWS) return 1;
       const sorted = [...ratios].sort((a, b) => a - b);
       const ratio = quantileSorted(sorted, 0.5) ?? 1;
-      if (process.env.DBG) console.error('ratio', ratio.toFixed(3), sorted.length);
       if (ratio >= MPS_RATIOS.min && ratio <= MPS_RATIOS.max) return 1;
       const misfit = (unit: number): number => Math.abs(ratio / unit - 1);
       const nearest = least(OTHER_UNITS, misfit) ?? 1;

@@ -110,5 +110,8 @@ export function createTrackCollector(format: string): TrackCollector {
 }
 
 export function noHeights(format: string): RideFileError {
-  return new RideFileError('noHeights', `the ${format} has no elevations, which runs need: every height is missing or 0`);
+  return new RideFileError(
+    'noHeights',
+    `the ${format} has no elevations, which runs need: every height is missing or 0`,
+  );
 }

@@ -1,16 +1,6 @@
 /** The texts of one track point. */
 export type PointField =
-  | 'time'
-  | 'lat'
-  | 'lon'
-  | 'ele'
-  | 'geoidheight'
-  | 'speed'
-  | 'course'
-  | 'hAcc'
-  | 'vAcc'
-  | 'pressure'
-  | 'resumed';
+  'time' | 'lat' | 'lon' | 'ele' | 'geoidheight' | 'speed' | 'course' | 'hAcc' | 'vAcc' | 'pressure' | 'resumed';
 
 /** How a format names things, in lower case. */
 export interface Dialect {
@@ -23,7 +13,9 @@ export interface Dialect {
 
 function byName(namesOfFields: Partial<Record<PointField, string[]>>): Map<string, PointField> {
   return new Map(
-    Object.entries(namesOfFields).flatMap(([field, names]) => names.map((name) => [name, field as PointField] as const)),
+    Object.entries(namesOfFields).flatMap(([field, names]) =>
+      names.map((name) => [name, field as PointField] as const),
+    ),
   );
 }
 

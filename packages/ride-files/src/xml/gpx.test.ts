@@ -32,9 +32,9 @@ describe('reading GPX', () => {
 
   it('takes a speed of 0 on every point as unknown, and on some as standing still', () => {
     const speedsOf = (...speeds: number[]) =>
-      readRideFile(gpx(...speeds.map((speed) => trkpt('2025-01-15T09:00:00Z', `<speed>${speed}</speed>`)))).fixes.map(
-        (fix) => fix.speedMs,
-      );
+      readRideFile(
+        gpx(...speeds.map((speed, i) => trkpt(`2025-01-15T09:00:0${i}Z`, `<speed>${speed}</speed>`))),
+      ).fixes.map((fix) => fix.speedMs);
     expect(speedsOf(0, 0)).toEqual([null, null]);
     expect(speedsOf(0, 3)).toEqual([0, 3]);
   });
@@ -45,14 +45,14 @@ describe('reading GPX', () => {
   });
 
   it.each([
-    [CLEAN.slice(0, -30), 'the GPX is truncated'],
-    [CLEAN.replace('</ele>', ''), 'line 2: the GPX is not well-formed'],
+    [CLEAN.slice(0, -30), 'the file is truncated'],
+    [CLEAN.replace('</ele>', ''), 'line 2: the file is not well-formed'],
     [gpx(), 'no track points'],
     [CLEAN.replace(/<time>.*<\/time>/, ''), 'no times'],
     [CLEAN.replace(/<ele>.*<\/ele>/, ''), 'no elevations'],
     [CLEAN.replace('8.25', '188.25'), 'track point 1: lon "188.25" is outside -180 to 180'],
     [CLEAN.replace('lat="46.5"', ''), 'track point 1: lat is missing'],
-    [CLEAN.replace('2100.5', '2100,5'), 'ele "2100,5" is not a number'],
+    [CLEAN.replace('2100.5', '2,100'), 'ele "2,100" may have a thousands separator'],
     [gpx(trkpt('01/02/2025 09:00')), 'time "01/02/2025 09:00" is not a time'],
   ])('refuses bad file %# and names the cause', (text, cause) => {
     expect(() => readRideFile(text)).toThrow(RideFileError);
@@ -60,7 +60,7 @@ describe('reading GPX', () => {
   });
 
   it('refuses a file over the limit from its first piece', () => {
-    expect(() => createRideFileReader(51e6).push(CLEAN.padEnd(100_000))).toThrow('larger than the limit of 50 MB');
+    expect(() => createRideFileReader(101e6).push(CLEAN.padEnd(100_000))).toThrow('larger than the limit of 100 MB');
   });
 });
 

@@ -77,7 +77,8 @@ export function createXmlReader(fileBytes: number): SampleReader {
     open(name, attributes) {
       if (visitor) return visitor.open(name, attributes);
       const dialect = DIALECTS_BY_ROOT.get(name);
-      if (!dialect) throw new RideFileError('unknownKind', `not a ride file: it is XML of another kind, ${quoted(name)}`);
+      if (!dialect)
+        throw new RideFileError('unknownKind', `not a ride file: it is XML of another kind, ${quoted(name)}`);
       checkFileSize(fileBytes, MAX_XML_BYTES, `${dialect.format} file`);
       visitor = createTrackVisitor(dialect, attributes.creator === OWN_CREATOR);
     },

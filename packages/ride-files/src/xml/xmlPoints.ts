@@ -8,7 +8,6 @@ import { parsePressureReadings } from './ownExtensions';
 
 /** The true geoid changes by less over a ski area. A `geoidheight` that changes more is the rider's own height. */
 const MAX_GEOID_RANGE_M = 10;
-const MEASURED_FIELDS = ['lat', 'lon', 'ele'] as const;
 
 export type PointTexts = Record<PointField, string>;
 
@@ -31,7 +30,7 @@ function toNumber(text: string): number {
   return Number.isNaN(value) ? Number(text.replace(',', '.').replace('−', '-')) : value;
 }
 
-function numberFault(texts: PointTexts, name: (typeof MEASURED_FIELDS)[number], value: number): string | null {
+function numberFault(texts: PointTexts, name: 'lat' | 'lon' | 'ele', value: number): string | null {
   const text = texts[name];
   if (name === 'ele' && /^\d,\d{3}$/.test(text)) return `ele ${quoted(text)} may have a thousands separator`;
   if (!Number.isNaN(value) || /^(nan|null|none|)$/i.test(text)) return null;
@@ -83,7 +82,11 @@ export function createXmlPoints(format: string): XmlPoints {
     startTrack: collector.startTrack,
     add,
     finish: () => ({
-      samples: { ...noSamples(), fixes: collector.finish(takeGeoidHeights), pressure: pressure.sort((a, b) => a.t - b.t) },
+      samples: {
+        ...noSamples(),
+        fixes: collector.finish(takeGeoidHeights),
+        pressure: pressure.sort((a, b) => a.t - b.t),
+      },
       // "+00:00" is mostly another way to write UTC, and no word on the place.
       utcOffsetMin: (offsetsMin.size === 1 && [...offsetsMin][0]) || null,
     }),
