@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
 import { device } from '../device';
 import { reportError } from '../services/crashReports';
 import { useSettings } from '../stores/settings';
 import { createRecorder } from '../recorder/recorder';
+import { createRunEditor, type RunEditor } from '../recorder/rederive/runEditor';
 import type { Recorder } from '../recorder/types';
 
 /** The app's one recorder. It is made as the bundle loads, so that a start with no screen has it too. */
@@ -12,7 +14,13 @@ export const recorder: Recorder = createRecorder({
   device,
   database: appDatabase,
   newId: randomUUID,
-  getProfileId: () => useSettings.getState().profileId,
+  describeRide() {
+    const { profileId, equipment, stance } = useSettings.getState();
+    // A browser has no sensors, and plays a simulated ride or a file.
+    return { profileId, equipment, stance, source: Platform.OS === 'web' ? 'replayed' : 'recorded' };
+  },
   noticeFor: (kind) => ({ title: t(`record.notice.${kind}.title`), body: t(`record.notice.${kind}.body`) }),
   reportError,
 });
+
+export const runEditor: RunEditor = createRunEditor({ database: appDatabase, newId: randomUUID });

@@ -1,11 +1,11 @@
 import { decodePolyline, type LatLon } from '@ski/contract';
-import { unbrokenParts, type MissedDescent, type TrackPoint } from '@ski/engine';
+import { unbrokenParts, type TrackPoint } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { isKept, isRidersSession } from './riderScope';
+import { isKept } from './riderScope';
 import { numberInDay } from './runs';
-import { resorts, runDetails, runs, sessions, type Run } from './schema';
+import { resorts, runDetails, runs, type Run } from './schema';
 import { totalsColumns, type Totals } from './totals';
 
 export interface DayTotals extends Totals {
@@ -28,7 +28,6 @@ export interface Day {
   runs: DayRun[];
   /** The first run to reach the day's highest G-Rank. */
   bestRun: DayRun | null;
-  missedDescents: MissedDescent[];
 }
 
 /** The days that have a run, newest first. Both ends are included. */
@@ -68,14 +67,9 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
 export async function getDay(db: Db, dayKey: string): Promise<Day> {
   const [totals = null] = await listDays(db, dayKey, dayKey);
   const dayRuns = await listDayRuns(db, dayKey);
-  const daySessions = await db
-    .select({ missedDescents: sessions.missedDescents })
-    .from(sessions)
-    .where(and(isRidersSession, eq(sessions.dayKey, dayKey)));
   return {
     totals,
     runs: dayRuns,
     bestRun: greatest(dayRuns, (run) => run.gRank ?? undefined) ?? null,
-    missedDescents: daySessions.flatMap((session) => session.missedDescents),
   };
 }

@@ -15,7 +15,9 @@ export async function migrate(connection: SqlConnection): Promise<void> {
   const version = Number(storedVersion);
   if (version > migrations.length) throw new NewerDatabaseError(version);
 
-  await connection.query('pragma journal_mode = wal');
+  // The browser has no WAL. Both modes keep their file between transactions, so a full disk can still commit.
+  const [[journalMode]] = await connection.query('pragma journal_mode = wal');
+  if (journalMode !== 'wal') await connection.query('pragma journal_mode = persist');
   await connection.query('pragma busy_timeout = 5000');
   for (let next = version; next < migrations.length; next++) {
     await inTransaction(connection, async () => {

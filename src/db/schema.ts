@@ -11,7 +11,6 @@ import type {
 import type {
   Focus,
   LateralTrace,
-  MissedDescent,
   OutlinePoint,
   RunHabits,
   RunPiste,
@@ -48,29 +47,33 @@ export const sessions = sqliteTable(
     state: text('state', { enum: ['recording', 'paused', 'finished'] }).notNull(),
     resortId: text('resort_id'),
     dayKey: text('day_key').notNull(),
-    /** Recording time before the current stretch. */
+    /** Recording time before the last Start or Resume. */
     recordedMs: integer('recorded_ms').notNull().default(0),
-    /** When the current stretch began: the start or the last resume. Null unless recording. */
+    /** The time of the last Start or Resume. Null unless recording. */
     resumedAt: integer('resumed_at'),
     pauseReason: text('pause_reason', { enum: ['rider', 'permission'] }),
     /** When the rider last moved or pressed a button. A session that stays idle ends itself. */
     activeAt: integer('active_at').notNull().default(0),
-    /** Journalled samples before this are only the lead-in that is kept with the next run. */
+    /** After a kill, the engine is given the journalled samples from this time on. */
     replayFromT: integer('replay_from_t').notNull().default(0),
-    /** The end of the newest run, even if since deleted, so that a replay cannot find it twice. */
-    lastRunEndedAt: integer('last_run_ended_at').notNull().default(0),
+    /** The end of the newest segment, even if since deleted, so that a replay cannot find it twice. */
+    derivedUntilT: integer('derived_until_t').notNull().default(0),
+    /** The samples before this are in `recording_parts`, or have been erased. */
+    keptUntilT: integer('kept_until_t').notNull().default(0),
     hasWarnedOfBattery: integer('has_warned_of_battery', { mode: 'boolean' }).notNull().default(false),
-    missedDescents: text('missed_descents', { mode: 'json' }).$type<MissedDescent[]>().notNull().default([]),
   },
   (table) => [index('sessions_by_day').on(table.dayKey)],
 );
 
-/** Raw samples that are not yet part of a saved run. The recorder rebuilds itself from them. */
+/** Raw samples that are not yet settled and in `recording_parts`. The recorder rebuilds itself from them. */
 export const sampleJournal = sqliteTable('sample_journal', {
   id: integer('id').primaryKey({ autoIncrement: true }),
   lastT: integer('last_t').notNull(),
   samples: bytes('samples').notNull(),
 });
+
+/** Room on the disk, held from Start to Stop. */
+export const diskReserve = sqliteTable('disk_reserve', { zeros: bytes('zeros').notNull() });
 
 /** The record: a session's fixes and pressure, and the thinned motion of its descents, packed in consecutive parts. */
 export const recordingParts = sqliteTable(
@@ -198,14 +201,6 @@ export const runDigests = sqliteTable(
   },
   (table) => [index('run_digests_by_place').on(table.lat, table.lon)],
 );
-
-/** A run's samples, packed, so that a later algorithm version can score it again. */
-export const runSamples = sqliteTable('run_samples', {
-  runId: text('run_id')
-    .primaryKey()
-    .references(() => runs.id, { onDelete: 'cascade' }),
-  samples: bytes('samples').notNull(),
-});
 
 /** Resorts that the server has named. Those with a boundary are recognised offline. */
 export const resorts = sqliteTable('resorts', {

@@ -4,6 +4,7 @@ import type { Db } from './database';
 import { rememberResort } from './resorts';
 import { insertRun } from './runs';
 import { accounts, purgedRuns, runs, type Run } from './schema';
+import { eraseRunRecording } from './segments';
 import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from './syncAccounts';
 
 const EARLY_RUN_RETRY_MS = 3_600_000;
@@ -73,6 +74,7 @@ export async function purgeRun(db: Db, accountId: string, runId: string): Promis
   await db.insert(purgedRuns).values({ accountId, id: runId }).onConflictDoNothing();
   const run = await getOwnRun(db, accountId, runId);
   if (!run) return;
+  if (!run.deleted) await eraseRunRecording(db, run);
   await db.delete(runs).where(eq(runs.id, runId));
   const overlaps = [lt(runs.startedAt, run.endedAt), gt(runs.endedAt, run.startedAt)];
   await queueRunsAgain(db, await listRejectedIds(db, accountId, 'overlapsRun', ...overlaps));

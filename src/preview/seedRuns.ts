@@ -1,5 +1,4 @@
-import { dayKeyAt } from '@ski/contract';
-import { deriveDay, sliceSamples } from '@ski/engine';
+import { dayKeyAt, utcOffsetMinAt } from '@ski/contract';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
@@ -7,11 +6,11 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { appDatabase } from '../db/appDatabase';
-import { findKnownResort, rememberResort } from '../db/resorts';
-import { insertRun } from '../db/runs';
-import { insertRunSamples } from '../db/runSamples';
+import { rememberResort } from '../db/resorts';
 import type { Run } from '../db/schema';
-import { packCompactly } from '../db/packing/compactSamples';
+import { listAllSessionRuns } from '../db/sessions';
+import { addFinishedSession } from '../recorder/finishedSession';
+import { useSettings } from '../stores/settings';
 import { lengthMs, movedTo } from './movedSamples';
 import { findFreeStart } from './placement';
 import { simulatedRider, simulateScript } from './scripts';
@@ -22,29 +21,16 @@ export type SeededRide = Script & { dayKey?: string };
 
 export type SeededRun = Pick<Run, 'id' | 'dayKey' | 'gRank' | 'turnCount' | 'distanceM' | 'verticalM'>;
 
-/** Kept either side of a run, so that its exported ride log gives the run again. */
-const MARGIN_MS = 20_000;
-
 async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]> {
   const ride = simulateScript(script);
   const latestT = Math.min(Date.now(), dayKey ? endOfDay(parseISO(dayKey)).getTime() : Infinity);
   const startT = await appDatabase.read((db) => findFreeStart(db, lengthMs(ride), latestT));
-  const samples = movedTo(ride, startT);
-  const { runs } = deriveDay(samples);
-  const sessionId = randomUUID();
-
+  const { profileId, equipment, stance } = useSettings.getState();
+  const facts = { profileId, equipment, stance, source: 'replayed', utcOffsetMin: utcOffsetMinAt(startT) } as const;
   return appDatabase.write(async (db) => {
     await rememberResort(db, SIMULATED_RESORT);
-    const seeded: SeededRun[] = [];
-    for (const run of runs) {
-      const { gRank, turnCount, distanceM, verticalM } = run;
-      const id = randomUUID();
-      await insertRun(db, { ...run, id, sessionId, resortId: (await findKnownResort(db, run.points[0]))?.id });
-      const kept = sliceSamples(samples, run.startedAt - MARGIN_MS, run.endedAt + MARGIN_MS);
-      await insertRunSamples(db, id, packCompactly(kept));
-      seeded.push({ id, dayKey: dayKeyAt(run.startedAt), gRank, turnCount, distanceM, verticalM });
-    }
-    return seeded;
+    const sessionId = await addFinishedSession(db, { ...facts, samples: movedTo(ride, startT) }, randomUUID);
+    return listAllSessionRuns(db, sessionId);
   });
 }
 

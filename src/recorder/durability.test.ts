@@ -94,7 +94,7 @@ describe('when the process is killed', () => {
       await phone.launch();
       await phone.recorder.stop();
       expect(await phone.runs()).toMatchObject([{ gRank: expect.any(Number) }]);
-      expect(phone.scalar('select count(*) from run_samples')).toBe(1);
+      expect(phone.scalar("select count(*) from segments where kind = 'run'")).toBe(1);
     }
   });
 
@@ -142,6 +142,25 @@ describe('when the process is killed', () => {
   });
 });
 
+test.each([
+  ['cut short', 'substr(samples, 1, 1001)'],
+  ['zeroed', 'zeroblob(length(samples))'],
+  ['overwritten', `x'${'f0bf'.repeat(400)}'`],
+  ['empty', "x''"],
+])('a journal entry that is %s is skipped, the rider is told, and recording goes on', async (_name, damage) => {
+  const phone = await startedPhone(ride);
+  await phone.deliver(deliveriesOf(ride.samples, startT, startT + 50_000));
+  phone.kill();
+  phone.sqlite.exec(`update sample_journal set samples = ${damage} where id = 8`);
+  await phone.launch();
+  expect(phone.recorder.status().session).toMatchObject({ state: 'recording', warnings: ['samplesLost'] });
+  expect(phone.notified).toEqual(['samplesLost']);
+  await phone.deliver(inBulk(deliveriesOf(ride.samples, phone.now, descents[1].startT)));
+  const [run, ...others] = await phone.runs();
+  expect(others).toEqual([]);
+  expect(run.verticalM / descents[0].verticalM).toBeCloseTo(1, 1);
+});
+
 describe('when the disk is full', () => {
   function fill(phone: FakePhone) {
     phone.onStatement = (sql) => {
@@ -167,18 +186,39 @@ describe('when the disk is full', () => {
     expect((await phone.runs()).map(figuresOf)).toEqual(engine.deriveDay(ride.samples).runs.map(figuresOf));
   });
 
-  test("by SQLite's own limit, Stop keeps the unsaved runs until a later Stop can save them", async () => {
+  /** SQLite's own limit, at the size that the file has. */
+  const stopGrowth = (phone: FakePhone) => phone.sqlite.exec('pragma max_page_count = 1');
+
+  test('Start is refused and stores nothing, until there is room for a day', async () => {
     const phone = await FakePhone.at(startT);
-    phone.sqlite.exec('pragma max_page_count = 1');
+    stopGrowth(phone);
+    expect(await phone.recorder.start()).toBe('diskFull');
+    expect([phone.rateHz, await phone.sessions()]).toEqual([null, []]);
+    phone.sqlite.exec('pragma max_page_count = 100000');
     expect(await phone.recorder.start()).toBeNull();
+  });
+
+  test('after Start, the day is saved into the reserve, survives Stop and a kill, and the rider is told', async () => {
+    const phone = await startedPhone(ride);
+    stopGrowth(phone);
+    await phone.deliver(inBulk(deliveriesOf(ride.samples)));
+    expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([['lowSpace'], ['lowSpace']]);
+    expect(await phone.recorder.stop()).not.toBeNull();
+    phone.kill();
+    await phone.launch();
+    expect([(await phone.runs()).length, phone.shown(), phone.errors]).toEqual([3, [], []]);
+    expect(phone.sqlite.exec('pragma integrity_check')[0].values).toEqual([['ok']]);
+  });
+
+  test('Stop keeps the unsaved runs until a later Stop can save them', async () => {
+    const phone = await startedPhone(ride);
+    const free = fill(phone);
     await phone.deliver(inBulk(deliveriesOf(ride.samples)));
     expect(await phone.recorder.stop()).toBeNull();
     expect(phone.recorder.status().session).toMatchObject({ state: 'paused', runCount: 3, warnings: ['saveFailed'] });
-
-    phone.sqlite.exec('pragma max_page_count = 100000');
+    free();
     expect(await phone.recorder.stop()).not.toBeNull();
-    expect(await phone.runs()).toHaveLength(3);
-    expect(phone.sqlite.exec('pragma integrity_check')[0].values).toEqual([['ok']]);
+    expect([(await phone.runs()).length, phone.scalar('select count(*) from disk_reserve')]).toEqual([3, 0]);
   });
 
   test('coming back to the app saves what a paused session still holds', async () => {

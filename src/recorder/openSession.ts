@@ -1,58 +1,34 @@
-import { dayKeyAt } from '@ski/contract';
-import { sliceSamples, type EngineOutput, type LiveReading, type RideSamples } from '@ski/engine';
+import { sliceSamples, type LiveReading, type RideSamples, type ScoredRun } from '@ski/engine';
+import { releaseReserve } from '../db/diskReserve';
 import type { JournalEntry } from '../db/journal';
-import type { Session } from '../db/schema';
-import { getSessionRuns, type SessionRun } from '../db/sessions';
 import { unpackExactly } from '../db/packing/exactSamples';
-import { mergeSamples, spanOf } from './sampleOrder';
+import type { Session } from '../db/schema';
 import { createSerialQueue } from '../db/serialQueue';
-import { writeCheckpoint, type FinishedRun } from './sessionWriter';
-import { Stretch } from './stretch';
+import { getSessionRuns, type SessionRun } from '../db/sessions';
+import { mergeSamples, spanOf } from './sampleOrder';
+import { writeCheckpoint } from './sessionWriter';
 import type { RecorderParts } from './types';
+import { UnbrokenRecording, type Settled } from './unbrokenRecording';
 
 /** With deliveries of a second each, a kill then loses at most 5 s. */
 const CHECKPOINT_MS = 3500;
 /** A retry writes all that has piled up, so it comes less often. */
 const RETRY_MS = 30_000;
-
-export function newSession(id: string, profileId: string, now: number): Session {
-  return {
-    id,
-    profileId,
-    accountId: null,
-    source: 'recorded',
-    equipment: null,
-    stance: null,
-    utcOffsetMin: null,
-    derivedVersion: 0,
-    startedAt: now,
-    endedAt: null,
-    state: 'paused',
-    resortId: null,
-    dayKey: dayKeyAt(now),
-    recordedMs: 0,
-    resumedAt: null,
-    pauseReason: null,
-    activeAt: now,
-    replayFromT: now,
-    lastRunEndedAt: 0,
-    hasWarnedOfBattery: false,
-    missedDescents: [],
-  };
-}
-
-/** By its middle, since a replay may place its ends a little differently. */
-function isAfter({ startedAt, endedAt }: { startedAt: number; endedAt: number }, t: number): boolean {
-  return (startedAt + endedAt) / 2 > t;
-}
+/** The rest of a descent and the next lift, where the rider may look at the phone. */
+const SAMPLES_LOST_NOTICE_MS = 20 * 60_000;
 
 /** A session that has not ended. Memory holds the truth, and `save` brings the database up to it. */
 export class OpenSession {
   /** Newest first. */
   savedRuns: SessionRun[] = [];
-  unsavedRuns: FinishedRun[] = [];
+  isStored: boolean = false;
   hasSaveFailed: boolean = false;
-  private stretch: Stretch | null = null;
+  /** The disk is full, and the session is being saved into the room that Start reserved. */
+  isOnReserve: boolean = false;
+  /** Until when the rider is told that some of the journal could not be read at launch. */
+  samplesLostUntilT: number = 0;
+  private recording: UnbrokenRecording | null = null;
+  private readonly unsaved: Settled[] = [];
   /** Whether anything that a screen shows has changed since the last save. */
   private hasNews: boolean = false;
   private unsavedFromT: number = Infinity;
@@ -64,26 +40,29 @@ export class OpenSession {
     private readonly parts: RecorderParts,
   ) {}
 
-  /** Picks up the stretch that was recording when the process died. */
+  /** Picks up the recording as it was when the process died. */
   replay(journal: JournalEntry[]): void {
-    this.stretch = new Stretch(this.row.replayFromT, this.parts.reportError);
+    this.recording = new UnbrokenRecording(this.row, {}, this.parts.reportError);
+    const samples = mergeSamples(journal.flatMap((entry) => this.readEntry(entry)));
     if (journal.length === 0) return;
-    const samples = mergeSamples(journal.map((entry) => unpackExactly(entry.samples)));
-    this.collect(this.stretch, this.stretch.add(samples, journal[journal.length - 1].lastT, true));
-    this.unsavedFromT = this.stretch.lastSampleT();
+    this.collect(this.recording.add(samples, journal[journal.length - 1].lastT, true));
+    this.unsavedFromT = this.recording.lastSampleT();
   }
 
   resume(now: number): void {
-    this.stretch = new Stretch(now, this.parts.reportError);
-    this.announce({ state: 'recording', resumedAt: now, pauseReason: null });
+    // Never just where the last part ended, since it is the hole between two parts that marks a pause.
+    const keptUntilT = now === this.row.keptUntilT ? now + 1 : now;
+    this.announce({ state: 'recording', resumedAt: now, pauseReason: null, replayFromT: now, keptUntilT });
+    this.recording = new UnbrokenRecording(this.row, {}, this.parts.reportError);
   }
 
   /** Closes an open run, and stops the clock at `t`. */
   pause(t: number, pauseReason: Session['pauseReason']): void {
-    const { stretch } = this;
-    if (!stretch) return;
-    this.collect(stretch, stretch.finish());
-    this.stretch = null;
+    const { recording } = this;
+    if (!recording) return;
+    this.collect(recording.finish());
+    this.note(recording.progress());
+    this.recording = null;
     this.announce({ state: 'paused', recordedMs: this.elapsedMs(t), resumedAt: null, pauseReason });
   }
 
@@ -94,14 +73,14 @@ export class OpenSession {
     return !this.hasSaveFailed;
   }
 
-  /** Returns what was taken of a delivery, if anything: a late sample from before a pause belongs to no stretch. */
+  /** Returns what was taken of a delivery, if anything: a late sample from before a pause is dropped. */
   add(delivery: Partial<RideSamples>, now: number): RideSamples | null {
-    if (!this.stretch) return null;
+    if (!this.recording) return null;
     const samples = sliceSamples(mergeSamples([delivery]), this.row.resumedAt ?? 0, Infinity);
     const { firstT, lastT } = spanOf(samples);
     if (firstT > lastT) return null;
     this.unsavedFromT = Math.min(this.unsavedFromT, firstT);
-    this.collect(this.stretch, this.stretch.add(samples, now, false));
+    this.collect(this.recording.add(samples, now, false));
     return samples;
   }
 
@@ -123,7 +102,7 @@ export class OpenSession {
     this.retryAt = this.parts.device.now() + RETRY_MS;
     return this.inTurn(async () => {
       try {
-        await this.write(changes, hasNews);
+        await this.write(changes, hasNews).catch((error: unknown) => this.writeIntoReserve(changes, error));
         this.hasSaveFailed = false;
       } catch (error) {
         if (!this.hasSaveFailed) this.parts.reportError(error);
@@ -132,24 +111,28 @@ export class OpenSession {
     });
   }
 
-  /** Takes in a deletion made on another screen. */
+  /** Takes in a deletion or a correction made on another screen. */
   rereadRuns(): Promise<void> {
     return this.inTurn(async () => {
       this.savedRuns = await this.parts.database.read((db) => getSessionRuns(db, this.row));
     });
   }
 
+  unsavedRuns(): ScoredRun[] {
+    return this.unsaved.flatMap(({ runs }) => runs);
+  }
+
   elapsedMs(now: number): number {
     return this.row.recordedMs + Math.max(0, now - (this.row.resumedAt ?? now));
   }
 
-  /** Between stretches, when the rider was last active. */
+  /** During a pause, when the rider was last active. */
   lastSampleT(): number {
-    return Math.ceil(this.stretch?.lastSampleT() ?? this.row.activeAt);
+    return Math.ceil(this.recording?.lastSampleT() ?? this.row.activeAt);
   }
 
   live(): LiveReading | null {
-    return this.stretch?.live() ?? null;
+    return this.recording?.live() ?? null;
   }
 
   private announce(changes: Partial<Session>): void {
@@ -157,36 +140,46 @@ export class OpenSession {
     this.hasNews = true;
   }
 
-  private collect(stretch: Stretch, { runs, missedDescents }: EngineOutput): void {
-    for (const run of runs) {
-      if (!isAfter(run, this.row.lastRunEndedAt)) continue;
-      const packedSamples = stretch.packRunSamples(run, this.row.lastRunEndedAt);
-      this.unsavedRuns.push({ id: this.parts.newId(), run, packedSamples });
-      this.announce({ lastRunEndedAt: run.endedAt, activeAt: Math.max(this.row.activeAt, run.endedAt) });
+  private readEntry({ samples }: JournalEntry): RideSamples[] {
+    try {
+      return [unpackExactly(samples)];
+    } catch (error) {
+      if (this.samplesLostUntilT === 0) this.parts.reportError(error);
+      this.samplesLostUntilT = this.parts.device.now() + SAMPLES_LOST_NOTICE_MS;
+      return [];
     }
-    for (const descent of missedDescents) {
-      const known = this.row.missedDescents;
-      if (!isAfter(descent, known[known.length - 1]?.endedAt ?? 0)) continue;
-      this.announce({ missedDescents: [...known, descent], activeAt: Math.max(this.row.activeAt, descent.endedAt) });
+  }
+
+  private collect(settled: Settled): void {
+    if (settled.segments.length + settled.parts.length === 0) return;
+    this.unsaved.push(settled);
+    for (const { isDescent, endedAt } of settled.segments) {
+      this.announce(isDescent ? { activeAt: Math.max(this.row.activeAt, endedAt) } : {});
     }
   }
 
   private async write(changes: Partial<Session>, hasNews: boolean): Promise<void> {
-    if (this.stretch) this.note({ replayFromT: this.stretch.replayFromT() });
-    const session = { ...this.row, ...changes };
-    const finishedRuns = [...this.unsavedRuns];
-    const journal = this.stretch?.journalUpdate() ?? null;
-    const hasRuns = finishedRuns.length > 0;
-    const { resortId, savedRuns } = await this.parts.database.write(
-      async (db) => ({
-        resortId: await writeCheckpoint(db, { session, finishedRuns, journal }),
-        savedRuns: hasRuns ? await getSessionRuns(db, session) : this.savedRuns,
-      }),
-      hasNews || hasRuns ? 'rides' : 'journal',
+    const session = { ...this.row, ...this.recording?.progress(), ...changes };
+    const settled = [...this.unsaved];
+    const journal = this.recording?.journalUpdate() ?? null;
+    const hasRuns = settled.some(({ runs }) => runs.length > 0);
+    this.savedRuns = await this.parts.database.write(
+      async (db) => {
+        await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
+        return hasRuns ? getSessionRuns(db, session) : this.savedRuns;
+      },
+      hasNews || settled.some(({ segments }) => segments.length > 0) ? 'rides' : 'journal',
     );
+    this.isStored = true;
     journal?.confirm();
-    this.unsavedRuns.splice(0, finishedRuns.length);
-    this.savedRuns = savedRuns;
-    this.note({ ...changes, resortId });
+    this.unsaved.splice(0, settled.length);
+    this.note(changes);
+  }
+
+  /** Drivers name a full disk in different ways, so it is known by the reserve's room being what helps. */
+  private async writeIntoReserve(changes: Partial<Session>, failure: unknown): Promise<void> {
+    if (!(await this.parts.database.write(releaseReserve, 'journal'))) throw failure;
+    await this.write(changes, true);
+    this.isOnReserve = true;
   }
 }

@@ -1,5 +1,5 @@
 import { dayKeyAt } from '@ski/contract';
-import type { RideSamples } from '@ski/engine';
+import type { RideSamples, SegmentKind } from '@ski/engine';
 import { NewerDatabaseError } from '../db/migrate';
 import { createSerialQueue } from '../db/serialQueue';
 import { SessionControl } from './sessionControl';
@@ -18,6 +18,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
   let isLoaded = false;
   let isTakenUp = false;
   let checkedAt = -Infinity;
+  let announcedKind: SegmentKind | null = null;
   let heldStatus: RecorderStatus | null = null;
 
   function status(): RecorderStatus {
@@ -79,6 +80,9 @@ export function createRecorder(parts: RecorderParts): Recorder {
       void command(() => control.check(), undefined);
     }
     await control.saveIfDue(now);
+    const kind = session.live()?.kind ?? null;
+    if (kind !== announcedKind) announce();
+    announcedKind = kind;
   }
 
   device.setSampleListener({

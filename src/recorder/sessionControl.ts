@@ -1,7 +1,9 @@
+import { utcOffsetMinAt } from '@ski/contract';
+import { holdReserve, releaseReserve } from '../db/diskReserve';
 import { readJournal } from '../db/journal';
-import { getOpenSession, getSessionRuns } from '../db/sessions';
+import { getOpenSession, getSessionRuns, newSession } from '../db/sessions';
 import { Alerts } from './alerts';
-import { newSession, OpenSession } from './openSession';
+import { OpenSession } from './openSession';
 import { Sampling } from './sampling';
 import type { RecorderParts, Refusal } from './types';
 
@@ -31,9 +33,11 @@ export class SessionControl {
     if (!stored) return;
     const session = new OpenSession(stored.row, this.parts);
     session.savedRuns = stored.savedRuns;
+    session.isStored = true;
     if (stored.row.state === 'recording') {
       const isAllowed = await this.sampling.isAllowed();
       session.replay(stored.journal);
+      if (session.samplesLostUntilT > 0) await this.alerts.show('samplesLost');
       const lastSampleT = session.lastSampleT();
       const outageMs = Math.abs(this.now() - lastSampleT);
       this.parts.device.keepClockFrom(lastSampleT);
@@ -64,10 +68,18 @@ export class SessionControl {
   async start(): Promise<Refusal | null> {
     if (this.session) return null;
     if (!(await this.sampling.isAllowed())) return 'permission';
-    await this.parts.device.prepareSession();
-    return this.record(
-      new OpenSession(newSession(this.parts.newId(), this.parts.getProfileId(), this.now()), this.parts),
-    );
+    const { database, device, newId, describeRide, reserveBytes, reportError } = this.parts;
+    try {
+      await database.write((db) => holdReserve(db, reserveBytes), 'journal');
+    } catch {
+      return 'diskFull';
+    }
+    await device.prepareSession();
+    const startedAt = this.now();
+    const row = newSession({ ...describeRide(), id: newId(), startedAt, utcOffsetMin: utcOffsetMinAt(startedAt) });
+    const refusal = await this.record(new OpenSession(row, this.parts));
+    if (refusal) await database.write(releaseReserve, 'journal').catch(reportError);
+    return refusal;
   }
 
   async resume(): Promise<Refusal | null> {
@@ -99,6 +111,7 @@ export class SessionControl {
     await this.alerts.track('saveFailed', !isSaved);
     if (!isSaved) return null;
     this.session = null;
+    await this.alerts.track('lowSpace', false);
     await this.alerts.cancelPauseNotices();
     return session.savedRuns[0]?.dayKey ?? session.row.dayKey;
   }
@@ -141,6 +154,7 @@ export class SessionControl {
   private async save(session: OpenSession): Promise<void> {
     await session.save();
     await this.alerts.track('saveFailed', session.hasSaveFailed);
+    await this.alerts.track('lowSpace', session.isOnReserve);
   }
 
   private now(): number {
@@ -151,7 +165,7 @@ export class SessionControl {
     return this.session?.row.state === 'recording';
   }
 
-  /** The stretch opens before the sensors start, which may deliver at once, and is undone if they refuse. */
+  /** The recording opens before the sensors start, which may deliver at once, and is undone if they refuse. */
   private async record(session: OpenSession): Promise<Refusal | null> {
     this.parts.device.keepClockFrom(session.row.activeAt);
     const [sessionBefore, { pauseReason }, now] = [this.session, session.row, this.now()];
@@ -173,7 +187,7 @@ export class SessionControl {
     return null;
   }
 
-  /** Stopping delivers what is still buffered, so the stretch is closed only afterwards. */
+  /** Stopping delivers what is still buffered, so the recording is closed only afterwards. */
   private async silence(): Promise<void> {
     await this.sampling.stop();
     await this.alerts.cancelSamplingNotices();

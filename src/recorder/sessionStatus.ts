@@ -6,12 +6,14 @@ import { WARNINGS, type SessionStatus, type Warning } from './types';
 export function sessionStatus(session: OpenSession, sampling: Sampling, now: number): SessionStatus {
   const { signals } = sampling;
   const live = session.live();
-  const runs = [...session.savedRuns, ...session.unsavedRuns.map(({ run }) => run)];
+  const runs = [...session.savedRuns, ...session.unsavedRuns()];
   const fix = live && signals.fix(now);
   const motionRateHz = live && signals.motionRateHz(now);
   const holds: Partial<Record<Warning, boolean>> = {
     ...(live && sampling.troubles(now)),
     saveFailed: session.hasSaveFailed,
+    lowSpace: session.isOnReserve && !session.hasSaveFailed,
+    samplesLost: now < session.samplesLostUntilT,
     permission: session.row.pauseReason === 'permission' && !sampling.hasLocationAccess,
   };
   return {
@@ -21,6 +23,7 @@ export function sessionStatus(session: OpenSession, sampling: Sampling, now: num
     distanceM: sum(runs, (run) => run.distanceM) + (live?.distanceM ?? 0),
     verticalM: sum(runs, (run) => run.verticalM) + (live?.verticalM ?? 0),
     speedMs: fix && (fix.speedMs ?? live?.speedMs ?? null),
+    segmentKind: live?.kind ?? null,
     fix,
     motionRateHz,
     lastRun: session.savedRuns[0] ?? null,

@@ -1,42 +1,31 @@
-import type { ScoredRun } from '@ski/engine';
 import type { Db } from '../db/database';
+import { releaseReserve } from '../db/diskReserve';
 import { appendToJournal, trimJournal } from '../db/journal';
-import { findKnownResort } from '../db/resorts';
-import { insertRun } from '../db/runs';
-import { insertRunSamples } from '../db/runSamples';
+import { insertParts } from '../db/recordings';
+import { saveDerivedDay } from '../db/saveDerivedDay';
 import type { Session } from '../db/schema';
-import { putSession } from '../db/sessions';
-import type { JournalUpdate } from './stretch';
-
-export interface FinishedRun {
-  id: string;
-  run: ScoredRun;
-  packedSamples: Uint8Array;
-}
+import { insertSession, saveProgress } from '../db/sessions';
+import type { JournalUpdate, Settled } from './unbrokenRecording';
 
 /** Everything in which the database is behind the recorder. */
 interface Checkpoint {
   session: Session;
-  finishedRuns: FinishedRun[];
-  /** Null between stretches, when the journal is emptied. */
+  isFirst: boolean;
+  settled: readonly Settled[];
+  /** Null unless recording, and the journal is then emptied. */
   journal: JournalUpdate | null;
 }
 
-/**
- * Run this in one transaction: a run is then either still in the journal or saved, never both or neither.
- * Returns the session's resort, which is that of its first run inside a known boundary.
- */
-export async function writeCheckpoint(db: Db, { session, finishedRuns, journal }: Checkpoint): Promise<string | null> {
-  // Trimming comes first, so that on a full disk its pages can be used again.
-  await trimJournal(db, journal?.trimBeforeT ?? Number.MAX_SAFE_INTEGER);
+/** Run this in one transaction: a run is then either still in the journal or saved, never both or neither. */
+export async function writeCheckpoint(db: Db, checkpoint: Checkpoint, newId: () => string): Promise<void> {
+  const { session, isFirst, settled, journal } = checkpoint;
+  // What frees pages comes first, so that on a full disk they can be used again.
+  if (session.state === 'finished') await releaseReserve(db);
+  if (!journal || settled.length > 0) await trimJournal(db, journal?.trimBeforeT ?? Number.MAX_SAFE_INTEGER);
   if (journal?.entry) await appendToJournal(db, journal.entry);
-  let sessionResortId = session.resortId;
-  for (const { id, run, packedSamples } of finishedRuns) {
-    const resortId = (await findKnownResort(db, run.points[0]))?.id ?? null;
-    await insertRun(db, { ...run, id, sessionId: session.id, resortId });
-    await insertRunSamples(db, id, packedSamples);
-    sessionResortId ??= resortId;
+  await (isFirst ? insertSession : saveProgress)(db, session);
+  for (const { parts, segments, runs } of settled) {
+    await insertParts(db, session.id, parts);
+    if (segments.length > 0) await saveDerivedDay(db, session.id, { segments, runs }, { newId });
   }
-  await putSession(db, { ...session, resortId: sessionResortId });
-  return sessionResortId;
 }

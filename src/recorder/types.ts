@@ -1,7 +1,7 @@
-import type { Fix } from '@ski/engine';
+import type { Fix, SegmentKind } from '@ski/engine';
 import type { Database } from '../db/database';
 import type { Session } from '../db/schema';
-import type { SessionRun } from '../db/sessions';
+import type { SessionFacts, SessionRun } from '../db/sessions';
 import type { Device, Notice } from '../device/types';
 
 /** What is wrong with a recording, worst first. */
@@ -12,7 +12,9 @@ export const WARNINGS = [
   'noFix',
   'motionPermission',
   'noMotion',
+  'lowSpace',
   'lowBattery',
+  'samplesLost',
 ] as const;
 export type Warning = (typeof WARNINGS)[number];
 
@@ -23,7 +25,10 @@ export interface RecorderParts {
   device: Device;
   database: Database;
   newId(): string;
-  getProfileId(): string;
+  /** Who is riding on what, and whether the samples are a phone's own. Asked at Start. */
+  describeRide(): Omit<SessionFacts, 'id' | 'startedAt' | 'utcOffsetMin'>;
+  /** The room that Start holds on the disk, if not a whole day's. */
+  reserveBytes?: number;
   noticeFor(kind: NoticeKind): Notice;
   reportError(error: unknown): void;
 }
@@ -37,6 +42,8 @@ export interface SessionStatus {
   distanceM: number;
   verticalM: number;
   speedMs: number | null;
+  /** What the rider is doing, as far as can be told yet. Null during a pause and before the first fixes. */
+  segmentKind: SegmentKind | null;
   /** The newest fix, of any accuracy, unless it is stale. */
   fix: Fix | null;
   /** The rate at which motion is arriving: 0 when none is, and null until that is known. */
@@ -55,7 +62,7 @@ export interface RecorderStatus {
 }
 
 /** Why Start or Resume did not begin to record. */
-export type Refusal = 'permission' | 'locationOff' | 'failed';
+export type Refusal = 'permission' | 'locationOff' | 'diskFull' | 'failed';
 
 /** Commands take turns, so they are safe to repeat or interleave. None of them rejects. */
 export interface Recorder {
@@ -67,6 +74,6 @@ export interface Recorder {
   /** Call when the app comes to the front: checks the permission, restarts the sensors and retries a failed save. */
   refresh(): Promise<void>;
   status(): RecorderStatus;
-  /** Hears of commands, saved runs and warnings, but not of each sample: poll `status` for the live figures. */
+  /** Hears of commands, saved runs, warnings and each new `segmentKind`, but not of each sample: poll `status` for the live figures. */
   subscribe(listener: () => void): () => void;
 }

@@ -48,7 +48,7 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
     await expectSameRunsFromRideLog(phone, runs);
     for (const run of runs) await expectSameRunsFromRideLog(phone, [run]);
 
-    phone.sqlite.exec('delete from run_samples');
+    phone.sqlite.exec('delete from recording_parts');
     const tracks = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
     expect(deriveDay(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
   });
@@ -64,7 +64,7 @@ test('a straight, steady descent, known from a gondola only by its shaking, is s
 
 test('a run that has no samples, as one restored from the server, exports its track', async () => {
   const phone = await recorded(laps(1));
-  phone.sqlite.exec('delete from run_samples');
+  phone.sqlite.exec('delete from recording_parts');
   const runs = await phone.runs();
   const { fixes, motion } = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
   expect(fixes).toMatchObject(runs[0].points);

@@ -1,9 +1,8 @@
 import type { RideSamples } from '@ski/engine';
 import { writeGpx, writeRideLog } from '@ski/ride-files';
 import type { Database } from '../db/database';
+import { readRecording } from '../db/recordings';
 import { getRunWithDetail, type RunWithDetail } from '../db/runs';
-import { getRunSamples } from '../db/runSamples';
-import { unpackCompactly } from '../db/packing/compactSamples';
 import { mergeSamples } from '../recorder/sampleOrder';
 
 export const EXPORT_FORMATS = {
@@ -25,9 +24,11 @@ async function readRuns(database: Database, runIds: readonly string[]): Promise<
 }
 
 /** A run restored from the server has only its track. */
-async function samplesOf(database: Database, { id, points }: RunWithDetail): Promise<RunSamples> {
-  const packed = await database.read((db) => getRunSamples(db, id));
-  if (packed) return unpackCompactly(packed);
+async function samplesOf(database: Database, run: RunWithDetail): Promise<RunSamples> {
+  const { sessionId, startedAt, endedAt, points } = run;
+  const parts: RideSamples[] = [];
+  for await (const part of readRecording(database, sessionId, { startedAt, endedAt: endedAt + 1 })) parts.push(part);
+  if (parts.length > 0) return mergeSamples(parts);
   return { fixes: points.map((point) => ({ ...point, vAccM: null, courseDeg: null })) };
 }
 

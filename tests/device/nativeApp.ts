@@ -32,7 +32,7 @@ export function openApp(phone: NativePhone, database = memoryDatabase()) {
     device: phone.device,
     database,
     newId: randomUUID,
-    getProfileId: () => 'profile',
+    describeRide: () => ({ profileId: 'profile', source: 'recorded', equipment: 'ski', stance: 'regular' }),
     noticeFor: (kind) => ({ title: kind, body: kind }),
     reportError: (error) => errors.push(error),
   });

@@ -106,7 +106,9 @@ export class FakePhone {
       device: this.device(),
       database: this.database,
       newId: randomUUID,
-      getProfileId: () => 'profile',
+      describeRide: () => ({ profileId: 'profile', source: 'recorded', equipment: 'ski', stance: 'regular' }),
+      // Enough for a few short laps, and quick to write.
+      reserveBytes: 1_500_000,
       noticeFor: (kind) => ({ title: kind, body: kind }),
       reportError: (error) => this.errors.push(error),
     });

@@ -2,9 +2,15 @@ import { format } from 'date-fns/format';
 
 const SEASON_FIRST_MONTH = 7;
 
-/** The local date at `t`, as YYYY-MM-DD. */
-export function dayKeyAt(t: number): string {
-  return format(t, 'yyyy-MM-dd');
+/** The local date at `t`, as YYYY-MM-DD. Without an offset, local means this machine's zone. */
+export function dayKeyAt(t: number, utcOffsetMin: number | null = null): string {
+  if (utcOffsetMin === null) return format(t, 'yyyy-MM-dd');
+  return new Date(t + utcOffsetMin * 60_000).toISOString().slice(0, 10);
+}
+
+/** How far this machine's zone is ahead of UTC at `t`. */
+export function utcOffsetMinAt(t: number): number {
+  return 0 - new Date(t).getTimezoneOffset();
 }
 
 function seasonKeyFrom(firstYear: number): string {

@@ -9,7 +9,6 @@ import { BestRun } from './BestRun';
 import { DayChart } from './DayChart';
 import { DayMap } from './DayMap';
 import { listStyles, SHOWS_NEW_ROWS } from './listStyles';
-import { MissedDescents } from './MissedDescents';
 import { RunRow } from './RunRow';
 import { useTotalsStats } from './useTotalsStats';
 
@@ -21,12 +20,7 @@ interface DayRunsProps {
 }
 
 /** A day that has runs: its best, map, totals and chart, over the runs themselves. */
-export function DayRuns({
-  day: { runs, bestRun, missedDescents },
-  totals,
-  onOpenRun,
-  onExport,
-}: DayRunsProps): ReactElement {
+export function DayRuns({ day: { runs, bestRun }, totals, onOpenRun, onExport }: DayRunsProps): ReactElement {
   const { t } = useTranslation();
   const stats = useTotalsStats(totals, 'day');
   return (
@@ -52,7 +46,6 @@ export function DayRuns({
       }
       ListFooterComponent={
         <View style={listStyles.footer}>
-          <MissedDescents descents={missedDescents} />
           <Button kind="secondary" icon="download-outline" label={t('day.export')} onPress={onExport} />
         </View>
       }

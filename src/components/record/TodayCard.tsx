@@ -25,12 +25,12 @@ const NO_TOTALS: Totals = {
 export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { totals, runs, missedDescents } = day;
+  const { totals, runs } = day;
   const routes = useMemo(
     () => ({ polylines: runs.map((run) => run.polyline), color: runs.map((run) => runColor(run.numberInDay)) }),
     [runs],
   );
-  const canOpen = totals !== null || missedDescents.length > 0;
+  const canOpen = totals !== null;
   const stats = useTotalsStats(totals ?? NO_TOTALS, 'today');
   const card = (
     <Card>

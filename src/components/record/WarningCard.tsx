@@ -7,6 +7,8 @@ import { Card, Icon, Text, type IconName } from '../common';
 
 const ICONS: Record<Warning, IconName> = {
   saveFailed: 'alert-circle',
+  lowSpace: 'save-outline',
+  samplesLost: 'cut-outline',
   permission: 'location',
   batterySaver: 'battery-half',
   motionPermission: 'pulse',

@@ -1,5 +1,5 @@
-// The format in which a run's samples are kept: each column as whole steps from its last value, then deflated.
-import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, thinMotion, type MotionBatch, type RideSamples } from '@ski/engine';
+// The format in which a recording is kept: each column as whole steps from its last value, then deflated.
+import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
 import { deflateSync, inflateSync } from 'fflate';
 import { fromTables, toTables } from './sampleTables';
 
@@ -30,10 +30,11 @@ function finenessFor(motion: MotionBatch): number {
   return stepMs > SLOW_STEP_MS ? SLOW_FINENESS : 1;
 }
 
+/** The motion is to be thinned already. */
 export function packCompactly(samples: RideSamples): Uint8Array {
-  const motion = thinMotion(samples.motion);
+  const { motion } = samples;
   const fineness = finenessFor(motion);
-  const tables = toTables({ ...samples, motion });
+  const tables = toTables(samples);
   const bytes = new Uint8Array(MAX_CODE_BYTES * tables.reduce((count, table) => count + 1 + table.length, 2));
   let length = 0;
   // Arithmetic, since a time does not fit the 32 bits of a shift.

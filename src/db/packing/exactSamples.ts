@@ -1,6 +1,6 @@
 // The journal's format: the numbers as they are, so that a replay sees exactly what the engine saw, at the cost of a copy.
 import type { RideSamples } from '@ski/engine';
-import { fromTables, toTables } from './sampleTables';
+import { fromTables, TABLE_STRIDES, toTables } from './sampleTables';
 
 /** Each table follows its own length. */
 export function packExactly(samples: RideSamples): Uint8Array {
@@ -15,12 +15,18 @@ export function packExactly(samples: RideSamples): Uint8Array {
   return new Uint8Array(numbers.buffer);
 }
 
+/** Throws on bytes that `packExactly` did not write. */
 export function unpackExactly(bytes: Uint8Array): RideSamples {
   // A copy, because a blob need not start on an 8-byte boundary.
   const numbers = new Float64Array(new Uint8Array(bytes).buffer);
-  const tables: Float64Array[] = [];
-  for (let offset = 0; offset < numbers.length; offset += 1 + numbers[offset]) {
-    tables.push(numbers.subarray(offset + 1, offset + 1 + numbers[offset]));
-  }
-  return fromTables(tables);
+  let offset = 0;
+  const tables = TABLE_STRIDES.map((stride) => {
+    const length = numbers[offset];
+    const table = numbers.subarray(offset + 1, (offset += 1 + length));
+    const hasWholeRows = table.length === length && length % stride === 0;
+    return hasWholeRows && table.every((value, index) => index % stride > 0 || Number.isFinite(value)) ? table : null;
+  });
+  const readable = tables.filter((table) => table !== null);
+  if (readable.length < tables.length || offset !== numbers.length) throw new Error('A journal entry is damaged.');
+  return fromTables(readable);
 }

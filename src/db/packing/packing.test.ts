@@ -1,4 +1,4 @@
-import { deriveDay, type RideSamples } from '@ski/engine';
+import { deriveDay, thinMotion, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { mean } from 'd3-array';
 import { deflateSync } from 'fflate';
@@ -59,7 +59,10 @@ test.each([
     phone: { vibration: 3 },
     sensors: { hasAttitude, rateHz, jitterMs: 2 },
   });
-  const [before, after] = [ridden, unpackCompactly(packCompactly(ridden))].map((each) => deriveDay(each).runs[0]);
+  const [before, after] = [
+    ridden,
+    unpackCompactly(packCompactly({ ...ridden, motion: thinMotion(ridden.motion) })),
+  ].map((each) => deriveDay(each).runs[0]);
   const change = (figure: 'peakLatG' | 'startT') =>
     mean(before.turns, (turn, i) => Math.abs(turn[figure] - after.turns[i][figure]));
   expect(after.turnCount).toBe(before.turnCount);

@@ -1,10 +1,11 @@
-import type { Fix, RideSamples } from '@ski/engine';
+import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
 
 /** Fixes, pressure and motion, each as consecutive rows of numbers with the time first and NaN for unknown. */
 type SampleTables = Float64Array[];
 
 const FIX_STRIDE = 9;
 const PRESSURE_STRIDE = 2;
+export const TABLE_STRIDES = [FIX_STRIDE, PRESSURE_STRIDE, MOTION_STRIDE];
 /** The bits of a fix's last number. */
 const MOCKED = 1;
 const RESUMED = 2;

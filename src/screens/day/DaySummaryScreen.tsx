@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconButton, Loaded, Screen, StateMessage } from '../../components/common';
 import { DayRuns } from '../../components/day/DayRuns';
-import { MissedDescents } from '../../components/day/MissedDescents';
 import { ExportSheet } from '../../components/export/ExportSheet';
 import { getDay, type Day } from '../../db/days';
 import { useDbQuery } from '../../hooks/useDbQuery';
@@ -29,15 +27,7 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
         />
       );
     }
-    if (day.missedDescents.length === 0) {
-      return <StateMessage icon="snow-outline" title={t('day.empty.title')} body={t('day.empty.body')} />;
-    }
-    return (
-      <View>
-        <StateMessage icon="trail-sign-outline" title={t('day.missed.emptyTitle')} body={t('day.missed.emptyBody')} />
-        <MissedDescents descents={day.missedDescents} />
-      </View>
-    );
+    return <StateMessage icon="snow-outline" title={t('day.empty.title')} body={t('day.empty.body')} />;
   }
 
   return (

@@ -1,0 +1,38 @@
+// Which samples a recording keeps, and how they are cut into parts.
+import { joinSamples, sliceSamples, thinMotion, type RideSamples, type TimeSpan } from '@ski/engine';
+import type { recordingParts } from '../schema';
+import { packCompactly } from './compactSamples';
+
+/** The samples with `firstT <= t < lastT`. Where a part does not begin at the end of the last, recording broke off. */
+export type RecordingPart = Omit<typeof recordingParts.$inferSelect, 'id' | 'sessionId'>;
+
+/** Motion is kept this far either side of a descent, since a later algorithm may place its ends differently. */
+export const MOTION_MARGIN_MS = 15_000;
+/** A part is unpacked and derived in one go, so a longer one would hold up the screen. */
+const MAX_PART_MS = 5 * 60_000;
+
+function motionOfDescents(samples: RideSamples, descents: readonly TimeSpan[]): RideSamples['motion'] {
+  const motionOnly: RideSamples = { ...samples, fixes: [], pressure: [] };
+  let takenUntilT = 0;
+  const pieces = descents.map(({ startedAt, endedAt }) => {
+    const fromT = Math.max(takenUntilT, startedAt - MOTION_MARGIN_MS);
+    takenUntilT = Math.max(fromT, endedAt + MOTION_MARGIN_MS);
+    return sliceSamples(motionOnly, fromT, takenUntilT);
+  });
+  return thinMotion(joinSamples(pieces).motion);
+}
+
+/** Packs all fixes and pressure of a span, and the thinned motion of the descents, which are in time order. */
+export function packRecording(samples: RideSamples, span: TimeSpan, descents: readonly TimeSpan[]): RecordingPart[] {
+  const within = sliceSamples(samples, span.startedAt, span.endedAt);
+  // Thinned before it is cut, so that a cut in mid-descent changes no turn.
+  let unpacked: RideSamples = { ...within, motion: motionOfDescents(within, descents) };
+  const parts: RecordingPart[] = [];
+  for (let firstT = span.startedAt; firstT < span.endedAt; firstT = parts[parts.length - 1].lastT) {
+    // Counted from its first fix, so that days without one do not become hundreds of empty parts.
+    const lastT = Math.min(Math.floor(unpacked.fixes[0]?.t ?? Infinity) + MAX_PART_MS, span.endedAt);
+    parts.push({ firstT, lastT, samples: packCompactly(sliceSamples(unpacked, firstT, lastT)) });
+    unpacked = sliceSamples(unpacked, lastT, Infinity);
+  }
+  return parts;
+}

@@ -1,0 +1,63 @@
+import { dayKeyAt } from '@ski/contract';
+import type { Segment, TimeSpan } from '@ski/engine';
+import { least } from 'd3-array';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import type { Db } from './database';
+import { eraseSamples } from './recordings';
+import { runs, segments, sessions, type Run, type Session, type StoredSegment } from './schema';
+import { gapOver, overlay } from './segmentOverlay';
+import { overlaps, spanning } from './timeSpans';
+
+export function listSessionSegments(db: Db, sessionId: string): Promise<StoredSegment[]> {
+  return db.select().from(segments).where(eq(segments.sessionId, sessionId)).orderBy(segments.startedAt);
+}
+
+/** The day that each time of a session falls on. The phone may since have moved to another zone, so it is not asked. */
+export async function getSessionCalendar(db: Db, session: Session): Promise<(t: number) => string> {
+  const { utcOffsetMin } = session;
+  if (utcOffsetMin !== null) return (t) => dayKeyAt(t, utcOffsetMin);
+  const { startedAt, dayKey } = runs;
+  const dated = await db.select({ startedAt, dayKey }).from(runs).where(eq(runs.sessionId, session.id));
+  return (t) => (least(dated, (run) => Math.abs(run.startedAt - t)) ?? session).dayKey;
+}
+
+/** Lays an unbroken row of segments over the session's timeline. */
+export async function placeSegments(db: Db, session: Session, placed: readonly Segment[]): Promise<void> {
+  if (placed.length === 0) return;
+  const { startedAt, endedAt } = spanning(placed);
+  const previousStartT = sql`coalesce(
+    (select max(started_at) from segments where session_id = ${session.id} and started_at < ${startedAt}), 0)`;
+  const isTouched = and(
+    eq(segments.sessionId, session.id),
+    gte(segments.startedAt, previousStartT),
+    lte(segments.startedAt, endedAt),
+  );
+  const touched = await db.delete(segments).where(isTouched).returning();
+  touched.sort((one, other) => one.startedAt - other.startedAt);
+  const dayKeyOf = await getSessionCalendar(db, session);
+  for (const segment of overlay(touched, placed)) {
+    await db.insert(segments).values({ ...segment, sessionId: session.id, dayKey: dayKeyOf(segment.startedAt) });
+  }
+}
+
+/** A run's span with the ends that the rider trimmed off it, which are the descents that border on it. */
+export async function getUntrimmedSpan(db: Db, run: Run): Promise<TimeSpan> {
+  let span = spanning([run]);
+  if (!run.trim) return span;
+  const ends = (await listSessionSegments(db, run.sessionId)).filter(
+    ({ isDescent, kind }) => isDescent && (kind === 'practice' || kind === 'rest'),
+  );
+  for (const end of [...ends].reverse()) if (end.endedAt === span.startedAt) span = spanning([span, end]);
+  for (const end of ends) if (end.startedAt === span.endedAt) span = spanning([span, end]);
+  return span;
+}
+
+/** Erases a run's samples, so that it cannot be derived again, and leaves a gap in the timeline. */
+export async function eraseRunRecording(db: Db, run: Run): Promise<void> {
+  const [session] = await db.select().from(sessions).where(eq(sessions.id, run.sessionId));
+  if (!session) return;
+  const span = await getUntrimmedSpan(db, run);
+  await eraseSamples(db, session.id, span);
+  const isInTimeline = (await listSessionSegments(db, session.id)).some((segment) => overlaps(segment, span));
+  if (isInTimeline) await placeSegments(db, session, [gapOver(span)]);
+}

@@ -1,0 +1,150 @@
+import {
+  createRideEngine,
+  sliceSamples,
+  type DeriveOptions,
+  type DerivedDay,
+  type LiveReading,
+  type RideEngine,
+  type RideSamples,
+  type TimeSpan,
+} from '@ski/engine';
+import type { JournalEntry } from '../db/journal';
+import { packExactly } from '../db/packing/exactSamples';
+import { MOTION_MARGIN_MS, packRecording, type RecordingPart } from '../db/packing/recordingParts';
+import type { Session } from '../db/schema';
+import { mergeSamples, spanOf } from './sampleOrder';
+
+/** Between descents, samples are packed once there are this many, since a shorter part deflates badly. */
+const MIN_PART_MS = 3 * 60_000;
+/** Longer than any descent. It bounds memory and the journal while the engine waits for a fix that never comes. */
+const MAX_HELD_MS = 60 * 60_000;
+
+/** How far a recording has been dealt with. A launch goes on from here. */
+export type Progress = Pick<Session, 'replayFromT' | 'derivedUntilT' | 'keptUntilT'>;
+
+/** What samples have settled for good. */
+export interface Settled extends DerivedDay {
+  parts: RecordingPart[];
+}
+
+interface Delivery {
+  samples: RideSamples;
+  lastT: number;
+  isJournalled: boolean;
+}
+
+export interface JournalUpdate {
+  entry: JournalEntry | null;
+  trimBeforeT: number;
+  /** Call once the update is committed. */
+  confirm(): void;
+}
+
+/** From Start or Resume to Pause or Stop: one engine, and the raw samples that are not yet settled. */
+export class UnbrokenRecording {
+  private engine: RideEngine;
+  private held: Delivery[] = [];
+  private newestT: number;
+  private derivedUntilT: number;
+  private keptUntilT: number;
+  /** Those whose motion, or the margin after it, is still to be packed. */
+  private descents: TimeSpan[];
+
+  constructor(
+    private readonly start: Progress,
+    private readonly options: DeriveOptions,
+    private readonly reportError: (error: unknown) => void,
+  ) {
+    this.engine = createRideEngine(options);
+    this.newestT = start.replayFromT;
+    this.derivedUntilT = start.derivedUntilT;
+    this.keptUntilT = start.keptUntilT;
+    this.descents = [{ startedAt: start.derivedUntilT, endedAt: start.derivedUntilT }];
+  }
+
+  add(samples: RideSamples, now: number, isJournalled: boolean): Settled {
+    const { firstT, lastT } = spanOf(samples);
+    this.held.push({ samples, lastT, isJournalled });
+    // Held to the clock, since one wild timestamp would otherwise make everything else look old.
+    this.newestT = Math.max(this.newestT, Math.min(lastT, now));
+    const { replayFromT } = this.start;
+    const unseen = firstT < replayFromT ? sliceSamples(samples, replayFromT, Infinity) : samples;
+    const derived = this.derive(() => this.engine.add(unseen));
+    // A descent is packed as it is saved, so that deleting or correcting it finds all of its samples stored.
+    const descentEndT = Math.ceil(this.descents[this.descents.length - 1]?.endedAt ?? 0) + 1;
+    const untilT = Math.max(descentEndT, this.replayFromT() - MOTION_MARGIN_MS);
+    const isDue = descentEndT > this.keptUntilT || untilT - this.keptUntilT >= MIN_PART_MS;
+    return { ...derived, parts: isDue ? this.packUntil(untilT) : [] };
+  }
+
+  finish(): Settled {
+    const derived = this.derive(() => this.engine.finish());
+    const endT = Math.ceil(Math.max(this.newestT, this.derivedUntilT)) + 1;
+    return { ...derived, parts: this.held.length > 0 ? this.packUntil(endT) : [] };
+  }
+
+  live(): LiveReading {
+    return this.engine.live();
+  }
+
+  lastSampleT(): number {
+    return this.newestT;
+  }
+
+  progress(): Progress {
+    return { replayFromT: this.replayFromT(), derivedUntilT: this.derivedUntilT, keptUntilT: this.keptUntilT };
+  }
+
+  /** Lets go of what is settled, written or not, and says how to bring the journal in line with the rest. */
+  journalUpdate(): JournalUpdate {
+    const trimBeforeT = Math.min(this.replayFromT(), this.keptUntilT);
+    if (this.held[0]?.lastT < trimBeforeT) this.held = this.held.filter(({ lastT }) => lastT >= trimBeforeT);
+    const unwritten = this.held.filter(({ isJournalled }) => !isJournalled);
+    const samples = mergeSamples(unwritten.map((delivery) => delivery.samples));
+    return {
+      entry: unwritten.length > 0 ? { lastT: Math.ceil(this.newestT), samples: packExactly(samples) } : null,
+      trimBeforeT,
+      confirm: () => unwritten.forEach((delivery) => (delivery.isJournalled = true)),
+    };
+  }
+
+  private replayFromT(): number {
+    const neededT = Math.min(this.engine.replayFromT(), this.newestT);
+    return Math.floor(Math.max(neededT, this.start.replayFromT, this.newestT - MAX_HELD_MS));
+  }
+
+  private packUntil(endedAt: number): RecordingPart[] {
+    const span = { startedAt: this.keptUntilT, endedAt };
+    const unpacked = this.held.filter(({ lastT }) => lastT >= span.startedAt).map(({ samples }) => samples);
+    const parts = packRecording(mergeSamples(unpacked), span, this.descents);
+    this.keptUntilT = Math.max(this.keptUntilT, endedAt);
+    this.descents = this.descents.filter((descent) => descent.endedAt + MOTION_MARGIN_MS > endedAt);
+    return parts;
+  }
+
+  /** Keeps only what is new. A replay can find a saved run again, with its ends placed a little differently. */
+  private derive(step: () => DerivedDay): DerivedDay {
+    const derived = this.guarded(step);
+    const savedUntilT = this.derivedUntilT;
+    const isNew = ({ startedAt, endedAt }: TimeSpan): boolean => (startedAt + endedAt) / 2 > savedUntilT;
+    const segments = derived.segments.filter(isNew);
+    for (const segment of segments) {
+      this.derivedUntilT = segment.endedAt;
+      if (segment.isDescent) this.descents.push(segment);
+    }
+    return { segments, runs: derived.runs.filter(isNew) };
+  }
+
+  /** Samples that break the engine cost the open run, not the rest of the day nor every later launch. */
+  private guarded(step: () => DerivedDay): DerivedDay {
+    try {
+      return step();
+    } catch (error) {
+      this.reportError(error);
+      // All that it had not settled is kept with its motion, so that a mended engine can still find the run.
+      this.descents.push({ startedAt: this.keptUntilT, endedAt: this.newestT });
+      this.engine = createRideEngine(this.options);
+      return { segments: [], runs: [] };
+    }
+  }
+}
