@@ -51,6 +51,7 @@ describe('reading a ride log', () => {
       'blank rows': CLEAN.replaceAll('\n', '\n\n,,,,,,,,,,,\n'),
       'title rows': `My day; the best, so far\nsep=,\n\n${CLEAN}`,
       'an unknown column of notes': csv(ROWS.map((row, i) => [i ? '"icy, ""fast""\nrun"' : 'note', ...row])),
+      'a row of units': csv([ROWS[0], ['', 'm/s2', 'm/s2', '(m/s2)'], ...ROWS.slice(1)]),
       'a repeated header': csv([ROWS[0], ROWS[1], ROWS[0], ROWS[2], ROWS[3]]),
       'a time in full scientific form': CLEAN.replace(String(T), '1.736931600123E+12'),
     }),

@@ -39,7 +39,7 @@ function checkGroups(row: Float64Array, line: number): void {
   }
 }
 
-export function createRowParser({ names }: Header): RowParser {
+export function createRowParser({ names, line: headerLine }: Header): RowParser {
   const columns = COLUMN_NAMES.filter((name) => names.includes(name)).map((name) => ({
     name,
     slot: SLOT[name],
@@ -88,6 +88,8 @@ export function createRowParser({ names }: Header): RowParser {
     if (!timeMs && (cells.every(isBlank) || names.every((name, i) => name === toColumnName(cells[i] ?? '')))) {
       return null;
     }
+    // A row of units under the header.
+    if (line === headerLine + 1 && !cells.some((cell) => /^\W*\d/.test(cell))) return null;
     if (cells.length !== names.length) checkCellCount(cells, line, isLastLine);
     if (!timeMs && isBlank(timeCell)) fail(line, 'time_ms is empty');
 
