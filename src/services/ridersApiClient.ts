@@ -15,6 +15,8 @@ export interface ApiRequest {
   token: string | null;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
+  /** In place of the usual patience. */
+  timeoutMs?: number;
 }
 
 interface Answer {
@@ -47,10 +49,10 @@ export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
   const readsInFlight = new Map<string, Promise<Answer>>();
 
   async function exchange(request: ApiRequest): Promise<Answer> {
-    const { method, token } = request;
+    const { method, token, timeoutMs = TIMEOUT_MS } = request;
     const body: string | undefined = JSON.stringify(request.body);
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS + (body?.length ?? 0) / SLOWEST_BYTES_PER_MS);
+    const timer = setTimeout(() => timeout.abort(), timeoutMs + (body?.length ?? 0) / SLOWEST_BYTES_PER_MS);
     try {
       const response = await send(root + pathWithQuery(request), {
         method,

@@ -20,6 +20,9 @@ import { createApiClient, type ApiRequest, type Fetch } from './ridersApiClient'
 /** The API as the holder of one token sees it. Null is enough for the public calls. */
 export type RidersApiFor = (token: string | null) => RidersApi;
 
+/** A rider is looking at the screen, and would rather be offered Retry. */
+const WATCHED_TIMEOUT_MS = 8000;
+
 function bestTracksPath(resortId: string): string {
   return `/resorts/${encodeURIComponent(resortId)}/best-tracks`;
 }
@@ -29,6 +32,8 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
   return (token) => {
     const get = <T>(path: string, query: ApiRequest['query'], schema: ZodType<T>): Promise<T> =>
       ask({ method: 'GET', path, query, token }, schema);
+    const show: typeof get = (path, query, schema) =>
+      ask({ method: 'GET', path, query, token, timeoutMs: WATCHED_TIMEOUT_MS }, schema);
     const post = <T>(path: string, body: unknown, schema: ZodType<T>): Promise<T> =>
       ask({ method: 'POST', path, body, token }, schema);
     return {
@@ -50,12 +55,12 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
       compareRuns: async (digest) => (await get('/runs/index', { digest }, runComparisonSchema)).index,
 
       resolveResort: async ({ lat, lon }) => (await get('/resorts', { lat, lon }, resortLookupSchema)).resort,
-      searchResorts: async (q) => (await get('/resorts/search', { q }, resortSearchSchema)).resorts,
+      searchResorts: async (q) => (await show('/resorts/search', { q }, resortSearchSchema)).resorts,
 
-      getBoard: (query) => get('/leaderboard', query, boardPageSchema),
-      getBestTracks: (resortId, query) => get(bestTracksPath(resortId), query, bestTracksSchema),
+      getBoard: (query) => show('/leaderboard', query, boardPageSchema),
+      getBestTracks: (resortId, query) => show(bestTracksPath(resortId), query, bestTracksSchema),
       getRiderBestTrack: async (resortId, profileId, query) =>
-        (await get(`${bestTracksPath(resortId)}/${profileId}`, query, riderBestTrackSchema)).track,
+        (await show(`${bestTracksPath(resortId)}/${profileId}`, query, riderBestTrackSchema)).track,
     };
   };
 }
