@@ -1,12 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { Command } from 'commander';
 import { openDatabase, type Database } from './core/database';
 import { OperatorError } from './core/errors';
 import { readSettings } from './core/settings';
-import { fromCallersFolder } from './paths';
+import { readImportFiles } from './importFiles';
 import { startServer } from './server';
 import { addDemoRiders, removeDemoRiders } from './services/demoRiders';
-import { readResortFile } from './services/resortFile';
 import { importResorts } from './services/resortImport';
 
 async function withDatabase<T>(work: (db: Database) => Promise<T>): Promise<T> {
@@ -20,15 +18,13 @@ async function serve(): Promise<void> {
   await server.close();
 }
 
-async function importResortFile(file: string, { replace = false }: { replace?: boolean }): Promise<void> {
-  const text = await readFile(fromCallersFolder(file), 'utf8').catch((error: Error) => {
-    throw new OperatorError(`Cannot read the file: ${error.message}`);
-  });
-  const { outlines, skippedCount } = readResortFile(text);
-  const counts = await withDatabase((db) => importResorts(db, outlines, replace));
+async function importResortFiles(paths: string[], { replace = false }: { replace?: boolean }): Promise<void> {
+  const { resorts, unoutlinedIds, skippedCount } = await readImportFiles(paths);
+  const counts = await withDatabase((db) => importResorts(db, resorts, replace, unoutlinedIds));
   console.log(
-    `Read ${outlines.length} resorts and skipped ${skippedCount}. New or changed: ${counts.changedResorts}. ` +
-      `Removed: ${counts.removedResorts}. Runs resolved again: ${counts.changedRuns}.`,
+    `Read ${resorts.length} resorts and skipped ${skippedCount}. New or changed: ${counts.changedResorts}. ` +
+      `Removed: ${counts.removedResorts}. Runs resolved again: ${counts.changedRuns}. ` +
+      `New or changed maps: ${counts.changedMaps}.`,
   );
 }
 
@@ -41,10 +37,10 @@ const program = new Command('ski-run-tracker-server').description('Settings come
 program.command('serve', { isDefault: true }).description('serve the API').action(serve);
 program
   .command('import-resorts')
-  .description('add or update resorts from GeoJSON, and resolve earlier runs again')
-  .argument('<file>')
+  .description('add or update resorts and their maps from GeoJSON, and resolve earlier runs again')
+  .argument('<path...>', "a folder of OpenSkiMap's exports; or ski areas, runs and lifts; or the ski areas alone")
   .option('--replace', 'also remove the resorts that the file does not hold')
-  .action(importResortFile);
+  .action(importResortFiles);
 program
   .command('demo-riders')
   .description('put demo riders with simulated runs on the boards of today, in place of earlier ones')

@@ -9,6 +9,7 @@ afterAll(() => server.close());
 
 describe('access', async () => void (await import('./api/access')));
 describe('runs', async () => void (await import('./api/runs')));
+describe('resorts', async () => void (await import('./api/resorts')));
 describe('boards', async () => void (await import('./api/boards')));
 describe('settings', async () => void (await import('./api/settings')));
 describe('phones on a faulty network', async () => void (await import('../../tests/sync/chaos')));

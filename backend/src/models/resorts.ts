@@ -2,6 +2,7 @@ import type { Boundary } from '@ski/contract';
 import { customType, doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 const box = customType<{ data: string }>({ dataType: () => 'box' });
+const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
 export const resorts = pgTable(
   'resorts',
@@ -20,3 +21,13 @@ export const resorts = pgTable(
   },
   (table) => [index('resorts_by_bounds').using('gist', table.bounds)],
 );
+
+export const resortMaps = pgTable('resort_maps', {
+  resortId: text()
+    .primaryKey()
+    .references(() => resorts.id, { onDelete: 'cascade' }),
+  /** A digest of the map. */
+  version: text().notNull(),
+  /** The answer to a download, compressed once at the import. */
+  gzipped: bytea().notNull(),
+});

@@ -1,24 +1,26 @@
 import { setImmediate as letTimersRun } from 'node:timers/promises';
-import type { Resort } from '@ski/contract';
-import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { area } from '@turf/area';
-import { bbox } from '@turf/bbox';
+import { boundaryBounds, packMap, type Resort } from '@ski/contract';
+import { SIMULATED_MAP, SIMULATED_RESORT } from '@ski/engine/simulator';
 import { and, exists, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { resorts } from '../models/resorts';
 import { runs } from '../models/runs';
 import { rebuildEntries } from './boardEntries';
-import { boundsContain, foldForSearch, resolveResort } from './resorts';
+import { saveMaps, type ResortWithMap } from './resortMaps';
+import { foldForSearch, resolveResort } from './resorts';
 import { beginChange, lockAllRiders } from './riderLock';
 import { placeRun } from './runPlacement';
 import { isRun } from './runs';
 
-const RESORTS_PER_INSERT = 500;
+const RESORTS_PER_INSERT = 100;
+/** Wider than `RESORT_MARGIN_M` wherever people ski. */
+const NEAR_DEG = 0.01;
 
-export type ResortOutline = Omit<Resort, 'areaM2'>;
+type ImportedResort = Resort & ResortWithMap;
 
 interface ImportCounts {
   changedResorts: number;
+  changedMaps: number;
   removedResorts: number;
   changedRuns: number;
 }
@@ -27,13 +29,12 @@ function isAnyOf(column: SQLWrapper, ids: string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::text[])`;
 }
 
-function toRow(resort: ResortOutline): typeof resorts.$inferInsert {
-  const geometry = { type: 'MultiPolygon' as const, coordinates: resort.boundary };
-  return { ...resort, searchName: foldForSearch(resort.name), areaM2: area(geometry), bounds: bbox(geometry).join() };
+function toRow({ map, ...resort }: ImportedResort): typeof resorts.$inferInsert {
+  return { ...resort, searchName: foldForSearch(resort.name), bounds: boundaryBounds(resort.boundary).join() };
 }
 
 /** Returns the ids of the resorts that are new or different. */
-async function saveResorts(tx: Database, outlines: ResortOutline[]): Promise<string[]> {
+async function saveResorts(tx: Database, outlines: ImportedResort[]): Promise<string[]> {
   const changedIds: string[] = [];
   for (let i = 0; i < outlines.length; i += RESORTS_PER_INSERT) {
     const insert = tx.insert(resorts).values(outlines.slice(i, i + RESORTS_PER_INSERT).map(toRow));
@@ -52,10 +53,13 @@ async function saveResorts(tx: Database, outlines: ResortOutline[]): Promise<str
 
 /** Resolves again each run that these resorts held or may now hold, and returns how many changed. */
 async function resolveRunsAgain(tx: Database, resortIds: string[]): Promise<number> {
+  const aroundStart = sql`box(
+    point(${runs.startLon} - ${NEAR_DEG}, ${runs.startLat} - ${NEAR_DEG}),
+    point(${runs.startLon} + ${NEAR_DEG}, ${runs.startLat} + ${NEAR_DEG}))`;
   const nearChangedResort = tx
     .select({ id: resorts.id })
     .from(resorts)
-    .where(and(isAnyOf(resorts.id, resortIds), boundsContain(runs.startLat, runs.startLon)));
+    .where(and(isAnyOf(resorts.id, resortIds), sql`${resorts.bounds} && ${aroundStart}`));
   const candidates = await tx
     .select({ riderId: runs.riderId, id: runs.id, resortId: runs.resortId, lat: runs.startLat, lon: runs.startLon })
     .from(runs)
@@ -83,12 +87,21 @@ async function resolveRunsAgain(tx: Database, resortIds: string[]): Promise<numb
   return riderIds.length;
 }
 
-/** Adds and updates resorts, and moves earlier runs and their entries to match: all of it, or nothing. */
-export function importResorts(db: Database, outlines: ResortOutline[], removeOthers: boolean): Promise<ImportCounts> {
+/**
+ * Adds and updates resorts, and moves earlier runs and their entries to match: all of it, or nothing. A resort that comes
+ * without a map keeps the one that it has. `removeOthers` spares the resorts of `sparedIds` too.
+ */
+export function importResorts(
+  db: Database,
+  imported: ImportedResort[],
+  removeOthers: boolean,
+  sparedIds: string[] = [],
+): Promise<ImportCounts> {
   return db.transaction(async (tx) => {
     await lockAllRiders(tx);
-    const changedIds = await saveResorts(tx, outlines);
-    const keptIds = [SIMULATED_RESORT, ...outlines].map(({ id }) => id);
+    const changedIds = await saveResorts(tx, imported);
+    const changedMaps = await saveMaps(tx, imported);
+    const keptIds = [SIMULATED_RESORT.id, ...imported.map(({ id }) => id), ...sparedIds];
     const removed = removeOthers
       ? await tx
           .delete(resorts)
@@ -97,11 +110,11 @@ export function importResorts(db: Database, outlines: ResortOutline[], removeOth
       : [];
     const touchedIds = [...changedIds, ...removed.map(({ id }) => id)];
     const changedRuns = touchedIds.length > 0 ? await resolveRunsAgain(tx, touchedIds) : 0;
-    return { changedResorts: changedIds.length, removedResorts: removed.length, changedRuns };
+    return { changedResorts: changedIds.length, changedMaps, removedResorts: removed.length, changedRuns };
   });
 }
 
 /** The browser preview rides there, so every server knows it. */
 export async function addSimulatedResort(db: Database): Promise<void> {
-  await importResorts(db, [SIMULATED_RESORT], false);
+  await importResorts(db, [{ ...SIMULATED_RESORT, map: packMap(SIMULATED_MAP) }], false);
 }

@@ -1,9 +1,18 @@
-import { resortAt, type LatLon, type Resort, type ResortSummary } from '@ski/contract';
+import {
+  cellBounds,
+  RESORT_MARGIN_M,
+  resortAt,
+  type LatLon,
+  type ListedResort,
+  type Resort,
+  type ResortSummary,
+} from '@ski/contract';
+import { boundsAround, widenBounds, type Bounds } from '@ski/engine';
 import { remove as removeDiacritics } from 'diacritics';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { ApiError } from '../core/errors';
-import { resorts } from '../models/resorts';
+import { resortMaps, resorts } from '../models/resorts';
 
 const MAX_SEARCH_RESULTS = 20;
 /** Maps and keyboards disagree on these: Val d’Isère or d'Isere, St. or St, Saint-Gervais or Saint Gervais. */
@@ -22,17 +31,31 @@ export function foldForSearch(text: string): string {
   return removeDiacritics(text.normalize('NFKD').replace(/\p{M}/gu, '')).toLowerCase();
 }
 
-export function boundsContain(lat: number | SQLWrapper, lon: number | SQLWrapper): SQL {
-  return sql`${resorts.bounds} @> box(point(${lon}, ${lat}))`;
+const RESORT = { ...RESORT_SUMMARY, boundary: resorts.boundary, areaM2: resorts.areaM2 };
+
+/** A cell's answer reaches this far beyond it, to hold the neighbours of a resort at its edge. */
+const CELL_MARGIN_M = 2000;
+
+function boundsOverlap([west, south, east, north]: Bounds): SQL {
+  return sql`${resorts.bounds} && box(point(${west}, ${south}), point(${east}, ${north}))`;
 }
 
 export async function resolveResort(db: Database, position: LatLon): Promise<Resort | null> {
   const nearby = await db
-    .select({ ...RESORT_SUMMARY, boundary: resorts.boundary, areaM2: resorts.areaM2 })
+    .select(RESORT)
     .from(resorts)
-    .where(boundsContain(position.lat, position.lon))
+    .where(boundsOverlap(boundsAround(position, RESORT_MARGIN_M)))
     .orderBy(resorts.id);
   return resortAt(nearby, position);
+}
+
+export function listResortsInCell(db: Database, cell: string): Promise<ListedResort[]> {
+  return db
+    .select({ ...RESORT, mapVersion: resortMaps.version })
+    .from(resorts)
+    .leftJoin(resortMaps, eq(resortMaps.resortId, resorts.id))
+    .where(boundsOverlap(widenBounds(cellBounds(cell), CELL_MARGIN_M)))
+    .orderBy(resorts.id);
 }
 
 export async function getResort(db: Database, resortId: string): Promise<ResortSummary> {

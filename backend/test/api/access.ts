@@ -20,7 +20,7 @@ test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI d
   const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
   );
-  expect(routes).toHaveLength(21);
+  expect(routes).toHaveLength(23);
   for (const token of [undefined, 'made-up']) {
     const open = [];
     for (const route of routes) {
@@ -31,6 +31,9 @@ test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI d
       'GET /health',
       'GET /openapi.json',
       'GET /resorts',
+      'GET /resorts/cells/{cell}',
+      'GET /resorts/search',
+      'GET /resorts/{resortId}/map',
       'POST /auth/reset',
       'POST /auth/sign-in',
       'POST /auth/sign-up',

@@ -9,16 +9,15 @@ import {
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { readAsExports, squareResort } from '../../../packages/openskimap/test/features';
 import { METRES_PER_DEG } from '../../../tests/support/units';
 import { riders } from '../../src/models/riders';
 import { BOARD_PAGE_ROWS } from '../../src/services/boards';
 import { addDemoRiders, removeDemoRiders } from '../../src/services/demoRiders';
-import { readResortFile } from '../../src/services/resortFile';
 import { importResorts } from '../../src/services/resortImport';
 import { uploadRun } from '../../src/services/runs';
 import { PROFILE, signUpRider, type Rider } from '../client';
 import { evenTurns, exactRun, NO_RESORT } from '../exactRun';
-import { featureCollection, squareResort } from '../resortFeatures';
 import { server } from './sharedServer';
 
 const YEAR = new Date().getFullYear();
@@ -31,7 +30,7 @@ const HILL_REACH_M = 200;
 
 beforeAll(async () => {
   const hill = squareResort('hill', HILL.lat, HILL.lon, HILL_REACH_M / METRES_PER_DEG);
-  await importResorts(server.db, readResortFile(featureCollection([hill])).outlines, false);
+  await importResorts(server.db, (await readAsExports([hill])).resorts, false);
 });
 
 /** Even turns of these peaks have G-Ranks of 60, 80 and 100. */

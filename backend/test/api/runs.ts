@@ -1,12 +1,9 @@
 import { digestOfRuns, type RunChanges } from '@ski/contract';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { describe, expect, test } from 'vitest';
-import { readResortFile } from '../../src/services/resortFile';
-import { importResorts } from '../../src/services/resortImport';
 import { MAX_PAGE_BYTES } from '../../src/services/runChanges';
 import { signUpRider } from '../client';
-import { exactRun, NO_RESORT } from '../exactRun';
-import { featureCollection, squareResort } from '../resortFeatures';
+import { exactRun } from '../exactRun';
 import { dumpRows } from '../support';
 import { server } from './sharedServer';
 
@@ -141,59 +138,5 @@ describe('changes', () => {
     const pages = [await rider.changes()];
     while (pages.at(-1)!.hasMore) pages.push(await rider.changes(pages.at(-1)!.cursor));
     expect(pages.map((page) => page.runs.length)).toEqual([2, 1, 1]);
-  });
-});
-
-describe('resorts', () => {
-  const importFeatures = (features: object[], removeOthers = false) =>
-    importResorts(server.db, readResortFile(featureCollection(features)).outlines, removeOthers);
-
-  test('the smallest boundary around a position wins, and a hole is outside', async () => {
-    const [large, small] = [squareResort('large', 20, 20, 2), squareResort('small', 20, 20, 0.5)];
-    large.geometry.coordinates.push(squareResort('hole', 21, 21, 0.1).geometry.coordinates[0]);
-    await importFeatures([large, small]);
-    const rider = await newRider();
-    const idAt = async (degrees: number) => (await rider.ok(`GET /resorts?lat=${degrees}&lon=${degrees}`)).resort?.id;
-    expect(await Promise.all([20, 19, 21, 30].map(idAt))).toEqual(['small', 'large', undefined, undefined]);
-  });
-
-  test('search ignores case, accents and the punctuation of names, and takes % and _ as text', async () => {
-    const names = ['Sölden', 'Røldal Skisenter', '100% Snow', 'Val d’Isère', 'Красная Поляна', 'Golden Peak'];
-    await importFeatures(names.map((name, i) => squareResort(`named-${i}`, -40, i, 0.1, { name })));
-    const rider = await newRider();
-    const found = async (q: string) =>
-      (await rider.ok(`GET /resorts/search?${new URLSearchParams({ q })}`)).resorts.map(({ name }) => name);
-    expect(await found('SOLDEN')).toEqual(['Sölden']);
-    expect(await found('roldal')).toEqual(['Røldal Skisenter']);
-    expect(await found('isère val')).toEqual(['Val d’Isère']);
-    expect(await found("val-d'isere")).toEqual(['Val d’Isère']);
-    expect(await found('Gold. Peak')).toEqual(['Golden Peak']);
-    expect(await found('КРАСНАЯ')).toEqual(['Красная Поляна']);
-    expect(await found('%')).toEqual(['100% Snow']);
-    expect(await found('_')).toEqual([]);
-  });
-
-  test('an import moves earlier runs, their entries and their best tracks, and tells the phone', async () => {
-    const rider = await newRider();
-    expect(await rider.upload(exactRun({ start: NO_RESORT }))).toMatchObject({ status: 'accepted', resort: null });
-    const { cursor } = await rider.changes();
-    const season = { period: 'season', periodKey: '2024/25' };
-    const ownAt = async (resortId: string) => (await rider.board({ ...season, metric: 'grank', resortId })).own;
-    const first = squareResort('first', NO_RESORT.lat, NO_RESORT.lon, 0.1);
-
-    expect(await importFeatures([first])).toEqual({ changedResorts: 1, removedResorts: 0, changedRuns: 1 });
-    expect((await rider.changes(cursor)).runs[0].resort?.id).toBe('first');
-    expect(await ownAt('first')).toMatchObject({ rank: 1, resort: { id: 'first' } });
-    expect((await rider.ok(`GET /resorts/first/best-tracks?${new URLSearchParams(season)}`)).tracks).toHaveLength(1);
-    expect(await importFeatures([first])).toEqual({ changedResorts: 0, removedResorts: 0, changedRuns: 0 });
-
-    await importFeatures([squareResort('second', NO_RESORT.lat, NO_RESORT.lon, 0.2)], true);
-    expect([await ownAt('first'), (await ownAt('second'))?.rank]).toEqual([null, 1]);
-    const { resorts } = await rider.ok('GET /resorts/search?q=');
-    expect(resorts.map(({ id }) => id)).toEqual(['second', SIMULATED_RESORT.id]);
-
-    await importFeatures([squareResort('second', 50, 50, 0.2)]);
-    expect((await rider.changes(cursor)).runs[0].resort).toBeNull();
-    expect(await ownAt('second')).toBeNull();
   });
 });

@@ -4,6 +4,7 @@ import {
   PISTE_CONVENTIONS,
   boundsAround,
   boundsOf,
+  boundsOfPositions,
   boundsOverlap,
   indexMountain,
   widenBounds,
@@ -34,6 +35,9 @@ export const resortMapSchema = z.object({
 });
 export type ResortMap = z.infer<typeof resortMapSchema>;
 
+export const mapDownloadSchema = z.object({ version: z.string(), map: resortMapSchema });
+export type MapDownload = z.infer<typeof mapDownloadSchema>;
+
 export function packLine(line: readonly LonLat[]): string {
   return encodePolyline(line.map(([lon, lat]) => ({ lat, lon })));
 }
@@ -46,6 +50,13 @@ export function unpackLine(line: string): LonLat[] {
 export function toResortMap({ pistes, lifts }: Omit<ResortMap, 'bounds'>): ResortMap {
   const lines = [...pistes.flatMap((piste) => piste.lines), ...lifts.map((lift) => lift.line)];
   return { bounds: boundsOf(lines.flatMap(unpackLine)), pistes, lifts };
+}
+
+export function packMap({ pistes, lifts }: MountainMap): ResortMap {
+  return toResortMap({
+    pistes: pistes.map((piste) => ({ ...piste, lines: piste.lines.map(packLine) })),
+    lifts: lifts.map((lift) => ({ ...lift, line: packLine(lift.line) })),
+  });
 }
 
 function onceEach<T extends { id: string }>(features: T[]): T[] {
@@ -85,7 +96,8 @@ export function indexResortMaps(maps: readonly ResortMap[]): MountainIndex {
 
   return {
     liftsNear: (position, radiusM) => indexFor(boundsAround(position, radiusM)).liftsNear(position, radiusM),
-    pistesAlong: (points) =>
-      points.length === 0 ? [] : indexFor(boundsOf(points.map(({ lat, lon }) => [lon, lat]))).pistesAlong(points),
+    pistesAlong: (points) => (points.length === 0 ? [] : indexFor(boundsOfPositions(points)).pistesAlong(points)),
   };
 }
+
+export * from './resortCells';

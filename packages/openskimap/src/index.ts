@@ -1,2 +1,9 @@
 export { ExportError } from './features';
-export { exportsIn, readExports, type ExportFiles, type MappedResort, type ReadProgress } from './readExports';
+export {
+  exportsIn,
+  readExports,
+  type ExportFiles,
+  type MappedResort,
+  type ReadProgress,
+  type ReadResorts,
+} from './readExports';

@@ -16,7 +16,7 @@ export interface MappedResort extends Resort {
   map: ResortMap | null;
 }
 
-interface ReadResorts {
+export interface ReadResorts {
   resorts: MappedResort[];
   /** The areas that are only a point, with no piste or lift to outline them by. */
   unoutlinedIds: string[];

@@ -1,4 +1,4 @@
 export { indexMountain } from './indexMountain';
 export { pisteKey } from './matchPistes';
 export * from './mountain';
-export { boundsAround, boundsOf, boundsOverlap, nearestOnLine, widenBounds } from './plane';
+export { boundsAround, boundsOf, boundsOfPositions, boundsOverlap, nearestOnLine, widenBounds } from './plane';

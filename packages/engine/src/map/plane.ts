@@ -13,7 +13,11 @@ export function boundsOf(places: Iterable<LonLat>): Bounds {
   return [west, south, east, north];
 }
 
-export function metresPerLonDeg(lat: number): number {
+export function boundsOfPositions(positions: readonly Position[]): Bounds {
+  return boundsOf(positions.map(({ lat, lon }) => [lon, lat]));
+}
+
+function metresPerLonDeg(lat: number): number {
   return METRES_PER_DEG * Math.cos(lat * RAD_PER_DEG);
 }
 
