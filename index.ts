@@ -5,6 +5,8 @@ import './src/app/backgroundFetch';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { startSync } from './src/app/cloud';
+import { startRescoring } from './src/app/rescoring';
 
 void startSync();
+void startRescoring();
 registerRootComponent(App);

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Loaded, Text } from '../../components/common';
 import { PermissionGate } from '../../components/onboarding/PermissionCard';
 import { GpsPill, PillRow } from '../../components/record/Pills';
+import { RescoredNotice } from '../../components/record/RescoredNotice';
 import { Ridge } from '../../components/record/Ridge';
 import { StartDisc } from '../../components/record/StartDisc';
 import { TodayCard } from '../../components/record/TodayCard';
@@ -35,6 +36,7 @@ export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): Reac
         <PillRow>
           <GpsPill fix={fix} />
         </PillRow>
+        <RescoredNotice />
         {!isStartFirst && totals}
         <View style={styles.stage}>
           <View style={styles.ridge}>

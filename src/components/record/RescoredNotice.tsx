@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRescoring } from '../../stores/rescoring';
+import { Button, Card, Text } from '../common';
+
+/** Says that earlier runs have new figures. It stays until the rider has acknowledged it, and does not come back. */
+export function RescoredNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { untoldCount, isCaughtUp } = useRescoring();
+  if (untoldCount === 0 || !isCaughtUp) return null;
+  return (
+    <Card testID="rescored" aria-live="polite">
+      <Text variant="label">{t('record.rescored.title', { count: untoldCount })}</Text>
+      <Text variant="caption" tone="inkSoft">
+        {t('record.rescored.body')}
+      </Text>
+      <Button
+        kind="secondary"
+        label={t('record.rescored.dismiss')}
+        onPress={() => useRescoring.setState({ untoldCount: 0 })}
+      />
+    </Card>
+  );
+}
