@@ -4,6 +4,7 @@ import type {
   PartRevisions,
   ProfileFields,
   RejectionReason,
+  ResortMap,
   RideSource,
   RunStanding,
   Stance,
@@ -211,6 +212,32 @@ export const resorts = sqliteTable('resorts', {
   centerLon: real('center_lon').notNull(),
   areaM2: real('area_m2'),
   boundary: text('boundary', { mode: 'json' }).$type<Boundary>(),
+  /** Of the server's map. Null where it has none. */
+  mapVersion: text('map_version'),
+  /** The rider removed its map, so earlier runs do not bring it back. */
+  isMapRemoved: integer('is_map_removed', { mode: 'boolean' }).notNull().default(false),
+});
+
+/** The cells whose resorts have been fetched. */
+export const resortCells = sqliteTable('resort_cells', {
+  cell: text('cell').primaryKey(),
+  fetchedAt: integer('fetched_at').notNull(),
+});
+
+/** Resorts' pistes and lifts. The map is the last column, so that reading the others skips it. */
+export const resortMaps = sqliteTable('resort_maps', {
+  resortId: text('resort_id')
+    .primaryKey()
+    .references(() => resorts.id, { onDelete: 'cascade' }),
+  version: text('version').notNull(),
+  west: real('west').notNull(),
+  south: real('south').notNull(),
+  east: real('east').notNull(),
+  north: real('north').notNull(),
+  pisteCount: integer('piste_count').notNull(),
+  liftCount: integer('lift_count').notNull(),
+  sizeBytes: integer('size_bytes').notNull(),
+  map: text('map', { mode: 'json' }).$type<ResortMap>().notNull(),
 });
 
 /** The accounts that have signed in on this phone. All but one, at most, are `replaced`. */
