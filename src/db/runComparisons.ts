@@ -1,8 +1,11 @@
-import { and, asc, desc, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { usualGRank } from '@ski/engine';
+import { sort } from 'd3-array';
+import { and, asc, desc, eq, inArray, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { isKept } from './riderScope';
 import { getRunWithDetail, numberInDay, type RunWithDetail } from './runs';
 import { resorts, runs, type Run } from './schema';
+import { findTwins, type Twin } from './twins';
 
 /** The run that another is held against by default: the personal best or, for the personal best, the next best. */
 export interface Rival {
@@ -10,14 +13,33 @@ export interface Rival {
   standing: 'personalBest' | 'nextBest';
 }
 
+/** A run's G-Rank less those of others. Each is null without both G-Ranks. */
+export interface Deltas {
+  previous: number | null;
+  /** Against the best of the earlier runs. Above 0, this run was a personal best when it was ridden. */
+  bestBefore: number | null;
+  /** Against today's personal best. Null for the run that holds it. */
+  personalBest: number | null;
+}
+
+/** A run among the rider's earlier ones down the same slope. */
+export interface SlopeStanding {
+  /** From 1. */
+  visit: number;
+  /** G-Rank less the usual one there. Null without both. */
+  againstUsual: number | null;
+}
+
 export interface RunReport {
   run: RunWithDetail;
-  /** G-Rank less that of the previous scored run, and of the best before this run. Null without both G-Ranks. */
-  deltas: { previous: number; bestBefore: number } | null;
+  deltas: Deltas;
+  slope: SlopeStanding;
   rival: Rival | null;
 }
 
 export type RunOrder = 'best' | 'recent';
+/** Which runs are offered for a comparison. */
+export type RunChoiceList = RunOrder | 'sameSlope';
 type RunChoice = Pick<Run, 'id' | 'name' | 'dayKey' | 'gRank'> & {
   numberInDay: number;
   resortName: string | null;
@@ -40,12 +62,31 @@ async function firstScored(db: Db, order: RunOrder, condition?: SQL): Promise<Pi
   return first;
 }
 
-async function getDeltas(db: Db, { gRank, startedAt }: Run): Promise<RunReport['deltas']> {
-  const previous = (await firstScored(db, 'recent', lt(runs.startedAt, startedAt)))?.gRank ?? null;
-  if (gRank === null || previous === null) return null;
+function lead(gRank: number | null, other: number | null): number | null {
+  return gRank === null || other === null ? null : gRank - other;
+}
+
+async function getDeltas(db: Db, { gRank, startedAt }: Run, rival: Rival | null): Promise<Deltas> {
+  const previous = await firstScored(db, 'recent', lt(runs.startedAt, startedAt));
   // The plus keeps SQLite on the G-Rank index. It would otherwise read and sort every earlier run.
-  const bestBefore = (await firstScored(db, 'best', sql`+${runs.startedAt} < ${startedAt}`))?.gRank ?? previous;
-  return { previous: gRank - previous, bestBefore: gRank - bestBefore };
+  const bestBefore = previous && (await firstScored(db, 'best', sql`+${runs.startedAt} < ${startedAt}`));
+  return {
+    previous: lead(gRank, previous?.gRank ?? null),
+    bestBefore: lead(gRank, bestBefore?.gRank ?? null),
+    personalBest: lead(gRank, rival?.standing === 'personalBest' ? rival.run.gRank : null),
+  };
+}
+
+async function getSlopeStanding(db: Db, { id, startedAt, gRank }: Run): Promise<SlopeStanding> {
+  const earlier = (await findTwins(db, id)).filter((twin) => twin.startedAt < startedAt);
+  const usual = usualGRank(earlier.flatMap((twin) => twin.gRank ?? []));
+  return { visit: earlier.length + 1, againstUsual: lead(gRank, usual) };
+}
+
+/** The scored twins of a run, best first. */
+async function listRankedTwins(db: Db, runId: string): Promise<Twin[]> {
+  const scored = (await findTwins(db, runId)).filter((twin) => twin.gRank !== null);
+  return sort(scored, (twin) => -(twin.gRank ?? 0));
 }
 
 async function getRival(db: Db, runId: string): Promise<Rival | null> {
@@ -59,35 +100,52 @@ async function getRival(db: Db, runId: string): Promise<Rival | null> {
 /** A run and how it stands among the rider's others. Null for a run that is gone. */
 export async function getRunReport(db: Db, runId: string): Promise<RunReport | null> {
   const run = await getRunWithDetail(db, runId);
-  return run && { run, deltas: await getDeltas(db, run), rival: await getRival(db, runId) };
+  if (!run) return null;
+  const rival = await getRival(db, runId);
+  return { run, rival, deltas: await getDeltas(db, run, rival), slope: await getSlopeStanding(db, run) };
 }
 
 export interface RunPair {
   run: RunWithDetail;
   /** Null when no other run has a G-Rank. */
   other: RunWithDetail | null;
-  otherIs: Rival['standing'] | 'otherRun';
+  otherIs: Rival['standing'] | 'sameSlope' | 'otherRun';
+  hasTwins: boolean;
+  isSameSlope: boolean;
 }
 
-/** Two runs to compare. Without `otherRunId`, or if that run is gone, the other is the run's rival. */
+/** Two runs to compare. Without `otherRunId`, or if that run is gone, the other is the best twin, or else the rival. */
 export async function getRunPair(db: Db, runId: string, otherRunId?: string): Promise<RunPair | null> {
   const run = await getRunWithDetail(db, runId);
   if (!run) return null;
-  const chosen = otherRunId ? await getRunWithDetail(db, otherRunId) : null;
+  const twins = await listRankedTwins(db, runId);
   const rival = await getRival(db, runId);
-  return rival && (!chosen || chosen.id === rival.run.id)
-    ? { run, other: rival.run, otherIs: rival.standing }
-    : { run, other: chosen, otherIs: 'otherRun' };
+  const open = async (id?: string): Promise<RunWithDetail | null> => (id ? getRunWithDetail(db, id) : null);
+  const other = (await open(otherRunId)) ?? (await open(twins[0]?.id)) ?? rival?.run ?? null;
+  const isSameSlope = twins.some((twin) => twin.id === other?.id);
+  const otherIs = rival && rival.run.id === other?.id ? rival.standing : isSameSlope ? 'sameSlope' : 'otherRun';
+  return { run, other, otherIs, hasTwins: twins.length > 0, isSameSlope };
 }
 
 /** The scored runs that a run can be compared with. */
-export function listRunChoices(db: Db, runId: string, order: RunOrder, limit: number): Promise<RunChoice[]> {
+export async function listRunChoices(db: Db, runId: string, list: RunChoiceList, limit: number): Promise<RunChoice[]> {
   const { id, name, dayKey, gRank } = runs;
+  const twins = list === 'sameSlope' ? (await listRankedTwins(db, runId)).slice(0, limit) : null;
   return db
     .select({ id, name, dayKey, gRank, numberInDay, resortName: resorts.name })
     .from(runs)
     .leftJoin(resorts, eq(resorts.id, runs.resortId))
-    .where(and(isScored, ne(runs.id, runId)))
-    .orderBy(...ORDERS[order])
+    .where(
+      and(
+        isScored,
+        twins
+          ? inArray(
+              id,
+              twins.map((twin) => twin.id),
+            )
+          : ne(id, runId),
+      ),
+    )
+    .orderBy(...ORDERS[list === 'recent' ? 'recent' : 'best'])
     .limit(limit);
 }

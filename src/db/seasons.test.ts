@@ -1,7 +1,8 @@
+import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { databaseWith, runOn } from '../../tests/support/storedRuns';
 import { deleteRun } from './runs';
-import { compareSeasons, getHistory, getProgress } from './seasons';
+import { compareSeasons, getHistory } from './seasons';
 
 describe('history', () => {
   test('with no rides it shows the current season, at zero', async () => {
@@ -44,49 +45,35 @@ describe('comparing seasons', () => {
       runOn('2026-02-01', 9, { gRank: 64.5 }),
     ]);
 
-  test('the change is in best G-Rank since last season, and averages skip unscored runs', async () => {
+  test('the change is in typical G-Rank since last season, and averages skip unscored runs', async () => {
     expect(await (await rides()).read((db) => compareSeasons(db, '2025/26'))).toMatchObject({
       earlier: { seasonKey: '2024/25', dayCount: 2, runCount: 3, bestGRank: 60, averageGRank: 50 },
       later: { seasonKey: '2025/26' },
-      bestGRankChange: 4.5,
+      change: { before: 50, after: 64.5, verdict: 'unclear' },
     });
+  });
+
+  test('the best of many runs against the best of a few is no improvement', async () => {
+    const many = range(48).map((run) =>
+      runOn(`2026-02-0${1 + (run % 8)}`, 9, { gRank: run === 0 ? 80 : 55 + (run % 7) }),
+    );
+    const few = [58, 62, 60, 64].map((gRank, run) => runOn('2025-02-01', 9 + run, { gRank }));
+    const { change } = await (await databaseWith([...few, ...many])).read((db) => compareSeasons(db, '2025/26'));
+    expect(change.after).toBeLessThan(change.before);
+    expect(change.verdict).toBe('unclear');
   });
 
   test('a winter off is skipped', async () => {
     const comparison = await (await rides()).read((db) => compareSeasons(db, '2024/25'));
-    expect(comparison).toMatchObject({ earlier: { seasonKey: '2022/23' }, bestGRankChange: -10 });
+    expect(comparison).toMatchObject({ earlier: { seasonKey: '2022/23' }, change: { before: 70, after: 50 } });
   });
 
   test('the change runs forward in time, whichever season is chosen first', async () => {
     const comparison = await (await rides()).read((db) => compareSeasons(db, '2022/23', '2025/26'));
-    expect(comparison.bestGRankChange).toBe(-5.5);
+    expect(comparison.change).toMatchObject({ before: 70, after: 64.5 });
   });
 
   test.each(['2021/22', '2022/23'])('%s has no change, since one side has no G-Rank', async (seasonKey) => {
-    expect((await (await rides()).read((db) => compareSeasons(db, seasonKey))).bestGRankChange).toBeNull();
+    expect((await (await rides()).read((db) => compareSeasons(db, seasonKey))).change).toBeNull();
   });
-});
-
-test('progress marks each day’s best, and carries the personal best over from earlier seasons only', async () => {
-  const database = await databaseWith([
-    runOn('2024-02-01', 9, { gRank: 55 }),
-    runOn('2024-02-01', 10, { gRank: 99, id: 'gone', syncState: 'synced' }),
-    runOn('2025-02-01', 9, { gRank: 50 }),
-    runOn('2025-02-01', 10, { gRank: null }),
-    runOn('2025-02-01', 11, { gRank: 50 }),
-    runOn('2025-02-02', 9, { gRank: 52 }),
-    runOn('2025-02-02', 10, { gRank: 61 }),
-    runOn('2025-02-03', 9, { gRank: 58 }),
-    runOn('2026-02-01', 9, { gRank: 90 }),
-  ]);
-  await database.write((db) => deleteRun(db, 'gone'));
-  const { runs, sinceLastSeason } = await database.read((db) => getProgress(db, '2024/25'));
-  expect(runs.map((run) => [run.numberInDay, run.gRank, run.isDayBest, run.personalBest])).toEqual([
-    [1, 50, true, 55],
-    [3, 50, false, 55],
-    [1, 52, false, 55],
-    [2, 61, true, 61],
-    [1, 58, true, 61],
-  ]);
-  expect(sinceLastSeason).toMatchObject({ earlier: { bestGRank: 55 }, bestGRankChange: 6 });
 });

@@ -1,11 +1,10 @@
 import { previousSeasonKey, seasonDays, seasonKeyOf } from '@ski/contract';
-import { greatest, groups } from 'd3-array';
-import { and, between, desc, isNotNull, lt, sql } from 'drizzle-orm';
+import { compareGRanks, typicalDays, type Change, type TypicalDay } from '@ski/engine';
+import { and, between, desc, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { listDays, type DayTotals } from './days';
 import { isKept } from './riderScope';
-import { numberInDay } from './runs';
-import { runs, type Run } from './schema';
+import { runs } from './schema';
 import { getTotals, type Totals } from './totals';
 
 export interface SeasonTotals extends Totals {
@@ -22,24 +21,10 @@ export interface Season {
 export interface SeasonComparison {
   later: SeasonTotals;
   earlier: SeasonTotals;
-  /** The later best G-Rank less the earlier one. Null unless both seasons have one. */
-  bestGRankChange: number | null;
+  /** Of the typical G-Rank. Null unless both seasons have one. */
+  change: Change | null;
   /** The seasons to choose from. */
   seasonKeys: string[];
-}
-
-export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'dayKey'> {
-  numberInDay: number;
-  gRank: number;
-  /** The highest G-Rank up to and including this run, earlier seasons too. */
-  personalBest: number;
-  isDayBest: boolean;
-}
-
-export interface Progress {
-  /** The season's scored runs, in the order ridden. */
-  runs: ProgressRun[];
-  sinceLastSeason: SeasonComparison;
 }
 
 /** The seasons that have a run, newest first. */
@@ -51,6 +36,15 @@ async function listSeasonKeys(db: Db): Promise<string[]> {
 async function getSeasonTotals(db: Db, seasonKey: string): Promise<SeasonTotals> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   return { seasonKey, ...(await getTotals(db, firstDayKey, lastDayKey)) };
+}
+
+async function listTypicalDays(db: Db, seasonKey: string): Promise<TypicalDay[]> {
+  const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
+  const scored = await db
+    .select({ dayKey: runs.dayKey, value: sql<number>`${runs.gRank}` })
+    .from(runs)
+    .where(and(isKept, isNotNull(runs.gRank), between(runs.dayKey, firstDayKey, lastDayKey)));
+  return typicalDays(scored);
 }
 
 /** The chosen season, or else the newest that has a run, so that History does not go blank on 1 July. */
@@ -72,32 +66,6 @@ export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey?:
   const [earlierKey, laterKey] = [seasonKey, otherKey].sort();
   const earlier = await getSeasonTotals(db, earlierKey);
   const later = await getSeasonTotals(db, laterKey);
-  const bestGRankChange =
-    later.bestGRank === null || earlier.bestGRank === null ? null : later.bestGRank - earlier.bestGRank;
-  return { later, earlier, bestGRankChange, seasonKeys };
-}
-
-export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
-  const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
-  const { id, name, dayKey, startedAt, gRank } = runs;
-  const scored = await db
-    .select({ id, name, dayKey, numberInDay, gRank: sql<number>`${gRank}` })
-    .from(runs)
-    .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
-    .orderBy(dayKey, startedAt);
-  const [before] = await db
-    .select({ best: sql<number>`coalesce(max(${gRank}), 0)` })
-    .from(runs)
-    .where(and(isKept, lt(dayKey, firstDayKey)));
-
-  const days = groups(scored, (run) => run.dayKey);
-  const dayBests = new Set(days.map(([, dayRuns]) => greatest(dayRuns, (run) => run.gRank)));
-  let personalBest = before.best;
-  return {
-    runs: scored.map((run) => {
-      personalBest = Math.max(personalBest, run.gRank);
-      return { ...run, personalBest, isDayBest: dayBests.has(run) };
-    }),
-    sinceLastSeason: await compareSeasons(db, seasonKey),
-  };
+  const change = compareGRanks(await listTypicalDays(db, earlierKey), await listTypicalDays(db, laterKey));
+  return { later, earlier, change, seasonKeys };
 }

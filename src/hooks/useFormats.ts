@@ -1,13 +1,6 @@
-import { getLocales } from 'expo-localization';
-import { t } from 'i18next';
-import { createFormats, type Formats } from '../i18n/formats';
+import type { Formats } from '../i18n/formats';
+import { FORMATS } from '../i18n/riderFormats';
 import { useSettings } from '../stores/settings';
-
-const [{ languageTag }] = getLocales();
-const FORMATS = {
-  metric: createFormats('metric', languageTag, t),
-  imperial: createFormats('imperial', languageTag, t),
-};
 
 /** Figures, times and dates as text, in the rider's units and locale. */
 export function useFormats(): Formats {

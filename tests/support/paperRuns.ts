@@ -1,4 +1,4 @@
-import { bestWindow, turnScores, type ScoredRun, type TrackPoint, type Turn } from '@ski/engine';
+import { bestWindow, turnScores, type ScoredRun, type TrackPoint, type Turn, type TurnShape } from '@ski/engine';
 import { METRES_PER_DEG } from './units';
 
 /** The peak that earns this many of the 60 g-force points. */
@@ -17,6 +17,13 @@ export function paperTurns(peaksG: number[], durationsMs: number[] = [2000], sta
     angleDeg: 70,
     score,
   }));
+}
+
+const SOUND_SHAPE = { radiusM: 15, angleDeg: 70, speedMps: 10, loadCentre: 0.5, buildMs: 330, hold: 0.63, deadMs: 330 };
+
+/** The turn with the shape of half a sine wave, but for `changes`. */
+export function withShape(turn: Turn, changes: Partial<TurnShape> = {}): Turn {
+  return { ...turn, shape: { ...SOUND_SHAPE, ...changes }, loadPercents: [38, 71, 92, 100, 92, 71, 38] };
 }
 
 const SLOPE = { lat: 46, lon: 7, altM: 2500, speedMs: 10, sinkMs: 2 };

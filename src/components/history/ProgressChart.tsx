@@ -2,9 +2,9 @@ import { curveStepAfter, line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Line, Path } from 'react-native-svg';
-import type { ProgressRun } from '../../db/seasons';
+import type { ProgressRun } from '../../db/progress';
 import { useFormats } from '../../hooks/useFormats';
-import { TOUCH_SIZE, usePalette } from '../../theme';
+import { TAP_SLOP, TOUCH_SIZE, usePalette } from '../../theme';
 import { Chart, DASHES, XAxis, YAxis, type Plot } from '../charts';
 import { dotNear, gRankDomain, paddedDomain } from '../day/gRankPlot';
 
@@ -90,6 +90,7 @@ export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }
   const formats = useFormats();
   const palette = usePalette();
   const [first, last] = [dots[0], dots[dots.length - 1]];
+  const dayBests = dots.filter((dot) => dot.isDayBest);
   const gRanks = [...dots.map((dot) => dot.gRank), last.personalBest, lastSeasonBest ?? last.personalBest];
   return (
     <Chart
@@ -104,7 +105,9 @@ export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }
       yDomain={gRankDomain(gRanks)}
       onPick={onPick}
       onTap={(x, y, plot) => {
-        const dot = dotNear(dots, x, y, plot, TOUCH_SIZE / 2);
+        // A finger on a day's best also covers the specks around it, and some of them lie nearer to its middle.
+        const dayBestReach = dots.length > CROWDED_RUNS ? TOUCH_SIZE / 2 : TAP_SLOP;
+        const dot = dotNear(dayBests, x, y, plot, dayBestReach) ?? dotNear(dots, x, y, plot, TOUCH_SIZE / 2);
         if (dot) onOpen(dot);
         else onPick(plot.x.invert(x));
       }}

@@ -8,17 +8,17 @@ import { Icon, Text } from '../common';
 import { BestGRank } from '../day/BestGRank';
 
 const LOOKS = {
-  improved: { icon: 'arrow-up-circle', tone: 'good' },
+  higher: { icon: 'arrow-up-circle', tone: 'good' },
   lower: { icon: 'arrow-down-circle', tone: 'caution' },
-  level: { icon: 'remove-circle', tone: 'inkSoft' },
+  unclear: { icon: 'help-circle', tone: 'inkSoft' },
 } as const;
 
-/** Whether the best G-Rank improved from one season to the other. */
+/** Whether the typical G-Rank improved from one season to the other, with the best beside it. */
 export function SeasonChange({ comparison }: { comparison: SeasonComparison }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
-  const { later, earlier, bestGRankChange } = comparison;
-  if (bestGRankChange === null) {
+  const { delta, gRank } = useFormats();
+  const { later, earlier, change } = comparison;
+  if (change === null) {
     const unscored = later.bestGRank === null ? later : earlier;
     return (
       <View testID="season-change">
@@ -27,20 +27,21 @@ export function SeasonChange({ comparison }: { comparison: SeasonComparison }): 
       </View>
     );
   }
-  const trend = bestGRankChange > 0 ? 'improved' : bestGRankChange < 0 ? 'lower' : 'level';
+  const { icon, tone } = LOOKS[change.verdict];
   return (
     <View accessible testID="season-change">
-      <Text variant="hero" testID="season-change-figure">
-        {formats.delta(bestGRankChange)}
+      <Text variant="hero" tone={change.verdict === 'unclear' ? 'inkSoft' : 'ink'} testID="season-change-figure">
+        {delta(change.after - change.before)}
       </Text>
       <View style={styles.verdict}>
-        <Icon name={LOOKS[trend].icon} size={20} tone={LOOKS[trend].tone} />
-        <Text variant="heading" tone={LOOKS[trend].tone} style={styles.words}>
-          {t(`history.change.${trend}`, { season: earlier.seasonKey })}
+        <Icon name={icon} size={20} tone={tone} />
+        <Text variant="heading" tone={tone} style={styles.words}>
+          {t(`history.change.${change.verdict}`, { season: earlier.seasonKey })}
         </Text>
       </View>
+      <Text tone="inkSoft">{t('history.change.typical', { from: gRank(change.before), to: gRank(change.after) })}</Text>
       <Text tone="inkSoft">
-        {t('history.change.figures', { from: formats.gRank(earlier.bestGRank), to: formats.gRank(later.bestGRank) })}
+        {t('history.change.best', { from: gRank(earlier.bestGRank), to: gRank(later.bestGRank) })}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import { greatest, least } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Progress } from '../../db/seasons';
+import type { Progress } from '../../db/progress';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import { SPACE, themedStyles } from '../../theme';

@@ -21,6 +21,7 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
         <Section title={t('run.compare.shape')}>
           <Card>
             <ShapeChart
+              gear={first.run}
               name={first.role}
               best={first.best}
               other={second.best && { name: second.role, best: second.best }}
@@ -63,9 +64,21 @@ export function ComparedFigures({ first, second }: Record<'first' | 'second', Co
             subjects={[first.run, second.run]}
             rows={[
               { label: t('common.turns'), read: (run) => run.turnCount, format: formats.number },
-              { label: t('common.distance'), read: (run) => run.distanceM, format: (m) => formats.distance(m).text },
-              { label: t('common.vertical'), read: (run) => run.verticalM, format: (m) => formats.vertical(m).text },
-              { label: t('common.maxSpeed'), read: (run) => run.maxSpeedMs, format: (ms) => formats.speed(ms).text },
+              {
+                label: t('common.distance'),
+                read: (run) => run.distanceM,
+                format: (distanceM) => formats.distance(distanceM).text,
+              },
+              {
+                label: t('common.vertical'),
+                read: (run) => run.verticalM,
+                format: (verticalM) => formats.vertical(verticalM).text,
+              },
+              {
+                label: t('common.maxSpeed'),
+                read: (run) => run.maxSpeedMs,
+                format: (speedMps) => formats.speed(speedMps).text,
+              },
             ]}
           />
         </Card>

@@ -21,12 +21,15 @@ function Delta({ points, label, testID }: { points: number; label: string; testI
   );
 }
 
-/** The score, and how it stands against the runs before it. */
-export function GRankHero({ run, deltas, rival }: RunReport): ReactElement {
+/** The score, and how it stands against the previous run and the personal best. */
+export function GRankHero({ run, deltas }: Pick<RunReport, 'run' | 'deltas'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const gRank = useFormats().gRank(run.gRank);
   const spoken = run.gRank === null ? t('run.hero.none') : `${t('common.gRank')} ${gRank}`;
+  const { previous, bestBefore, personalBest } = deltas;
+  const holdsBest = personalBest === null;
+  const best = personalBest ?? bestBefore;
   return (
     <View style={styles.hero}>
       <View accessible aria-label={spoken}>
@@ -38,21 +41,25 @@ export function GRankHero({ run, deltas, rival }: RunReport): ReactElement {
         </Text>
       </View>
       <View style={styles.standing}>
-        {deltas && deltas.bestBefore > 0 && (
+        {bestBefore !== null && bestBefore > 0 && (
           <View style={styles.award}>
             <Icon name="trophy" size={14} tone="onBrand" />
             <Text variant="caption" tone="onBrand" style={styles.shrinks}>
-              {t(rival?.standing === 'personalBest' ? 'run.hero.formerBest' : 'run.hero.newBest')}
+              {t(holdsBest ? 'run.hero.newBest' : 'run.hero.formerBest')}
             </Text>
           </View>
         )}
-        {deltas && (
+        {best !== null && (
           <View>
-            <Delta points={deltas.previous} label={t('run.hero.previous')} testID="delta-previous" />
-            <Delta points={deltas.bestBefore} label={t('run.hero.bestBefore')} testID="delta-best" />
+            {previous !== null && <Delta points={previous} label={t('run.hero.previous')} testID="delta-previous" />}
+            <Delta
+              points={best}
+              label={t(holdsBest ? 'run.hero.bestBefore' : 'run.hero.personalBest')}
+              testID="delta-best"
+            />
           </View>
         )}
-        {!deltas && run.gRank !== null && (
+        {best === null && run.gRank !== null && (
           <Text variant="caption" tone="inkSoft" style={styles.first}>
             {t('run.hero.first')}
           </Text>

@@ -9,9 +9,10 @@ import type { RunViewProps } from './types';
 import { useSkippedTurnsText } from './useSkippedTurnsText';
 
 /** Why the G-Rank is a dash. */
-export function NoGRankCard({ run: { quality, turnCount } }: RunViewProps): ReactElement {
+export function NoGRankCard({ run: { quality, turnCount, source } }: RunViewProps): ReactElement {
   const { t } = useTranslation();
-  const reason = quality.noGRankReason ?? 'tooFewTurns';
+  const isBareImport = source === 'imported' && quality.noGRankReason === 'noMotion';
+  const reason = isBareImport ? 'imported' : (quality.noGRankReason ?? 'tooFewTurns');
   const values = { count: turnCount, needed: WINDOW_TURNS, longest: useTurnFormats().seconds(MAX_TURN_MS, 0) };
   const sentences = [...useSkippedTurnsText(quality.skippedTurns), t(`run.noGRank.${reason}.body`, values)];
   return (

@@ -9,7 +9,7 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { usePalette } from '../../theme';
 import { Chart, Legend, XAxis, YAxis, type Plot } from '../charts';
-import { Card, Section, Text } from '../common';
+import { Card, Text } from '../common';
 import { useSelectedTurnIndex } from './turnSelection';
 import type { RunViewProps } from './types';
 import { endsOf } from './windowRange';
@@ -18,7 +18,7 @@ import { endsOf } from './windowRange';
 const LEFT_MARGIN = 44;
 
 interface ProfileChartProps extends RunViewProps {
-  field: 'speedMs' | 'altM';
+  field: 'speedMps' | 'altM';
 }
 
 function SelectedMoment({ plot, run, selection, field }: ProfileChartProps & { plot: Plot }): ReactElement | null {
@@ -41,7 +41,7 @@ function ProfileChart(props: ProfileChartProps): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
   const { run, analysis, selection, field } = props;
-  const isSpeed = field === 'speedMs';
+  const isSpeed = field === 'speedMps';
   const measure = isSpeed ? formats.speed : formats.vertical;
   const [low = 0, high = 0] = isSpeed ? [0, run.maxSpeedMs] : extent(analysis.profile.flat(), (point) => point.altM);
   const name = t(`run.profile.${field}`, { unit: measure(0).unit });
@@ -61,8 +61,8 @@ function ProfileChart(props: ProfileChartProps): ReactElement {
             format={(time) => formats.elapsed(time - run.startedAt)}
           />
         )}
-        {analysis.profile.map((stretch) => (
-          <Path key={stretch[0].t} d={area(x, plot.bottom, y)(stretch) ?? ''} fill={palette.inset} />
+        {analysis.profile.map((part) => (
+          <Path key={part[0].t} d={area(x, plot.bottom, y)(part) ?? ''} fill={palette.inset} />
         ))}
         {best && (
           <Rect
@@ -75,10 +75,10 @@ function ProfileChart(props: ProfileChartProps): ReactElement {
             stroke={palette.brand}
           />
         )}
-        {analysis.profile.map((stretch) => (
+        {analysis.profile.map((part) => (
           <Path
-            key={stretch[0].t}
-            d={line(x, y)(stretch) ?? ''}
+            key={part[0].t}
+            d={line(x, y)(part) ?? ''}
             fill="none"
             stroke={palette.ink}
             strokeWidth={2}
@@ -118,12 +118,10 @@ function ProfileChart(props: ProfileChartProps): ReactElement {
 export function ProfileSection(view: RunViewProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('run.profile.title')}>
-      <Card>
-        <ProfileChart {...view} field="speedMs" />
-        <ProfileChart {...view} field="altM" />
-        {view.analysis.window && <Legend entries={[{ label: t('run.best8'), mark: 'area', tone: 'brand' }]} />}
-      </Card>
-    </Section>
+    <Card>
+      <ProfileChart {...view} field="speedMps" />
+      <ProfileChart {...view} field="altM" />
+      {view.analysis.window && <Legend entries={[{ label: t('run.best8'), mark: 'area', tone: 'brand' }]} />}
+    </Card>
   );
 }

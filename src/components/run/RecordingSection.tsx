@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { SPACE } from '../../theme';
 import { SyncBadge } from '../account/SyncBadge';
-import { Card, Section, Text } from '../common';
+import { Text } from '../common';
+import { Disclosure } from './Disclosure';
 import type { RunViewProps } from './types';
 import { useSkippedTurnsText } from './useSkippedTurnsText';
 
@@ -19,13 +22,15 @@ export function RecordingSection({ run }: RunViewProps): ReactElement {
     t('run.recording.version', { version: run.algorithmVersion }),
   ];
   return (
-    <Section title={t('run.recording.title')}>
-      <Card>
+    <>
+      <Disclosure icon="hardware-chip-outline" title={t('run.recording.title')}>
+        <Text tone="inkSoft">{sentences.join(' ')}</Text>
+      </Disclosure>
+      <View style={styles.badge}>
         <SyncBadge run={run} />
-        <Text variant="caption" tone="inkSoft">
-          {sentences.join(' ')}
-        </Text>
-      </Card>
-    </Section>
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: SPACE.md } });

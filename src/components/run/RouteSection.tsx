@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { Card, Section, StatGrid } from '../common';
 import { RunMap } from './RunMap';
 import type { RunViewProps } from './types';
 
+/** On a narrower phone, a third of the card cannot hold a time of day. */
+const THREE_COLUMN_WIDTH = 375;
+
 export function RouteSection(view: RunViewProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { width } = useWindowDimensions();
   const { run } = view;
   return (
     <Section title={t('run.map.title', { resort: run.resortName ?? t('common.unknownArea') })}>
       {run.points.length > 0 && <RunMap {...view} />}
       <Card>
         <StatGrid
-          columns={2}
+          columns={width < THREE_COLUMN_WIDTH ? 2 : 3}
           stats={[
             { label: t('common.distance'), ...formats.distance(run.distanceM), testID: 'run-distance' },
             { label: t('common.vertical'), ...formats.vertical(run.verticalM), testID: 'run-vertical' },

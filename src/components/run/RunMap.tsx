@@ -1,4 +1,5 @@
 import {
+  measuredPartsBetween,
   middleT,
   pointsBetween,
   positionAt,
@@ -33,7 +34,7 @@ function linesOf(points: TrackPoint[], spans: { startT: number; endT: number }[]
   return [
     ...routeLines('run', unbrokenParts(points), MAP_INK.ownRoute, ROUTE_WIDTH),
     ...spans.flatMap(({ startT, endT }) =>
-      routeLines('best', unbrokenParts(pointsBetween(points, startT, endT)), bestColor, BEST_WIDTH),
+      routeLines('best', measuredPartsBetween(points, startT, endT), bestColor, BEST_WIDTH),
     ),
   ];
 }

@@ -8,29 +8,28 @@ import { SPACE } from '../../theme';
 import { Icon, Text } from '../common';
 import type { RunViewProps } from './types';
 
+export function Note({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.note} testID="run-note">
+      <Icon name="alert-circle-outline" size={18} tone="caution" />
+      <Text variant="caption" tone="inkSoft" style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** What the rider should know before trusting the figures. */
-export function RunNotes({ analysis: { caveats, window } }: RunViewProps): ReactElement[] {
+export function RunNotes({ analysis: { caveats } }: RunViewProps): ReactElement[] {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const { seconds, turnNumber } = useTurnFormats();
+  const { seconds } = useTurnFormats();
   const describe = (caveat: Caveat): string =>
     t(`run.notes.${caveat.kind}`, {
       rate: 'motionRateHz' in caveat ? number(caveat.motionRateHz) : '',
       duration: 'durationMs' in caveat ? seconds(caveat.durationMs, 0) : '',
     });
-  const notes = caveats.map(describe);
-  if (window?.stop) {
-    const { breakMs, afterTurnIndex } = window.stop;
-    notes.unshift(t('run.notes.stop', { duration: seconds(breakMs, 0), number: turnNumber(afterTurnIndex) }));
-  }
-  return notes.map((note) => (
-    <View key={note} style={styles.note}>
-      <Icon name="alert-circle-outline" size={18} tone="caution" />
-      <Text variant="caption" tone="inkSoft" style={styles.words}>
-        {note}
-      </Text>
-    </View>
-  ));
+  return caveats.map((caveat) => <Note key={caveat.kind} text={describe(caveat)} />);
 }
 
 const styles = StyleSheet.create({

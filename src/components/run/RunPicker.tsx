@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listRunChoices, type RunOrder } from '../../db/runComparisons';
+import { listRunChoices, type RunChoiceList } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
@@ -10,30 +10,32 @@ import { Button, Loaded, Segmented, Sheet } from '../common';
 import { ScoreRow } from '../day/ScoreRow';
 
 const PAGE_RUNS = 25;
-const ORDERS = ['best', 'recent'] as const;
 
 interface RunPickerProps {
   runId: string;
+  /** Runs down the same slope are then offered first. */
+  hasTwins: boolean;
   onPick: (otherRunId: string) => void;
   onClose: () => void;
 }
 
 /** A sheet of the runs that `runId` can be compared with. */
-export function RunPicker({ runId, onPick, onClose }: RunPickerProps): ReactElement {
+export function RunPicker({ runId, hasTwins, onPick, onClose }: RunPickerProps): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
   const formats = useFormats();
-  const [{ order, limit }, setPage] = useState({ order: 'best' as RunOrder, limit: PAGE_RUNS });
+  const lists: RunChoiceList[] = hasTwins ? ['sameSlope', 'best', 'recent'] : ['best', 'recent'];
+  const [{ list, limit }, setPage] = useState({ list: lists[0], limit: PAGE_RUNS });
   const query = useLastLoaded(
-    useDbQuery(['runChoices', runId, order, limit], (db) => listRunChoices(db, runId, order, limit)),
+    useDbQuery(['runChoices', runId, list, limit], (db) => listRunChoices(db, runId, list, limit)),
   );
   return (
     <Sheet title={t('run.compare.change')} onClose={onClose}>
       <Segmented
         label={t('run.compare.order')}
-        choices={ORDERS.map((value) => ({ value, label: t(`run.compare.${value}`) }))}
-        value={order}
-        onChange={(chosen) => setPage({ order: chosen, limit: PAGE_RUNS })}
+        choices={lists.map((value) => ({ value, label: t(`run.compare.${value}`) }))}
+        value={list}
+        onChange={(chosen) => setPage({ list: chosen, limit: PAGE_RUNS })}
       />
       <Loaded query={query}>
         {(choices) => (
@@ -56,7 +58,7 @@ export function RunPicker({ runId, onPick, onClose }: RunPickerProps): ReactElem
               <Button
                 kind="bare"
                 label={t('run.compare.more')}
-                onPress={() => setPage({ order, limit: limit + PAGE_RUNS })}
+                onPress={() => setPage({ list, limit: limit + PAGE_RUNS })}
               />
             )}
           </View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
 import { useTurnFormats } from '../../hooks/useTurnFormats';
+import type { RunGear } from '../../i18n/turnFormats';
 import { usePalette } from '../../theme';
 import { Chart, DASHES, Legend, XAxis, YAxis, type LegendEntry, type Plot } from '../charts';
 import { Text } from '../common';
@@ -21,16 +22,17 @@ interface NamedWindow {
 }
 
 interface ShapeChartProps extends NamedWindow {
+  gear: RunGear;
   other: NamedWindow | null;
   selection?: TurnSelection;
 }
 
 /** Lateral g through the best 8 turns, with another run's laid over it. */
-export function ShapeChart({ name, best, other, selection }: ShapeChartProps): ReactElement {
+export function ShapeChart({ gear, name, best, other, selection }: ShapeChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
 
-  const { g, side, turnNumber } = useTurnFormats();
+  const { g, side, turnNumber } = useTurnFormats(gear);
   const overlay = overlayShape(best.shape, other?.best.shape ?? []);
   const highestG = max([...best.shape, ...overlay.shape], ([, latG]) => Math.abs(latG)) || AXIS_STEP_G;
   const tickG = Math.max(1, Math.floor(highestG / AXIS_STEP_G)) * AXIS_STEP_G;

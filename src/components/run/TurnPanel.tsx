@@ -17,15 +17,21 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
-  const { seconds, side, turnNumber } = useTurnFormats();
-  const spokenTurn = useSpokenTurn();
+  const { seconds, degrees, side, turnNumber } = useTurnFormats(run);
+  const spokenTurn = useSpokenTurn(run);
   const turnIndex = useSelectedTurnIndex(selection);
   if (turnIndex === null) return null;
 
   const turn = run.turns[turnIndex];
   const isBest = analysis.window?.turns.includes(turn);
   const speed = formats.speed(steadySpeedMps(run, middleT(turn)));
-  const angle = turn.angleDeg === null ? NO_VALUE : t('run.degrees', { value: formats.number(turn.angleDeg) });
+  const angle = turn.angleDeg === null ? NO_VALUE : degrees(turn.angleDeg);
+  const radiusM = turn.shape?.radiusM ?? null;
+  const facts = [
+    side(turn.direction),
+    isBest && t('run.best8'),
+    radiusM !== null && t('run.context.radius', { radius: formats.vertical(radiusM).text }),
+  ];
   const figures = [
     [t('run.panel.score'), formats.number(turn.score, 1)],
     [t('run.panel.peak'), formats.number(turn.peakLatG, 2)],
@@ -59,7 +65,7 @@ export function TurnPanel({ run, analysis, selection }: RunViewProps): ReactElem
             {t('run.panel.title', { number: turnNumber(turnIndex), total: formats.number(run.turns.length) })}
           </Text>
           <Text isTight variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'}>
-            {isBest ? t('run.panel.inBest', { side: side(turn.direction) }) : side(turn.direction)}
+            {facts.filter(Boolean).join(' · ')}
           </Text>
         </View>
         {stepButton('previous', run.turns[turnIndex - 1])}

@@ -29,7 +29,7 @@ export function TurnStrip({ run, analysis, selection }: RunViewProps): ReactElem
   const { t } = useTranslation();
   const palette = usePalette();
   const { number } = useFormats();
-  const { side, turnNumber } = useTurnFormats();
+  const { side, turnNumber } = useTurnFormats(run);
   const start = useStripStart(selection);
   const turns = run.turns.slice(start, start + selection.stripTurns);
   const end = start + Math.max(turns.length, WINDOW_TURNS);

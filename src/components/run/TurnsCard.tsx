@@ -7,6 +7,7 @@ import { CardHeader } from './CardHeader';
 import { TurnOverview } from './TurnOverview';
 import { TurnStrip } from './TurnStrip';
 import type { RunViewProps } from './types';
+import { WindowContext } from './WindowContext';
 import { turnRangeOf } from './windowRange';
 
 /** The G-Rank chart: the score of each turn, with the best 8 in orange. */
@@ -27,6 +28,7 @@ export function TurnsCard({ onLayout, ...view }: RunViewProps & Pick<ViewProps, 
       </CardHeader>
       <TurnStrip {...view} />
       {run.turns.length > selection.stripTurns && <TurnOverview {...view} />}
+      {analysis.window && <WindowContext best={analysis.window} />}
     </Card>
   );
 }

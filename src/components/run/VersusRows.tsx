@@ -9,7 +9,8 @@ type Pair<T> = readonly [T, T];
 
 export interface VersusRow<T> {
   label: string;
-  read: (subject: T) => number;
+  /** A row that neither subject has a value for is left out. */
+  read: (subject: T) => number | null;
   format: (value: number) => string;
 }
 
@@ -40,8 +41,9 @@ export function VersusRows<T>({ names, tones, subjects, rows }: VersusRowsProps<
   const palette = usePalette();
   const styles = useStyles();
   const { t } = useTranslation();
-  return rows.map(({ label, read, format }) => {
+  return rows.flatMap(({ label, read, format }) => {
     const values = subjects.map((subject) => (subject === null ? null : read(subject)));
+    if (values.every((value) => value === null)) return [];
     const [first, second] = values.map((value) => (value === null ? NO_VALUE : format(value)));
     const sizes = values.map((value) => Math.max(0, value ?? 0));
     const largest = Math.max(...sizes);

@@ -5,7 +5,7 @@ import { Circle, Line, Path } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { usePalette } from '../../theme';
 import { Chart, DASHES, Legend, roundDomain, XAxis, YAxis, type Plot } from '../charts';
-import { Card, Section, StatGrid } from '../common';
+import { Card, StatGrid, Text } from '../common';
 import type { WindowViewProps } from './types';
 import { turnRangeOf } from './windowRange';
 
@@ -76,19 +76,20 @@ export function WholeRunSection(view: WindowViewProps): ReactElement {
   const { number } = useFormats();
   const { wholeRun } = view.best;
   return (
-    <Section title={t('run.wholeRun.title')}>
-      <Card>
-        {wholeRun.windowValues.length > 1 && <WindowValuesChart {...view} />}
-        <StatGrid
-          columns={2}
-          stats={[
-            { label: t('run.wholeRun.median'), value: number(wholeRun.medianScore, 1) },
-            { label: t('run.wholeRun.rate'), value: number(wholeRun.turnsPerMinute) },
-            { label: t('run.wholeRun.firstThird'), value: number(wholeRun.topThirdScore, 1) },
-            { label: t('run.wholeRun.lastThird'), value: number(wholeRun.bottomThirdScore, 1) },
-          ]}
-        />
-      </Card>
-    </Section>
+    <Card>
+      {wholeRun.windowValues.length > 1 && <WindowValuesChart {...view} />}
+      <StatGrid
+        columns={2}
+        stats={[
+          { label: t('run.wholeRun.median'), value: number(wholeRun.medianScore, 1) },
+          { label: t('run.wholeRun.rate'), value: number(wholeRun.turnsPerMinute) },
+          { label: t('run.wholeRun.firstThird'), value: number(wholeRun.topThirdScore, 1) },
+          { label: t('run.wholeRun.lastThird'), value: number(wholeRun.bottomThirdScore, 1) },
+        ]}
+      />
+      <Text variant="caption" tone="inkSoft">
+        {t('run.wholeRun.thirds')}
+      </Text>
+    </Card>
   );
 }

@@ -7,7 +7,6 @@ import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Card, Text } from '../common';
 import { CardHeader } from './CardHeader';
 import { HowGRankWorks } from './HowGRankWorks';
-import { TipBox } from './TipBox';
 import type { WindowViewProps } from './types';
 
 interface PartProps {
@@ -45,8 +44,8 @@ function Part({ label, value, meter, testID }: PartProps): ReactElement {
   );
 }
 
-/** The three parts that add up to the G-Rank, and the change that would raise it most. */
-export function WhyCard({ run, best: { breakdown, tip } }: WindowViewProps): ReactElement {
+/** The three parts that add up to the G-Rank. */
+export function WhyCard({ run, best: { breakdown } }: WindowViewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
@@ -80,7 +79,6 @@ export function WhyCard({ run, best: { breakdown, tip } }: WindowViewProps): Rea
         />
         <Part testID="points-variation" label={t('run.why.variation')} value={formats.delta(-variation)} />
       </View>
-      {tip && <TipBox tip={tip} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormats } from '../../hooks/useFormats';
 import { useTurnFormats } from '../../hooks/useTurnFormats';
+import type { RunGear } from '../../i18n/turnFormats';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Text, Touchable } from '../common';
 import type { TurnSelection } from './turnSelection';
@@ -12,18 +13,20 @@ import type { WindowViewProps } from './types';
 import { useSpokenTurn } from './useSpokenTurn';
 
 function TurnRow({
+  gear,
   turn,
   selection,
   isStriped,
 }: {
+  gear: RunGear;
   turn: Turn;
   selection: TurnSelection;
   isStriped: boolean;
 }): ReactElement {
   const styles = useStyles();
   const { number } = useFormats();
-  const { seconds, side, turnNumber } = useTurnFormats();
-  const spokenTurn = useSpokenTurn();
+  const { seconds, side, turnNumber } = useTurnFormats(gear);
+  const spokenTurn = useSpokenTurn(gear);
   const isSelected = useStore(selection.store, ({ turnIndex }) => turnIndex === turn.index);
   const figure = { variant: 'figureSmall', isTight: true } as const;
   return (
@@ -55,7 +58,7 @@ function TurnRow({
 }
 
 /** The 8 turns that earned the G-Rank. */
-export function WindowTable({ best, selection }: WindowViewProps): ReactElement {
+export function WindowTable({ run, best, selection }: WindowViewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const headings = [t('run.window.turn'), t('run.panel.peak'), t('run.panel.duration'), t('run.panel.score')];
@@ -75,14 +78,14 @@ export function WindowTable({ best, selection }: WindowViewProps): ReactElement 
         ))}
       </View>
       {best.turns.map((turn, place) => (
-        <TurnRow key={turn.index} turn={turn} selection={selection} isStriped={place % 2 === 0} />
+        <TurnRow key={turn.index} gear={run} turn={turn} selection={selection} isStriped={place % 2 === 0} />
       ))}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  table: { marginHorizontal: -SPACE.sm, marginBottom: -SPACE.sm },
+  table: { marginHorizontal: -SPACE.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

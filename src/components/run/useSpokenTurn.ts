@@ -2,12 +2,13 @@ import type { Turn } from '@ski/engine';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useFormats';
 import { useTurnFormats } from '../../hooks/useTurnFormats';
+import type { RunGear } from '../../i18n/turnFormats';
 
 /** A turn in one sentence, for screen readers. */
-export function useSpokenTurn(): (turn: Turn) => string {
+export function useSpokenTurn(gear: RunGear): (turn: Turn) => string {
   const { t } = useTranslation();
   const { number } = useFormats();
-  const { g, seconds, side, turnNumber } = useTurnFormats();
+  const { g, seconds, side, turnNumber } = useTurnFormats(gear);
   return (turn) =>
     t('run.panel.spoken', {
       number: turnNumber(turn.index),

@@ -1,6 +1,7 @@
 import account from './account.json';
 import boards from './boards.json';
 import cards from './cards.json';
+import coach from './coach.json';
 import common from './common.json';
 import day from './day.json';
 import history from './history.json';
@@ -9,4 +10,4 @@ import record from './record.json';
 import run from './run.json';
 import settings from './settings.json';
 
-export const en = { account, boards, cards, common, day, history, onboarding, record, run, settings };
+export const en = { account, boards, cards, coach, common, day, history, onboarding, record, run, settings };

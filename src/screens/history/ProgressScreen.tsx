@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, StateMessage } from '../../components/common';
 import { SeasonChange } from '../../components/history/SeasonChange';
 import { SeasonProgress } from '../../components/history/SeasonProgress';
-import { getProgress } from '../../db/seasons';
+import { SeasonTrends } from '../../components/history/SeasonTrends';
+import { getProgress } from '../../db/progress';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -25,6 +26,7 @@ export function ProgressScreen({ route, navigation }: ScreenProps<'Progress'>): 
           ) : (
             <>
               <SeasonChange comparison={progress.sinceLastSeason} />
+              <SeasonTrends progress={progress} />
               <SeasonProgress progress={progress} onOpenRun={(runId) => navigation.navigate('RunDetail', { runId })} />
             </>
           )

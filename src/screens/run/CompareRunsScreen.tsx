@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen, StateMessage } from '../../components/common';
 import { ComparedFigures } from '../../components/run/ComparedFigures';
 import { ComparedScores } from '../../components/run/ComparedScores';
+import { Note } from '../../components/run/RunNotes';
 import { RunPicker } from '../../components/run/RunPicker';
 import { RunPlaceholder } from '../../components/run/RunPlaceholder';
 import { getRunPair, type RunPair } from '../../db/runComparisons';
@@ -13,7 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 type ComparisonProps = RunPair & { other: RunWithDetail; onChange: () => void };
 
-function Comparison({ run, other, otherIs, onChange }: ComparisonProps): ReactElement {
+function Comparison({ run, other, otherIs, isSameSlope, onChange }: ComparisonProps): ReactElement {
   const { t } = useTranslation();
   const [best, otherBest] = useMemo(() => [explainRun(run).window, explainRun(other).window], [run, other]);
   const pair = {
@@ -23,6 +24,7 @@ function Comparison({ run, other, otherIs, onChange }: ComparisonProps): ReactEl
   return (
     <>
       <ComparedScores {...pair} />
+      {!isSameSlope && <Note text={t('run.compare.otherSlope')} />}
       <Button kind="secondary" icon="swap-horizontal" label={t('run.compare.change')} onPress={onChange} />
       <ComparedFigures {...pair} />
     </>
@@ -53,7 +55,9 @@ export function CompareRunsScreen({ navigation, route }: ScreenProps<'CompareRun
           body={t('run.compare.none.body')}
         />
       )}
-      {isPicking && <RunPicker runId={runId} onPick={pick} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <RunPicker runId={runId} hasTwins={pair.hasTwins} onPick={pick} onClose={() => setIsPicking(false)} />
+      )}
     </Screen>
   );
 }

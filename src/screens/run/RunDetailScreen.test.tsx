@@ -1,6 +1,6 @@
 import { configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
-import { gFor, paperRun, paperTurns } from '../../../tests/support/paperRuns';
+import { gFor, paperRun, paperTurns, withShape } from '../../../tests/support/paperRuns';
 import { PHONE_LAYOUT, RunDetailAlone, setTextScale } from '../../../tests/support/RunDetailAlone';
 import * as plot from '../../components/charts/plot';
 import * as mapLines from '../../components/map/lines';
@@ -57,18 +57,32 @@ test.each([
 });
 
 test.each([
-  ['ski', 'goofy', 'Left', 'right'],
-  ['snowboard', 'regular', 'Heelside', 'toeside'],
-  ['snowboard', 'goofy', 'Toeside', 'heelside'],
-] as const)('on %s, %s, a left turn is %s and the tip names the %s turns', async (equipment, stance, left, right) => {
-  useSettings.setState({ equipment, stance });
-  await show(runOf(WEAK_RIGHT));
-  expect(screen.getAllByTestId('turn-side')[0]).toHaveTextContent(left);
-  expect(screen.getByTestId('run-tip')).toHaveTextContent(new RegExp(`your ${right} turns\\+11\\.4.*score 80\\.0`));
-});
+  ['ski', 'goofy', 'Left', /your right turns.*your left ski/],
+  ['snowboard', 'regular', 'Heelside', /your toeside turns.*shins/],
+  ['snowboard', 'goofy', 'Toeside', /your heelside turns.*heel edge/],
+  [null, null, 'Left', /your right turns.*mirror it/],
+] as const)(
+  'on the run’s %s, %s, a left turn is %s, whatever Settings say',
+  async (equipment, stance, left, advice) => {
+    useSettings.setState({ equipment: 'snowboard', stance: 'goofy' });
+    const run = runOf(WEAK_RIGHT);
+    // A season each, so that no focus is held over from another test.
+    await show({
+      ...run,
+      turns: run.turns.map((turn) => withShape(turn)),
+      equipment,
+      stance,
+      dayKey: `${2000 + runCount}-01-15`,
+    });
+    press('The best 8, turn by turn');
+    expect(screen.getAllByTestId('turn-side')[0]).toHaveTextContent(left);
+    expect(await screen.findByTestId('coach')).toHaveTextContent(advice);
+    expect(screen.getByTestId('coach')).toHaveTextContent(/Worth about \+21\.4/);
+  },
+);
 
 test.each([
-  ['tooFewTurns', /6 turns counted, 8 needed4 more were longer than 6.s\./],
+  ['tooFewTurns', /6 turns counted, 8 needed4 turns lasted over 6.s, too long to count\./],
   ['motionGaps', /Motion data broke off: 6 turns counted/],
   ['noMotion', /No motion was recorded/],
   ['noGyroscope', /No gyroscope was found/],

@@ -2,23 +2,21 @@ import { explainRun } from '@ski/engine';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutRectangle } from 'react-native';
-import { IconButton, Screen } from '../../components/common';
+import { Button, IconButton, Screen } from '../../components/common';
+import { CoachCard } from '../../components/run/CoachCard';
 import { GRankHero } from '../../components/run/GRankHero';
+import { MoreAnalysis } from '../../components/run/MoreAnalysis';
 import { NoGRankCard } from '../../components/run/NoGRankCard';
-import { ProfileSection } from '../../components/run/ProfileSection';
-import { RecordingSection } from '../../components/run/RecordingSection';
 import { RenameRun } from '../../components/run/RenameRun';
 import { RouteSection } from '../../components/run/RouteSection';
 import { RunActions } from '../../components/run/RunActions';
 import { RunNotes } from '../../components/run/RunNotes';
 import { RunPlaceholder } from '../../components/run/RunPlaceholder';
-import { SidesSection } from '../../components/run/SidesSection';
+import { SlopeLine } from '../../components/run/SlopeLine';
 import { TurnPanel } from '../../components/run/TurnPanel';
 import { TurnsCard } from '../../components/run/TurnsCard';
 import { createTurnSelection } from '../../components/run/turnSelection';
-import { WholeRunSection } from '../../components/run/WholeRunSection';
 import { WhyCard } from '../../components/run/WhyCard';
-import { WindowSection } from '../../components/run/WindowSection';
 import { getRunReport, type RunReport } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
@@ -26,7 +24,9 @@ import { useRunName } from '../../hooks/useRunName';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChartTextScale } from '../../theme';
 
-function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () => void }): ReactElement {
+type RunDetailProps = RunReport & { onShare: () => void; onCompare: () => void };
+
+function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailProps): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
   const formats = useFormats();
@@ -53,19 +53,20 @@ function RunDetail({ run, deltas, rival, onShare }: RunReport & { onShare: () =>
       footer={<TurnPanel {...view} />}
       keptInView={() => (selection.store.getState().turnIndex === null ? null : turnsLayout.current)}
     >
-      <GRankHero run={run} deltas={deltas} rival={rival} />
+      <GRankHero run={run} deltas={deltas} />
+      <SlopeLine slope={slope} />
       {!best && <NoGRankCard {...view} />}
       {turnCount > 0 && (
         <TurnsCard {...view} onLayout={({ nativeEvent }) => (turnsLayout.current = nativeEvent.layout)} />
       )}
       {best && <WhyCard {...view} best={best} />}
       <RunNotes {...view} />
+      <CoachCard run={run} />
       <RouteSection {...view} />
-      {best && <WindowSection {...view} best={best} rival={rival} />}
-      {turnCount > 0 && <SidesSection {...view} />}
-      {best && <WholeRunSection {...view} best={best} />}
-      {run.points.length > 0 && <ProfileSection {...view} />}
-      <RecordingSection {...view} />
+      <MoreAnalysis {...view} rival={rival} />
+      {best && rival && (
+        <Button kind="secondary" icon="git-compare-outline" label={t('run.actions.compare')} onPress={onCompare} />
+      )}
       <RunActions run={run} />
     </Screen>
   );
@@ -78,5 +79,6 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
   const report = query.data;
   if (!report) return <RunPlaceholder title={t('run.title')} query={query} />;
   const share = (): void => navigation.navigate('CardBuilder', { kind: 'run', dayKey: report.run.dayKey, runId });
-  return <RunDetail key={runId} {...report} onShare={share} />;
+  const compare = (): void => navigation.navigate('CompareRuns', { runId });
+  return <RunDetail key={runId} {...report} onShare={share} onCompare={compare} />;
 }

@@ -3,19 +3,17 @@ import { bestWindowTurns } from '../score';
 import { breakDownGRank, type GRankBreakdown } from './breakdown';
 import { caveatsOf, type Caveat } from './caveats';
 import { profileOf, type ProfilePoint } from './profile';
-import { judgeSides, splitBySide, type Sides, type SideVerdict } from './sides';
-import { chooseTip, type Tip } from './tip';
+import { splitBySide, type Sides } from './sides';
 import { averageTurns, type TurnAverages } from './turnAverages';
 import { describeWholeRun, type WholeRun } from './wholeRun';
+import { contextOfWindow, type WindowContext } from './windowContext';
 import { shapeOfWindow, type WindowShape } from './windowShape';
-import { findWindowStop, type WindowStop } from './windowStop';
 
 export interface WindowAnalysis {
   turns: Turn[];
   averages: TurnAverages;
   breakdown: GRankBreakdown;
-  tip: Tip | null;
-  stop: WindowStop | null;
+  context: WindowContext;
   shape: WindowShape;
   wholeRun: WholeRun;
 }
@@ -25,7 +23,6 @@ export interface RunAnalysis {
   /** Null for a run with no G-Rank. */
   window: WindowAnalysis | null;
   sides: Sides;
-  sideVerdict: SideVerdict;
   profile: ProfilePoint[][];
   caveats: Caveat[];
 }
@@ -37,8 +34,7 @@ function explainWindow(run: ScoredRun, durationMs: number): WindowAnalysis | nul
     turns,
     averages: averageTurns(turns),
     breakdown: breakDownGRank(turns),
-    tip: chooseTip(run.turns, run.quality.motionRateHz),
-    stop: findWindowStop(turns, run.points),
+    context: contextOfWindow(run, turns),
     shape: shapeOfWindow(run.bestWindowTrace, turns),
     wholeRun: describeWholeRun(run.turns, durationMs),
   };
@@ -47,12 +43,10 @@ function explainWindow(run: ScoredRun, durationMs: number): WindowAnalysis | nul
 /** Everything that can be said about a stored run. It needs no raw samples. */
 export function explainRun(run: ScoredRun): RunAnalysis {
   const durationMs = run.endedAt - run.startedAt;
-  const sides = splitBySide(run.turns);
   return {
     durationMs,
     window: explainWindow(run, durationMs),
-    sides,
-    sideVerdict: judgeSides(sides),
+    sides: splitBySide(run.turns),
     profile: profileOf(run),
     caveats: caveatsOf(run.quality),
   };

@@ -9,7 +9,7 @@ const MAX_PROFILE_POINTS = 240;
 export interface ProfilePoint {
   t: number;
   altM: number;
-  speedMs: number;
+  speedMps: number;
 }
 
 type Track = Pick<ScoredRun, 'points' | 'maxSpeedMs'>;
@@ -19,12 +19,12 @@ export function steadySpeedMps({ points, maxSpeedMs }: Track, t: number): number
   return Math.min(maxSpeedMs, mean([-1000, 0, 1000], (offsetMs) => speedAtMps(points, t + offsetMs)) ?? 0);
 }
 
-/** Speed and altitude through a run, as one list for each stretch that has fixes. */
+/** Speed and altitude through a run, as one list for each part that has fixes. */
 export function profileOf({ points, maxSpeedMs }: Track): ProfilePoint[][] {
   const stride = Math.ceil(points.length / MAX_PROFILE_POINTS);
-  return unbrokenParts(points).map((stretch) =>
-    stretch
-      .filter((_, index) => index % stride === 0 || index === stretch.length - 1)
-      .map(({ t, altM }) => ({ t, altM, speedMs: steadySpeedMps({ points: stretch, maxSpeedMs }, t) })),
+  return unbrokenParts(points).map((part) =>
+    part
+      .filter((_, index) => index % stride === 0 || index === part.length - 1)
+      .map(({ t, altM }) => ({ t, altM, speedMps: steadySpeedMps({ points: part, maxSpeedMs }, t) })),
   );
 }

@@ -3,11 +3,12 @@ import { mean, pairs } from 'd3-array';
 
 import type { Turn, TurnShape } from '../../results';
 import { clamp, type TurnMeasure } from '../../score';
+import type { Verdict } from '../noise';
 
 export const FOCUSES = ['link', 'early', 'hold', 'finish', 'weakSide', 'beat', 'evenLoad'] as const;
 export type Focus = (typeof FOCUSES)[number];
 
-/** Evenness is measured less repeatably than the rest, and follows from a sound turn, so it is taught last. */
+/** Evenness is measured less repeatably than the rest, and follows from a sound turn, so these come last, in this order. */
 export const EVENNESS_FOCUSES: readonly Focus[] = ['beat', 'evenLoad'];
 
 /** What the right value of a measure depends on. */
@@ -28,7 +29,7 @@ export interface FocusRule {
   worse: 1 | -1;
   /** How much it differs between the runs of an unchanged rider, with slope and snow, around `level`. */
   runSpread(level: number): number;
-  /** The measures that this fault drags with it. They are its symptoms, so they wait. */
+  /** The measures that this fault drags with it when it is marked. They are its symptoms, so they wait. */
   explains: readonly Focus[];
 }
 
@@ -81,14 +82,14 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
   },
   early: {
     valuesOf: shapeValues('loadCentre'),
-    boundsIn: () => ({ sound: 0.5, limit: 0.53 }),
+    boundsIn: () => ({ sound: 0.5, limit: 0.525 }),
     worse: 1,
     runSpread: () => 0.01,
     explains: ['hold', 'link', 'finish'],
   },
   hold: {
     valuesOf: shapeValues('hold'),
-    boundsIn: () => ({ sound: 0.63, limit: 0.555 }),
+    boundsIn: () => ({ sound: 0.63, limit: 0.58 }),
     worse: -1,
     runSpread: () => 0.02,
     explains: ['link', 'finish'],
@@ -114,7 +115,7 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     boundsIn: () => ({ sound: 0.15, limit: 0.27 }),
     worse: 1,
     runSpread: () => 0.04,
-    explains: ['evenLoad'],
+    explains: [],
   },
   evenLoad: {
     valuesOf: changesIn('peakLatG'),
@@ -124,6 +125,11 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     explains: [],
   },
 };
+
+export function inRidersTerms(verdict: Verdict, worse: FocusRule['worse']): 'better' | 'worse' | 'unclear' {
+  if (verdict === 'unclear') return verdict;
+  return (verdict === 'higher' ? 1 : -1) === worse ? 'worse' : 'better';
+}
 
 export function settingOf(turns: readonly Turn[], grade: number, isSnowboard: boolean): Setting {
   const turnMs = mean(turns, (turn) => turn.durationMs) ?? 0;

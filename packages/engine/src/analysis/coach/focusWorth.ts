@@ -2,14 +2,12 @@ import type { Turn } from '../../results';
 import { bestWindow, turnScores, type TurnMeasure } from '../../score';
 import { roundTo } from '../../track/numbers';
 import { splitBySide } from '../sides';
-import type { FocusReport } from './followFocus';
+import type { FocusSubject } from './followFocus';
 
 /** A gain this small can show in turns that were all alike, from the errors of measuring them. */
 const NOISE_POINTS = 1;
 
-type Subject = Pick<FocusReport, 'focus' | 'weakSide'>;
-
-function withFocusMet(turns: readonly Turn[], { focus, weakSide }: Subject): readonly TurnMeasure[] {
+function withFocusMet(turns: readonly Turn[], { focus, weakSide }: FocusSubject): readonly TurnMeasure[] {
   const { left, right } = splitBySide(turns);
   if (!left || !right) return turns;
   const sides = { left, right };
@@ -31,7 +29,7 @@ function withFocusMet(turns: readonly Turn[], { focus, weakSide }: Subject): rea
  * The G-Rank points that this run would have gained with the focus met, asking only for what its other turns did.
  * Null where there is no gain to speak of, as for a focus that the formula does not see.
  */
-export function focusWorth(turns: readonly Turn[], subject: Subject): number | null {
+export function focusWorth(turns: readonly Turn[], subject: FocusSubject): number | null {
   const [actual, possible] = [turns, withFocusMet(turns, subject)].map((each) => bestWindow(turnScores(each)));
   const points = actual && possible ? roundTo(possible.gRank - actual.gRank, 10) : 0;
   return points > NOISE_POINTS ? points : null;

@@ -3,7 +3,7 @@ import { mean } from 'd3-array';
 
 import type { TurnSide } from '../../results';
 import { compareGroups, STRONG_EVIDENCE } from '../noise';
-import { FOCUS_RULES, type Focus } from './focusRules';
+import { FOCUS_RULES, inRidersTerms, type Focus } from './focusRules';
 import { sideAhead, type Habit, type RunHabits } from './readHabits';
 
 /** The run that sets a focus was picked for being bad, so the runs before it join the baseline. */
@@ -19,10 +19,13 @@ export interface CoachedRun {
   chosenFocus: Focus | null;
 }
 
-export interface FocusReport {
+export interface FocusSubject {
   focus: Focus;
   /** The side to work on, if the focus is `weakSide`. */
   weakSide: TurnSide;
+}
+
+export interface FocusReport extends FocusSubject {
   isChosen: boolean;
   /** The measure in the run that set the focus, and in this one. Null where a run lacks it. */
   from: number | null;
@@ -44,8 +47,13 @@ interface HeldFocus extends Pick<FocusReport, 'focus' | 'weakSide' | 'isChosen' 
 }
 
 /** A focus's measure as it is reported. A side gap counts against the side that is being worked on. */
-export function focusValue({ focus, weakSide }: Pick<FocusReport, 'focus' | 'weakSide'>, habit: Habit): number {
+export function focusValue({ focus, weakSide }: FocusSubject, habit: Habit): number {
   return focus === 'weakSide' && weakSide === 'left' ? -habit.mean : habit.mean;
+}
+
+/** A focus as it would be taken up after a run with these habits. */
+export function subjectIn({ measures }: RunHabits, focus: Focus): FocusSubject {
+  return { focus, weakSide: sideAhead(-(measures.weakSide?.mean ?? 0)) };
 }
 
 function takeUp(focus: Focus, runs: readonly CoachedRun[], index: number): HeldFocus {
@@ -54,7 +62,7 @@ function takeUp(focus: Focus, runs: readonly CoachedRun[], index: number): HeldF
     .slice(Math.max(0, index + 1 - BASELINE_RUNS), index + 1)
     .flatMap((run) => run.habits.measures[focus] ?? []);
   const habit = habits.measures[focus];
-  const subject = { focus, weakSide: sideAhead(-(habits.measures.weakSide?.mean ?? 0)) };
+  const subject = subjectIn(habits, focus);
   return {
     ...subject,
     isChosen: chosenFocus !== null,
@@ -73,8 +81,7 @@ function trendOf(held: HeldFocus, now: number): FocusReport['trend'] {
   const { verdict, before } = compareGroups(earlier, later, usualSpread, STRONG_EVIDENCE);
   // The two figures on show must agree with the verdict.
   const shown = now > (held.from ?? before) ? 'higher' : 'lower';
-  if (verdict !== shown) return 'unclear';
-  return (verdict === 'higher') === worse > 0 ? 'worse' : 'better';
+  return verdict === shown ? inRidersTerms(verdict, worse) : 'unclear';
 }
 
 function reportOf(

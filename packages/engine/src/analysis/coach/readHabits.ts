@@ -8,6 +8,8 @@ import { EVENNESS_FOCUSES, FOCUS_RULES, FOCUSES, settingOf, type Focus, type Set
 export const MIN_COACHED_TURNS = 6;
 /** With the phone in a hand for more of the run than this, what is left may not be typical. */
 const MAX_HANDLED_SHARE = 0.25;
+/** A milder fault than this may itself be a symptom: a traverse, for one, blurs the ends of a turn's load. */
+const MARKED_SEVERITY = 1.5;
 
 /** Why a run gives no focus. */
 export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | 'fewTurns' | 'unclear' | 'sound';
@@ -54,7 +56,14 @@ function judge(focus: Focus, estimate: Estimate, setting: Setting): { severity: 
   return { severity, isFault: severity >= 1 && evidence >= (isSided ? STRONG_EVIDENCE : CLEAR_EVIDENCE) };
 }
 
-/** Measures a run's habits. Its focus is the worst fault that is not a symptom of another. */
+/** The worst fault that is not a symptom of another. */
+function firstToTeach(faults: readonly Focus[], severityOf: (fault: Focus) => number): Focus | null {
+  const symptoms = faults.flatMap((fault) => (severityOf(fault) >= MARKED_SEVERITY ? FOCUS_RULES[fault].explains : []));
+  const basics = faults.filter((fault) => !symptoms.includes(fault) && !EVENNESS_FOCUSES.includes(fault));
+  return greatest(basics, severityOf) ?? EVENNESS_FOCUSES.find((focus) => faults.includes(focus)) ?? null;
+}
+
+/** Measures a run's habits, and chooses its focus. */
 export function readHabits(run: CoachableRun): RunHabits {
   const unreadable = whyUnreadable(run);
   if (unreadable) return { measures: {}, focus: null, noFocusReason: unreadable, strongerSide: null };
@@ -70,9 +79,7 @@ export function readHabits(run: CoachableRun): RunHabits {
     if (isFault) faults.push(focus);
   }
 
-  const causes = faults.filter((fault) => !faults.some((other) => FOCUS_RULES[other].explains.includes(fault)));
-  const basics = causes.filter((cause) => !EVENNESS_FOCUSES.includes(cause));
-  const focus = greatest(basics.length > 0 ? basics : causes, (cause) => measures[cause]?.severity) ?? null;
+  const focus = firstToTeach(faults, (fault) => measures[fault]?.severity ?? 0);
   const isInDoubt = Object.values(measures).some((habit) => habit.severity >= 1);
   return {
     measures,

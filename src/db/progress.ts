@@ -1,0 +1,74 @@
+import { seasonDays } from '@ski/contract';
+import { focusTrend, followFocus, pointsTrend, type DatedValue, type FocusSubject, type Trend } from '@ski/engine';
+import { greatest, groups } from 'd3-array';
+import { and, between, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { listCoachedRuns } from './coaching';
+import type { Db } from './database';
+import { isKept } from './riderScope';
+import { runDigests, runs, type Run } from './schema';
+import { compareSeasons, type SeasonComparison } from './seasons';
+import { numberInDay } from './runs';
+
+export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'dayKey'> {
+  numberInDay: number;
+  gRank: number;
+  /** The highest G-Rank up to and including this run, earlier seasons too. */
+  personalBest: number;
+  isDayBest: boolean;
+}
+
+export interface FocusProgress extends Pick<Run, 'equipment' | 'stance'> {
+  subject: FocusSubject;
+  trend: Trend;
+}
+
+export interface Progress {
+  /** The season's scored runs, in the order ridden. */
+  runs: ProgressRun[];
+  sinceLastSeason: SeasonComparison;
+  trends: Record<'typical' | 'gForce' | 'rhythm', Trend>;
+  /** Null when the season ended with no focus held. */
+  focus: FocusProgress | null;
+}
+
+async function getFocusProgress(
+  db: Db,
+  last: Pick<Run, 'dayKey' | 'equipment' | 'stance'>,
+): Promise<FocusProgress | null> {
+  const season = await listCoachedRuns(db, last);
+  const { held } = followFocus(season);
+  return held && { subject: held, trend: focusTrend(held, season), equipment: last.equipment, stance: last.stance };
+}
+
+export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
+  const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
+  const { id, name, dayKey, startedAt, gRank, equipment, stance } = runs;
+  const parts = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
+  const scored = await db
+    .select({ id, name, dayKey, numberInDay, equipment, stance, gRank: sql<number>`${gRank}`, ...parts })
+    .from(runs)
+    .leftJoin(runDigests, eq(runDigests.runId, id))
+    .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
+    .orderBy(dayKey, startedAt);
+  const [before] = await db
+    .select({ best: sql<number>`coalesce(max(${gRank}), 0)` })
+    .from(runs)
+    .where(and(isKept, lt(dayKey, firstDayKey)));
+
+  const trendOf = (field: 'gRank' | keyof typeof parts): Trend =>
+    pointsTrend(
+      scored.flatMap(({ dayKey, [field]: value }): DatedValue[] => (value === null ? [] : [{ dayKey, value }])),
+    );
+  const days = groups(scored, (run) => run.dayKey);
+  const dayBests = new Set(days.map(([, dayRuns]) => greatest(dayRuns, (run) => run.gRank)));
+  let personalBest = before.best;
+  return {
+    runs: scored.map((run) => {
+      personalBest = Math.max(personalBest, run.gRank);
+      return { ...run, personalBest, isDayBest: dayBests.has(run) };
+    }),
+    sinceLastSeason: await compareSeasons(db, seasonKey),
+    trends: { typical: trendOf('gRank'), gForce: trendOf('gForce'), rhythm: trendOf('rhythm') },
+    focus: scored.length === 0 ? null : await getFocusProgress(db, scored[scored.length - 1]),
+  };
+}
