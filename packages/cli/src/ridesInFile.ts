@@ -16,7 +16,7 @@ export async function* ridesInFile(path: string, onProgress: (share: number) => 
   const handle = await open(path);
   try {
     const stats = await handle.stat();
-    yield* findRides(stats.isFile() ? seekable(handle, stats.size) : handle.createReadStream(), onProgress);
+    yield* findRides(stats.isFile() ? seekable(handle, stats.size) : handle.createReadStream(), { onProgress });
   } finally {
     await handle.close();
   }

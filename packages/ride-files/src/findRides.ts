@@ -35,8 +35,15 @@ interface Content {
   seekable: SeekableFile | null;
 }
 
+export interface FindOptions {
+  /** Gets the share of the file that has been read, from 0 to 1. */
+  onProgress?(share: number): void;
+  /** The path of an earlier finding. The archive's other files are then not opened. */
+  onlyPath?: string;
+}
+
 /** What one file has cost so far, with all the archives inside it. */
-interface Spent {
+interface Search extends FindOptions {
   packedBytes: number;
   unpackedBytes: number;
   entryCount: number;
@@ -44,7 +51,7 @@ interface Spent {
 
 const joinPath = (outer: string, inner: string): string => [outer, printable(inner)].filter(Boolean).join('/');
 const folderOf = ({ path }: ZipEntry): string => path.slice(0, path.lastIndexOf('/') + 1);
-const isOverspent = (spent: Spent): boolean => spent.unpackedBytes > maxUnpackedBytes(spent.packedBytes);
+const isOverspent = (search: Search): boolean => search.unpackedBytes > maxUnpackedBytes(search.packedBytes);
 
 async function* counted(chunks: Chunks, onBytes: (count: number) => void): Chunks {
   for await (const chunk of chunks) {
@@ -53,10 +60,10 @@ async function* counted(chunks: Chunks, onBytes: (count: number) => void): Chunk
   }
 }
 
-function charged(unpacked: Chunks, spent: Spent): Chunks {
+function charged(unpacked: Chunks, search: Search): Chunks {
   return counted(unpacked, (count) => {
-    spent.unpackedBytes += count;
-    checkFileSize(spent.unpackedBytes, maxUnpackedBytes(spent.packedBytes), 'unpacked archive');
+    search.unpackedBytes += count;
+    checkFileSize(search.unpackedBytes, maxUnpackedBytes(search.packedBytes), 'unpacked archive');
   });
 }
 
@@ -71,14 +78,16 @@ async function* orRefusal(path: string, findings: AsyncIterable<Finding>): Async
 }
 
 /** A folder is one day of Slopes or Ski Tracks, or else each of its files stands for itself. */
-async function* findInFolder(zip: Content, entries: ZipEntry[], spent: Spent): AsyncIterable<Finding> {
+async function* findInFolder(zip: Content, entries: ZipEntry[], search: Search): AsyncIterable<Finding> {
   const folder = folderOf(entries[0]);
   const byName = new Map(entries.map((entry) => [entry.path.slice(folder.length).toLowerCase(), entry]));
   const readApp = appReaderFor((name) => byName.has(name));
 
   async function textOf(name: string): Promise<string> {
     const entry = byName.get(name);
-    return entry ? new TextDecoder().decode(await readWhole(charged(entry.chunks(), spent), MAX_WHOLE_FILE_BYTES)) : '';
+    return entry
+      ? new TextDecoder().decode(await readWhole(charged(entry.chunks(), search), MAX_WHOLE_FILE_BYTES))
+      : '';
   }
   if (readApp) {
     const path = joinPath(zip.path, folder.slice(0, -1));
@@ -87,22 +96,23 @@ async function* findInFolder(zip: Content, entries: ZipEntry[], spent: Spent): A
 
   for (const entry of entries) {
     const isNamedAsRide = RIDE_NAME.test(entry.path);
-    if (isOverspent(spent) || !(isNamedAsRide || MAYBE_RIDE_NAME.test(entry.path))) continue;
+    if (isOverspent(search) || !(isNamedAsRide || MAYBE_RIDE_NAME.test(entry.path))) continue;
     const path = joinPath(zip.path, entry.path);
-    const chunks = charged(entry.chunks(), spent);
+    if (search.onlyPath && !search.onlyPath.startsWith(path)) continue;
+    const chunks = charged(entry.chunks(), search);
     const content = { path, depth: zip.depth + 1, sizeBytes: entry.sizeBytes, chunks, seekable: null };
-    for await (const finding of orRefusal(path, findIn(content, spent))) {
+    for await (const finding of orRefusal(path, findIn(content, search))) {
       const isOtherFile = finding.kind === 'refused' && finding.path === path && finding.error.isOtherKindOfFile;
       if (isNamedAsRide || !isOtherFile) yield finding;
     }
   }
 }
 
-async function* findInZip(zip: Content, spent: Spent): AsyncIterable<Finding> {
+async function* findInZip(zip: Content, search: Search): AsyncIterable<Finding> {
   checkFileSize(zip.sizeBytes, zip.seekable ? MAX_ZIP_BYTES : MAX_HELD_ZIP_BYTES, 'zip file');
   const file = zip.seekable ?? fileInMemory(await readWhole(zip.chunks, MAX_HELD_ZIP_BYTES, 'zip file'));
   const entries = await listZip(file);
-  checkEntryCount((spent.entryCount += entries.length));
+  checkEntryCount((search.entryCount += entries.length));
   if (entries.some(({ path }) => path === BACKUP_MANIFEST)) return yield { path: zip.path, kind: 'backup', entries };
   if (entries.some(({ path }) => WORKBOOK_PATHS.includes(path))) {
     throw new RideFileError('workbook', 'it is a workbook. From a spreadsheet, save as CSV UTF-8');
@@ -113,7 +123,7 @@ async function* findInZip(zip: Content, spent: Spent): AsyncIterable<Finding> {
   for (const [folder, inFolder] of group(files, folderOf)) {
     for await (const finding of orRefusal(
       joinPath(zip.path, folder.slice(0, -1)),
-      findInFolder(zip, inFolder, spent),
+      findInFolder(zip, inFolder, search),
     )) {
       foundCount++;
       yield finding;
@@ -122,7 +132,7 @@ async function* findInZip(zip: Content, spent: Spent): AsyncIterable<Finding> {
   if (foundCount === 0) throw new RideFileError('noRides', 'the zip file holds no ride files');
 }
 
-async function* findIn(content: Content, spent: Spent): AsyncIterable<Finding> {
+async function* findIn(content: Content, search: Search): AsyncIterable<Finding> {
   const { path, depth, sizeBytes } = content;
   const { head, chunks } = await peek(content.chunks, SIGNATURE_BYTES);
   const signature = String.fromCharCode(...Array.from(head.subarray(0, SIGNATURE_BYTES)));
@@ -132,10 +142,10 @@ async function* findIn(content: Content, spent: Spent): AsyncIterable<Finding> {
   if ((isGzip || isZip) && depth >= MAX_NESTING) {
     throw new RideFileError('tooDeep', `archives are nested deeper than the limit of ${MAX_NESTING}`);
   }
-  if (isZip) return yield* findInZip({ ...content, chunks }, spent);
+  if (isZip) return yield* findInZip({ ...content, chunks }, search);
   if (isGzip) {
-    const unpacked = charged(unpack(chunks, 'gzip'), spent);
-    return yield* findIn({ path, depth: depth + 1, sizeBytes: 0, chunks: unpacked, seekable: null }, spent);
+    const unpacked = charged(unpack(chunks, 'gzip'), search);
+    return yield* findIn({ path, depth: depth + 1, sizeBytes: 0, chunks: unpacked, seekable: null }, search);
   }
   const ride = signature.endsWith('.FIT')
     ? openWholeRide(await readFit(await readWhole(chunks, MAX_WHOLE_FILE_BYTES, 'FIT file')))
@@ -156,19 +166,16 @@ function withProgress(file: SeekableFile, onProgress: (share: number) => void): 
 
 /**
  * Every ride in a file or a stream of any format, and at least one finding for each. The kind of file is told from its
- * content. Read a ride's pieces before asking for the next finding. `onProgress` gets the share read, from 0 to 1.
+ * content. Read a ride's pieces before asking for the next finding.
  */
-export function findRides(
-  file: SeekableFile | Chunks,
-  onProgress: (share: number) => void = () => undefined,
-): AsyncIterable<Finding> {
-  const spent: Spent = { packedBytes: 0, unpackedBytes: 0, entryCount: 0 };
+export function findRides(file: SeekableFile | Chunks, options: FindOptions = {}): AsyncIterable<Finding> {
+  const search: Search = { ...options, packedBytes: 0, unpackedBytes: 0, entryCount: 0 };
   const whole = { path: '', depth: 0 };
   if (!('readAt' in file)) {
-    const chunks = counted(file, (count) => (spent.packedBytes += count));
-    return orRefusal('', findIn({ ...whole, sizeBytes: 0, chunks, seekable: null }, spent));
+    const chunks = counted(file, (count) => (search.packedBytes += count));
+    return orRefusal('', findIn({ ...whole, sizeBytes: 0, chunks, seekable: null }, search));
   }
-  const seekable = withProgress(file, onProgress);
-  spent.packedBytes = file.sizeBytes;
-  return orRefusal('', findIn({ ...whole, sizeBytes: file.sizeBytes, chunks: chunksOf(seekable), seekable }, spent));
+  const seekable = options.onProgress ? withProgress(file, options.onProgress) : file;
+  search.packedBytes = file.sizeBytes;
+  return orRefusal('', findIn({ ...whole, sizeBytes: file.sizeBytes, chunks: chunksOf(seekable), seekable }, search));
 }
