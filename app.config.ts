@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
+import { ios as usageTexts } from './locales/en.json';
 import { version } from './package.json';
 
 const ORANGE = '#FF7A33';
@@ -8,10 +9,8 @@ const NEAR_BLACK = '#050505';
 const OFF_WHITE = '#FAFAFA';
 const SMALL_ICON = './assets/status-icon.png';
 
-const LOCATION_WHILE_IN_USE = 'Your location measures the route, speed and vertical drop of your runs.';
-const LOCATION_ALWAYS =
-  'Between Start and Stop, your location measures your runs while the phone is locked in your pocket.';
-const MOTION = 'Motion and air pressure are used to score your turns and to measure vertical drop.';
+/** expo-location starts no foreground service before Android 8, so a locked phone would stop recording. */
+const ANDROID_8 = 26;
 
 /** A setting that is left empty is not set. */
 function setting(name: string): string | undefined {
@@ -30,13 +29,6 @@ const appId = setting('APP_ID') ?? 'app.skiruntracker';
 const androidMapsKey = setting('ANDROID_MAPS_KEY');
 const firebase = firebaseFiles();
 
-const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
-  // Firebase comes as Swift packages, which cannot be linked statically.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
-
 const config: ExpoConfig = {
   name: 'Ski Run Tracker',
   slug: 'ski-run-tracker',
@@ -44,6 +36,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // The texts of the system's permission dialogs, by language.
+  locales: { en: './locales/en.json' },
   ios: {
     bundleIdentifier: appId,
     googleServicesFile: firebase?.ios,
@@ -72,17 +66,17 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_WHILE_IN_USE,
-        locationAlwaysAndWhenInUsePermission: LOCATION_ALWAYS,
-        locationAlwaysPermission: LOCATION_ALWAYS,
-        motionUsagePermission: MOTION,
+        locationWhenInUsePermission: usageTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: usageTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: usageTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+        motionUsagePermission: usageTexts.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: SMALL_ICON,
       },
     ],
-    ['expo-sensors', { motionPermission: MOTION }],
+    ['expo-sensors', { motionPermission: usageTexts.NSMotionUsageDescription }],
     'expo-background-fetch',
     ['expo-notifications', { icon: SMALL_ICON, color: ORANGE }],
     [
@@ -95,7 +89,16 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
-    ...(firebase ? FIREBASE_PLUGINS : []),
+    [
+      'expo-build-properties',
+      {
+        android: { minSdkVersion: ANDROID_8 },
+        // iOS 27 ends an app that has no scenes. Firebase comes as Swift packages, which cannot be linked statically.
+        ios: { enableSceneSupport: true, ...(firebase && { useFrameworks: 'dynamic' }) },
+      },
+    ],
+    './plugins/withReactHostAtLaunch',
+    ...(firebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
   extra: { hasAndroidMapsKey: androidMapsKey !== undefined, hasCrashReports: firebase !== null },
 };

@@ -3,8 +3,8 @@ import type { Fix } from '@ski/engine';
 /** How far two clocks that agree may seem to differ, given the time that a fix takes to arrive. */
 const EARLY_MS = 1000;
 const PROMPT_MS = 2000;
-/** Where the system schedules the deliveries, a wait of up to this is usual, and can be the same each time. */
-const SCHEDULED_MS = 15_000;
+/** Where fixes come in batches, a wait of up to this is usual, and can be the same each time. */
+const BATCHED_MS = 15_000;
 /** So many deliveries that seem equally old to within this show an offset. */
 const AGREEING_COUNT = 3;
 const AGREEMENT_MS = 750;
@@ -23,7 +23,7 @@ interface Series {
  */
 interface FixClock {
   /** Returns the fixes whose time is now known. */
-  add(fixes: readonly Fix[], now: number, isScheduled: boolean): Fix[];
+  add(fixes: readonly Fix[], now: number, isBatched: boolean): Fix[];
   /** Returns those that still wait. */
   flush(): Fix[];
 }
@@ -32,7 +32,7 @@ function seriesOf(fixes: readonly Fix[], arrivedT: number): Series[] {
   const all: Series[] = [];
   for (const fix of fixes) {
     const series = all[all.length - 1];
-    if (series && Math.abs(fix.t - series.lastT) <= SCHEDULED_MS) {
+    if (series && Math.abs(fix.t - series.lastT) <= BATCHED_MS) {
       series.fixes.push(fix);
       series.lastT = Math.max(series.lastT, fix.t);
     } else all.push({ fixes: [fix], lastT: fix.t, arrivedT });
@@ -54,14 +54,12 @@ export function createFixClock(): FixClock {
     return waiting.splice(0, count).flatMap(({ fixes }) => fixes.map((fix) => ({ ...fix, t: fix.t + offsetMs })));
   }
 
-  function isOnKnownClock(series: Series, isScheduled: boolean): boolean {
+  function isOnKnownClock(series: Series, isBatched: boolean): boolean {
     const lateMs = ageMs(series) - offsetMs;
     if (lateMs < -EARLY_MS) return false;
-    if (!isScheduled) return lateMs <= PROMPT_MS;
+    if (!isBatched) return lateMs <= PROMPT_MS;
     // However late they come, fixes that carry on from the last ones are on the same clock.
-    return (
-      lateMs <= SCHEDULED_MS || (series.lastT > reachedT && Math.abs(series.fixes[0].t - reachedT) <= SCHEDULED_MS)
-    );
+    return lateMs <= BATCHED_MS || (series.lastT > reachedT && Math.abs(series.fixes[0].t - reachedT) <= BATCHED_MS);
   }
 
   /** Lateness varies and an offset does not, so the freshest series must have its like. */
@@ -74,9 +72,9 @@ export function createFixClock(): FixClock {
     );
   }
 
-  function take(series: Series, isScheduled: boolean): Fix[] {
+  function take(series: Series, isBatched: boolean): Fix[] {
     waiting.push(series);
-    if (isOnKnownClock(series, isScheduled)) reachedT = Math.max(reachedT, series.lastT);
+    if (isOnKnownClock(series, isBatched)) reachedT = Math.max(reachedT, series.lastT);
     else if (showsOffset(series)) {
       const measuredMs = Math.round(ageMs(series));
       offsetMs = measuredMs >= -EARLY_MS && measuredMs <= PROMPT_MS ? 0 : measuredMs;
@@ -86,7 +84,7 @@ export function createFixClock(): FixClock {
   }
 
   return {
-    add: (fixes, now, isScheduled) => seriesOf(fixes, now).flatMap((series) => take(series, isScheduled)),
+    add: (fixes, now, isBatched) => seriesOf(fixes, now).flatMap((series) => take(series, isBatched)),
     flush: () => release(Infinity),
   };
 }

@@ -26,7 +26,7 @@ export function iosFix({ timestamp, coords }: LocationObject): Fix | null {
   };
 }
 
-/** Android gives 0 for what it does not know. A true standstill is lost with it, and still shows in the positions. */
+/** For Home's indicator. expo-location gives 0 for what Android does not know. */
 export function androidFix({ timestamp, coords, mocked }: LocationObject): Fix {
   return {
     t: timestamp,

@@ -7,36 +7,51 @@ import { LIGHT } from '../theme/palette';
 import { createFixClock } from './fixClock';
 import { androidFix, iosFix } from './fixes';
 import { createRuntimeHold } from './runtimeHold';
+import type { SatelliteWitness } from './satelliteTime';
 import { LocationOffError, type SampleListener } from './types';
 
 const TASK = 'location';
-const FIX_EVERY_MS = 1000;
-/** On Android each delivery is a scheduled job, and jobs are rationed. */
-const ANDROID_DELIVERY_EVERY_MS = 10_000;
+/** expo-task-manager changes one list from two threads as a task begins and ends, so on iOS tasks are kept far apart. */
+const IOS_BATCH_MS = 5000;
 /** Core Location's `kCLErrorDenied`. Its other errors are a passing loss of position. */
 const IOS_DENIED = 1;
 
 const isAndroid = Platform.OS === 'android';
 const toFix = isAndroid ? androidFix : iosFix;
 
-const fixClock = createFixClock();
+let fixClock = createFixClock();
 const runtimeHold = createRuntimeHold();
 
+interface TaskParts extends Pick<SampleListener, 'onSamples' | 'onLocationDenied'> {
+  now(): number;
+  witness: SatelliteWitness;
+}
+
 /** Call as the bundle loads: the system may start the app with no screen, and drops a task that is not defined. */
-export function defineLocationTask(listener: Omit<SampleListener, 'onClockWrong'>, now: () => number): void {
+export function defineLocationTask({ onSamples, onLocationDenied, now, witness }: TaskParts): void {
   defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
-    if (error) return error.code === IOS_DENIED ? listener.onLocationDenied() : undefined;
-    const fixes = data.locations.flatMap((location) => toFix(location) ?? []);
-    await listener.onSamples({ fixes: fixClock.add(fixes, now(), isAndroid && AppState.currentState !== 'active') });
-    await runtimeHold.take();
+    if (isAndroid) return runtimeHold.take();
+    if (error) return error.code === IOS_DENIED ? onLocationDenied() : undefined;
+    const fixes = data.locations.flatMap((location) => iosFix(location) ?? []);
+    if (fixes.length > 0) witness(fixes[fixes.length - 1], now());
+    await onSamples({ fixes: fixClock.add(fixes, now(), AppState.currentState !== 'active') });
   });
 }
 
+/** Call when `now` has jumped. */
+export function forgetFixClock(): void {
+  fixClock = createFixClock();
+}
+
+/**
+ * On Android the task only holds the foreground service, and starts the app again after a kill. Each delivery is a
+ * rationed job, so it asks for few. After such a start the system keeps the distance, but neither interval.
+ */
 function androidOptions(): Location.LocationTaskOptions {
   return {
-    timeInterval: FIX_EVERY_MS,
-    distanceInterval: 0,
-    deferredUpdatesInterval: ANDROID_DELIVERY_EVERY_MS,
+    timeInterval: 10_000,
+    distanceInterval: 50,
+    deferredUpdatesInterval: 10 * 60_000,
     foregroundService: {
       notificationTitle: t('onboarding.system.recordingTitle'),
       notificationBody: t('onboarding.system.recordingBody'),
@@ -51,6 +66,7 @@ const IOS_OPTIONS: Location.LocationTaskOptions = {
   activityType: Location.ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
+  deferredUpdatesInterval: IOS_BATCH_MS,
 };
 
 export async function startLocation(): Promise<void> {

@@ -7,12 +7,11 @@ const CHANNEL = 'warnings';
 
 // Without a handler, nothing shows while the app is in front.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  handleNotification: async ({ request }) => {
+    // Home shows the last run itself.
+    const isUrgent = request.identifier !== 'lastRun';
+    return { shouldShowBanner: isUrgent, shouldShowList: true, shouldPlaySound: isUrgent, shouldSetBadge: false };
+  },
 });
 
 async function createChannel(): Promise<void> {

@@ -20,6 +20,13 @@ export interface SampleListener {
   onClockWrong(takeTrueTime: () => void): Promise<void>;
 }
 
+/** One delivery of the pocket test. Locking and unlocking each give one with no samples. */
+export interface PocketDelivery {
+  samples: Partial<RideSamples>;
+  arrivedT: number;
+  isLocked: boolean;
+}
+
 export interface Notice {
   title: string;
   body: string;
@@ -50,6 +57,11 @@ export interface Device {
   stopSampling(): Promise<void>;
   /** Fixes for Home's indicator while the app is in front. They never go into a recording. */
   watchPosition(onFix: (fix: Fix) => void): () => void;
+
+  /** Samples as a recording does, but for `onDelivery`. Call it only while no session is open. */
+  startPocketTest(onDelivery: (delivery: PocketDelivery) => void): Promise<void>;
+  /** Does nothing once a recording has taken the sensors over. */
+  stopPocketTest(): Promise<void>;
 
   /** From 0 to 1, or null when unknown. */
   getBatteryLevel(): Promise<number | null>;

@@ -2,6 +2,7 @@ import { appDatabase } from '../db/appDatabase';
 import type { Device, SampleListener } from '../device/types';
 import { postNotification, withdrawNotification } from './notifications';
 import { Player } from './player';
+import { startWalk, stopWalk } from './pocketWalk';
 import { firstFixOf } from './scripts';
 import { BATTERY_LEVELS, previewNow, usePreview } from './store';
 import { currentPermissions, loadPermissions, requestPermission } from './systemSettings';
@@ -52,6 +53,9 @@ export const previewDevice: Device = {
     const timer = setInterval(report, POSITION_EVERY_MS);
     return () => clearInterval(timer);
   },
+
+  startPocketTest: startWalk,
+  stopPocketTest: stopWalk,
 
   getBatteryLevel: async () => BATTERY_LEVELS[usePreview.getState().battery],
   isGpsOffWhenLocked: async () => usePreview.getState().battery === 'saver',

@@ -89,6 +89,7 @@ describe('Android motion', () => {
       gyroscope: flat('gyroscope'),
       attitude: flat('attitude'),
       pressure: flat('pressure'),
+      fixes: flat('fixes'),
       bootNs: bootMs * 1e6,
       wallMs: WALL_MS + bootMs,
     };
@@ -102,6 +103,29 @@ describe('Android motion', () => {
     const { motion, pressure } = join(batch(1000, second));
     expect(rowsOf(motion)).toEqual([near([WALL_MS + 10, 1, 2, 3, 1, 2, 3, Math.SQRT1_2, 0, 0, Math.SQRT1_2])]);
     expect(pressure).toEqual([{ t: WALL_MS + 30, pressureHpa: 850 }]);
+  });
+
+  test('dates a fix by the sensors’ clock, and keeps a standstill apart from an unknown speed', () => {
+    const rows = [
+      [10, 5, 46, 8, -12, 4, 6, 0, 0, 0],
+      [20, 15, 46, 8, NaN, NaN, NaN, NaN, NaN, 1],
+    ];
+    const { fixes, satelliteTs } = createReadingsJoiner()(batch(30, { fixes: rows }));
+    expect(fixes).toEqual([
+      { t: WALL_MS + 10, lat: 46, lon: 8, altM: -12, hAccM: 4, vAccM: 6, speedMs: 0, courseDeg: 0 },
+      {
+        t: WALL_MS + 20,
+        lat: 46,
+        lon: 8,
+        altM: null,
+        hAccM: null,
+        vAccM: null,
+        speedMs: null,
+        courseDeg: null,
+        mocked: true,
+      },
+    ]);
+    expect(satelliteTs).toEqual([5, 15]);
   });
 
   test('from a phone without a gyroscope has force alone', () => {

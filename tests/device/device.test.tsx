@@ -59,16 +59,17 @@ describe('sampling', () => {
       activityType: 3,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
+      deferredUpdatesInterval: 5000,
     });
   });
 
-  test('Android gets a foreground service, every fix, and one job in 10 s', async () => {
+  test('Android gets a foreground service, and one job in 10 minutes', async () => {
     const { device, state } = launch('android');
     await device.startSampling(50);
     expect(state.task?.options).toMatchObject({
       accuracy: 5,
-      distanceInterval: 0,
-      deferredUpdatesInterval: 10_000,
+      distanceInterval: 50,
+      deferredUpdatesInterval: 600_000,
       foregroundService: { notificationTitle: 'Recording your runs', killServiceOnDestroy: false },
     });
   });
@@ -113,24 +114,26 @@ describe('sampling', () => {
     ]);
   });
 
-  test('motion that fails to start is reported, and fixes are still recorded', async () => {
-    const { device, native, state } = launch('android');
-    const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    native.RideMotion.start.mockRejectedValueOnce(new Error('No sensors'));
-    await device.startSampling(50);
-    expect(logged).toHaveBeenCalledWith(new Error('No sensors'));
-    expect(state.task).not.toBeNull();
+  test('Android refuses to start if its module does, since the fixes come from it', async () => {
+    const { device, native } = launch('android');
+    native.RideMotion.start.mockRejectedValueOnce(new Error('No GPS'));
+    await expect(device.startSampling(50)).rejects.toThrow('No GPS');
   });
 
-  test.each([
-    ['ios', -1],
-    ['android', 0],
-  ] as const)('what %s does not know about a fix, given as %d, becomes null', async (system, unknown) => {
-    const phone = launch(system);
+  test('only Android’s Battery Saver cuts GPS', async () => {
+    for (const system of SYSTEMS) {
+      const { device, state } = launch(system);
+      state.isGpsOffWhenLocked = true;
+      expect(await device.isGpsOffWhenLocked()).toBe(system === 'android');
+    }
+  });
+
+  test('what iOS does not know about a fix, given as -1, becomes null', async () => {
+    const phone = launch('ios');
     const onSamples = listenTo(phone);
     await phone.device.startSampling(50);
     const fix = { ...FIX, t: Date.now() };
-    phone.runTask({ locations: [locationOf(fix, unknown)] });
+    phone.runTask({ locations: [locationOf(fix, -1)] });
     expect(onSamples.mock.calls).toEqual([[{ fixes: [fix] }]]);
   });
 });
@@ -201,7 +204,10 @@ describe('notifications', () => {
 
   test('one that arrives while the app is in front is shown', async () => {
     const { ExpoNotificationsHandlerModule: handler } = launch('ios').native;
-    handler.emit('onHandleNotification', { id: 'now', notification: { request: { content: NOTICE } } });
+    handler.emit('onHandleNotification', {
+      id: 'now',
+      notification: { request: { identifier: 'now', content: NOTICE } },
+    });
     await settle();
     expect(handler.handleNotificationAsync).toHaveBeenCalledWith(
       'now',

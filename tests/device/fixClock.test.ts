@@ -12,7 +12,7 @@ interface Delivery {
   lateMs?: number;
   /** How far the fixes' clock is ahead. */
   aheadMs?: number;
-  isScheduled?: boolean;
+  isBatched?: boolean;
 }
 
 /** How far each fix is dated from its true time, in the order taken. */
@@ -22,16 +22,16 @@ function errorsMs(deliveries: Delivery[]) {
   const dated = [...deliveries]
     .sort((a, b) => arrivalOf(a) - arrivalOf(b))
     .flatMap((delivery) => {
-      const { seconds, aheadMs = 0, isScheduled = false } = delivery;
+      const { seconds, aheadMs = 0, isBatched = false } = delivery;
       const fixes = seconds.map((second) => ({ t: T + second * 1000 + aheadMs, lat: second, lon: 0, ...UNKNOWN }));
-      return clock.add(fixes, arrivalOf(delivery), isScheduled);
+      return clock.add(fixes, arrivalOf(delivery), isBatched);
     });
   return [...dated, ...clock.flush()].sort((a, b) => a.lat - b.lat).map(({ t, lat }) => t - T - lat * 1000);
 }
 
 const inFront = (fromS: number, toS: number, more = {}) => range(fromS, toS).map((s) => ({ seconds: [s], ...more }));
 const inPocket = (fromS: number, toS: number, more: (job: number) => object) =>
-  range(fromS, toS, 10).map((s, job) => ({ seconds: range(s, s + 10), isScheduled: true, ...more(job) }));
+  range(fromS, toS, 10).map((s, job) => ({ seconds: range(s, s + 10), isBatched: true, ...more(job) }));
 
 const random = randomLcg(1);
 test.each([

@@ -4,7 +4,15 @@ import type { Device } from '../../src/device/types';
 export const SYSTEMS = ['ios', 'android'] as const;
 export type System = (typeof SYSTEMS)[number];
 
-export const NO_READINGS = { accelerometer: [], gyroscope: [], attitude: [], pressure: [], bootNs: 0, wallMs: 0 };
+export const NO_READINGS = {
+  fixes: [],
+  accelerometer: [],
+  gyroscope: [],
+  attitude: [],
+  pressure: [],
+  bootNs: 0,
+  wallMs: 0,
+};
 
 /** A permission as expo-modules-core reports it. */
 export function answer(status: string, more = {}) {
@@ -22,6 +30,7 @@ function systemState(system: System) {
     isLocationOn: true,
     batteryLevel: 0.8,
     isGpsOffWhenLocked: false,
+    keyValues: new Map<string, string>(),
     /** The registered location task. */
     task: null as { name: string; options: Record<string, unknown> } | null,
   };
@@ -110,9 +119,25 @@ export function launch(system: System, state = systemState(system), currentState
   jest.doMock(channels, () => jest.requireActual(system === 'android' ? `${channels}.android` : channels));
   jest.doMock('expo-notifications/build/NotificationChannelManager', () => native.ExpoNotificationChannelManager);
 
+  jest.doMock('expo-sqlite/kv-store', () => ({
+    Storage: {
+      getItemSync: (key: string) => state.keyValues.get(key) ?? null,
+      setItemSync: (key: string, value: string) => state.keyValues.set(key, value),
+    },
+  }));
+
   jest.requireActual('../../src/i18n');
   const device: Device = jest.requireActual('../../src/device').device;
   let eventCount = 0;
+  let deferred: { timestamp: number }[] = [];
+  let reportedT: number | null = null;
+
+  function runTask(data: unknown, error: unknown = null) {
+    if (!state.task) return;
+    const executionInfo = { eventId: `event ${eventCount++}`, taskName: state.task.name };
+    native.ExpoTaskManager.emit('executeTask', { data, error, executionInfo });
+  }
+
   return {
     device,
     native,
@@ -123,10 +148,18 @@ export function launch(system: System, state = systemState(system), currentState
     },
     /** Android ends the JavaScript of a start with no screen 2 s after this has fallen to 0. */
     unfinishedTaskCount: () => eventCount - native.ExpoTaskManager.notifyTaskFinishedAsync.mock.calls.length,
-    runTask(data: unknown, error: unknown = null) {
+    taskCount: () => eventCount,
+    runTask,
+    /** As expo-location's task consumer does on either system: at once in front, else after the task's interval. */
+    locate(location: { timestamp: number }) {
       if (!state.task) return;
-      const executionInfo = { eventId: `event ${eventCount++}`, taskName: state.task.name };
-      native.ExpoTaskManager.emit('executeTask', { data, error, executionInfo });
+      deferred.push(location);
+      const waitedMs = location.timestamp - (reportedT ?? deferred[0].timestamp);
+      if (AppState.currentState !== 'active' && waitedMs < Number(state.task.options.deferredUpdatesInterval ?? 0))
+        return;
+      runTask({ locations: deferred });
+      deferred = [];
+      reportedT = location.timestamp;
     },
   };
 }

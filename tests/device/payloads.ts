@@ -37,8 +37,8 @@ export function locationOf(fix: Fix, unknown: number) {
   return { coords, timestamp: fix.t };
 }
 
-function stamped(fix: Fix, unknown: number) {
-  return locationOf({ ...fix, t: fix.t + (clocks.stampsFixes ? clocks.errorAtMs(fix.t) : 0) }, unknown);
+function stampOf({ t }: Fix) {
+  return t + (clocks.stampsFixes ? clocks.errorAtMs(t) : 0);
 }
 
 export function deviceMotionOf([, fx, fy, fz, rx, ry, rz, w, x, y, z]: number[], timestamp: number) {
@@ -72,7 +72,7 @@ function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
     })),
     ...ride.fixes.map((fix) => ({
       at: fix.t + 150,
-      send: (phone: NativePhone) => phone.runTask({ locations: [stamped({ ...fix, t: fix.t + 0.3 }, -1)] }),
+      send: (phone: NativePhone) => phone.locate(locationOf({ ...fix, t: stampOf(fix) + 0.3 }, -1)),
     })),
   ];
   return events
@@ -83,7 +83,7 @@ function iosEvents(ride: RideSamples, startT: number): NativeEvent[] {
     });
 }
 
-/** Sensors that tick out of step, in batches of a second. Fixes come ten at a time, and every third job is late. */
+/** Sensors that tick out of step, in batches of a second with the fixes. No job ever runs, as when out of quota. */
 function androidEvents(ride: RideSamples, startT: number, endT: number): NativeEvent[] {
   const sinceBootNs = (t: number) => Math.round((t - startT + UPTIME_MS) * 1e6);
   const streams = {
@@ -100,17 +100,20 @@ function androidEvents(ride: RideSamples, startT: number, endT: number): NativeE
       const due = rows.splice(0, rows.filter(([rowT]) => rowT + latencyMs[name as keyof typeof streams] <= t).length);
       readings[name] = due.flatMap(([rowT, ...values]) => [sinceBootNs(rowT), ...values.map(Math.fround)]);
     }
+    const fixes = ride.fixes.filter((fix) => fix.t + 200 <= t && fix.t + 200 > t - 1003);
+    const fixRow = (fix: Fix) => {
+      const values = [fix.altM && fix.altM + GEOID_M, fix.hAccM, fix.vAccM, fix.speedMs, fix.courseDeg];
+      return [sinceBootNs(fix.t), stampOf(fix), fix.lat, fix.lon, ...values.map((value) => value ?? NaN), 0];
+    };
     const send = ({ native }: NativePhone) =>
-      native.RideMotion.emit('onReadings', { ...readings, wallMs: t + clocks.errorAtMs(t) });
+      native.RideMotion.emit('onReadings', {
+        ...readings,
+        fixes: fixes.flatMap(fixRow),
+        wallMs: t + clocks.errorAtMs(t),
+      });
     events.push({ at: t + 5, send });
   }
-  for (let job = 0; job * 10 < ride.fixes.length; job++) {
-    const fixes = ride.fixes.slice(job * 10, job * 10 + 10);
-    const at = fixes[fixes.length - 1].t + (job % 3 === 1 ? 14_000 : 400);
-    const locations = () => fixes.map((fix) => ({ ...stamped(fix, 0), mocked: false }));
-    events.push({ at, send: (phone) => phone.runTask({ locations: locations() }) });
-  }
-  return events.sort((a, b) => a.at - b.at);
+  return events;
 }
 
 export function eventsOf({ samples, truth }: SimulatedRide) {

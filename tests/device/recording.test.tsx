@@ -3,7 +3,7 @@ import { simulateRide } from '@ski/engine/simulator';
 import type { RunWithDetail } from '../../src/db/runs';
 import { settle } from '../support/fakePhone';
 import { clocks, relaunch, startAndPocket, fakeTheClocks } from './nativeApp';
-import { answer, launch, SYSTEMS, type System } from './nativePhone';
+import { answer, launch, NO_READINGS, SYSTEMS, type System } from './nativePhone';
 import { eventsOf, locationOf, rowsOf, SOURCE_RATE_HZ } from './payloads';
 
 const { samples, truth } = simulateRide({
@@ -22,12 +22,18 @@ fakeTheClocks();
 
 describe('one ride, as each system delivers it', () => {
   const recorded = {} as Record<System, RunWithDetail[]>;
+  const taskCounts = {} as Record<System, number>;
   beforeAll(async () => {
     for (const system of SYSTEMS) {
       const app = await startAndPocket(system, truth.startT);
       await app.play(EVENTS[system]);
       recorded[system] = await app.stop();
+      taskCounts[system] = app.phone.taskCount();
     }
+  });
+
+  test('needs no job on Android, and on iOS one task in 5 s', () => {
+    expect(taskCounts).toEqual({ android: 0, ios: Math.floor((samples.fixes.length - 1) / 5) });
   });
 
   test('gives the same runs on both, with G-Rank within 0.5', () => {
@@ -100,13 +106,16 @@ test.each([
 describe('Android, started by the system with no screen after 10 minutes dead,', () => {
   async function restarted() {
     const before = await startAndPocket('android', truth.startT - 600_000);
-    return relaunch('android', before, truth.startT);
+    const after = relaunch('android', before, truth.startT);
+    after.phone.runTask({ locations: [locationOf(samples.fixes[0], 0)] });
+    return after;
   }
 
   test('never lets the system end its JavaScript, and so records the rest with a G-Rank', async () => {
     const app = await restarted();
     await app.play(EVENTS.android, 0, truth.startT + 10_000);
     expect(app.phone.unfinishedTaskCount()).toBe(1);
+    app.phone.runTask({ locations: [locationOf(samples.fixes[10], 0)] });
     await app.play(EVENTS.android, truth.startT + 10_000);
     expect(app.phone.unfinishedTaskCount()).toBe(1);
     expect(await app.stop()).toMatchObject([{ gRank: expect.any(Number) }, { gRank: expect.any(Number) }]);
@@ -125,7 +134,8 @@ describe('Android, started by the system with no screen after 10 minutes dead,',
     const app = await restarted();
     for (const fix of samples.fixes.filter((_, second) => second % 30 === 0)) {
       clocks.trueT = fix.t;
-      app.phone.runTask({ locations: [locationOf(fix, 0)] });
+      const fixes = [fix.t * 1e6, fix.t, fix.lat, fix.lon, NaN, 5, NaN, NaN, NaN, 0];
+      app.phone.native.RideMotion.emit('onReadings', { ...NO_READINGS, fixes, bootNs: fix.t * 1e6, wallMs: fix.t });
       await settle();
     }
     const { scheduleNotificationAsync } = app.phone.native.ExpoNotificationScheduler;

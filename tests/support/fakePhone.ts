@@ -178,6 +178,8 @@ export class FakePhone {
         if (buffered) await this.listener.onSamples(buffered);
         this.rateHz = null;
       },
+      startPocketTest: nothing,
+      stopPocketTest: nothing,
       watchPosition: () => () => undefined,
       getBatteryLevel: async () => this.batteryLevel,
       isGpsOffWhenLocked: async () => this.isGpsOffWhenLocked,

@@ -6,3 +6,4 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('../../src/db/appDatabase', () => ({ appDatabase: require('./memoryDatabase').memoryDatabase() }));
 // The icon font loads after the first render, outside any test's act().
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('expo-sqlite/kv-store', () => ({ Storage: { getItemSync: () => null, setItemSync: () => undefined } }));

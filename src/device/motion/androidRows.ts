@@ -1,4 +1,4 @@
-import { MOTION_STRIDE, type RideSamples } from '@ski/engine';
+import { MOTION_STRIDE, type Fix, type RideSamples } from '@ski/engine';
 import type { RawReadings } from '../../../modules/ride-motion';
 import { createBootClock } from './bootClock';
 
@@ -9,6 +9,7 @@ const NS_PER_MS = 1e6;
 const MAX_SILENCE_NS = 300 * NS_PER_MS;
 /** How long a reading of the accelerometer waits for the other sensors, which are delivered separately. */
 const MAX_WAIT_NS = 500 * NS_PER_MS;
+const FIX_VALUE_COUNT = 9;
 const UNKNOWN = [NaN, NaN, NaN, NaN, NaN];
 
 /** Nanoseconds since boot, and then the values. */
@@ -43,8 +44,27 @@ function mixAttitudes(a: Reading, aShare: number, b: Reading, bShare: number): R
   return mix(a, aShare / length, b, (dot < 0 ? -bShare : bShare) / length);
 }
 
-/** `isLast` gives up waiting. */
-type ReadingsJoiner = (raw: RawReadings, isLast?: boolean) => Pick<RideSamples, 'motion' | 'pressure'>;
+function unlessNaN(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
+}
+
+/** A fix has the sensors' clock too, so it lines up with them whatever time the phone shows. */
+function fixOf([ns, , lat, lon, altM, hAccM, vAccM, speedMps, courseDeg, isMocked]: Reading, offsetMs: number): Fix {
+  return {
+    t: Math.round(ns / NS_PER_MS + offsetMs),
+    lat,
+    lon,
+    altM: unlessNaN(altM),
+    hAccM: unlessNaN(hAccM),
+    vAccM: unlessNaN(vAccM),
+    speedMs: unlessNaN(speedMps),
+    courseDeg: unlessNaN(courseDeg),
+    ...(isMocked === 1 && { mocked: true }),
+  };
+}
+
+/** `isLast` gives up waiting. `satelliteTs` has the satellites' time of each fix. */
+type ReadingsJoiner = (raw: RawReadings, isLast?: boolean) => RideSamples & { satelliteTs: number[] };
 
 /**
  * Android's sensors each keep their own times. This makes one row for each reading of the accelerometer, with the
@@ -77,6 +97,8 @@ export function createReadingsJoiner(): ReadingsJoiner {
       t: ns / NS_PER_MS + offsetMs,
       pressureHpa,
     }));
-    return { motion, pressure };
+    const fixRows = enqueue([], raw.fixes, FIX_VALUE_COUNT);
+    const fixes = fixRows.map((row) => fixOf(row, offsetMs));
+    return { fixes, motion, pressure, satelliteTs: fixRows.map(([, satelliteT]) => satelliteT) };
   };
 }
