@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 import { ios as usageTexts } from './locales/en.json';
 import { version } from './package.json';
+import { listLicences } from './scripts/licences';
 
 const ORANGE = '#FF7A33';
 const NEAR_BLACK = '#050505';
@@ -100,7 +101,7 @@ const config: ExpoConfig = {
     './plugins/withReactHostAtLaunch',
     ...(firebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
-  extra: { hasAndroidMapsKey: androidMapsKey !== undefined, hasCrashReports: firebase !== null },
+  extra: { hasAndroidMapsKey: androidMapsKey !== undefined, hasCrashReports: firebase !== null, licences: listLicences() },
 };
 
 // The app's notifications are all local. expo-notifications adds the push entitlement, which needs a paid team to sign.

@@ -1,6 +1,6 @@
 const preset = require('jest-expo/jest-preset');
 
-const ES_MODULES = 'supercluster|kdbush|d3-[a-z-]+|internmap|uuid|';
+const ES_MODULES = 'supercluster|kdbush|flatbush|flatqueue|d3-[a-z-]+|internmap|uuid|';
 
 // Tests that need React Native are named *.test.tsx. The rest run under Vitest.
 module.exports = {

@@ -35,7 +35,7 @@ test('typed text is saved on leaving the screen, and every choice survives a res
   await openApp(page);
   await openTab(page, 'settings');
   const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
-  await expect(page.getByTestId('app-version')).toHaveText(`Ski Run Tracker ${version}`);
+  await expect(page.getByRole('button', { name: 'About' })).toContainText(`Ski Run Tracker ${version}`);
   await expect(picker(page, 'Stance')).toBeHidden();
   await picker(page, 'I ride on').selectOption('snowboard');
   await picker(page, 'Stance').selectOption('goofy');

@@ -5,7 +5,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-const SOURCES = ['app.config.ts', 'package.json', 'assets', 'locales', 'plugins'];
+const SOURCES = ['app.config.ts', 'package.json', 'assets', 'locales', 'plugins', 'scripts'];
 const FIREBASE_FILES = {
   GOOGLE_SERVICES_JSON: '{}',
   GOOGLE_SERVICE_INFO_PLIST: '<plist version="1.0"><dict/></plist>',

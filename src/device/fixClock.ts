@@ -3,9 +3,9 @@ import type { Fix } from '@ski/engine';
 /** How far two clocks that agree may seem to differ, given the time that a fix takes to arrive. */
 const EARLY_MS = 1000;
 const PROMPT_MS = 2000;
-/** Where fixes come in batches, a wait of up to this is usual, and can be the same each time. */
-const BATCHED_MS = 15_000;
-/** So many deliveries that seem equally old to within this show an offset. */
+/** Between two fixes of one batch, more than this may be a clock that was set. */
+const JUMP_MS = 15_000;
+/** An offset is believed once this many deliveries seem equally old, to within `AGREEMENT_MS`. */
 const AGREEING_COUNT = 3;
 const AGREEMENT_MS = 750;
 const MAX_DOUBT_MS = 60_000;
@@ -18,12 +18,12 @@ interface Series {
 }
 
 /**
- * A fix may carry the satellites' time, and motion has the phone's. This moves fixes onto the clock of their arrival.
+ * An iPhone's fix may carry another time than the app's clock, by which motion is dated. This moves it onto that clock.
  * One that seems too old or too new waits until later ones show whether it was late or is on another clock.
  */
 interface FixClock {
   /** Returns the fixes whose time is now known. */
-  add(fixes: readonly Fix[], now: number, isBatched: boolean): Fix[];
+  add(fixes: readonly Fix[], now: number): Fix[];
   /** Returns those that still wait. */
   flush(): Fix[];
 }
@@ -32,7 +32,7 @@ function seriesOf(fixes: readonly Fix[], arrivedT: number): Series[] {
   const all: Series[] = [];
   for (const fix of fixes) {
     const series = all[all.length - 1];
-    if (series && Math.abs(fix.t - series.lastT) <= BATCHED_MS) {
+    if (series && Math.abs(fix.t - series.lastT) <= JUMP_MS) {
       series.fixes.push(fix);
       series.lastT = Math.max(series.lastT, fix.t);
     } else all.push({ fixes: [fix], lastT: fix.t, arrivedT });
@@ -44,22 +44,16 @@ function ageMs({ arrivedT, lastT }: Series): number {
   return arrivedT - lastT;
 }
 
+function isPrompt(lateMs: number): boolean {
+  return lateMs >= -EARLY_MS && lateMs <= PROMPT_MS;
+}
+
 export function createFixClock(): FixClock {
   let offsetMs = 0;
-  /** The newest time known to be on the clock that `offsetMs` is for. */
-  let reachedT = -Infinity;
   const waiting: Series[] = [];
 
   function release(count: number): Fix[] {
     return waiting.splice(0, count).flatMap(({ fixes }) => fixes.map((fix) => ({ ...fix, t: fix.t + offsetMs })));
-  }
-
-  function isOnKnownClock(series: Series, isBatched: boolean): boolean {
-    const lateMs = ageMs(series) - offsetMs;
-    if (lateMs < -EARLY_MS) return false;
-    if (!isBatched) return lateMs <= PROMPT_MS;
-    // However late they come, fixes that carry on from the last ones are on the same clock.
-    return lateMs <= BATCHED_MS || (series.lastT > reachedT && Math.abs(series.fixes[0].t - reachedT) <= BATCHED_MS);
   }
 
   /** Lateness varies and an offset does not, so the freshest series must have its like. */
@@ -72,19 +66,20 @@ export function createFixClock(): FixClock {
     );
   }
 
-  function take(series: Series, isBatched: boolean): Fix[] {
+  /** A batch is sent as its last fix is taken, so only its last series shows how the clocks stand. */
+  function take(series: Series, isLast: boolean): Fix[] {
     waiting.push(series);
-    if (isOnKnownClock(series, isBatched)) reachedT = Math.max(reachedT, series.lastT);
-    else if (showsOffset(series)) {
-      const measuredMs = Math.round(ageMs(series));
-      offsetMs = measuredMs >= -EARLY_MS && measuredMs <= PROMPT_MS ? 0 : measuredMs;
-      reachedT = series.lastT;
-    } else return release(waiting.filter(({ arrivedT }) => series.arrivedT - arrivedT > MAX_DOUBT_MS).length);
+    if (!isLast) return waiting.length === 1 ? release(1) : [];
+    if (isPrompt(ageMs(series) - offsetMs)) return release(Infinity);
+    if (!showsOffset(series)) {
+      return release(waiting.filter(({ arrivedT }) => series.arrivedT - arrivedT > MAX_DOUBT_MS).length);
+    }
+    offsetMs = isPrompt(ageMs(series)) ? 0 : Math.round(ageMs(series));
     return release(Infinity);
   }
 
   return {
-    add: (fixes, now, isBatched) => seriesOf(fixes, now).flatMap((series) => take(series, isBatched)),
+    add: (fixes, now) => seriesOf(fixes, now).flatMap((series, index, all) => take(series, index === all.length - 1)),
     flush: () => release(Infinity),
   };
 }

@@ -34,7 +34,7 @@ export function defineLocationTask({ onSamples, onLocationDenied, now, witness }
     if (error) return error.code === IOS_DENIED ? onLocationDenied() : undefined;
     const fixes = data.locations.flatMap((location) => iosFix(location) ?? []);
     if (fixes.length > 0) witness(fixes[fixes.length - 1], now());
-    await onSamples({ fixes: fixClock.add(fixes, now(), AppState.currentState !== 'active') });
+    await onSamples({ fixes: fixClock.add(fixes, now()) });
   });
 }
 

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { DeviceMotion } from 'expo-sensors';
+import { AppState } from 'react-native';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 import type { Permissions } from './types';
 
@@ -37,6 +38,19 @@ const REQUESTS: Record<keyof Permissions, () => Promise<unknown>> = {
   notifications: requestNotificationPermission,
 };
 
+function untilInFront(): Promise<void> {
+  return new Promise((resolve) => {
+    if (AppState.currentState === 'active') return resolve();
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      changes.remove();
+      resolve();
+    });
+  });
+}
+
 export async function requestPermission(kind: keyof Permissions): Promise<void> {
   await REQUESTS[kind]();
+  // Android answers just before its dialog has gone, and until then refuses to start a recording.
+  await untilInFront();
 }

@@ -14,6 +14,8 @@ import { ProgressScreen } from '../screens/history/ProgressScreen';
 import { HomeScreen } from '../screens/record/HomeScreen';
 import { CompareRunsScreen } from '../screens/run/CompareRunsScreen';
 import { RunDetailScreen } from '../screens/run/RunDetailScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { PocketTestScreen } from '../screens/settings/PocketTestScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackRoutes } from './routes';
 
@@ -33,6 +35,8 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): R
       <Stack.Screen name="TopRiders" component={TopRidersScreen} />
       <Stack.Screen name="BestTracks" component={BestTracksScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="PocketTest" component={PocketTestScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

@@ -17,6 +17,8 @@ export type StackRoutes = {
   TopRiders: undefined;
   BestTracks: BoardPeriod & { resortId: string; profileId?: string };
   Settings: undefined;
+  PocketTest: undefined;
+  About: undefined;
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: undefined;

@@ -2,6 +2,7 @@ import './testHook';
 import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import preview from '../i18n/en/preview.json';
 import { themedStyles } from '../theme';
 import { PreviewBar } from './PreviewBar';
@@ -14,16 +15,19 @@ const PHONE_WIDTH = 430;
 
 i18next.addResourceBundle('en', 'translation', { preview });
 
-/** Holds the app in a phone-width column, under the preview's bar. */
+/** Holds the app in a phone-width column, under the preview's bar. It is the bar that keeps clear of a notch. */
 export function PreviewFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const isSheetOpen = usePreview((state) => state.isSheetOpen);
+  const insets = useSafeAreaInsets();
   return (
     <View style={styles.window}>
-      <View style={styles.phone}>
+      <View style={[styles.phone, { paddingTop: insets.top }]}>
         <PreviewBar />
         <ShownNotifications />
-        <View style={styles.app}>{children}</View>
+        <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+<View style={styles.app}>{children}</View>
+</SafeAreaInsetsContext>
       </View>
       {isSheetOpen && <PreviewSheet />}
     </View>

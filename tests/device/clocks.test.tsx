@@ -12,7 +12,7 @@ const { samples, truth } = simulateRide({
     { kind: 'descent', turns: 24 },
     { kind: 'rest', durationS: 60 },
     { kind: 'descent', turns: 30, level: 'expert' },
-    { kind: 'rest', durationS: 30 },
+    { kind: 'rest', durationS: 55 },
   ],
   sensors: { rateHz: SOURCE_RATE_HZ },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../../device/haptics';
 import { recorder } from '../../app/recorder';
+import { usePermissions } from '../../hooks/usePermissions';
 import type { Refusal } from '../../recorder/types';
 import { showToast } from '../../stores/toasts';
 
@@ -18,6 +19,7 @@ export interface Commands {
 export function useCommands(): Commands {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { permissions, ask } = usePermissions();
   const [isStarting, setIsStarting] = useState(false);
 
   function confirm(refusal: Refusal | null): void {
@@ -29,6 +31,8 @@ export function useCommands(): Commands {
     isStarting,
     async start() {
       setIsStarting(true);
+      // Onboarding can be skipped, and without notifications a recording would stop in silence.
+      if (permissions?.notifications === 'undetermined') await ask('notifications');
       confirm(await recorder.start());
       setIsStarting(false);
     },

@@ -24,13 +24,16 @@ function followMotion(deliver: SampleListener['onSamples'], now: () => number): 
 
   const subscription = DeviceMotion.addListener((reading) => {
     const arrivedT = now();
+    const offsetMs = arrivedT - sensorTimeMs(reading);
     // By arrival, so that a backlog lands in one batch with the prompt readings that date it.
     if (Math.abs(arrivedT - openedAt) >= BATCH_MS) {
+      // After the clock has been corrected backwards, the waiting readings would otherwise lie in the future.
+      leastOffsetMs = Math.min(leastOffsetMs, offsetMs);
       void flush();
       openedAt = arrivedT;
     }
     readings.push(reading);
-    leastOffsetMs = Math.min(leastOffsetMs, arrivedT - sensorTimeMs(reading));
+    leastOffsetMs = Math.min(leastOffsetMs, offsetMs);
   });
   return () => {
     subscription.remove();

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrivacySheet } from '../../components/about/PrivacySheet';
 import { Button } from '../../components/common';
 import { obstacleIn } from '../../components/onboarding/obstacle';
 import { PermissionCard } from '../../components/onboarding/PermissionCard';
@@ -16,6 +17,7 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const control = usePermissions();
   const [hasSeenPocket, setHasSeenPocket] = useState(false);
+  const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
   const { permissions, isLoading, isAsking, ask } = control;
   const obstacle = permissions && obstacleIn(permissions);
 
@@ -23,6 +25,8 @@ export function OnboardingScreen(): ReactElement {
     return (
       <StepFrame step="pocket">
         <Button label={t('onboarding.pocket.action')} onPress={() => setHasSeenPocket(true)} />
+        <Button label={t('about.privacy.title')} kind="bare" onPress={() => setIsPrivacyOpen(true)} />
+        {isPrivacyOpen && <PrivacySheet onClose={() => setIsPrivacyOpen(false)} />}
       </StepFrame>
     );
   }
@@ -31,6 +35,7 @@ export function OnboardingScreen(): ReactElement {
     return (
       <StepFrame step={obstacle.kind}>
         <Button label={t(`onboarding.${obstacle.kind}.action`)} isBusy={isAsking} onPress={() => ask(obstacle.kind)} />
+        <Button label={t('onboarding.blocked.skip')} kind="bare" onPress={finish} />
       </StepFrame>
     );
   }

@@ -1,9 +1,10 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../../components/account/AccountSection';
 import { DeleteAccountSection } from '../../components/account/DeleteAccountSection';
-import { Screen, Text } from '../../components/common';
+import { Screen } from '../../components/common';
+import { NotificationsOff } from '../../components/settings/NotificationsOff';
+import { PhoneSettings } from '../../components/settings/PhoneSettings';
 import { DisplaySettings, RidingSettings } from '../../components/settings/Preferences';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
 
@@ -11,13 +12,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen isTabRoot title={t('common.tabs.settings')}>
+      <NotificationsOff why={t('onboarding.notifications.offHint')} />
       <AccountSection />
       <ProfileSettings />
       <RidingSettings />
       <DisplaySettings />
-      <Text variant="caption" tone="inkSoft" centered testID="app-version">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
-      </Text>
+      <PhoneSettings />
       <DeleteAccountSection />
     </Screen>
   );
