@@ -101,7 +101,11 @@ const config: ExpoConfig = {
     './plugins/withReactHostAtLaunch',
     ...(firebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
   ],
-  extra: { hasAndroidMapsKey: androidMapsKey !== undefined, hasCrashReports: firebase !== null, licences: listLicences() },
+  extra: {
+    hasAndroidMapsKey: androidMapsKey !== undefined,
+    hasCrashReports: firebase !== null,
+    licences: listLicences(),
+  },
 };
 
 // The app's notifications are all local. expo-notifications adds the push entitlement, which needs a paid team to sign.

@@ -22,7 +22,10 @@ function licenceTextIn(folder) {
  * @type {(text: string) => string}
  */
 function termsOf(text) {
-  const paragraphs = text.replace(COPYRIGHT_LINE, '').trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(COPYRIGHT_LINE, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

@@ -26,8 +26,8 @@ export function PreviewFrame({ children }: { children: ReactNode }): ReactNode {
         <PreviewBar />
         <ShownNotifications />
         <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-<View style={styles.app}>{children}</View>
-</SafeAreaInsetsContext>
+          <View style={styles.app}>{children}</View>
+        </SafeAreaInsetsContext>
       </View>
       {isSheetOpen && <PreviewSheet />}
     </View>

@@ -12,7 +12,10 @@ afterEach(() => void vi.useRealTimers());
 
 function phoneAt(wallT: number, stored = new Map<string, string>()) {
   vi.setSystemTime(wallT);
-  const storage = { getItemSync: (key) => stored.get(key) ?? null, setItemSync: (key, value) => stored.set(key, value) };
+  const storage = {
+    getItemSync: (key) => stored.get(key) ?? null,
+    setItemSync: (key, value) => stored.set(key, value),
+  };
   const clock = createRecordingClock(createClockError(storage, (error) => expect.fail(String(error))));
   const witness = createSatelliteWitness(clock, async (stepMs) => clock.correctBy(stepMs));
   /** Five fixes, a second apart, and then how far the app's clock is ahead of the phone's. */
@@ -28,9 +31,12 @@ function phoneAt(wallT: number, stored = new Map<string, string>()) {
 
 const from = (t: number) => (second: number) => t + second * 1000;
 
-test.each([YEAR_MS, -T, 10 * MINUTE_MS, -10 * MINUTE_MS])('a clock %d ms ahead is corrected before Start', async (aheadMs) => {
-  expect(await phoneAt(T + aheadMs).hear(from(T))).toBe(-aheadMs);
-});
+test.each([YEAR_MS, -T, 10 * MINUTE_MS, -10 * MINUTE_MS])(
+  'a clock %d ms ahead is corrected before Start',
+  async (aheadMs) => {
+    expect(await phoneAt(T + aheadMs).hear(from(T))).toBe(-aheadMs);
+  },
+);
 
 test.each([
   ['a difference of 4 minutes', from(T + 4 * MINUTE_MS), {}],

@@ -30,7 +30,9 @@ export function PermissionCard({ obstacle: { kind, state }, control }: Permissio
         </Text>
       </View>
       {/* Google Play requires that the app says what location is for before the system asks. */}
-      <Text tone="inkSoft">{t(state === 'undetermined' ? `onboarding.${kind}.body` : `onboarding.blocked.${problem}.body`)}</Text>
+      <Text tone="inkSoft">
+        {t(state === 'undetermined' ? `onboarding.${kind}.body` : `onboarding.blocked.${problem}.body`)}
+      </Text>
       {state === 'undetermined' ? (
         // The system's settings do not list a permission that was never asked for.
         <Button label={t(`onboarding.${kind}.action`)} isBusy={control.isAsking} onPress={() => control.ask(kind)} />

@@ -12,7 +12,11 @@ export function PhoneSettings(): ReactElement {
     <Section title={t('about.section')}>
       <Card>
         <LinkRow title={t('pocketTest.title')} hint={t('pocketTest.link')} onPress={() => navigate('PocketTest')} />
-        <LinkRow title={t('about.title')} hint={t('settings.version', { version: APP_VERSION })} onPress={() => navigate('About')} />
+        <LinkRow
+          title={t('about.title')}
+          hint={t('settings.version', { version: APP_VERSION })}
+          onPress={() => navigate('About')}
+        />
       </Card>
     </Section>
   );

@@ -15,7 +15,11 @@ export function AboutScreen(): ReactElement {
         {t('settings.version', { version: APP_VERSION })}
       </Text>
       <Card>
-        <LinkRow title={t('about.privacy.title')} hint={t('about.privacy.summary')} onPress={() => setIsPrivacyOpen(true)} />
+        <LinkRow
+          title={t('about.privacy.title')}
+          hint={t('about.privacy.summary')}
+          onPress={() => setIsPrivacyOpen(true)}
+        />
       </Card>
       {OPERATOR_CONTACT ? (
         <Section title={t('about.contact')}>

@@ -15,7 +15,11 @@ export function PocketTestScreen(): ReactElement {
     <Screen title={t('pocketTest.title')}>
       {!stage && <PocketIntro onStart={start} />}
       {stage?.name === 'awaitingLock' && (
-        <StateMessage icon="lock-closed" title={t('pocketTest.awaitingLock.title')} body={t('pocketTest.awaitingLock.body')}>
+        <StateMessage
+          icon="lock-closed"
+          title={t('pocketTest.awaitingLock.title')}
+          body={t('pocketTest.awaitingLock.body')}
+        >
           {cancel}
         </StateMessage>
       )}

@@ -42,7 +42,12 @@ function turnsLine({ leftDeg, rightDeg, verdict }: PocketReport['turns'], t: TFu
 export function wordsOf(report: PocketReport, t: TFunction, formats: Formats): ReportWords {
   const { isComplete, streams, turns, lockedMs } = report;
   if (!isComplete) {
-    return { isPassed: false, headline: t('pocketTest.result.cutShort'), detail: t('pocketTest.result.cutShortHint'), lines: [] };
+    return {
+      isPassed: false,
+      headline: t('pocketTest.result.cutShort'),
+      detail: t('pocketTest.result.cutShortHint'),
+      lines: [],
+    };
   }
   const isPassed = [streams.fixes, streams.motion, turns].every(({ verdict }) => verdict === 'good');
   return {
@@ -54,6 +59,9 @@ export function wordsOf(report: PocketReport, t: TFunction, formats: Formats): R
 }
 
 export function reportText(heading: string, { headline, detail, lines }: ReportWords): string {
-  const results = lines.flatMap(({ title, value, remedy }) => [`${title}: ${value}`, ...(remedy ? [`  ${remedy}`] : [])]);
+  const results = lines.flatMap(({ title, value, remedy }) => [
+    `${title}: ${value}`,
+    ...(remedy ? [`  ${remedy}`] : []),
+  ]);
   return [heading, headline, detail, '', ...results, ''].join('\n');
 }

@@ -1,0 +1,1 @@
+export function listLicences(): { name: string; text: string; libraries: string[] }[];
