@@ -1,3 +1,4 @@
+import about from './about.json';
 import account from './account.json';
 import boards from './boards.json';
 import cards from './cards.json';
@@ -6,8 +7,23 @@ import common from './common.json';
 import day from './day.json';
 import history from './history.json';
 import onboarding from './onboarding.json';
+import pocketTest from './pocketTest.json';
 import record from './record.json';
 import run from './run.json';
 import settings from './settings.json';
 
-export const en = { account, boards, cards, coach, common, day, history, onboarding, record, run, settings };
+export const en = {
+  account,
+  boards,
+  cards,
+  coach,
+  common,
+  day,
+  history,
+  about,
+  onboarding,
+  pocketTest,
+  record,
+  run,
+  settings,
+};

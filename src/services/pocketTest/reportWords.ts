@@ -18,12 +18,15 @@ export interface ReportWords {
 
 function streamLine(report: PocketReport, stream: Stream, t: TFunction, formats: Formats): ReportLine {
   const { rateHz, verdict } = report.streams[stream];
-  const cause = stream === 'fixes' && report.isGpsOffWhenLocked ? 'batterySaver' : verdict;
+  const isBatterySaver = stream === 'fixes' && report.isGpsOffWhenLocked;
   const rate = formats.number(rateHz, stream === 'motion' ? 0 : 1);
   return {
     title: t(`pocketTest.${stream}.title`),
     value: verdict === 'none' ? t('pocketTest.nothing') : t('pocketTest.rate', { rate }),
-    remedy: verdict === 'good' ? null : t(`pocketTest.${stream}.${cause}`),
+    remedy:
+      verdict === 'good'
+        ? null
+        : t(isBatterySaver ? 'pocketTest.fixes.batterySaver' : `pocketTest.${stream}.${verdict}`),
   };
 }
 
