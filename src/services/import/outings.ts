@@ -69,7 +69,7 @@ export async function* outingsOf(
   pieces: AsyncIterable<RideSamples>,
   optionsAt: (start: Fix) => Promise<DeriveOptions>,
 ): AsyncIterable<Outing> {
-  let builder: OutingBuilder | null = null;
+  let builder = null as OutingBuilder | null;
   let lastFixT = -Infinity;
 
   for await (let piece of pieces) {
