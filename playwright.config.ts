@@ -27,7 +27,13 @@ export default defineConfig({
       command: 'npm run -s start -w @ski/backend',
       url: 'http://localhost:8787/api/v1/health',
       // Playwright empties this folder before each run.
-      env: { DATA_DIR: resolve('test-results/server'), DATABASE_URL: '', PORT: '8787', LOG_LEVEL: 'error' },
+      env: {
+        DATA_DIR: resolve('test-results/server'),
+        DATABASE_URL: '',
+        PORT: '8787',
+        DEMO_MODE: 'true',
+        LOG_LEVEL: 'error',
+      },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       reuseExistingServer,
     },

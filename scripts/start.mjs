@@ -82,7 +82,10 @@ installWhatIsMissing();
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 process.on('exit', () => stopAll('SIGTERM'));
-startService('backend', npmArguments(['run', '-s', 'start', '-w', '@ski/backend']), { PORT: String(apiPort) });
+startService('backend', npmArguments(['run', '-s', 'start', '-w', '@ski/backend']), {
+  PORT: String(apiPort),
+  DEMO_MODE: process.env.DEMO_MODE ?? 'true',
+});
 startService('preview', ['node_modules/expo/bin/cli', 'start', '--web', '--localhost', '--port', String(appPort)], {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? apiUrl,
   EXPO_OFFLINE: '1',

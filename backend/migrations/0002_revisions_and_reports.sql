@@ -34,7 +34,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_riders_id_fk" FOREIGN 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "hidden_riders_by_rider" ON "hidden_riders" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "reports_by_rider" ON "reports" USING btree ("rider_id");--> statement-breakpoint
-UPDATE "runs" SET "algorithm_version" = ("upload" ->> 'algorithmVersion')::integer WHERE "upload" ->> 'algorithmVersion' <> '1';--> statement-breakpoint
+UPDATE "runs" SET "algorithm_version" = substring("upload"::text from '"algorithmVersion":(\d+)')::integer WHERE strpos("upload"::text, '"algorithmVersion":1,') = 0;--> statement-breakpoint
 UPDATE "riders" SET "stored_bytes" = (SELECT coalesce(sum("upload_bytes"), 0) FROM "runs" WHERE "rider_id" = "riders"."id");--> statement-breakpoint
 -- Until now every run was ranked.
 INSERT INTO "board_rules" VALUES (true, 2147483647);

@@ -2,6 +2,7 @@ import { buildApp, type LogStream } from './api/app';
 import { openDatabase, type OpenDatabase } from './core/database';
 import { OperatorError } from './core/errors';
 import type { Settings } from './core/settings';
+import { applyBoardRules } from './services/boardEntries';
 import { addSimulatedResort } from './services/resortImport';
 
 interface RunningServer extends OpenDatabase {
@@ -13,6 +14,7 @@ export async function startServer(settings: Settings, logStream?: LogStream): Pr
   const { db, close: closeDatabase } = await openDatabase(settings);
   try {
     await addSimulatedResort(db);
+    await applyBoardRules(db, settings.DEMO_MODE);
     const app = await buildApp({ db, settings }, logStream);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
       throw new OperatorError(`Cannot listen where HOST and PORT say: ${error.message}`);

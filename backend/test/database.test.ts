@@ -15,7 +15,8 @@ import { createTestDatabase } from './support';
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const fixture = (name: string) => gunzipSync(readFileSync(join(FIXTURES_DIR, name))).toString();
-const settingsOf = (env: Record<string, string>) => readSettings({ PORT: '0', LOG_LEVEL: 'silent', ...env });
+const settingsOf = (env: Record<string, string>) =>
+  readSettings({ PORT: '0', LOG_LEVEL: 'silent', DEMO_MODE: 'true', ...env });
 
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 

@@ -70,6 +70,23 @@ test.each<[string, RunUpload, string]>([
     changed({ points: Array.from({ length: 30_000 }, (_, i) => ({ ...honest.points[0], t: honest.startedAt + i })) }),
     'impossible',
   ],
+  [
+    '50 positions a second throughout',
+    changed({
+      points: Array.from({ length: 3000 }, (_, i) => ({ ...honest.points[0], t: honest.startedAt + 20 * i })),
+    }),
+    'impossible',
+  ],
+  [
+    'a trace longer than the run',
+    changed({ bestWindowTrace: { startT: 0, stepMs: 100, latG: Array(700).fill(0) } }),
+    'impossible',
+  ],
+  [
+    'a trace in tiny steps',
+    changed({ bestWindowTrace: { startT: 0, stepMs: 0.01, latG: Array(4000).fill(0) } }),
+    'impossible',
+  ],
   ['no track', changed({ points: [] }), 'impossible'],
   ['points out of order', changed({ points: [...honest.points].reverse() }), 'impossible'],
   ['a track longer than the run', changed({ endedAt: honest.endedAt - 20_000 }), 'impossible'],
@@ -103,7 +120,17 @@ describe('a run from another algorithm version', () => {
     { gRank: -5 },
     { bestWindowStartTurn: 5 },
     { turns: [] },
+    { polyline: '?'.repeat(1000) },
   ])('may not claim %o', (claim) => {
     expect(reasonOf(other(claim))).toBe('impossible');
+  });
+
+  test('may not hold more turns than fit into it', () => {
+    const turns = Array.from({ length: 1000 }, (_, i) => ({
+      ...honest.turns[0],
+      startT: honest.startedAt + i,
+      endT: honest.startedAt + i + 1,
+    }));
+    expect(checkRun(other({ turns }), NOW_T)?.detail).toBe('turns is longer than this run can fill.');
   });
 });

@@ -31,7 +31,7 @@ export async function createTestDatabase(): Promise<{ env: Record<string, string
 /** The real server in this process, on a free loopback port and an empty database. `env` overrides settings. */
 export async function startTestServer(env: Record<string, string> = {}, logStream?: LogStream) {
   const database = await createTestDatabase();
-  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'silent', ...database.env, ...env });
+  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'silent', DEMO_MODE: 'true', ...database.env, ...env });
   let server = await startServer(settings, logStream);
   return {
     /** Such as http://127.0.0.1:40123, without /api/v1. */

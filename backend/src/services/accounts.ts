@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { notSignedIn } from '../core/errors';
 import { riders } from '../models/riders';
-import { forgetAttempts } from './attempts';
+import { forgetAllAttempts } from './attempts';
 import { rebuildEntries } from './boardEntries';
 import { beginChange } from './riderLock';
 
@@ -14,7 +14,8 @@ export async function getAccount(db: Database, riderId: string): Promise<Account
   const [rider] = await db.select().from(riders).where(eq(riders.id, riderId));
   if (!rider?.email) throw notSignedIn();
   const { id, email, timesHidden, displayName, birthYear, country, units, publicOnBoards } = rider;
-  return { id, email, timesHidden, profile: { displayName, birthYear, country, units, publicOnBoards } };
+  const gear = { equipment: rider.equipment ?? undefined, stance: rider.stance ?? undefined };
+  return { id, email, timesHidden, profile: { displayName, birthYear, country, units, publicOnBoards, ...gear } };
 }
 
 export async function accountExists(db: Database, riderId: string): Promise<boolean> {
@@ -43,6 +44,6 @@ export function putProfile(db: Database, riderId: string, change: ProfileChange)
 export function deleteAccount(db: Database, riderId: string): Promise<void> {
   return db.transaction(async (tx) => {
     const [rider] = await tx.delete(riders).where(eq(riders.id, riderId)).returning({ email: riders.email });
-    if (rider?.email) await forgetAttempts(tx, rider.email);
+    if (rider?.email) await forgetAllAttempts(tx, rider.email);
   });
 }

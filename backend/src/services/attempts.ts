@@ -1,25 +1,33 @@
-import { inArray, lte, sql } from 'drizzle-orm';
+import { inArray, like, lte, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { ApiError } from '../core/errors';
 import { digest } from '../core/secrets';
 import { attempts } from '../models/riders';
 
 const WINDOW_MS = 15 * 60_000;
-/** Counted apart, so that a rider who has used up the password's tries can still reset it. */
-const SECRETS = ['password', 'recoveryCode'] as const;
-type Secret = (typeof SECRETS)[number];
+/** It takes this many addresses, each at its limit, to shut out a rider's password. The recovery code still works. */
+export const ADDRESSES_PER_CEILING = 100;
 
-function keyOf(email: string, secret: Secret): string {
-  return digest(`${secret} ${email}`);
+/** Who is trying a password. */
+export interface Attempt {
+  email: string;
+  address: string;
 }
 
-/** Counts a try before it is checked, so that tries made at once cannot pass the limit together. */
-export async function countAttempt(db: Database, email: string, secret: Secret, limit: number): Promise<void> {
+/** Hex, which has no character that `like` takes for a wildcard. */
+function accountKey(email: string): string {
+  return Buffer.from(digest(email), 'base64url').toString('hex');
+}
+
+function addressKey({ email, address }: Attempt): string {
+  return `${accountKey(email)} ${digest(`${email} ${address}`)}`;
+}
+
+async function countUnder(db: Database, key: string, limit: number): Promise<void> {
   const nowT = Date.now();
-  await db.delete(attempts).where(lte(attempts.expiresAt, new Date(nowT)));
   const [{ count, expiresAt }] = await db
     .insert(attempts)
-    .values({ key: keyOf(email, secret), count: 1, expiresAt: new Date(nowT + WINDOW_MS) })
+    .values({ key, count: 1, expiresAt: new Date(nowT + WINDOW_MS) })
     .onConflictDoUpdate({ target: attempts.key, set: { count: sql`${attempts.count} + 1` } })
     .returning();
   if (count > limit) {
@@ -28,7 +36,19 @@ export async function countAttempt(db: Database, email: string, secret: Secret, 
   }
 }
 
-export async function forgetAttempts(db: Database, email: string): Promise<void> {
-  const keys = SECRETS.map((secret) => keyOf(email, secret));
-  await db.delete(attempts).where(inArray(attempts.key, keys));
+/** Counts a try before it is checked, so that tries made at once cannot pass the limit together. */
+export async function countAttempt(db: Database, attempt: Attempt, limitPerAddress: number): Promise<void> {
+  await db.delete(attempts).where(lte(attempts.expiresAt, new Date()));
+  // In this order, so that an address past its limit adds nothing to the account's count.
+  await countUnder(db, addressKey(attempt), limitPerAddress);
+  await countUnder(db, accountKey(attempt.email), limitPerAddress * ADDRESSES_PER_CEILING);
+}
+
+/** After the right password. Other addresses keep their counts. */
+export async function forgetAttemptsFrom(db: Database, attempt: Attempt): Promise<void> {
+  await db.delete(attempts).where(inArray(attempts.key, [addressKey(attempt), accountKey(attempt.email)]));
+}
+
+export async function forgetAllAttempts(db: Database, email: string): Promise<void> {
+  await db.delete(attempts).where(like(attempts.key, `${accountKey(email)}%`));
 }

@@ -7,7 +7,8 @@ import { newRecoveryCode, recoveryCodeDigest } from '../core/secrets';
 import type { Settings } from '../core/settings';
 import { riders } from '../models/riders';
 import { getAccount } from './accounts';
-import { countAttempt, forgetAttempts } from './attempts';
+import { countAttempt, forgetAllAttempts, forgetAttemptsFrom, type Attempt } from './attempts';
+import { rebuildEntries } from './boardEntries';
 import { issueToken, revokeAllTokens } from './tokens';
 
 /** Keyboards differ in how they compose an accented letter. */
@@ -15,31 +16,36 @@ function canonical(password: string): string {
   return password.normalize('NFKC');
 }
 
-async function newSecrets(password: string): Promise<{
-  recoveryCode: string;
-  hashes: { passwordHash: string; recoveryCodeHash: string };
-}> {
-  const recoveryCode = newRecoveryCode();
-  const passwordHash = await hash(canonical(password));
-  return { recoveryCode, hashes: { passwordHash, recoveryCodeHash: recoveryCodeDigest(recoveryCode) } };
+async function issueRecoveryCode(tx: Database, riderId: string, spentCodeHash: string | null): Promise<string> {
+  const code = newRecoveryCode();
+  await tx
+    .update(riders)
+    .set({ recoveryCodeHash: recoveryCodeDigest(code), spentCodeHash })
+    .where(eq(riders.id, riderId));
+  return code;
 }
 
 async function admit(tx: Database, settings: Settings, riderId: string): Promise<SignedIn> {
-  const account = await getAccount(tx, riderId);
-  await forgetAttempts(tx, account.email);
-  return { token: await issueToken(tx, riderId, settings.TOKEN_DAYS), account };
+  const returned = await tx
+    .update(riders)
+    .set({ awaitsSignIn: false })
+    .where(and(eq(riders.id, riderId), eq(riders.awaitsSignIn, true)))
+    .returning({ id: riders.id });
+  if (returned.length > 0) await rebuildEntries(tx, riderId);
+  return { token: await issueToken(tx, riderId, settings.TOKEN_DAYS), account: await getAccount(tx, riderId) };
 }
 
 export async function signUp(db: Database, settings: Settings, request: SignUp): Promise<SignedInWithCode> {
-  const { recoveryCode, hashes } = await newSecrets(request.password);
+  const passwordHash = await hash(canonical(request.password));
   return db.transaction(async (tx) => {
     const [rider] = await tx
       .insert(riders)
-      .values({ email: request.email, ...hashes, ...request.profile })
+      .values({ email: request.email, passwordHash, ...request.profile })
       .onConflictDoNothing()
       .returning({ id: riders.id });
     if (!rider) throw new ApiError('emailTaken', 'This email already has an account.');
-    return { ...(await admit(tx, settings, rider.id)), recoveryCode };
+    await forgetAllAttempts(tx, request.email);
+    return { ...(await admit(tx, settings, rider.id)), recoveryCode: await issueRecoveryCode(tx, rider.id, null) };
   });
 }
 
@@ -47,11 +53,12 @@ export async function signUp(db: Database, settings: Settings, request: SignUp):
 async function withPassword<T>(
   db: Database,
   settings: Settings,
-  { email, password }: SignIn,
+  attempt: SignIn & Attempt,
   work: (tx: Database, riderId: string) => Promise<T>,
 ): Promise<T> {
+  const { email, password } = attempt;
   const refusal = new ApiError('wrongCredentials', 'The email or password is wrong.');
-  await countAttempt(db, email, 'password', settings.ATTEMPTS_PER_ACCOUNT);
+  await countAttempt(db, attempt, settings.ATTEMPTS_PER_ACCOUNT);
   const [known] = await db.select({ passwordHash: riders.passwordHash }).from(riders).where(eq(riders.email, email));
   const passwordHash = known?.passwordHash;
   if (!passwordHash || !(await verify(passwordHash, canonical(password)))) throw refusal;
@@ -63,12 +70,13 @@ async function withPassword<T>(
       .where(and(eq(riders.email, email), eq(riders.passwordHash, passwordHash)))
       .for('no key update');
     if (!rider) throw refusal;
+    await forgetAttemptsFrom(tx, attempt);
     return work(tx, rider.id);
   });
 }
 
-export function signIn(db: Database, settings: Settings, request: SignIn): Promise<SignedIn> {
-  return withPassword(db, settings, request, (tx, riderId) => admit(tx, settings, riderId));
+export function signIn(db: Database, settings: Settings, attempt: SignIn & Attempt): Promise<SignedIn> {
+  return withPassword(db, settings, attempt, (tx, riderId) => admit(tx, settings, riderId));
 }
 
 /** Asks for the password, or whoever held an unlocked phone could take the account over. */
@@ -76,32 +84,40 @@ export async function replaceRecoveryCode(
   db: Database,
   settings: Settings,
   riderId: string,
-  password: string,
+  attempt: { password: string; address: string },
 ): Promise<string> {
   const { email } = await getAccount(db, riderId);
-  return withPassword(db, settings, { email, password }, async (tx, id) => {
-    const recoveryCode = newRecoveryCode();
-    await tx
-      .update(riders)
-      .set({ recoveryCodeHash: recoveryCodeDigest(recoveryCode) })
-      .where(eq(riders.id, id));
-    await forgetAttempts(tx, email);
-    return recoveryCode;
-  });
+  return withPassword(db, settings, { ...attempt, email }, (tx) => issueRecoveryCode(tx, riderId, null));
 }
 
-/** Spends the recovery code, issues another, and signs every phone out. */
-export async function resetPassword(db: Database, settings: Settings, reset: PasswordReset): Promise<SignedInWithCode> {
-  await countAttempt(db, reset.email, 'recoveryCode', settings.ATTEMPTS_PER_ACCOUNT);
-  const { recoveryCode, hashes } = await newSecrets(reset.password);
+/**
+ * Spends the recovery code, issues another, and signs every phone out. A code is too long to guess, so tries are not
+ * counted. A spent code with the password that it set is a repeat, and gives only what that password would.
+ */
+export async function resetPassword(
+  db: Database,
+  settings: Settings,
+  reset: PasswordReset & Attempt,
+): Promise<SignedInWithCode> {
+  const refusal = new ApiError('wrongCredentials', 'The email or recovery code is wrong.');
+  const codeHash = recoveryCodeDigest(reset.recoveryCode);
+  const finish = async (tx: Database, riderId: string): Promise<SignedInWithCode> => {
+    await revokeAllTokens(tx, riderId);
+    await forgetAllAttempts(tx, reset.email);
+    return { ...(await admit(tx, settings, riderId)), recoveryCode: await issueRecoveryCode(tx, riderId, codeHash) };
+  };
+
+  const [known] = await db.select().from(riders).where(eq(riders.email, reset.email));
+  if (known?.spentCodeHash === codeHash) return withPassword(db, settings, reset, finish);
+  if (known?.recoveryCodeHash !== codeHash) throw refusal;
+  const passwordHash = await hash(canonical(reset.password));
   return db.transaction(async (tx) => {
     const [rider] = await tx
       .update(riders)
-      .set(hashes)
-      .where(and(eq(riders.email, reset.email), eq(riders.recoveryCodeHash, recoveryCodeDigest(reset.recoveryCode))))
+      .set({ passwordHash })
+      .where(and(eq(riders.id, known.id), eq(riders.recoveryCodeHash, codeHash)))
       .returning({ id: riders.id });
-    if (!rider) throw new ApiError('wrongCredentials', 'The email or recovery code is wrong.');
-    await revokeAllTokens(tx, rider.id);
-    return { ...(await admit(tx, settings, rider.id)), recoveryCode };
+    if (!rider) throw refusal;
+    return finish(tx, rider.id);
   });
 }

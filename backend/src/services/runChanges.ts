@@ -1,9 +1,8 @@
 import { digestOfRuns, type RunChanges, type RunIndex } from '@ski/contract';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
-import { resorts } from '../models/resorts';
 import { deletedRuns, runs } from '../models/runs';
-import { RESORT_SUMMARY } from './resorts';
+import { readRuns } from './storedRuns';
 
 const MAX_PAGE_CHANGES = 500;
 export const MAX_PAGE_BYTES = 2 ** 20;
@@ -26,14 +25,9 @@ export function readRunChanges(db: Database, riderId: string, cursor: number): P
       order by change limit ${MAX_PAGE_CHANGES + 1}`);
     const page = fitPage(waiting);
     const nextCursor = page.at(-1)?.change ?? cursor;
-    const stored = await tx
-      .select({ upload: runs.upload, name: runs.name, resort: RESORT_SUMMARY })
-      .from(runs)
-      .leftJoin(resorts, eq(resorts.id, runs.resortId))
-      .where(and(eq(runs.riderId, riderId), gt(runs.change, cursor), lte(runs.change, nextCursor)))
-      .orderBy(runs.change);
+    const isOnPage = and(eq(runs.riderId, riderId), gt(runs.change, cursor), lte(runs.change, nextCursor));
     return {
-      runs: stored.map(({ upload, name, resort }) => ({ run: { ...upload, name }, resort })),
+      runs: await readRuns(tx, isOnPage),
       deletedRunIds: page.flatMap(({ deletedRunId }) => deletedRunId ?? []),
       cursor: nextCursor,
       hasMore: waiting.length > page.length,
@@ -44,7 +38,7 @@ export function readRunChanges(db: Database, riderId: string, cursor: number): P
 /** Lists the rider's runs, unless the phone's digest shows that it has the same ones. */
 export async function compareRuns(db: Database, riderId: string, digest: string): Promise<RunIndex | null> {
   const index = await db
-    .select({ id: runs.id, name: runs.name, change: runs.change })
+    .select({ id: runs.id, name: runs.name, revisedIn: runs.revisedIn, change: runs.change })
     .from(runs)
     .where(eq(runs.riderId, riderId));
   return digestOfRuns(index) === digest ? null : index;

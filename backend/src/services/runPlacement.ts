@@ -3,18 +3,18 @@ import { bestWindowTurns, pointsBetween, type ScoredRun } from '@ski/engine';
 
 type Route = Pick<ScoredRun, 'points' | 'turns' | 'bestWindowStartTurn'>;
 
-/** The longest unbroken stretch of the best window inside the resort: joining two would draw what lies between. */
+/** The longest unbroken part of the best window inside the resort: joining two would draw what lies between. */
 function bestTrackIn(resort: Resort, { points, turns, bestWindowStartTurn }: Route): string | null {
   const window = bestWindowTurns(turns, bestWindowStartTurn);
   if (window.length === 0) return null;
   const ridden = pointsBetween(points, window[0].startT, window[window.length - 1].endT);
   let longest: LatLon[] = [];
-  let stretch: LatLon[] = [];
+  let inside: LatLon[] = [];
   // Tested as others will get them, since a polyline rounds to about a metre.
   for (const position of decodePolyline(encodePolyline(ridden))) {
-    if (boundaryContains(resort.boundary, position)) stretch.push(position);
-    else stretch = [];
-    if (stretch.length > longest.length) longest = stretch;
+    if (boundaryContains(resort.boundary, position)) inside.push(position);
+    else inside = [];
+    if (inside.length > longest.length) longest = inside;
   }
   return longest.length < 2 ? null : encodePolyline(longest);
 }

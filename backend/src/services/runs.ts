@@ -1,14 +1,21 @@
-import { seasonKeyOf, type ResortSummary, type RunUpload, type UploadResult } from '@ski/contract';
+import {
+  isCounting,
+  mergeRevisions,
+  newerParts,
+  partRevisionsOf,
+  type RunUpload,
+  type UploadResult,
+} from '@ski/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { ApiError } from '../core/errors';
-import { resorts } from '../models/resorts';
+import { boardEntries } from '../models/boardEntries';
 import { deletedRuns, runs } from '../models/runs';
 import { enterRuns } from './boardEntries';
-import { resolveResort, RESORT_SUMMARY } from './resorts';
+import { chargeBytes, DELETION_MARK_BYTES } from './quota';
 import { beginChange } from './riderLock';
 import { checkRun, OVERLAP } from './runChecks/checkRun';
-import { placeRun } from './runPlacement';
+import { insertRun, readRuns } from './storedRuns';
 
 export function isRun(riderId: string, runId: string): SQL | undefined {
   return and(eq(runs.riderId, riderId), eq(runs.id, runId));
@@ -22,7 +29,9 @@ async function compareWithHistory(tx: Database, riderId: string, run: RunUpload)
       exists (select from deleted_runs where rider_id = ${riderId} and id = ${run.id}) as "isDeleted",
       exists (select from runs where rider_id = ${riderId} and id = ${run.id}) as "isStored",
       exists (
-        select from runs where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
+        select from runs
+        where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
+          and id <> ${run.id} and standing in ('found', 'counted')
       ) as overlaps,
       greatest(
         0,
@@ -32,54 +41,50 @@ async function compareWithHistory(tx: Database, riderId: string, run: RunUpload)
   return rows[0];
 }
 
-async function storedResort(tx: Database, riderId: string, runId: string): Promise<ResortSummary | null> {
-  const [resort = null] = await tx
-    .select(RESORT_SUMMARY)
-    .from(runs)
-    .innerJoin(resorts, eq(resorts.id, runs.resortId))
-    .where(isRun(riderId, runId));
-  return resort;
+/** The next best runs of its season take its places on the boards. Returns the bytes that this frees. */
+async function removeRun(tx: Database, riderId: string, runId: string): Promise<number> {
+  const entryCount = await tx.$count(
+    boardEntries,
+    and(eq(boardEntries.riderId, riderId), eq(boardEntries.runId, runId)),
+  );
+  const [removed] = await tx
+    .delete(runs)
+    .where(isRun(riderId, runId))
+    .returning({ seasonKey: runs.seasonKey, bytes: runs.uploadBytes });
+  if (entryCount > 0) await enterRuns(tx, and(eq(runs.riderId, riderId), eq(runs.seasonKey, removed.seasonKey)));
+  return removed?.bytes ?? 0;
 }
 
-/** Stores a run and enters it on the boards. A repeat changes nothing, and a rejected run is not kept. */
-export function uploadRun(db: Database, riderId: string, run: RunUpload): Promise<UploadResult> {
-  const rejection = checkRun(run, Date.now());
+/** Stores a run or a revision of it, and the boards follow. A repeat changes nothing, and nor does a rejected upload. */
+export function uploadRun(
+  db: Database,
+  riderId: string,
+  offered: RunUpload,
+  quotaBytes = Infinity,
+): Promise<UploadResult> {
+  const rejection = checkRun(offered, Date.now());
   return db.transaction(async (tx): Promise<UploadResult> => {
     const change = await beginChange(tx, riderId);
-    const { isDeleted, isStored, overlaps, lastChange } = await compareWithHistory(tx, riderId, run);
+    const { isDeleted, isStored, overlaps, lastChange } = await compareWithHistory(tx, riderId, offered);
     if (isDeleted) return { status: 'deleted' };
-    if (isStored) return { status: 'accepted', resort: await storedResort(tx, riderId, run.id) };
-    if (rejection) return { status: 'rejected', ...rejection };
-    if (overlaps) return { status: 'rejected', ...OVERLAP };
+    const [kept] = isStored ? await readRuns(tx, isRun(riderId, offered.id)) : [];
+    const run = kept ? mergeRevisions(offered, kept.run) : offered;
+    if (kept && run === kept.run) return { status: 'accepted', resort: kept.resort };
+    // A new name alone leaves the ride that was checked before.
+    if (!kept || newerParts(partRevisionsOf(offered), partRevisionsOf(kept.run)).ride) {
+      if (rejection) return { status: 'rejected', ...rejection };
+      if (overlaps && isCounting(offered.standing)) return { status: 'rejected', ...OVERLAP };
+    }
 
-    const [start] = run.points;
-    const resort = await resolveResort(tx, start);
-    const { name, ...upload } = run;
-    const uploadJson = JSON.stringify(upload);
-    await tx.insert(runs).values({
-      riderId,
-      id: run.id,
-      change,
-      name,
-      dayKey: run.dayKey,
-      startedAt: run.startedAt,
-      endedAt: run.endedAt,
-      distanceM: run.distanceM,
-      verticalM: run.verticalM,
-      gRank: run.gRank,
-      ...placeRun(run, resort),
-      seasonKey: seasonKeyOf(run.dayKey),
-      startLat: start.lat,
-      startLon: start.lon,
-      // Passed as text, so that it is serialised once for both the column and its size.
-      upload: sql`${uploadJson}::text::json`,
-      uploadBytes: Buffer.byteLength(uploadJson),
-    });
+    const freedBytes = kept ? await removeRun(tx, riderId, run.id) : 0;
+    const { resort, bytes } = await insertRun(tx, riderId, run, change);
+    await chargeBytes(tx, riderId, bytes - freedBytes, quotaBytes);
     await enterRuns(tx, isRun(riderId, run.id));
     return { status: 'accepted', resort, cursorStep: { from: lastChange, to: change } };
   });
 }
 
+/** For phones that know no revisions. It raises none, or it would outrank that phone's first rename after its update. */
 export function renameRun(db: Database, riderId: string, runId: string, name: string | null): Promise<void> {
   return db.transaction(async (tx) => {
     const change = await beginChange(tx, riderId);
@@ -89,12 +94,11 @@ export function renameRun(db: Database, riderId: string, runId: string, name: st
 }
 
 /** Marks the id as deleted even where the run has not arrived, since its upload may still be on the way. */
-export function deleteRun(db: Database, riderId: string, runId: string): Promise<void> {
+export function deleteRun(db: Database, riderId: string, runId: string, quotaBytes: number): Promise<void> {
   return db.transaction(async (tx) => {
     const change = await beginChange(tx, riderId);
-    await tx.insert(deletedRuns).values({ riderId, id: runId, change }).onConflictDoNothing();
-    const [run] = await tx.delete(runs).where(isRun(riderId, runId)).returning({ seasonKey: runs.seasonKey });
-    // Its entries went with it. The next best runs of that season take their places.
-    if (run) await enterRuns(tx, and(eq(runs.riderId, riderId), eq(runs.seasonKey, run.seasonKey)));
+    const marks = await tx.insert(deletedRuns).values({ riderId, id: runId, change }).onConflictDoNothing().returning();
+    const freedBytes = await removeRun(tx, riderId, runId);
+    await chargeBytes(tx, riderId, marks.length * DELETION_MARK_BYTES - freedBytes, quotaBytes);
   });
 }

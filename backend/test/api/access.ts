@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../src/api/app';
 import type { Settings } from '../../src/core/settings';
+import { ADDRESSES_PER_CEILING, countAttempt } from '../../src/services/attempts';
 import { call, PASSWORD, PROFILE, signUpRider } from '../client';
 import { exactRun } from '../exactRun';
 import { dumpRows } from '../support';
@@ -15,7 +16,7 @@ const skipAhead = (ms: number) => vi.useFakeTimers({ toFake: ['Date'], now: Date
 const instance = (change: Partial<Settings> = {}) =>
   buildApp({ db: server.db, settings: { ...server.settings, LOG_LEVEL: 'silent', ...change } });
 
-test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI document answer without a token', async () => {
+test('only the routes that need no account answer without a token', async () => {
   const { paths } = (await call(server.url, 'GET /openapi.json')).body;
   const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
@@ -28,6 +29,7 @@ test('only sign-up, sign-in, reset, the resort look-up, health and the OpenAPI d
       if (status !== 401 || body.error.code !== 'unauthorized') open.push(route);
     }
     expect(open.sort()).toEqual([
+      'GET /accounts/{id}',
       'GET /health',
       'GET /openapi.json',
       'GET /resorts',
@@ -100,15 +102,24 @@ describe('accounts', () => {
 
   test('a recovery code sets a new password once, and signs every phone out', async () => {
     const rider = await signUpRider(server.url);
-    const reset = (recoveryCode: string) =>
-      post('/auth/reset', { email: rider.email, recoveryCode, password: 'a new password' });
+    const reset = (recoveryCode: string, password = 'a new password') =>
+      post('/auth/reset', { email: rider.email, recoveryCode, password });
     expect((await reset('AAAA-AAAA')).status).toBe(401);
     const { body } = await reset(rider.recoveryCode.toLowerCase().replaceAll('-', ' '));
     expect((await rider.send('GET /profile')).status).toBe(401);
     expect((await signIn(rider.email, PASSWORD)).status).toBe(401);
     expect((await signIn(rider.email, 'a new password')).status).toBe(200);
-    expect((await reset(rider.recoveryCode)).status).toBe(401);
+    expect((await reset(rider.recoveryCode, 'a third password')).status).toBe(401);
     expect((await reset(body.recoveryCode)).status).toBe(200);
+  });
+
+  test('a reset whose answer was lost can be repeated, and gives a code that works', async () => {
+    const { email, recoveryCode } = await signUpRider(server.url);
+    const request = { email, recoveryCode, password: 'a new password' };
+    const [lost, repeated] = [await post('/auth/reset', request), await post('/auth/reset', request)];
+    expect((await call(server.url, 'GET /profile', { token: repeated.body.token })).status).toBe(200);
+    expect((await post('/auth/reset', { ...request, ...lost.body })).status).toBe(401);
+    expect((await post('/auth/reset', { ...request, ...repeated.body })).status).toBe(200);
   });
 
   test('the password gets a signed-in rider a new recovery code, which ends the old one', async () => {
@@ -150,10 +161,65 @@ describe('limits', () => {
     expect((await signIn(email, PASSWORD)).status).toBe(200);
   });
 
-  test('tries at a recovery code are limited too', async () => {
+  test("a stranger's wrong tries shut out neither the password nor the recovery code", async () => {
     const { email, recoveryCode } = await signUpRider(server.url);
-    for (let i = 0; i < 3; i++) await post('/auth/reset', { email, recoveryCode: 'wrong', password: PASSWORD });
-    expect((await post('/auth/reset', { email, recoveryCode, password: PASSWORD })).status).toBe(429);
+    const app = await instance();
+    const fromElsewhere = (path: string) =>
+      app.inject({
+        method: 'POST',
+        url: `/api/v1${path}`,
+        remoteAddress: '192.0.2.1',
+        body: { email, password: 'a wrong guess', recoveryCode: 'wrong' },
+      });
+    for (let i = 0; i < 4; i++) await Promise.all(['/auth/sign-in', '/auth/reset'].map(fromElsewhere));
+    expect((await signIn(email, PASSWORD)).status).toBe(200);
+    expect((await fromElsewhere('/auth/sign-in')).statusCode).toBe(429);
+    expect((await post('/auth/reset', { email, recoveryCode, password: PASSWORD })).status).toBe(200);
+  });
+
+  test('tries from many addresses meet a ceiling for the account, to which a shut-out address adds nothing', async () => {
+    const tryFrom = (address: number) => countAttempt(server.db, { email: 'a@example.com', address: `${address}` }, 1);
+    await Promise.allSettled([0, 0, 0].map(tryFrom));
+    for (let address = 1; address < ADDRESSES_PER_CEILING; address++) await tryFrom(address);
+    await expect(tryFrom(ADDRESSES_PER_CEILING)).rejects.toMatchObject({ code: 'rateLimited' });
+  });
+
+  test('an account past its quota stores no more, and deleting a run makes room', async () => {
+    const [first, second] = [9, 10].map((hour) => exactRun({ hour }));
+    const app = await instance({ MAX_ACCOUNT_BYTES: Math.round(1.5 * JSON.stringify(first).length) });
+    const rider = await signUpRider(server.url);
+    const upload = async (run: object) =>
+      (
+        await app
+          .inject()
+          .post('/api/v1/runs')
+          .headers({ authorization: `Bearer ${rider.token}` })
+          .body(run)
+      ).statusCode;
+    expect([await upload(first), await upload({ ...first, revision: 1 }), await upload(second)]).toEqual([
+      200, 200, 413,
+    ]);
+    expect((await rider.changes()).runs).toHaveLength(1);
+    await rider.ok(`DELETE /runs/${first.id}`);
+    expect(await upload(second)).toBe(200);
+  });
+
+  test('large uploads have a low rate of their own, which holds up no ordinary run', async () => {
+    const app = await instance({ LARGE_UPLOADS_PER_MINUTE: 1 });
+    const { token } = await signUpRider(server.url);
+    const upload = (run: object) =>
+      app
+        .inject()
+        .post('/api/v1/runs')
+        .headers({ authorization: `Bearer ${token}` })
+        .body(run);
+    const padded = { ...exactRun(), bestWindowTrace: { startT: 0, stepMs: 100, latG: Array(300_000).fill(0) } };
+    const answers = [await upload(padded), await upload(padded), await upload(exactRun())];
+    expect(answers.map((answer) => answer.json())).toMatchObject([
+      { status: 'rejected', reason: 'impossible' },
+      { error: { code: 'rateLimited' } },
+      { status: 'accepted' },
+    ]);
   });
 
   test('a wrong password replaces no recovery code, and counts as a try at signing in', async () => {

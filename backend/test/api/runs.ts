@@ -1,4 +1,4 @@
-import { digestOfRuns, type RunChanges } from '@ski/contract';
+import { digestOfRuns, partRevisionsOf, type RunChanges } from '@ski/contract';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { describe, expect, test } from 'vitest';
 import { MAX_PAGE_BYTES } from '../../src/services/runChanges';
@@ -101,15 +101,22 @@ describe('changes', () => {
     expect(await rider.upload(second)).not.toHaveProperty('cursorStep');
   });
 
-  test('the index is sent only to a phone whose runs or names differ', async () => {
+  test('the index is sent only to a phone whose runs, names or revisions differ', async () => {
     const rider = await newRider();
     const [first, second] = [exactRun({ hour: 9 }), { ...exactRun({ hour: 10 }), name: '雪 🏂' }];
     for (const run of [first, second]) await rider.upload(run);
-    const indexFor = async (...runs) => (await rider.ok(`GET /runs/index?digest=${digestOfRuns(runs)}`)).index;
+    const digestOf = (runs) => digestOfRuns(runs.map((run) => ({ ...run, revisedIn: partRevisionsOf(run) })));
+    const indexFor = async (...runs) => (await rider.ok(`GET /runs/index?digest=${digestOf(runs)}`)).index;
     expect([await indexFor(first, second), await indexFor(second, first)]).toEqual([null, null]);
     expect(await indexFor(first, { ...second, name: null })).toHaveLength(2);
+    expect(await indexFor(first, { ...second, revision: 1 })).toHaveLength(2);
     const { cursor } = await rider.changes();
-    expect(await indexFor(first)).toContainEqual({ id: second.id, name: second.name, change: cursor });
+    expect(await indexFor(first)).toContainEqual({
+      id: second.id,
+      name: second.name,
+      revisedIn: partRevisionsOf(second),
+      change: cursor,
+    });
   });
 
   test('a phone that polls while others write misses nothing', async () => {

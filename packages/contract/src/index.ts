@@ -11,3 +11,4 @@ export * from './ride';
 export * from './ridersApi';
 export * from './run';
 export * from './runIndex';
+export * from './runRevisions';

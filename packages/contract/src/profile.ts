@@ -1,5 +1,6 @@
 import countries from 'i18n-iso-countries/langs/en.json';
 import { z } from 'zod';
+import { EQUIPMENT, STANCES } from './ride';
 
 // Each message is a code, which the app translates.
 
@@ -34,5 +35,8 @@ export const profileFieldsSchema = z.object({
   country: countrySchema.nullable(),
   units: unitsSchema,
   publicOnBoards: z.boolean(),
+  /** The gear for new rides. Absent until a phone has said. */
+  equipment: z.enum(EQUIPMENT).optional(),
+  stance: z.enum(STANCES).optional(),
 });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;

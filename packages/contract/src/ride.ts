@@ -11,6 +11,10 @@ export type RideSource = (typeof RIDE_SOURCES)[number];
 export const RUN_STANDINGS = ['found', 'counted', 'dismissed', 'lapsed'] as const;
 export type RunStanding = (typeof RUN_STANDINGS)[number];
 
+export function isCounting(standing: RunStanding): boolean {
+  return standing === 'found' || standing === 'counted';
+}
+
 export const EQUIPMENT = ['ski', 'snowboard'] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
@@ -21,7 +25,3 @@ export interface Gear {
   equipment: Equipment;
   stance: Stance;
 }
-
-/** The revision in which each part of a run last changed. A `correction` is the rider's change of `standing` or `trim`. */
-export type PartRevisions = Record<RunPart, number>;
-export type RunPart = 'name' | 'gear' | 'correction' | 'figures';

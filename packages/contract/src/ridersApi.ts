@@ -31,13 +31,11 @@ export interface RidersApi {
   putProfile(change: ProfileChange): Promise<Account>;
   /** DELETE /account */
   deleteAccount(): Promise<void>;
-  /** GET /accounts/:id. Tells a phone whether the owner of runs that it holds has been deleted. */
+  /** GET /accounts/:id, public. Tells a phone whether the owner of runs that it holds has been deleted. */
   accountExists(accountId: string): Promise<boolean>;
 
-  /** POST /runs. Safe to repeat: a repeat changes nothing, not even the name. */
+  /** POST /runs. Adds a run, or merges a revision into it. Safe to repeat. */
   uploadRun(run: RunUpload): Promise<UploadResult>;
-  /** PATCH /runs/:id. Answers 404 for a run that is deleted, rejected or not yet uploaded. */
-  renameRun(runId: string, name: string | null): Promise<void>;
   /** DELETE /runs/:id. Safe to repeat, and to send before the upload. */
   deleteRun(runId: string): Promise<void>;
   /** GET /runs?cursor= */

@@ -2,6 +2,7 @@ import { NO_G_RANK_REASONS, type RunDetail } from '@ski/engine';
 import { z } from 'zod';
 import { lineOfText } from './profile';
 import { latSchema, lonSchema, resortSummarySchema } from './resort';
+import { EQUIPMENT, RIDE_SOURCES, RUN_STANDINGS, STANCES } from './ride';
 
 const timeSchema = z.number().min(0).max(8.64e15);
 const countSchema = z.int32().nonnegative();
@@ -62,8 +63,39 @@ const runDetailSchema = z.object({
   }),
 }) satisfies z.ZodType<RunDetail>;
 
+const revisionSchema = z.int().nonnegative();
+
+/** The revision in which each part of a run last changed. A `correction` is the rider's change of `standing` or `trim`. */
+export const partRevisionsSchema = z.object({
+  name: revisionSchema,
+  gear: revisionSchema,
+  correction: revisionSchema,
+  figures: revisionSchema,
+});
+export type PartRevisions = z.infer<typeof partRevisionsSchema>;
+export type RunPart = keyof PartRevisions;
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** An upload may leave these out, as release 1.0.0 does. */
+const runRevisionSchema = z.object({
+  revision: revisionSchema.default(0),
+  /** Without it, every part counts as changed in `revision`. */
+  revisedIn: partRevisionsSchema.optional(),
+  source: z.enum(RIDE_SOURCES).default('recorded'),
+  standing: z.enum(RUN_STANDINGS).default('found'),
+  trim: z.object({ startedAt: timeSchema, endedAt: timeSchema }).nullable().default(null),
+  equipment: z.enum(EQUIPMENT).nullable().default(null),
+  stance: z.enum(STANCES).nullable().default(null),
+  utcOffsetMin: z.number().min(-MINUTES_PER_DAY).max(MINUTES_PER_DAY).nullable().default(null),
+});
+
+/** What an upload that leaves them out stands for. */
+export const UNREVISED: z.infer<typeof runRevisionSchema> = runRevisionSchema.parse({});
+
 /** A run as it is uploaded, and as a new phone gets it back. Raw motion stays on the phone. */
 export const runUploadSchema = runDetailSchema.extend({
+  ...runRevisionSchema.shape,
   id: z.uuid(),
   sessionId: z.uuid(),
   name: runNameSchema.nullable(),

@@ -1,6 +1,7 @@
 import { accountCheckSchema, accountSchema, profileChangeSchema } from '@ski/contract';
 import { z } from 'zod';
 import { accountExists, deleteAccount, getAccount, putProfile } from '../../services/accounts';
+import { PUBLIC } from '../authentication';
 import type { Routes } from '../context';
 import { NO_CONTENT } from './noContent';
 
@@ -26,6 +27,8 @@ export const accountRoutes: Routes = async (app, { db }) => {
 
   app.get('/accounts/:id', {
     schema: {
+      // A phone whose token was refused asks this, and an id is too long to guess.
+      ...PUBLIC,
       summary: 'Check whether an account still exists',
       params: z.object({ id: z.uuid() }),
       response: { 200: accountCheckSchema },

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   issuedCodeSchema,
   passwordCheckSchema,
@@ -26,18 +27,18 @@ export const authRoutes: Routes = async (app, { db, settings }) => {
   app.post('/auth/sign-in', {
     config,
     schema: { ...PUBLIC, summary: 'Get a token', body: signInSchema, response: { 200: signedInSchema } },
-    handler: ({ body }) => signIn(db, settings, body),
+    handler: ({ body, ip }) => signIn(db, settings, { ...body, address: normalizeIP(ip) }),
   });
 
   app.post('/auth/reset', {
     config,
     schema: {
       ...PUBLIC,
-      summary: 'Set a new password with the recovery code, and revoke every token',
+      summary: 'Set a new password with the recovery code, and revoke every token. Safe to repeat',
       body: passwordResetSchema,
       response: { 200: signedInWithCodeSchema },
     },
-    handler: ({ body }) => resetPassword(db, settings, body),
+    handler: ({ body, ip }) => resetPassword(db, settings, { ...body, address: normalizeIP(ip) }),
   });
 
   app.post('/auth/recovery-code', {
@@ -47,8 +48,8 @@ export const authRoutes: Routes = async (app, { db, settings }) => {
       body: passwordCheckSchema,
       response: { 200: issuedCodeSchema },
     },
-    handler: async ({ riderId, body }) => ({
-      recoveryCode: await replaceRecoveryCode(db, settings, riderId, body.password),
+    handler: async ({ riderId, body, ip }) => ({
+      recoveryCode: await replaceRecoveryCode(db, settings, riderId, { ...body, address: normalizeIP(ip) }),
     }),
   });
 

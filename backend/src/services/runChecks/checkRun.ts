@@ -1,7 +1,8 @@
-import type { RejectionReason, RunUpload } from '@ski/contract';
+import { isCounting, type RejectionReason, type RunUpload } from '@ski/contract';
 import { ALGORITHM_VERSION, measureTrack } from '@ski/engine';
 import { figuresFault, scoreFault } from './agreement';
-import { claimsFault, timeFault, trackFault, turnsFault } from './plausibility';
+import { claimsFault, minimumsFault, timeFault, trackFault, turnsFault } from './plausibility';
+import { sizeFault } from './size';
 
 /** How far ahead a phone's clock may be. */
 const CLOCK_SLACK_MS = 15 * 60_000;
@@ -19,13 +20,14 @@ function rejectAs(reason: RejectionReason, detail: string | null): Rejection | n
 
 /** Why a run cannot be accepted, judged on the run alone, or null. */
 export function checkRun(run: RunUpload, nowT: number): Rejection | null {
+  const malformed = rejectAs('impossible', timeFault(run) ?? sizeFault(run));
+  // Nothing that its figures say may keep a run on the boards once it has stopped counting.
+  if (malformed || !isCounting(run.standing)) return malformed;
   if (run.quality.mocked) return rejectAs('mockedLocation', 'Another app supplied the positions.');
   if (run.endedAt > nowT + CLOCK_SLACK_MS) return rejectAs('inFuture', 'The run ends in the future.');
-  const badTimes = rejectAs('impossible', timeFault(run));
-  if (badTimes) return badTimes;
 
   const measured = measureTrack(run.points);
-  const impossible = rejectAs('impossible', trackFault(run, measured) ?? turnsFault(run));
+  const impossible = rejectAs('impossible', minimumsFault(run) ?? trackFault(run, measured) ?? turnsFault(run));
   if (impossible) return impossible;
   // Phones update late or early, and their engine may honestly differ from this one.
   if (run.algorithmVersion !== ALGORITHM_VERSION) return rejectAs('impossible', claimsFault(run, measured));

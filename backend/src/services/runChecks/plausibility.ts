@@ -22,7 +22,7 @@ const EDGE_SLACK_MS = 2000;
 const MAX_DISTANCE_M = 100_000;
 const MAX_VERTICAL_M = 8000;
 const ALTITUDE_M = { lowest: -1000, highest: 9000 };
-const MAX_MEAN_SINK_MS = 35;
+const MAX_MEAN_SINK_MPS = 35;
 /** For a single step. The mean speed has no such slack. */
 const JUMP_SLACK_M = 100;
 /** The speed skiing record is 71 m/s. */
@@ -36,7 +36,7 @@ const OTHER_VERSION = { factor: 1.25, margin: { distanceM: 50, verticalM: 20, ma
 
 export function timeFault({ startedAt, endedAt, dayKey, points }: RunUpload): string | null {
   const durationMs = endedAt - startedAt;
-  if (durationMs < MIN_RUN_MS || durationMs > MAX_RUN_MS) return 'A run lasts from 30 seconds to 12 hours.';
+  if (durationMs <= 0 || durationMs > MAX_RUN_MS) return 'A run ends after its start, and within 12 hours.';
   const hoursIntoDay = (startedAt - Date.parse(dayKey)) / HOUR_MS;
   if (hoursIntoDay < DAY_START_HOURS.earliest || hoursIntoDay >= DAY_START_HOURS.latest) {
     return `It was not ${dayKey} anywhere when the run started.`;
@@ -51,10 +51,16 @@ export function timeFault({ startedAt, endedAt, dayKey, points }: RunUpload): st
   return isInside ? null : 'The track reaches outside the run.';
 }
 
+/** The minimums are the engine's. They do not bind a run that the rider has counted or trimmed. */
+export function minimumsFault({ standing, trim, startedAt, endedAt, verticalM }: RunUpload): string | null {
+  if (standing === 'counted' || trim) return null;
+  if (endedAt - startedAt < MIN_RUN_MS) return `A run lasts ${MIN_RUN_MS / 1000} seconds or more.`;
+  return verticalM < MIN_VERTICAL_M ? `A run drops ${MIN_VERTICAL_M} m or more.` : null;
+}
+
 export function trackFault(run: RunUpload, measured: TrackFigures): string | null {
   const { points } = run;
   const durationS = (points[points.length - 1].t - points[0].t) / 1000;
-  if (run.verticalM < MIN_VERTICAL_M) return `A run drops ${MIN_VERTICAL_M} m or more.`;
   if (measured.distanceM > MAX_DISTANCE_M || measured.verticalM > MAX_VERTICAL_M) return 'No run is that long.';
   if (points.some(({ altM }) => altM < ALTITUDE_M.lowest || altM > ALTITUDE_M.highest)) {
     return 'No slope lies at that altitude.';
@@ -66,7 +72,7 @@ export function trackFault(run: RunUpload, measured: TrackFigures): string | nul
   if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MPS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MPS) {
     return 'No rider is that fast.';
   }
-  const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MS * durationS, 2 * measured.distanceM);
+  const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MPS * durationS, 2 * measured.distanceM);
   return isFall ? 'The track drops faster or more steeply than a slope allows.' : null;
 }
 
