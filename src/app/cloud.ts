@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
+import { getCurrentAccount, type ProfileEdits } from '../db/syncAccounts';
 import { queryClient } from './queryClient';
-import { navigationRef } from '../navigation/navigationRef';
 import { refreshAccount, useAccount } from '../stores/account';
 import { refreshNetwork, useNetwork } from '../stores/network';
 import { loadSettings, useSettings } from '../stores/settings';
@@ -17,7 +17,6 @@ import { createCloud, type Cloud } from '../services/sync/cloud';
 /** The first part of the key of every query that the server answers. */
 export const SERVER_QUERY = 'server';
 
-let isApplyingProfile = false;
 let isInBackgroundFetch = false;
 
 export const cloud: Cloud = createCloud({
@@ -29,11 +28,6 @@ export const cloud: Cloud = createCloud({
   canSync: () => useNetwork.getState().isOnline && (AppState.currentState !== 'background' || isInBackgroundFetch),
   onStatus: (status) => useSync.setState(status),
   onStillHidden: () => showToast(t('account.stillHidden'), 'bad'),
-  applyProfile(fields) {
-    isApplyingProfile = true;
-    useSettings.setState(fields);
-    isApplyingProfile = false;
-  },
 });
 
 export function refreshServerQueries(): void {
@@ -42,27 +36,29 @@ export function refreshServerQueries(): void {
   void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
-/** The form opens once, when the session ends. A later launch only reminds, since the rider may be about to start. */
-function askToSignIn(hasJustExpired: boolean): void {
-  showToast(t('account.status.expired'));
-  if (!hasJustExpired) return;
-  const openForm = (): void => navigationRef.navigate('SignIn');
-  if (navigationRef.isReady()) openForm();
-  else navigationRef.addListener('ready', openForm);
+/** The one way to change the profile. Signed out there is no account to hold it, so the settings do. */
+export function editProfile(edits: ProfileEdits): void {
+  if (useAccount.getState().account === null) return void useSettings.setState(edits);
+  cloud.editProfile(edits).catch((error: unknown) => {
+    reportError(error);
+    showToast(t('common.saveFailed'), 'bad');
+  });
+}
+
+/** Release 1.0.0 kept the gear on the phone alone. A snowboard was the rider's choice, whereas skis may be the default. */
+async function moveGearToAccount(): Promise<void> {
+  const account = await appDatabase.read(getCurrentAccount);
+  const { equipment, stance } = useSettings.getState();
+  if (account?.profile === null && equipment === 'snowboard')
+    void cloud.editProfile({ equipment, stance }).catch(reportError);
 }
 
 /** Connects sync to what sets it off. Called once, as the bundle loads. */
 export async function startSync(): Promise<void> {
   await loadSettings();
-  useSettings.subscribe((after, before) => {
-    if (isApplyingProfile) return;
-    cloud.editProfile(before, after).catch((error: unknown) => {
-      reportError(error);
-      showToast(t('common.saveFailed'), 'bad');
-    });
-  });
+  await moveGearToAccount().catch(reportError);
   useAccount.subscribe(({ account }, before) => {
-    if (account?.state === 'expired') askToSignIn(before.account?.state === 'signedIn');
+    if (account === before.account) return;
     setCrashAccount(account?.id ?? null);
     void cloud.syncNow();
   });

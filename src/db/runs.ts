@@ -20,7 +20,11 @@ export type NewRun = ScoredRun & Pick<Run, 'id' | 'sessionId'> & Partial<Run>;
 export type RunWithDetail = Run & RunDetail & { polyline: string; numberInDay: number; resortName: string | null };
 
 /** Everything that is kept of a run beside its row. */
-async function putDetails(db: Db, runId: string, run: ScoredRun & Partial<Pick<Run, 'equipment'>>): Promise<void> {
+export async function putDetails(
+  db: Db,
+  runId: string,
+  run: ScoredRun & Partial<Pick<Run, 'equipment'>>,
+): Promise<void> {
   const { points, turns, bestWindowTrace, quality } = run;
   await db.delete(runDetails).where(eq(runDetails.runId, runId));
   await db
@@ -97,7 +101,7 @@ export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDe
 export async function renameRun(db: Db, runId: string, name: string): Promise<void> {
   await db
     .update(runs)
-    .set({ name: name || null, renamePending: true, ...raiseRevision('name') })
+    .set({ name: name || null, ...raiseRevision('name') })
     .where(and(eq(runs.id, runId), isRidersRun));
 }
 

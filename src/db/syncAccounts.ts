@@ -1,13 +1,19 @@
 import type { Account, ProfileFields } from '@ski/contract';
-import { and, count, eq, inArray, isNull, not, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Db } from './database';
-import { accounts, resorts, runs, sessions, type StoredAccount } from './schema';
+import { accounts, unconfirmedCodes, type StoredAccount } from './schema';
 
 export type ProfileEdits = Partial<ProfileFields>;
 
 const isCurrent = inArray(accounts.state, ['signedIn', 'expired']);
 
-/** The account that new runs belong to, even while its session has expired. */
+/** The account whose rides are shown, even if it has since been signed out or deleted. */
+export async function getLastAccount(db: Db): Promise<StoredAccount | null> {
+  const [account] = await db.select().from(accounts).where(ne(accounts.state, 'replaced'));
+  return account ?? null;
+}
+
+/** The account that new rides belong to, even while its sign-in has expired. */
 export async function getCurrentAccount(db: Db): Promise<StoredAccount | null> {
   const [account] = await db.select().from(accounts).where(isCurrent);
   return account ?? null;
@@ -19,32 +25,36 @@ export async function getSignedInAccount(db: Db, accountId: string): Promise<Sto
   return account?.id === accountId && account.state === 'signedIn' ? account : null;
 }
 
-export async function markSignedOut(db: Db): Promise<void> {
-  await db.update(accounts).set({ state: 'signedOut' }).where(isCurrent);
+export async function listReplacedAccountIds(db: Db): Promise<string[]> {
+  return (await db.select().from(accounts).where(eq(accounts.state, 'replaced'))).map(({ id }) => id);
 }
 
-/** Returns the edits that were left unsent when the account was last signed in here. */
-export async function markSignedIn(db: Db, { id, email, timesHidden }: Account): Promise<ProfileEdits> {
+export async function markSignedIn(db: Db, { id, email, profile, timesHidden }: Account): Promise<void> {
   await db.update(accounts).set({ state: 'replaced' });
-  const fields = { email, state: 'signedIn' } as const;
+  const fields = { email, profile, state: 'signedIn' } as const;
   await db
     .insert(accounts)
     .values({ id, timesHidden, ...fields })
     // A stored `timesHidden` stays, since it dates the edits that are still unsent.
     .onConflictDoUpdate({ target: accounts.id, set: fields });
-  return getProfileEdits(db, id);
 }
 
-export async function markExpired(db: Db, accountId: string): Promise<void> {
+/** Edits that are still unsent wait for the next sign-in. */
+export async function markSignedOut(db: Db): Promise<void> {
+  await db.update(accounts).set({ state: 'signedOut', profile: null }).where(isCurrent);
+}
+
+/** The server no longer takes the account's token, or no longer has the account. */
+export async function markEnded(db: Db, accountId: string, state: 'expired' | 'deleted'): Promise<void> {
   await db
     .update(accounts)
-    .set({ state: 'expired' })
-    .where(and(eq(accounts.id, accountId), eq(accounts.state, 'signedIn')));
+    .set({ state })
+    .where(and(eq(accounts.id, accountId), isCurrent));
 }
 
-async function getProfileEdits(db: Db, accountId: string): Promise<ProfileEdits> {
-  const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
-  return account?.profileEdits ?? {};
+/** As the server last gave it, under the edits that are still unsent. */
+export function profileOf({ profile, profileEdits }: StoredAccount): ProfileEdits {
+  return { ...profile, ...profileEdits };
 }
 
 export function hasProfileEdits({ profileEdits }: StoredAccount): boolean {
@@ -52,57 +62,32 @@ export function hasProfileEdits({ profileEdits }: StoredAccount): boolean {
 }
 
 /** Returns the id of the account that the edits now wait for, if there is one. */
-export async function addProfileEdits(db: Db, edits: ProfileEdits): Promise<string | undefined> {
+export async function addProfileEdits(db: Db, edits: ProfileEdits): Promise<string | null> {
   const account = await getCurrentAccount(db);
-  if (!account) return undefined;
+  if (!account) return null;
   const profileEdits = { ...account.profileEdits, ...edits };
   await db.update(accounts).set({ profileEdits }).where(eq(accounts.id, account.id));
   return account.id;
 }
 
-/** A field that was edited again while `sent` was on its way stays pending. */
-export async function settleProfileEdits(db: Db, { id, timesHidden }: Account, sent: ProfileEdits): Promise<void> {
-  const edits = Object.entries(await getProfileEdits(db, id));
+/** Stores the server's answer. A field that was edited again while `sent` was on its way stays pending. */
+export async function settleProfile(db: Db, { id, profile, timesHidden }: Account, sent: ProfileEdits): Promise<void> {
+  const account = await getSignedInAccount(db, id);
+  if (!account) return;
   const profileEdits = Object.fromEntries(
-    edits.filter(([field, value]) => value !== sent[field as keyof ProfileEdits]),
+    Object.entries(account.profileEdits).filter(([field, value]) => value !== sent[field as keyof ProfileEdits]),
   );
-  await db.update(accounts).set({ profileEdits, timesHidden }).where(eq(accounts.id, id));
+  await db.update(accounts).set({ profile, profileEdits, timesHidden }).where(eq(accounts.id, id));
 }
 
-export async function listSignedOutAccountIds(db: Db): Promise<string[]> {
-  return (await db.select().from(accounts).where(not(isCurrent))).map(({ id }) => id);
+export async function isCodeUnconfirmed(db: Db, email: string): Promise<boolean> {
+  return (await db.$count(unconfirmedCodes, eq(unconfirmedCodes.email, email))) > 0;
 }
 
-/** The runs that were recorded while nobody was signed in, or whose account has been deleted. */
-export async function countUnownedRuns(db: Db): Promise<number> {
-  const [{ runCount }] = await db.select({ runCount: count() }).from(runs).where(isNull(runs.accountId));
-  return runCount;
+export async function markCodeUnconfirmed(db: Db, email: string): Promise<void> {
+  await db.insert(unconfirmedCodes).values({ email }).onConflictDoNothing();
 }
 
-export async function adoptUnownedRuns(db: Db, accountId: string): Promise<void> {
-  await db.update(runs).set({ accountId }).where(isNull(runs.accountId));
-  await db.update(sessions).set({ accountId }).where(isNull(sessions.accountId));
-}
-
-/** Forgets an account that the server has deleted. Its runs stay, as if they had been recorded signed out. */
-export async function releaseAccount(db: Db, accountId: string): Promise<void> {
-  const isOwned = eq(runs.accountId, accountId);
-  await db.delete(runs).where(and(isOwned, eq(runs.deleted, true)));
-  await db
-    .update(runs)
-    .set({ accountId: null, syncState: 'local', rejectionReason: null, renamePending: false })
-    .where(isOwned);
-  await db.update(sessions).set({ accountId: null }).where(eq(sessions.accountId, accountId));
-  await db.delete(accounts).where(eq(accounts.id, accountId));
-}
-
-/** Erases the rides that no account owns, and where they were. Another account's runs and an open session stay. */
-export async function clearUnownedRides(db: Db): Promise<void> {
-  await db.delete(runs).where(isNull(runs.accountId));
-  const sessionsInUse = db.select({ id: runs.sessionId }).from(runs);
-  await db
-    .delete(sessions)
-    .where(and(isNull(sessions.accountId), eq(sessions.state, 'finished'), notInArray(sessions.id, sessionsInUse)));
-  const resortsInUse = db.select({ id: resorts.id }).from(resorts).innerJoin(runs, eq(runs.resortId, resorts.id));
-  await db.delete(resorts).where(notInArray(resorts.id, resortsInUse));
+export async function confirmCode(db: Db, email: string): Promise<void> {
+  await db.delete(unconfirmedCodes).where(eq(unconfirmedCodes.email, email));
 }

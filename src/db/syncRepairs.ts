@@ -1,14 +1,14 @@
 // A server that was restored from a backup has lost changes that it once confirmed.
-import type { RunIndex } from '@ski/contract';
+import { fingerprintOf, hasNewerPart, type IndexedRun, type RunIndex } from '@ski/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from './database';
-import { accounts, purgedRuns, runs, type Run } from './schema';
+import { accounts, purgedRuns, runs } from './schema';
 import { getSignedInAccount } from './syncAccounts';
 import { queueRunsAgain } from './syncRuns';
 
-export function listSyncedRuns(db: Db, accountId: string): Promise<Pick<Run, 'id' | 'name'>[]> {
+export function listSyncedRuns(db: Db, accountId: string): Promise<IndexedRun[]> {
   return db
-    .select({ id: runs.id, name: runs.name })
+    .select({ id: runs.id, name: runs.name, revisedIn: runs.revisedIn })
     .from(runs)
     .where(and(eq(runs.accountId, accountId), eq(runs.syncState, 'synced')));
 }
@@ -20,21 +20,18 @@ export async function listLostDeletions(db: Db, accountId: string, index: RunInd
   return purged.map(({ id }) => id).filter((id) => listedIds.has(id));
 }
 
-/** Marks as unsent the runs and names that the server lacks, and moves the cursor back before any run that it skipped. */
+/** Marks as unsent the runs and revisions that the server lacks, and moves the cursor back before any that the phone does. */
 export async function repairAgainst(db: Db, accountId: string, index: RunIndex): Promise<void> {
   const account = await getSignedInAccount(db, accountId);
   if (!account) return;
   const listed = new Map(index.map((run) => [run.id, run]));
-  for (const { id, name } of await listSyncedRuns(db, accountId)) {
-    const theirs = listed.get(id);
-    if (!theirs) await queueRunsAgain(db, [id]);
-    // A name past the cursor is the newer one, and has yet to be fetched.
-    else if (theirs.name !== name && theirs.change <= account.runCursor) {
-      await db.update(runs).set({ renamePending: true }).where(eq(runs.id, id));
-    }
+  const heldIds = new Set((await db.select({ id: runs.id }).from(runs)).map(({ id }) => id));
+  const toFetch = index.filter(({ id }) => !heldIds.has(id));
+  for (const ours of await listSyncedRuns(db, accountId)) {
+    const theirs = listed.get(ours.id);
+    if (!theirs || hasNewerPart(ours.revisedIn, theirs.revisedIn)) await queueRunsAgain(db, [ours.id]);
+    else if (fingerprintOf(ours) !== fingerprintOf(theirs)) toFetch.push(theirs);
   }
-
-  for (const { id } of await db.select({ id: runs.id }).from(runs)) listed.delete(id);
-  const runCursor = [...listed.values()].reduce((cursor, run) => Math.min(cursor, run.change - 1), account.runCursor);
+  const runCursor = toFetch.reduce((cursor, { change }) => Math.min(cursor, change - 1), account.runCursor);
   await db.update(accounts).set({ runCursor }).where(eq(accounts.id, accountId));
 }

@@ -1,11 +1,16 @@
-import type { RejectionReason, ResortSummary, RunChanges, RunUpload, UploadResult } from '@ski/contract';
+import {
+  runUploadSchema,
+  type RejectionReason,
+  type ResortSummary,
+  type RunUpload,
+  type UploadResult,
+} from '@ski/contract';
 import { and, asc, between, eq, gt, inArray, lt, notBetween, or, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { rememberResort } from './resorts';
-import { insertRun } from './runs';
-import { accounts, purgedRuns, runs, type Run } from './schema';
+import { accounts, purgedRuns, runDetails, runs, type Run } from './schema';
 import { eraseRunRecording } from './segments';
-import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from './syncAccounts';
+import { getCurrentAccount, hasProfileEdits } from './syncAccounts';
 
 const EARLY_RUN_RETRY_MS = 3_600_000;
 
@@ -16,13 +21,15 @@ function ownRun(accountId: string, runId: string): SQL | undefined {
   return and(eq(runs.accountId, accountId), eq(runs.id, runId));
 }
 
-/** The runs of an account whose upload, name or deletion the server lacks, oldest first. */
+/** The server lacks the run, its newest revision or its deletion. */
+export const isUnsent: SQL | undefined = or(
+  eq(runs.deleted, true),
+  inArray(runs.syncState, ['local', 'queued']),
+  gt(runs.revision, runs.syncedRevision),
+);
+
+/** Oldest first. */
 export function listUnsentRuns(db: Db, accountId: string): Promise<UnsentRun[]> {
-  const isUnsent = or(
-    eq(runs.deleted, true),
-    inArray(runs.syncState, ['local', 'queued']),
-    and(eq(runs.syncState, 'synced'), eq(runs.renamePending, true)),
-  );
   return db
     .select({ id: runs.id, syncState: runs.syncState, deleted: runs.deleted })
     .from(runs)
@@ -45,9 +52,14 @@ export async function queueLocalRuns(db: Db, accountId: string): Promise<void> {
     .where(and(eq(runs.accountId, accountId), eq(runs.syncState, 'local')));
 }
 
-export async function getOwnRun(db: Db, accountId: string, runId: string): Promise<Run | null> {
-  const [run] = await db.select().from(runs).where(ownRun(accountId, runId));
-  return run ?? null;
+/** A run as the server takes it, whether it counts or not. Parsing drops the columns that are the phone's own business. */
+export async function getUpload(db: Db, accountId: string, runId: string): Promise<RunUpload | null> {
+  const [found] = await db
+    .select()
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .where(and(ownRun(accountId, runId), eq(runs.deleted, false)));
+  return found ? runUploadSchema.parse({ ...found.runs, ...found.run_details }) : null;
 }
 
 async function listRejectedIds(db: Db, accountId: string, reason: RejectionReason, ...which: SQL[]): Promise<string[]> {
@@ -68,64 +80,53 @@ export async function queueRunsAgain(db: Db, runIds: string[]): Promise<void> {
   await db.update(runs).set({ syncState: 'queued', rejectionReason: null }).where(inArray(runs.id, runIds));
 }
 
-/** A run that was rejected for overlapping this one gets another try: it may be the copy that the rider chose to keep. */
+/** For when a run has gone or moved: another of that day, rejected for overlapping it, gets another try. */
+export async function retryOverlaps(db: Db, accountId: string, dayKey: string): Promise<void> {
+  await queueRunsAgain(db, await listRejectedIds(db, accountId, 'overlapsRun', eq(runs.dayKey, dayKey)));
+}
+
+/** Erases a run that the server knows to be deleted, with its samples. */
 export async function purgeRun(db: Db, accountId: string, runId: string): Promise<void> {
   if ((await db.$count(accounts, eq(accounts.id, accountId))) === 0) return;
   await db.insert(purgedRuns).values({ accountId, id: runId }).onConflictDoNothing();
-  const run = await getOwnRun(db, accountId, runId);
+  const [run] = await db.select().from(runs).where(ownRun(accountId, runId));
   if (!run) return;
+  // A run that was deleted on this phone lost its samples then.
   if (!run.deleted) await eraseRunRecording(db, run);
   await db.delete(runs).where(eq(runs.id, runId));
-  const overlaps = [lt(runs.startedAt, run.endedAt), gt(runs.endedAt, run.startedAt)];
-  await queueRunsAgain(db, await listRejectedIds(db, accountId, 'overlapsRun', ...overlaps));
+  await retryOverlaps(db, accountId, run.dayKey);
 }
 
-async function syncedFields(db: Db, resort: ResortSummary | null): Promise<Pick<Run, 'syncState' | 'resortId'>> {
+export async function syncedFields(
+  db: Db,
+  resort: ResortSummary | null,
+): Promise<Pick<Run, 'syncState' | 'rejectionReason' | 'resortId'>> {
   if (resort) await rememberResort(db, resort);
-  return { syncState: 'synced', resortId: resort?.id ?? null };
+  return { syncState: 'synced', rejectionReason: null, resortId: resort?.id ?? null };
 }
 
-export async function applyUploadResult(db: Db, accountId: string, runId: string, result: UploadResult): Promise<void> {
-  if (result.status === 'deleted') return purgeRun(db, accountId, runId);
+/** A revision that was made while `sent` was on its way stays unsent. */
+export async function applyUploadResult(
+  db: Db,
+  accountId: string,
+  sent: RunUpload,
+  result: UploadResult,
+): Promise<void> {
+  if (result.status === 'deleted') return purgeRun(db, accountId, sent.id);
   const fields =
     result.status === 'accepted'
       ? await syncedFields(db, result.resort)
       : { syncState: 'rejected' as const, rejectionReason: result.reason, updatedAt: Date.now() };
-  await db.update(runs).set(fields).where(ownRun(accountId, runId));
-  if (result.status !== 'accepted' || !result.cursorStep) return;
+  await db
+    .update(runs)
+    .set({ ...fields, syncedRevision: sent.revision })
+    .where(ownRun(accountId, sent.id));
+  if (result.status !== 'accepted') return;
+  if (sent.revision > 0) await retryOverlaps(db, accountId, sent.dayKey);
+  if (!result.cursorStep) return;
   const { from, to } = result.cursorStep;
   await db
     .update(accounts)
     .set({ runCursor: to })
     .where(and(eq(accounts.id, accountId), between(accounts.runCursor, from, to)));
-}
-
-/** A name typed while `sentName` was on its way stays pending. */
-export async function settleRename(db: Db, accountId: string, runId: string, sentName: string | null): Promise<void> {
-  const run = await getOwnRun(db, accountId, runId);
-  if (run?.name === sentName) await db.update(runs).set({ renamePending: false }).where(eq(runs.id, runId));
-}
-
-async function applyServerRun(db: Db, accountId: string, run: RunUpload, resort: ResortSummary | null): Promise<void> {
-  if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
-  const fields = { accountId, ...(await syncedFields(db, resort)) };
-  const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
-  if (!stored) {
-    const { polyline, ...restored } = run;
-    await insertRun(db, { ...restored, ...fields, pistes: null });
-  } else if ((stored.accountId ?? accountId) === accountId) {
-    const name = stored.renamePending ? stored.name : run.name;
-    await db
-      .update(runs)
-      .set({ ...fields, name, rejectionReason: null })
-      .where(eq(runs.id, run.id));
-  }
-}
-
-/** Stores one page of the server's changes together with its cursor, so that no page is skipped or half applied. */
-export async function applyRunChanges(db: Db, accountId: string, changes: RunChanges): Promise<void> {
-  if (!(await getSignedInAccount(db, accountId))) return;
-  for (const { run, resort } of changes.runs) await applyServerRun(db, accountId, run, resort);
-  for (const runId of changes.deletedRunIds) await purgeRun(db, accountId, runId);
-  await db.update(accounts).set({ runCursor: changes.cursor }).where(eq(accounts.id, accountId));
 }

@@ -5,6 +5,7 @@ import { useToastClock } from '../hooks/useToastClock';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useSettings } from '../stores/settings';
 import { useIsDark, usePalette } from '../theme';
+import { AccountPrompts } from './AccountPrompts';
 import { navigationRef } from './navigationRef';
 import { Tabs } from './Tabs';
 
@@ -29,6 +30,7 @@ export function Root(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
       <Tabs />
+      <AccountPrompts />
     </NavigationContainer>
   );
 }

@@ -49,7 +49,6 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
       accountExists: async (accountId) => (await get(`/accounts/${accountId}`, {}, accountCheckSchema)).exists,
 
       uploadRun: (run) => post('/runs', run, uploadResultSchema),
-      renameRun: (runId, name) => tell({ method: 'PATCH', path: `/runs/${runId}`, body: { name }, token }),
       deleteRun: (runId) => tell({ method: 'DELETE', path: `/runs/${runId}`, token }),
       getRunChanges: (cursor) => get('/runs', { cursor }, runChangesSchema),
       compareRuns: async (digest) => (await get('/runs/index', { digest }, runComparisonSchema)).index,

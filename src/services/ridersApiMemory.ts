@@ -1,5 +1,7 @@
 import {
   digestOfRuns,
+  mergeRevisions,
+  partRevisionsOf,
   resortAt,
   type Account,
   type BestTrack,
@@ -118,12 +120,12 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         if (stored?.run === null) return { status: 'deleted' };
         const reason = script.reject?.(run);
         if (reason) return { status: 'rejected', reason, detail: reason };
-        if (stored) return { status: 'accepted', resort: resortOf(run) };
+        const merged = stored ? mergeRevisions(run, stored.run) : run;
+        if (merged === stored?.run) return { status: 'accepted', resort: resortOf(run) };
         const from = Math.max(0, ...[...me().runs.values()].map(({ change }) => change));
-        store(run.id, run);
+        store(run.id, merged);
         return { status: 'accepted', resort: resortOf(run), cursorStep: { from, to: serial } };
       },
-      renameRun: async (id, name) => store(id, { ...(me().runs.get(id)?.run ?? refuse('notFound')), name }),
       deleteRun: async (id) => store(id, null),
       async getRunChanges(cursor) {
         const waiting = [...me().runs].filter(([, { change }]) => change > cursor);
@@ -136,7 +138,9 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         };
       },
       async compareRuns(digest) {
-        const index = [...me().runs].flatMap(([id, { change, run }]) => (run ? [{ id, name: run.name, change }] : []));
+        const index = [...me().runs].flatMap(([id, { change, run }]) =>
+          run ? [{ id, name: run.name, revisedIn: partRevisionsOf(run), change }] : [],
+        );
         return digestOfRuns(index) === digest ? null : index;
       },
 

@@ -11,7 +11,7 @@ import { AppState } from 'react-native';
 import { appDatabase } from '../../src/db/appDatabase';
 import { getRunWithDetail, insertRun } from '../../src/db/runs';
 import { setCrashAccount } from '../../src/services/crashReports';
-import { cloud, startSync } from '../../src/app/cloud';
+import { cloud, editProfile, startSync } from '../../src/app/cloud';
 import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
 import { madeUpRun } from '../support/madeUpRun';
@@ -115,7 +115,22 @@ test('a background fetch sends the runs of a pocketed phone', async () => {
 test("the account's profile fills the settings without being sent back, and an edit is sent", async () => {
   expect(useSettings.getState()).toMatchObject(PROFILE);
   expect(server.calls.map((call) => call.name)).not.toContain('putProfile');
-  useSettings.setState({ birthYear: null, appearance: 'dark' });
+  editProfile({ birthYear: null });
   const rider = server.riders.get(useAccount.getState().account.email);
   await waitFor(() => expect(rider.account.profile).toEqual({ ...PROFILE, birthYear: null }));
+});
+
+test("signing out leaves nothing of the profile for the phone's next rider, and signing in brings it back", async () => {
+  const { email } = useAccount.getState().account;
+  await cloud.signOut();
+  await waitFor(() =>
+    expect(useSettings.getState()).toMatchObject({
+      displayName: '',
+      birthYear: null,
+      country: null,
+      publicOnBoards: false,
+    }),
+  );
+  await cloud.signIn({ email, password: 'powder day' });
+  await waitFor(() => expect(useSettings.getState()).toMatchObject(PROFILE));
 });

@@ -1,6 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { listResorts, rememberResort } from '../../src/db/resorts';
-import { adoptUnownedRuns, clearUnownedRides } from '../../src/db/syncAccounts';
+import { getLastAccount } from '../../src/db/syncAccounts';
+import { adoptUnownedRides, clearAccount, releaseAccount } from '../../src/db/syncOwnership';
+import { ApiError } from '../../src/services/ridersApiError';
 import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { callNames, createPhone, holdAnswer, runsOnServer, secondPhone, signedInPhone, type Phone } from './phone';
 import { resortAround } from './resorts';
@@ -9,11 +11,17 @@ const BEA = 'bea@example.com';
 
 async function adopt(phone: Phone) {
   const account = await phone.account();
-  await phone.database.write((db) => adoptUnownedRuns(db, account!.id));
+  await phone.database.write((db) => adoptUnownedRides(db, account!.id));
   await phone.settle();
 }
 
-const deleteAccount = async (phone: Phone) => phone.cloud.deleteAccount((await phone.account())!.id);
+async function deleteAccount(phone: Phone, choice = releaseAccount) {
+  const { id } = (await phone.account())!;
+  await phone.cloud.deleteAccount(id);
+  await phone.database.write((db) => choice(db, id));
+}
+
+const lastState = async (phone: Phone) => (await phone.database.read(getLastAccount))?.state;
 
 test('runs recorded signed out are sent only once the rider adopts them', async () => {
   const server = createMemoryRidersApi();
@@ -72,7 +80,7 @@ test('after a 401 the phone keeps its runs, stops asking, and sends them after t
   await phone.record();
   await phone.cloud.syncNow();
   expect(await phone.account()).toMatchObject({ state: 'expired' });
-  expect(server.calls).toHaveLength(1);
+  expect(callNames(server)).toEqual(['uploadRun', 'accountExists', 'accountExists']);
 
   await phone.signIn();
   expect(await phone.states()).toEqual(['synced', 'synced']);
@@ -128,7 +136,7 @@ test.each(['ada@example.com', BEA])(
     await deleteAccount(await secondPhone(server));
     await phone.record();
     await phone.settle();
-    expect(await phone.account()).toMatchObject({ state: 'expired' });
+    expect(await lastState(phone)).toBe('deleted');
 
     phone.isOnline = false;
     await phone.signUp(email);
@@ -164,14 +172,37 @@ test('a deletion of the account that fails changes nothing', async () => {
   expect([await phone.account(), await phone.states()]).toMatchObject([{ state: 'signedIn' }, ['synced']]);
 });
 
-test("clearing the phone erases the rides and their resorts, but not another account's runs", async () => {
+test('a deletion of the account whose answer was lost can be repeated', async () => {
+  const { server, phone } = await signedInPhone();
+  const { id } = (await phone.account())!;
+  server.script.delay = () => Promise.reject(new ApiError('unreachable'));
+  await expect(phone.cloud.deleteAccount(id)).rejects.toMatchObject({ code: 'unreachable' });
+  server.script.delay = undefined;
+  await phone.cloud.deleteAccount(id);
+  expect([await lastState(phone), phone.keychain.size]).toEqual(['deleted', 0]);
+});
+
+test('a deletion of the account is noticed later, if the signal went just after the 401', async () => {
+  const { server, phone } = await signedInPhone();
+  await deleteAccount(await secondPhone(server));
+  server.script.fail = ({ name }) => (name === 'accountExists' ? 'unreachable' : undefined);
+  await phone.cloud.syncNow();
+  expect(await lastState(phone)).toBe('expired');
+  server.script.fail = undefined;
+  await phone.restart();
+  await phone.cloud.syncNow();
+  expect(await lastState(phone)).toBe('deleted');
+});
+
+test("clearing erases the deleted account's rides and their resorts, but not another's or a declined run", async () => {
   const { phone } = await signedInPhone();
   const adasRun = await phone.record();
+  await phone.cloud.signOut();
+  const declinedRun = await phone.record();
   await phone.signUp(BEA);
   await phone.database.write((db) => rememberResort(db, resortAround({ lat: 46.8, lon: 9.8 })));
   await phone.record();
-  await deleteAccount(phone);
-  await phone.database.write(clearUnownedRides);
-  expect(await phone.runs()).toMatchObject([{ id: adasRun }]);
+  await deleteAccount(phone, clearAccount);
+  expect(await phone.runs()).toMatchObject([{ id: adasRun }, { id: declinedRun }]);
   expect(await phone.database.read(listResorts)).toEqual([]);
 });

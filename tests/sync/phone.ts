@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { ProfileFields } from '@ski/contract';
+import type { ProfileFields, RunPart } from '@ski/contract';
+import { eq } from 'drizzle-orm';
 import { onTestFinished, expect } from 'vitest';
 import { createDatabase } from '../../src/db/database';
+import { raiseRevision } from '../../src/db/raiseRevision';
 import { deleteRun, insertRun, renameRun, type NewRun } from '../../src/db/runs';
-import { runs } from '../../src/db/schema';
-import { getCurrentAccount } from '../../src/db/syncAccounts';
+import { runs, type Run } from '../../src/db/schema';
+import { getCurrentAccount, profileOf } from '../../src/db/syncAccounts';
 import type { RidersApiFor } from '../../src/services/ridersApiHttp';
 import { createMemoryRidersApi, type Call, type MemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { createCloud } from '../../src/services/sync/cloud';
@@ -36,7 +38,6 @@ export async function createPhone(apiFor: RidersApiFor) {
   const sqlite = await openSqlJs();
   const state = {
     isOnline: true,
-    profile: PROFILE,
     status: IDLE,
     stillHiddenCount: 0,
     faults: [] as unknown[],
@@ -63,7 +64,6 @@ export async function createPhone(apiFor: RidersApiFor) {
       storage: keyValues(state.storage, checkAlive),
       tokens: keyValues(state.keychain, checkAlive),
       canSync: () => state.isOnline,
-      applyProfile: ifAlive((fields) => (state.profile = { ...state.profile, ...fields })),
       onStatus: ifAlive((status) => (state.status = status)),
       onStillHidden: ifAlive(() => state.stillHiddenCount++),
       reportError: ifAlive((error) => state.faults.push(error)),
@@ -95,11 +95,16 @@ export async function createPhone(apiFor: RidersApiFor) {
     },
     rename: (id: string, name: string) => phone.database.write((db) => renameRun(db, id, name)),
     remove: (id: string) => phone.database.write((db) => deleteRun(db, id)),
-    edit(fields: Partial<ProfileFields>) {
-      const before = state.profile;
-      state.profile = { ...before, ...fields };
-      return phone.cloud.editProfile(before, state.profile);
-    },
+    edit: (fields: Partial<ProfileFields>) => phone.cloud.editProfile(fields),
+    profile: async () => profileOf((await phone.account())!),
+    /** Changes a run as the app does. */
+    revise: (id: string, part: RunPart, fields: Partial<Run>) =>
+      phone.database.write((db) =>
+        db
+          .update(runs)
+          .set({ ...fields, ...raiseRevision(part) })
+          .where(eq(runs.id, id)),
+      ),
     /** Waits for the passes that are under way, and for those that they set off. */
     async settle() {
       for (let round = 0; round < 3; round++) await phone.cloud.syncDue();
@@ -130,6 +135,14 @@ export async function secondPhone(server: MemoryRidersApi) {
   const phone = await createPhone(server.apiFor);
   await phone.signIn();
   return phone;
+}
+
+export async function syncAll(...phones: Phone[]) {
+  for (const phone of phones) {
+    phone.isOnline = true;
+    await phone.cloud.syncNow();
+    await phone.settle();
+  }
 }
 
 export const callNames = (server: MemoryRidersApi) => server.calls.map((call) => call.name);

@@ -18,17 +18,19 @@ test('a run is queued before it is sent, and then takes the resort that the serv
   });
 });
 
-test('a rejected run stays, with its reason, and is not sent again', async () => {
+test('a rejected run stays, with its reason, and is sent again only once it is revised', async () => {
   const { server, phone } = await signedInPhone();
   server.script.reject = () => 'impossible';
   const id = await phone.record();
   await phone.settle();
-  await phone.rename(id, 'Too fast');
   await phone.cloud.syncNow();
-  expect(await phone.runs()).toMatchObject([
-    { syncState: 'rejected', rejectionReason: 'impossible', name: 'Too fast' },
-  ]);
+  expect(await phone.runs()).toMatchObject([{ syncState: 'rejected', rejectionReason: 'impossible' }]);
   expect(callNames(server)).toEqual(['uploadRun', 'getAccount', 'getRunChanges', 'compareRuns']);
+
+  server.script.reject = undefined;
+  await phone.revise(id, 'figures', { maxSpeedMs: 9 });
+  await phone.settle();
+  expect(await phone.runs()).toMatchObject([{ syncState: 'synced', rejectionReason: null }]);
 });
 
 test('of two recordings of one descent, the rejected one is sent again if the rider deletes the other', async () => {
@@ -87,7 +89,7 @@ test('a run that is deleted during its upload ends up nowhere', async () => {
   expect([await phone.runs(), runsOnServer(server)]).toEqual([[], []]);
 });
 
-test.each(['uploadRun', 'renameRun', 'getRunChanges'] as const)('a name typed during %s is kept', async (call) => {
+test.each(['uploadRun', 'getRunChanges'] as const)('a name typed during %s is kept', async (call) => {
   const { server, phone } = await signedInPhone();
   phone.isOnline = false;
   const id = await phone.record();
@@ -99,7 +101,7 @@ test.each(['uploadRun', 'renameRun', 'getRunChanges'] as const)('a name typed du
   await phone.rename(id, 'Later');
   release();
   await phone.settle();
-  expect(await phone.runs()).toMatchObject([{ name: 'Later', renamePending: false }]);
+  expect(await phone.runs()).toMatchObject([{ name: 'Later', revision: 2, syncedRevision: 2 }]);
   expect(runsOnServer(server)).toMatchObject([{ name: 'Later' }]);
 });
 

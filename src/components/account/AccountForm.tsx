@@ -1,21 +1,24 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, UseFormHandleSubmit } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { appDatabase } from '../../db/appDatabase';
-import { countUnownedRuns } from '../../db/syncAccounts';
+import { findUnownedRides, type UnownedRides } from '../../db/syncOwnership';
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../stores/account';
+import { showToast } from '../../stores/toasts';
 import { Button, Failure, Screen, Text } from '../common';
 import { AdoptSheet } from './AdoptSheet';
 import { RecoveryCode } from './RecoveryCode';
 
-const FORM_ROUTES = ['SignIn', 'SignUp', 'ResetPassword'];
+export const FORM_ROUTES = ['SignIn', 'SignUp', 'ResetPassword'];
 
 interface AccountFormProps<Input extends FieldValues, Output> {
   title: string;
   intro: string;
   submitLabel: string;
+  /** The server answers with a recovery code, so the rider cannot leave while it is on its way. */
+  issuesCode?: boolean;
   handleSubmit: UseFormHandleSubmit<Input, Output>;
   /** Signs the rider in, and resolves with a recovery code where the server issued one. */
   onSubmit: (values: Output) => Promise<string | void>;
@@ -27,12 +30,12 @@ interface AccountFormProps<Input extends FieldValues, Output> {
 
 /** A screen that ends signed in: its form, then any recovery code, then the question about the phone's runs. */
 export function AccountForm<Input extends FieldValues, Output>(props: AccountFormProps<Input, Output>): ReactElement {
-  const { title, intro, submitLabel, handleSubmit, onSubmit, children, footer } = props;
+  const { title, intro, submitLabel, issuesCode = false, handleSubmit, onSubmit, children, footer } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount((state) => state.account);
   const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
-  const [unownedCount, setUnownedCount] = useState(0);
+  const [unowned, setUnowned] = useState<UnownedRides | null>(null);
 
   function leave(): void {
     const openForms = navigation.getState()?.routes.filter((route) => FORM_ROUTES.includes(route.name));
@@ -41,8 +44,8 @@ export function AccountForm<Input extends FieldValues, Output>(props: AccountFor
 
   async function offerAdoption(): Promise<void> {
     // Settings makes the same offer, so a failed read must not keep the rider here.
-    const runCount = await appDatabase.read(countUnownedRuns).catch(() => 0);
-    if (runCount > 0) setUnownedCount(runCount);
+    const rides = await appDatabase.read(findUnownedRides).catch(() => null);
+    if (rides) setUnowned(rides);
     else leave();
   }
 
@@ -52,6 +55,7 @@ export function AccountForm<Input extends FieldValues, Output>(props: AccountFor
     else await offerAdoption();
   });
   const submit = (): void => void handleSubmit(send.run)();
+  usePreventRemove(issuesCode && send.isBusy, () => showToast(t('account.recovery.wait')));
 
   return (
     // The key scrolls the code into view, wherever the form was left.
@@ -67,7 +71,7 @@ export function AccountForm<Input extends FieldValues, Output>(props: AccountFor
           {footer}
         </>
       )}
-      {account && unownedCount > 0 && <AdoptSheet account={account} runCount={unownedCount} onClose={leave} />}
+      {account && unowned && <AdoptSheet account={account} rides={unowned} onClose={leave} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countUnownedRuns } from '../../db/syncAccounts';
+import { findUnownedRides } from '../../db/syncOwnership';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { cloud } from '../../app/cloud';
 import { useAccount, type CurrentAccount } from '../../stores/account';
@@ -30,7 +30,8 @@ function SignedIn({ account }: { account: CurrentAccount }): ReactElement {
   const navigation = useNavigation();
   const isOnline = useNetwork((network) => network.isOnline);
   const isSyncing = useSync((status) => status.isSyncing);
-  const unownedCount = useDbQuery(['unownedRunCount'], countUnownedRuns).data ?? 0;
+  const needsRecoveryCode = useAccount((state) => state.needsRecoveryCode);
+  const unowned = useDbQuery(['unownedRides'], findUnownedRides).data;
   const [sheet, setSheet] = useState<'adopt' | 'signOut' | null>(null);
   const close = (): void => setSheet(null);
   return (
@@ -50,9 +51,9 @@ function SignedIn({ account }: { account: CurrentAccount }): ReactElement {
           onPress={() => void cloud.syncNow()}
         />
       )}
-      {unownedCount > 0 && (
+      {unowned && (
         <Button
-          label={t('account.adopt.offer', { count: unownedCount })}
+          label={t('account.adopt.offer', { count: unowned.runCount })}
           kind="secondary"
           onPress={() => setSheet('adopt')}
         />
@@ -60,12 +61,12 @@ function SignedIn({ account }: { account: CurrentAccount }): ReactElement {
       {account.state === 'signedIn' && (
         <Button
           label={t('account.newCode.title')}
-          kind="bare"
+          kind={needsRecoveryCode ? 'primary' : 'bare'}
           onPress={() => navigation.navigate('NewRecoveryCode', { accountId: account.id })}
         />
       )}
       <Button label={t('account.signOut.action')} kind="bare" onPress={() => setSheet('signOut')} />
-      {sheet === 'adopt' && <AdoptSheet account={account} runCount={unownedCount} onClose={close} />}
+      {sheet === 'adopt' && unowned && <AdoptSheet account={account} rides={unowned} onClose={close} />}
       {sheet === 'signOut' && <SignOutSheet onClose={close} />}
     </>
   );

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { appDatabase } from '../../db/appDatabase';
-import { adoptUnownedRuns } from '../../db/syncAccounts';
+import { adoptUnownedRides, type UnownedRides } from '../../db/syncOwnership';
 import { useAction } from '../../hooks/useAction';
 import type { CurrentAccount } from '../../stores/account';
 import { Button, Failure, Sheet, Text } from '../common';
 
 interface AdoptSheetProps {
   account: CurrentAccount;
-  runCount: number;
+  rides: UnownedRides;
   onClose: () => void;
 }
 
-/** Asks before the runs that were recorded signed out go to an account: the phone may be somebody else's. */
-export function AdoptSheet({ account, runCount, onClose }: AdoptSheetProps): ReactElement {
+/** Asks before the rides that were recorded signed out go to an account: the phone may be somebody else's. */
+export function AdoptSheet({ account, rides: { runCount }, onClose }: AdoptSheetProps): ReactElement {
   const { t } = useTranslation();
   const adopt = useAction(async () => {
-    await appDatabase.write((db) => adoptUnownedRuns(db, account.id));
+    await appDatabase.write((db) => adoptUnownedRides(db, account.id));
     onClose();
   });
   return (

@@ -1,48 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { appDatabase } from '../../db/appDatabase';
-import { clearUnownedRides } from '../../db/syncAccounts';
-import { useAction } from '../../hooks/useAction';
-import { isApiError } from '../../services/ridersApiError';
 import { cloud } from '../../app/cloud';
+import { useAction } from '../../hooks/useAction';
 import { useAccount, type CurrentAccount } from '../../stores/account';
-import { useSettings } from '../../stores/settings';
-import { showToast } from '../../stores/toasts';
 import { Button, Failure, Sheet, Text } from '../common';
 
-/** Both questions share one sheet, since iOS cannot show a modal while another is leaving. Closing it keeps the rides. */
+// The red button is not where the next question has its own, so a double tap erases no rides.
 function DeleteSheet({ account, onClose }: { account: CurrentAccount; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [isDeleted, setIsDeleted] = useState(false);
-  const remove = useAction(async () => {
-    try {
-      await cloud.deleteAccount(account.id);
-      setIsDeleted(true);
-    } catch (error) {
-      // The sign-in form has opened behind the sheet.
-      if (isApiError(error, 'unauthorized')) onClose();
-      throw error;
-    }
-  });
-  const clear = useAction(async () => {
-    await appDatabase.write(clearUnownedRides);
-    useSettings.setState({ displayName: '', birthYear: null, country: null });
-    showToast(t('account.localData.cleared'), 'good');
-    onClose();
-  });
-
-  if (isDeleted) {
-    return (
-      <Sheet title={t('account.localData.title')} onClose={onClose} holdsInput>
-        <Text tone="inkSoft">{t('account.localData.body')}</Text>
-        <Failure message={clear.failure} />
-        <Button label={t('account.localData.clear')} kind="danger" isBusy={clear.isBusy} onPress={() => clear.run()} />
-        <Button label={t('account.localData.keep')} onPress={onClose} />
-      </Sheet>
-    );
-  }
-  // The two red buttons are never in the same place, so a double tap erases no rides.
+  const remove = useAction(() => cloud.deleteAccount(account.id));
   return (
     <Sheet title={t('account.delete.title')} onClose={onClose} holdsInput={remove.isBusy}>
       <Text tone="inkSoft">{t('account.delete.body', { email: account.email })}</Text>
@@ -53,22 +20,24 @@ function DeleteSheet({ account, onClose }: { account: CurrentAccount; onClose: (
   );
 }
 
-/** For the foot of Settings. Keep it mounted while signed out, since its last question comes after the account has gone. */
-export function DeleteAccountSection(): ReactElement {
+function DeleteAccount({ account }: { account: CurrentAccount }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useAccount((state) => state.account);
-  const [doomed, setDoomed] = useState<CurrentAccount | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      {account && (
-        <Button
-          label={t('account.delete.action')}
-          kind="danger"
-          onPress={() => (account.state === 'expired' ? navigation.navigate('SignIn') : setDoomed(account))}
-        />
-      )}
-      {doomed && <DeleteSheet account={doomed} onClose={() => setDoomed(null)} />}
+      <Button
+        label={t('account.delete.action')}
+        kind="danger"
+        onPress={() => (account.state === 'expired' ? navigation.navigate('SignIn') : setIsAsking(true))}
+      />
+      {isAsking && <DeleteSheet account={account} onClose={() => setIsAsking(false)} />}
     </>
   );
+}
+
+/** For the foot of Settings. Its sheet closes when the account goes or its sign-in expires. */
+export function DeleteAccountSection(): ReactElement | null {
+  const account = useAccount((state) => state.account);
+  return account ? <DeleteAccount key={account.state} account={account} /> : null;
 }

@@ -6,6 +6,7 @@ import { deleteRun, type RunWithDetail } from '../../db/runs';
 import { useAction } from '../../hooks/useAction';
 import { useRunName } from '../../hooks/useRunName';
 import { showToast } from '../../stores/toasts';
+import { DeletionNotice } from '../account/DeletionNotice';
 import { Button, Failure, Sheet, Text } from '../common';
 
 /** The delete button and its confirmation. Deleting leaves the screen. */
@@ -31,7 +32,8 @@ export function DeleteRun({ run }: { run: RunWithDetail }): ReactElement {
       />
       {isAsking && (
         <Sheet title={t('run.delete.title')} onClose={() => setIsAsking(false)}>
-          <Text>{t(run.syncState === 'local' ? 'run.delete.local' : 'run.delete.synced', { name })}</Text>
+          <Text>{t('run.delete.local', { name })}</Text>
+          {run.syncState !== 'local' && <DeletionNotice runCount={1} />}
           <Failure message={deletion.failure} />
           <Button
             testID="confirm-delete"

@@ -1,11 +1,10 @@
-import { unitsSchema } from '@ski/contract';
+import { EQUIPMENT, STANCES, unitsSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { editProfile } from '../../app/cloud';
 import { useSettings } from '../../stores/settings';
 import { Card, PickerField, Section } from '../common';
 
-const EQUIPMENT = ['ski', 'snowboard'] as const;
-const STANCES = ['regular', 'goofy'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function RidingSettings(): ReactElement {
@@ -18,7 +17,7 @@ export function RidingSettings(): ReactElement {
           label={t('settings.equipment.label')}
           choices={EQUIPMENT.map((value) => ({ value, label: t(`settings.equipment.${value}`) }))}
           value={equipment}
-          onChange={(value) => useSettings.setState({ equipment: value })}
+          onChange={(value) => editProfile({ equipment: value })}
         />
         {equipment === 'snowboard' && (
           <PickerField
@@ -26,7 +25,7 @@ export function RidingSettings(): ReactElement {
             hint={t('settings.stance.hint')}
             choices={STANCES.map((value) => ({ value, label: t(`settings.stance.${value}`) }))}
             value={stance}
-            onChange={(value) => useSettings.setState({ stance: value })}
+            onChange={(value) => editProfile({ stance: value })}
           />
         )}
       </Card>
@@ -44,7 +43,7 @@ export function DisplaySettings(): ReactElement {
           label={t('settings.units.label')}
           choices={unitsSchema.options.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
           value={units}
-          onChange={(value) => useSettings.setState({ units: value })}
+          onChange={(value) => editProfile({ units: value })}
         />
         <PickerField
           label={t('settings.appearance.label')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { displayNameSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { editProfile } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 import { useSettings } from '../../stores/settings';
 import { Card, Section, SwitchField } from '../common';
@@ -9,16 +10,17 @@ import { birthYearTextSchema } from './birthYearText';
 import { CountryField } from './CountryField';
 import { SavedField } from './SavedField';
 
-/** Who the rider is on the boards. Sync watches the settings, and sends each change. */
+/** Who the rider is on the boards. */
 export function ProfileSettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, birthYear, country, publicOnBoards } = useSettings();
+  const { displayName, birthYear, country, publicOnBoards, profileOwnerId } = useSettings();
   // Signed out there is no server to tell, and signing in brings the account's own choice.
   const hasAccount = useAccount(({ account }) => Boolean(account));
   return (
     <Section title={t('settings.profile')}>
-      <Card>
+      {/* The key drops any text that the last rider typed and could not save. */}
+      <Card key={profileOwnerId}>
         <SavedField
           label={t('account.signUp.displayName')}
           hint={t('account.signUp.displayNameHint')}
@@ -26,7 +28,7 @@ export function ProfileSettings(): ReactElement {
           autoCorrect={false}
           savedText={displayName}
           schema={displayNameSchema}
-          onSave={(name) => useSettings.setState({ displayName: name })}
+          onSave={(name) => editProfile({ displayName: name })}
         />
         <SavedField
           label={t('settings.birthYear')}
@@ -35,15 +37,15 @@ export function ProfileSettings(): ReactElement {
           autoComplete="birthdate-year"
           savedText={String(birthYear ?? '')}
           schema={birthYearTextSchema}
-          onSave={(year) => useSettings.setState({ birthYear: year })}
+          onSave={(year) => editProfile({ birthYear: year })}
         />
-        <CountryField value={country} onChange={(code) => useSettings.setState({ country: code })} />
+        <CountryField value={country} onChange={(code) => editProfile({ country: code })} />
         <SwitchField
           label={t('account.signUp.visibility')}
           hint={t(hasAccount ? 'settings.visibilityHint' : 'settings.visibilitySignedOut')}
           value={hasAccount && publicOnBoards}
           onChange={(isPublic) =>
-            hasAccount ? useSettings.setState({ publicOnBoards: isPublic }) : navigation.navigate('SignIn')
+            hasAccount ? editProfile({ publicOnBoards: isPublic }) : navigation.navigate('SignIn')
           }
         />
       </Card>

@@ -22,7 +22,7 @@ export function NewRecoveryCodeScreen({ navigation, route }: ScreenProps<'NewRec
   });
   const send = useAction(async (request: PasswordCheck) => {
     try {
-      setCode(await cloud.callAs(route.params.accountId, (api) => api.replaceRecoveryCode(request)));
+      setCode(await cloud.replaceRecoveryCode(route.params.accountId, request));
     } catch (error) {
       if (!isApiError(error, 'wrongCredentials')) throw error;
       setError('password', { message: 'passwordWrong' });
@@ -30,7 +30,7 @@ export function NewRecoveryCodeScreen({ navigation, route }: ScreenProps<'NewRec
   });
   const submit = (): void => void handleSubmit(send.run)();
   // The old code may be gone already, so leaving now would leave the rider with none.
-  usePreventRemove(send.isBusy, () => showToast(t('account.newCode.wait')));
+  usePreventRemove(send.isBusy, () => showToast(t('account.recovery.wait')));
 
   return (
     <Screen key={code} title={t(code ? 'account.recovery.title' : 'account.newCode.title')}>

@@ -19,6 +19,7 @@ export function ResetPasswordScreen(): ReactElement {
       title={t('account.reset.title')}
       intro={t('account.reset.intro')}
       submitLabel={t('account.reset.action')}
+      issuesCode
       handleSubmit={handleSubmit}
       onSubmit={cloud.resetPassword}
     >

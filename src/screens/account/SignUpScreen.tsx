@@ -16,13 +16,21 @@ const formSchema = signUpSchema.extend({ profile: profileFieldsSchema.extend({ b
 /** Shows all that others could learn of the new rider, since the settings that fill it may be somebody else's. */
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const { displayName, birthYear, country, units } = useSettings();
+  const { displayName, birthYear, country, units, equipment, stance } = useSettings();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       email: '',
       password: '',
-      profile: { displayName, birthYear: String(birthYear ?? ''), country, units, publicOnBoards: false },
+      profile: {
+        displayName,
+        birthYear: String(birthYear ?? ''),
+        country,
+        units,
+        equipment,
+        stance,
+        publicOnBoards: false,
+      },
     },
   });
   return (
@@ -30,6 +38,7 @@ export function SignUpScreen(): ReactElement {
       title={t('account.signUp.action')}
       intro={t('account.signUp.intro')}
       submitLabel={t('account.signUp.action')}
+      issuesCode
       handleSubmit={handleSubmit}
       onSubmit={cloud.signUp}
     >

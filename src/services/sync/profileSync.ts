@@ -1,4 +1,4 @@
-import { profileFieldsSchema, type Account, type ProfileFields, type RidersApi } from '@ski/contract';
+import { profileFieldsSchema, type Account, type RidersApi } from '@ski/contract';
 import type { Database } from '../../db/database';
 import type { StoredAccount } from '../../db/schema';
 import { createSerialQueue } from '../../db/serialQueue';
@@ -6,7 +6,7 @@ import {
   addProfileEdits,
   getSignedInAccount,
   hasProfileEdits,
-  settleProfileEdits,
+  settleProfile,
   type ProfileEdits,
 } from '../../db/syncAccounts';
 import type { AccountSession } from '../accountSession';
@@ -17,14 +17,13 @@ const FIELDS = profileFieldsSchema.keyof().options;
 export interface ProfileSyncParts {
   database: Database;
   session: AccountSession;
-  applyProfile(fields: ProfileEdits): void;
   /** The rider may expect to be visible, but a hiding that one side had not heard of has won. */
   onStillHidden(): void;
 }
 
 export interface ProfileSync {
-  /** Stores what the rider changed and sends it at once, beside any pass. An edit that cannot be stored is undone. */
-  edit(before: ProfileFields, after: ProfileFields): Promise<void>;
+  /** Stores a change of the current account's profile, and sends it at once, beside any pass. */
+  edit(edits: ProfileEdits): Promise<void>;
   /** Sends the stored edits, and takes every other field from the server. */
   exchange(accountId: string): Promise<void>;
 }
@@ -40,7 +39,7 @@ async function putEdits(api: RidersApi, { profileEdits, timesHidden }: StoredAcc
 }
 
 /** Only edited fields are sent, so a phone that is out of date undoes nothing. */
-export function createProfileSync({ database, session, applyProfile, onStillHidden }: ProfileSyncParts): ProfileSync {
+export function createProfileSync({ database, session, onStillHidden }: ProfileSyncParts): ProfileSync {
   const inTurn = createSerialQueue();
 
   async function sendAndFetch(accountId: string): Promise<void> {
@@ -51,12 +50,11 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
     // Only a server that was restored from a backup forgets a hiding.
     const hasLostHiding = answer.timesHidden < before.timesHidden && answer.profile.publicOnBoards;
     if (hasLostHiding) answer = await session.callAs(accountId, (api) => api.putProfile({ publicOnBoards: false }));
-    if (isEdited || answer.timesHidden !== before.timesHidden) {
-      await database.write((db) => settleProfileEdits(db, answer, before.profileEdits));
+    const isSame = (field: keyof ProfileEdits): boolean => answer.profile[field] === before.profile?.[field];
+    // A write sets off another pass and redraws every screen, so there is none for an answer that says nothing new.
+    if (isEdited || answer.timesHidden !== before.timesHidden || !FIELDS.every(isSame)) {
+      await database.write((db) => settleProfile(db, answer, before.profileEdits));
     }
-    const after = await database.read((db) => getSignedInAccount(db, accountId));
-    if (!after) return;
-    applyProfile({ ...answer.profile, ...after.profileEdits });
     if (hasLostHiding || (before.profileEdits.publicOnBoards && !answer.profile.publicOnBoards)) onStillHidden();
   }
 
@@ -66,19 +64,8 @@ export function createProfileSync({ database, session, applyProfile, onStillHidd
 
   return {
     exchange,
-    async edit(before, after) {
-      const changed = FIELDS.filter(
-        (field) => after[field] !== before[field] && profileFieldsSchema.shape[field].safeParse(after[field]).success,
-      );
-      if (changed.length === 0) return;
-      const changedOf = (profile: ProfileFields): ProfileEdits =>
-        Object.fromEntries(changed.map((field) => [field, profile[field]]));
-      const accountId = await database
-        .write((db) => addProfileEdits(db, changedOf(after)))
-        .catch((error: unknown) => {
-          applyProfile(changedOf(before));
-          throw error;
-        });
+    async edit(edits) {
+      const accountId = await database.write((db) => addProfileEdits(db, edits));
       // After a failure the edits are still stored, and the queue retries them.
       if (accountId) await exchange(accountId).catch(() => undefined);
     },

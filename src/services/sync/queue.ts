@@ -8,7 +8,7 @@ const RETRY_DELAYS_MS = [1, 5, 30].map((minutes) => minutes * MINUTE_MS);
 const LONGEST_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** In the order of sending: what takes something off the boards goes before what puts something on them. */
-const TASK_KINDS = ['profile', 'delete', 'upload', 'rename', 'pull'] as const;
+const TASK_KINDS = ['profile', 'delete', 'upload', 'pull'] as const;
 
 const taskSchema = z.object({
   kind: z.enum(TASK_KINDS),
@@ -21,7 +21,11 @@ const taskSchema = z.object({
 });
 export type Task = z.infer<typeof taskSchema>;
 
-const queueSchema = z.object({ accountId: z.string(), tasks: z.array(taskSchema), syncedAt: z.number().nullable() });
+/** A task that cannot be read is left out, and planned again from SQLite. */
+const tasksSchema = z
+  .array(z.unknown())
+  .transform((tasks) => tasks.flatMap((task) => taskSchema.safeParse(task).data ?? []));
+const queueSchema = z.object({ accountId: z.string(), tasks: tasksSchema, syncedAt: z.number().nullable() });
 export type Queue = z.infer<typeof queueSchema>;
 
 export interface QueueStorage {
@@ -47,18 +51,16 @@ interface Backlog {
   hasProfileEdits: boolean;
 }
 
-function kindFor({ deleted, syncState }: UnsentRun): Task['kind'] {
-  if (deleted) return 'delete';
-  return syncState === 'synced' ? 'rename' : 'upload';
-}
-
 /**
  * The tasks for what SQLite says is unsent, each with the schedule that the queue has for it.
  * `startsAfresh` drops the schedules, and also fetches what changed on the server.
  */
 export function planTasks(queue: Queue, { unsentRuns, hasProfileEdits }: Backlog, startsAfresh: boolean): Task[] {
   const stored = new Map(queue.tasks.map((task) => [task.kind + task.id, task]));
-  const wanted = unsentRuns.map((run) => ({ kind: kindFor(run), id: run.id }));
+  const wanted = unsentRuns.map(({ id, deleted }): Pick<Task, 'kind' | 'id'> => ({
+    kind: deleted ? 'delete' : 'upload',
+    id,
+  }));
   for (const kind of ['profile', 'pull'] as const) {
     const isWanted = startsAfresh || stored.has(kind + queue.accountId) || (kind === 'profile' && hasProfileEdits);
     if (isWanted) wanted.push({ kind, id: queue.accountId });

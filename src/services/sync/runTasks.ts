@@ -1,9 +1,9 @@
-import { digestOfRuns, runUploadSchema } from '@ski/contract';
+import { digestOfRuns } from '@ski/contract';
 import type { Database } from '../../db/database';
-import { getRunWithDetail } from '../../db/runs';
 import { getSignedInAccount } from '../../db/syncAccounts';
+import { applyRunChanges } from '../../db/syncChanges';
 import { listLostDeletions, listSyncedRuns, repairAgainst } from '../../db/syncRepairs';
-import { applyRunChanges, applyUploadResult, getOwnRun, purgeRun, settleRename } from '../../db/syncRuns';
+import { applyUploadResult, getUpload, purgeRun } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
 
 type RunTask = (accountId: string, runId: string) => Promise<void>;
@@ -12,7 +12,7 @@ type RunTask = (accountId: string, runId: string) => Promise<void>;
 export function createRunTasks(
   database: Database,
   { callAs, releaseDeletedAccounts }: AccountSession,
-): Record<'upload' | 'rename' | 'delete' | 'pull', RunTask> {
+): Record<'upload' | 'delete' | 'pull', RunTask> {
   async function fetchChanges(accountId: string): Promise<void> {
     for (;;) {
       const account = await database.read((db) => getSignedInAccount(db, accountId));
@@ -40,19 +40,14 @@ export function createRunTasks(
 
   return {
     async upload(accountId, runId) {
-      const run = await database.read((db) => getRunWithDetail(db, runId));
-      if (run?.accountId !== accountId) return;
-      // Parsing also drops the columns that are the phone's own business.
-      const upload = runUploadSchema.parse(run);
-      const result = await callAs(accountId, (api) => api.uploadRun(upload));
-      await database.write((db) => applyUploadResult(db, accountId, runId, result));
-    },
-
-    async rename(accountId, runId) {
-      const run = await database.read((db) => getOwnRun(db, accountId, runId));
+      const run = await database.read((db) => getUpload(db, accountId, runId));
       if (!run) return;
-      await callAs(accountId, (api) => api.renameRun(runId, run.name));
-      await database.write((db) => settleRename(db, accountId, runId, run.name));
+      const result = await callAs(accountId, (api) => api.uploadRun(run));
+      await database.write((db) => applyUploadResult(db, accountId, run, result));
+      if (result.status !== 'accepted' || run.revision === 0) return;
+      // Unless the cursor could step past it, the revision may have met another phone's, and lost.
+      const account = await database.read((db) => getSignedInAccount(db, accountId));
+      if (!result.cursorStep || account?.runCursor !== result.cursorStep.to) await fetchChanges(accountId);
     },
 
     async delete(accountId, runId) {
@@ -61,7 +56,7 @@ export function createRunTasks(
     },
 
     async pull(accountId) {
-      await releaseDeletedAccounts(accountId);
+      await releaseDeletedAccounts();
       await fetchChanges(accountId);
       await repair(accountId);
     },

@@ -104,6 +104,10 @@ export function createSyncer(parts: SyncerParts): Syncer {
     const account = await database.read(getCurrentAccount);
     if (!account) return onStatus(IDLE);
     const queue = await loadQueue(storage, account.id);
+    if (account.state === 'expired' && startsAfresh && canSync()) {
+      startsAfresh = false;
+      await session.noticeDeletion(account.id);
+    }
     if (account.state !== 'signedIn' || !canSync()) return onStatus({ ...IDLE, syncedAt: queue.syncedAt });
 
     queue.tasks = await plan(queue, account);

@@ -1,9 +1,12 @@
-// Run by backend/test/api.test.ts, whose server it shares.
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
-import { server } from '../../backend/test/api/sharedServer';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { startTestServer } from '../../backend/test/support';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
-import { createPhone, type Phone } from './phone';
+import { createPhone, syncAll, type Phone } from './phone';
+
+const server = await startTestServer();
+beforeEach(async () => void (await server.db.execute(sql`delete from riders`)));
+afterAll(() => server.close());
 
 /** Parents first. */
 const TABLES = ['riders', 'tokens', 'runs', 'deleted_runs'];
@@ -28,13 +31,6 @@ const apiFor = createHttpRidersApi(server.url, (url, init) => {
   return fetch(url, init);
 });
 
-async function sync(...phones: Phone[]) {
-  for (const phone of phones) {
-    await phone.cloud.syncNow();
-    await phone.settle();
-  }
-}
-
 async function signedIn(how: 'signUp' | 'signIn' = 'signIn') {
   const phone = await createPhone(apiFor);
   await phone[how]();
@@ -48,7 +44,7 @@ async function recordAndSend(phone: Phone) {
 }
 
 /** On these phones, and on a new one, which shows what the server has. */
-async function expectEverywhere(phones: Phone[], runs: { id: string; name?: string }[]) {
+async function expectEverywhere(phones: Phone[], runs: { id: string; name?: string; standing?: string }[]) {
   for (const phone of [...phones, await signedIn()]) {
     expect(await phone.runs()).toMatchObject(runs.map((run) => ({ ...run, syncState: 'synced', deleted: false })));
     expect(phone.status.retryAt).toBeNull();
@@ -63,7 +59,7 @@ test('the runs that the backup lacks go up again, and no others', async () => {
   await restore();
   const later = await recordAndSend(phone);
   uploads.length = 0;
-  await sync(phone, phone);
+  await syncAll(phone, phone);
   expect(uploads).toEqual([lost]);
   await expectEverywhere([phone], [{ id: old }, { id: lost }, { id: later }]);
 });
@@ -74,7 +70,7 @@ test("a run goes up again even if it first went up behind another phone's change
   const restore = await backUp();
   const lost = await recordAndSend(phone);
   await restore();
-  await sync(phone);
+  await syncAll(phone);
   await expectEverywhere([phone], [{ id: unseen }, { id: lost }]);
 });
 
@@ -82,14 +78,14 @@ test('a phone that was ahead of the backup gets what another phone does afterwar
   const [phone, other] = [await signedIn('signUp'), await signedIn()];
   const [renamed, deleted] = [await recordAndSend(other), await recordAndSend(other)];
   const restore = await backUp();
-  await sync(phone);
+  await syncAll(phone);
   const lost = [];
   while (lost.length < 5) lost.push({ id: await recordAndSend(phone) });
   await restore();
   await other.rename(renamed, 'Afterwards');
   await other.remove(deleted);
   const added = await recordAndSend(other);
-  await sync(phone, other);
+  await syncAll(phone, other);
   await expectEverywhere([phone, other], [{ id: renamed, name: 'Afterwards' }, ...lost, { id: added }]);
 });
 
@@ -101,21 +97,32 @@ test('a deletion and a name that the backup lacks are sent again', async () => {
   await phone.remove(deleted);
   await phone.settle();
   await restore();
-  await sync(phone);
+  await syncAll(phone);
   await expectEverywhere([phone], [{ id: renamed, name: 'Powder' }]);
+});
+
+test('a correction that the backup lacks is sent again', async () => {
+  const phone = await signedIn('signUp');
+  const id = await recordAndSend(phone);
+  const restore = await backUp();
+  await phone.revise(id, 'correction', { standing: 'dismissed' });
+  await phone.settle();
+  await restore();
+  await syncAll(phone);
+  await expectEverywhere([phone], [{ id, standing: 'dismissed' }]);
 });
 
 test('a deleted run does not come back when a phone that missed the deletion uploads it again', async () => {
   const [phone, stale] = [await signedIn('signUp'), await signedIn()];
   const restore = await backUp();
   const deleted = await recordAndSend(phone);
-  await sync(stale);
+  await syncAll(stale);
   await phone.remove(deleted);
   await phone.settle();
   await restore();
-  await sync(stale, phone);
+  await syncAll(stale, phone);
   expect(await phone.runs()).toEqual([]);
-  await sync(stale);
+  await syncAll(stale);
   await expectEverywhere([phone, stale], []);
 });
 
@@ -127,7 +134,7 @@ test('a run that lies behind the cursor of a phone that never had it is fetched'
   await server.db.execute(sql`delete from runs`);
   const lost = await recordAndSend(phone);
   await restore();
-  await sync(phone);
+  await syncAll(phone);
   await expectEverywhere([phone], [{ id: behind }, { id: lost }]);
 });
 
@@ -137,9 +144,11 @@ test('a rider who hid after the backup is hidden again', async () => {
   await phone.edit({ publicOnBoards: false });
   await phone.settle();
   await restore();
-  await sync(phone);
-  expect([phone.profile, (await signedIn()).profile]).toMatchObject(Array(2).fill({ publicOnBoards: false }));
+  await syncAll(phone);
+  expect([await phone.profile(), await (await signedIn()).profile()]).toMatchObject(
+    Array(2).fill({ publicOnBoards: false }),
+  );
   await phone.edit({ publicOnBoards: true });
   await phone.settle();
-  expect((await signedIn()).profile.publicOnBoards).toBe(true);
+  expect((await (await signedIn()).profile()).publicOnBoards).toBe(true);
 });

@@ -1,0 +1,52 @@
+// What the rider's other phones have done, as the server passes it on.
+import { mergeRevisions, partRevisionsOf, type RunChanges, type RunUpload } from '@ski/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from './database';
+import { insertRun, putDetails } from './runs';
+import { accounts, purgedRuns, runs, sessions, type Run } from './schema';
+import { getSignedInAccount } from './syncAccounts';
+import { getUpload, purgeRun, retryOverlaps, syncedFields } from './syncRuns';
+import { isSameSpan } from './timeSpans';
+
+/** The recording's timeline follows a correction from another phone, and its new runs follow a change of gear. */
+async function updateSession(db: Db, before: Run, { standing, trim, equipment, stance }: RunUpload): Promise<void> {
+  const isTheSession = eq(sessions.id, before.sessionId);
+  if (standing !== before.standing || JSON.stringify(trim) !== JSON.stringify(before.trim)) {
+    await db.update(sessions).set({ derivedVersion: 0 }).where(isTheSession);
+  }
+  if (equipment !== before.equipment || stance !== before.stance) {
+    await db.update(sessions).set({ equipment, stance }).where(isTheSession);
+  }
+}
+
+async function applyServerRun(db: Db, accountId: string, { run, resort }: RunChanges['runs'][number]): Promise<void> {
+  if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
+  const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
+  const own = stored ? await getUpload(db, accountId, run.id) : null;
+  // It is another account's, or its deletion has yet to be sent.
+  if (stored && !own) return;
+
+  // Where this phone has a newer part, the merged revision is above the server's, and so is sent.
+  const merged = own ? mergeRevisions(own, run) : run;
+  const { polyline, ...scored } = {
+    ...merged,
+    ...(await syncedFields(db, resort)),
+    revisedIn: partRevisionsOf(merged),
+    syncedRevision: run.revision,
+    pistes: stored && isSameSpan(stored, merged) ? stored.pistes : null,
+  };
+  if (!stored) return insertRun(db, { ...scored, accountId });
+  const { points, turns, bestWindowTrace, quality, ...row } = scored;
+  await db.update(runs).set(row).where(eq(runs.id, run.id));
+  await putDetails(db, run.id, scored);
+  await updateSession(db, stored, merged);
+  await retryOverlaps(db, accountId, run.dayKey);
+}
+
+/** Stores one page of the server's changes together with its cursor, so that no page is skipped or half applied. */
+export async function applyRunChanges(db: Db, accountId: string, changes: RunChanges): Promise<void> {
+  if (!(await getSignedInAccount(db, accountId))) return;
+  for (const change of changes.runs) await applyServerRun(db, accountId, change);
+  for (const runId of changes.deletedRunIds) await purgeRun(db, accountId, runId);
+  await db.update(accounts).set({ runCursor: changes.cursor }).where(eq(accounts.id, accountId));
+}
