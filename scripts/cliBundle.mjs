@@ -2,15 +2,18 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
+const ROOT = new URL('..', import.meta.url);
+
 /**
- * Bundles the command line, with all that it imports, into the package's `bin`.
+ * Bundles the command line, with all that it imports, into a package's `bin`.
+ * @param {URL} packageFolder
  * @returns {Promise<URL>} the bundle
  */
-export async function bundleCli() {
-  const bundle = new URL('../dist/ski-run-tracker.mjs', import.meta.url);
+export async function bundleCli(packageFolder = ROOT) {
+  const bundle = new URL('dist/ski-run-tracker.mjs', packageFolder);
   const { outputFiles } = await build({
     entryPoints: ['packages/cli/src/main.ts'],
-    absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
+    absWorkingDir: fileURLToPath(ROOT),
     bundle: true,
     platform: 'node',
     target: 'node20',
