@@ -11,6 +11,7 @@ import { DaySummaryScreen } from '../screens/day/DaySummaryScreen';
 import { CompareSeasonsScreen } from '../screens/history/CompareSeasonsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ProgressScreen } from '../screens/history/ProgressScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { HomeScreen } from '../screens/record/HomeScreen';
 import { CompareRunsScreen } from '../screens/run/CompareRunsScreen';
 import { RunDetailScreen } from '../screens/run/RunDetailScreen';
@@ -29,6 +30,7 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): R
       <Stack.Screen name="RunDetail" component={RunDetailScreen} />
       <Stack.Screen name="CompareRuns" component={CompareRunsScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="CompareSeasons" component={CompareSeasonsScreen} />
       <Stack.Screen name="CardBuilder" component={CardBuilderScreen} />

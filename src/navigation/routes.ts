@@ -11,6 +11,7 @@ export type StackRoutes = {
   /** Without `otherRunId`, the run is compared with the personal best. */
   CompareRuns: { runId: string; otherRunId?: string };
   History: undefined;
+  Import: undefined;
   Progress: { seasonKey: string };
   CompareSeasons: { seasonKey: string };
   CardBuilder: CardSubject;

@@ -5,6 +5,7 @@ import cards from './cards.json';
 import coach from './coach.json';
 import common from './common.json';
 import day from './day.json';
+import files from './files.json';
 import history from './history.json';
 import onboarding from './onboarding.json';
 import pocketTest from './pocketTest.json';
@@ -19,6 +20,7 @@ export const en = {
   coach,
   common,
   day,
+  files,
   history,
   about,
   onboarding,

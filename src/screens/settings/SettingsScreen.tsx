@@ -5,6 +5,7 @@ import { DeleteAccountSection } from '../../components/account/DeleteAccountSect
 import { Screen } from '../../components/common';
 import { NotificationsOff } from '../../components/settings/NotificationsOff';
 import { PhoneSettings } from '../../components/settings/PhoneSettings';
+import { DataSection } from '../../components/import/DataSection';
 import { DisplaySettings, RidingSettings } from '../../components/settings/Preferences';
 import { ProfileSettings } from '../../components/settings/ProfileSettings';
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileSettings />
       <RidingSettings />
       <DisplaySettings />
+      <DataSection />
       <PhoneSettings />
       <DeleteAccountSection />
     </Screen>
