@@ -1,16 +1,15 @@
 import { dayKeyAt, utcOffsetMinAt } from '@ski/contract';
-import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { appDatabase } from '../db/appDatabase';
-import { rememberResort } from '../db/resorts';
 import type { Run } from '../db/schema';
 import { listAllSessionRuns } from '../db/sessions';
 import { addFinishedSession } from '../recorder/finishedSession';
 import { useSettings } from '../stores/settings';
+import { storeDemoMountain } from './demoMountain';
 import { lengthMs, movedTo } from './movedSamples';
 import { findFreeStart } from './placement';
 import { simulatedRider, simulateScript } from './scripts';
@@ -28,7 +27,7 @@ async function seedRide({ dayKey, ...script }: SeededRide): Promise<SeededRun[]>
   const { profileId, equipment, stance } = useSettings.getState();
   const facts = { profileId, equipment, stance, source: 'replayed', utcOffsetMin: utcOffsetMinAt(startT) } as const;
   return appDatabase.write(async (db) => {
-    await rememberResort(db, SIMULATED_RESORT);
+    await storeDemoMountain(db);
     const sessionId = await addFinishedSession(db, { ...facts, samples: movedTo(ride, startT) }, randomUUID);
     return listAllSessionRuns(db, sessionId);
   });

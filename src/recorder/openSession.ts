@@ -5,6 +5,7 @@ import { unpackExactly } from '../db/packing/exactSamples';
 import type { Session } from '../db/schema';
 import { createSerialQueue } from '../db/serialQueue';
 import { getSessionRuns, type SessionRun } from '../db/sessions';
+import { FollowedMountain } from './followedMountain';
 import { mergeSamples, spanOf } from './sampleOrder';
 import { writeCheckpoint } from './sessionWriter';
 import type { RecorderParts } from './types';
@@ -33,18 +34,22 @@ export class OpenSession {
   private hasNews: boolean = false;
   private unsavedFromT: number = Infinity;
   private retryAt: number = 0;
+  private readonly mountain: FollowedMountain;
   private readonly inTurn = createSerialQueue();
 
   constructor(
     public row: Session,
     private readonly parts: RecorderParts,
-  ) {}
+  ) {
+    this.mountain = new FollowedMountain(parts.database);
+  }
 
   /** Picks up the recording as it was when the process died. */
-  replay(journal: JournalEntry[]): void {
-    this.recording = new UnbrokenRecording(this.row, {}, this.parts.reportError);
+  async replay(journal: JournalEntry[]): Promise<void> {
+    this.recording = new UnbrokenRecording(this.row, { mountain: this.mountain }, this.parts.reportError);
     const samples = mergeSamples(journal.flatMap((entry) => this.readEntry(entry)));
     if (journal.length === 0) return;
+    await this.mountain.follow(samples.fixes).catch(this.parts.reportError);
     this.collect(this.recording.add(samples, journal[journal.length - 1].lastT, true));
     this.unsavedFromT = this.recording.lastSampleT();
   }
@@ -53,7 +58,7 @@ export class OpenSession {
     // Never just where the last part ended, since it is the hole between two parts that marks a pause.
     const keptUntilT = now === this.row.keptUntilT ? now + 1 : now;
     this.announce({ state: 'recording', resumedAt: now, pauseReason: null, replayFromT: now, keptUntilT });
-    this.recording = new UnbrokenRecording(this.row, {}, this.parts.reportError);
+    this.recording = new UnbrokenRecording(this.row, { mountain: this.mountain }, this.parts.reportError);
   }
 
   /** Closes an open run, and stops the clock at `t`. */
@@ -80,6 +85,7 @@ export class OpenSession {
     const { firstT, lastT } = spanOf(samples);
     if (firstT > lastT) return null;
     this.unsavedFromT = Math.min(this.unsavedFromT, firstT);
+    this.mountain.follow(samples.fixes).catch(this.parts.reportError);
     this.collect(this.recording.add(samples, now, false));
     return samples;
   }

@@ -36,7 +36,7 @@ export class SessionControl {
     session.isStored = true;
     if (stored.row.state === 'recording') {
       const isAllowed = await this.sampling.isAllowed();
-      session.replay(stored.journal);
+      await session.replay(stored.journal);
       if (session.samplesLostUntilT > 0) await this.alerts.show('samplesLost');
       const lastSampleT = session.lastSampleT();
       const outageMs = Math.abs(this.now() - lastSampleT);

@@ -3,6 +3,7 @@ import type { Database, Db } from '../../db/database';
 import { readRecording } from '../../db/recordings';
 import type { Run } from '../../db/schema';
 import { listAllSessionRuns } from '../../db/sessions';
+import { FollowedMountain } from '../followedMountain';
 
 export interface RederiveParts {
   database: Database;
@@ -19,10 +20,12 @@ export async function deriveStored(
   corrections: readonly Correction[],
   isCancelled: () => boolean = () => false,
 ): Promise<DerivedDay> {
-  const engine = createRideEngine({ corrections });
+  const mountain = new FollowedMountain(database);
+  const engine = createRideEngine({ corrections, mountain });
   const pieces: DerivedDay[] = [];
   for await (const samples of readRecording(database, sessionId)) {
     if (isCancelled()) break;
+    await mountain.follow(samples.fixes);
     pieces.push(engine.add(samples));
   }
   pieces.push(engine.finish());

@@ -1,0 +1,85 @@
+// The resort and pistes of runs that were saved before the phone knew their place.
+import { decodePolyline, type LatLon } from '@ski/contract';
+import { boundsAround, boundsOverlap, type Bounds, type RunPiste, type TrackPoint } from '@ski/engine';
+import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Db } from './database';
+import { runDetails, runs, sessions } from './schema';
+
+/** Enough of a polyline to hold its first position. */
+const START_CHARACTERS = 12;
+/** A run that starts further than this from a map is not on it. */
+const MAP_REACH_M = 1000;
+
+export interface RunPlace {
+  id: string;
+  start: LatLon;
+  resortId: string | null;
+  lacksPistes: boolean;
+}
+
+const lacksPistes = sql`coalesce(${runs.pistes}, '[]') = '[]'`;
+const lacksName = and(eq(runs.deleted, false), or(isNull(runs.resortId), lacksPistes));
+
+/** SQLite takes a list of any length as one value. */
+function isAnyOf(runIds: readonly string[]): SQL {
+  return sql`${runs.id} in (select value from json_each(${JSON.stringify(runIds)}))`;
+}
+
+async function listPlaces(db: Db, where?: SQL): Promise<RunPlace[]> {
+  const polyline = sql<string>`substr(${runDetails.polyline}, 1, ${START_CHARACTERS})`;
+  const rows = await db
+    .select({ id: runs.id, resortId: runs.resortId, lacksPistes: sql`${lacksPistes}`.mapWith(Boolean), polyline })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .where(where)
+    .orderBy(desc(runs.startedAt));
+  return rows.flatMap(({ polyline, ...run }) =>
+    decodePolyline(polyline)
+      .slice(0, 1)
+      .map((start) => ({ ...run, start })),
+  );
+}
+
+/** The runs with no resort or no pistes, newest first. */
+export function listUnnamedRuns(db: Db): Promise<RunPlace[]> {
+  return listPlaces(db, lacksName);
+}
+
+/** Changes whenever a run joins or leaves `listUnnamedRuns`, and is far quicker to read. */
+export async function getUnnamedRunsStamp(db: Db): Promise<string> {
+  const stamp = sql<string>`count(*) || ' ' || total(${runs.startedAt}) || ' ' || count(${runs.resortId}) || ' ' || total(${lacksPistes})`;
+  const [row] = await db.select({ stamp }).from(runs).where(lacksName);
+  return row.stamp;
+}
+
+export function surroundingsOf(start: LatLon): Bounds {
+  return boundsAround(start, MAP_REACH_M);
+}
+
+/** The runs there are then matched again, and their sessions derived again, which names their lifts. */
+export async function unnameDaysNear(db: Db, bounds: Bounds): Promise<void> {
+  const near = (await listPlaces(db)).filter(({ start }) => boundsOverlap(bounds, surroundingsOf(start)));
+  const isNear = isAnyOf(near.map(({ id }) => id));
+  await db.update(runs).set({ pistes: null }).where(isNear);
+  const sessionIds = db.select({ id: runs.sessionId }).from(runs).where(isNear);
+  await db.update(sessions).set({ derivedVersion: 0 }).where(inArray(sessions.id, sessionIds));
+}
+
+export async function setResortOfRuns(db: Db, runIds: readonly string[], resortId: string): Promise<void> {
+  await db
+    .update(runs)
+    .set({ resortId })
+    .where(and(isAnyOf(runIds), isNull(runs.resortId)));
+}
+
+export function getRunTracks(db: Db, runIds: string[]): Promise<{ runId: string; points: TrackPoint[] }[]> {
+  const { runId, points } = runDetails;
+  return db.select({ runId, points }).from(runDetails).where(inArray(runId, runIds));
+}
+
+export async function setRunPistes(db: Db, runId: string, pistes: RunPiste[]): Promise<void> {
+  await db
+    .update(runs)
+    .set({ pistes })
+    .where(and(eq(runs.id, runId), lacksPistes));
+}
