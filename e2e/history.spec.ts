@@ -64,19 +64,25 @@ test('a Day Summary adds up its runs, and opens them from the list, the map and 
 });
 
 test('Compare Seasons says whether the score improved, for any two seasons', async ({ page }) => {
-  const [first, second, third] = await openHistory(page, [
-    descent('2023-02-01', 0.8),
-    descent('2024-02-01', 0.4),
-    descent('2025-02-01', 0.6),
+  const season = (year: number, peakLatG: number) => [1, 2, 3].map((day) => descent(`${year}-02-0${day}`, peakLatG));
+  const runs = await openHistory(page, [
+    descent('2022-02-01', 0.3),
+    ...season(2023, 0.95),
+    ...season(2024, 0.35),
+    ...season(2025, 0.65),
   ]);
+  const [best2023, typical2024, typical2025] = [runs[1], runs[4], runs[7]].map((run) => run.gRank!);
   await button(page, 'Compare Seasons').click();
   await expect(page.getByTestId('season-change')).toContainText('Improved since 2023/24');
-  await expect(page.getByTestId('season-change-figure')).toHaveText(`+${(third.gRank! - second.gRank!).toFixed(1)}`);
+  await expect(page.getByTestId('season-change-figure')).toHaveText(`+${(typical2025 - typical2024).toFixed(1)}`);
 
   await page.getByLabel('Earlier season').selectOption('2022/23');
   await expect(page.getByTestId('season-change')).toContainText('Lower than in 2022/23');
-  await expect(page.getByTestId('earlier-best')).toHaveText(first.gRank!.toFixed(1));
-  await expect(page.getByTestId('later-average')).toHaveText(third.gRank!.toFixed(1));
+  await expect(page.getByTestId('earlier-best')).toHaveText(best2023.toFixed(1));
+  await expect(page.getByTestId('later-average')).toHaveText(typical2025.toFixed(1));
+
+  await page.getByLabel('Earlier season').selectOption('2021/22');
+  await expect(page.getByTestId('season-change')).toContainText('Too few runs to tell');
 });
 
 test('Progress opens a run by its buttons, and by a tap on its point', async ({ page }) => {
@@ -85,7 +91,9 @@ test('Progress opens a run by its buttons, and by a tap on its point', async ({ 
   const selected = page.getByTestId('progress-selected');
   await expect(selected).toContainText(second.gRank!.toFixed(1));
   await expect(button(page, 'Next run')).toBeDisabled();
-  const point = (await page.getByTestId('progress-ring').boundingBox())!;
+  const chart = page.getByTestId('progress-chart');
+  const [point, frame] = [(await page.getByTestId('progress-ring').boundingBox())!, (await chart.boundingBox())!];
+  const position = { x: point.x + point.width / 2 - frame.x, y: point.y + point.height / 2 - frame.y };
 
   await button(page, 'Previous run').click();
   await expect(selected).toContainText(first.gRank!.toFixed(1));
@@ -94,7 +102,7 @@ test('Progress opens a run by its buttons, and by a tap on its point', async ({ 
   await button(page, 'Back').click();
 
   await expect(selected).toBeVisible();
-  await page.mouse.click(point.x + point.width / 2, point.y + point.height / 2);
+  await chart.click({ position });
   await expect(page.getByTestId('run-g-rank')).toHaveText(second.gRank!.toFixed(1));
 });
 

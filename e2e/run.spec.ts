@@ -56,12 +56,13 @@ test('the parts add up to the G-Rank, which is compared with earlier runs', asyn
   await expect(page.getByTestId('compare-verdict')).toContainText(`${(best.gRank - run.gRank).toFixed(1)} behind`);
   await button(page, 'Choose another run').click();
   await page.getByTestId('run-choice').last().click();
-  await expect(page.getByTestId('compared-other')).toContainText(`Other run${previous.gRank.toFixed(1)}`);
+  await expect(page.getByTestId('compared-other')).toContainText(`Same slope${previous.gRank.toFixed(1)}`);
   await expect(page.getByTestId('compare-verdict')).toContainText('ahead, mostly on g‑force');
 });
 
 test('a turn picked on the chart, the map or the profile is marked on all three, among 300', async ({ page }) => {
   await openRun(page, [rideOf('2025-01-15', 0.6, 300)]);
+  await button(page, 'Through the run').click();
   const map = page.getByTestId('route-map');
   const marks = async () => ({
     turn: await selectedTurn(page),

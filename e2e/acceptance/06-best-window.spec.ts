@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openApp } from '../support/app';
+import { button, openApp } from '../support/app';
 import { descentOf, recordRide } from '../support/rides';
 
 /** The rule itself, written apart from the engine: the mean, less 10 times the coefficient of variation. */
@@ -27,6 +27,7 @@ test('6. Best window', async ({ page }) => {
     bars.map((bar) => Number(bar.dataset.testid.split('-').pop())),
   );
   expect(numbers).toEqual([0, 1, 2, 3, 4, 5, 6, 7].map((place) => numbers[0] + place));
+  await button(page, 'The best 8, turn by turn').click();
   await expect(page.getByTestId('turn-number')).toHaveText(numbers.map(String));
 
   const gRank = Number(await page.getByTestId('run-g-rank').textContent());

@@ -1,5 +1,5 @@
 import { seasonDays, seasonKeyOf } from '@ski/contract';
-import { followFocus, judgeSides } from '@ski/engine';
+import { followFocus, judgeSides, onSnowboard } from '@ski/engine';
 import type { CoachedRun, Coaching, Focus, RunHabits, SideVerdict } from '@ski/engine';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Db } from './database';
@@ -17,17 +17,18 @@ export interface RunCoaching extends Coaching {
 }
 
 /** The runs that are coached together with this one: those of its season on the same equipment, in the order ridden. */
-export function listCoachedRuns(
+export async function listCoachedRuns(
   db: Db,
   { dayKey, equipment }: Pick<Run, 'dayKey' | 'equipment'>,
 ): Promise<SeasonRun[]> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKeyOf(dayKey));
-  return db
+  const season = await db
     .select({ id: runs.id, dayKey: runs.dayKey, habits: runDigests.habits, chosenFocus: runDigests.chosenFocus })
     .from(runs)
     .innerJoin(runDigests, eq(runDigests.runId, runs.id))
     .where(and(isKept, between(runs.dayKey, firstDayKey, lastDayKey), sql`${runs.equipment} is ${equipment}`))
     .orderBy(runs.dayKey, runs.startedAt);
+  return equipment === 'snowboard' ? season.map((run) => ({ ...run, habits: onSnowboard(run.habits) })) : season;
 }
 
 /** What the coach said after a run. Null for a run that does not count, or has no digest yet. */

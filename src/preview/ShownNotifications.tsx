@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Text } from '../components/common';
+import { Icon, IconButton, Text, Touchable } from '../components/common';
+import { RUN_NOTICE_ID } from '../device/runNoticeTypes';
 import { SPACE, themedStyles } from '../theme';
 import { withdrawNotification } from './notifications';
+import { tapNotification } from './runNotices';
 import { usePreview } from './store';
 
 /** What a phone would show on its lock screen. */
@@ -14,14 +16,19 @@ export function ShownNotifications(): ReactElement[] {
   return Object.entries(notifications)
     .filter(([, { dueT }]) => dueT === null)
     .map(([id, { title, body }]) => (
-      <View key={id} role="alert" testID="notification" style={styles.row}>
+      <View
+        key={id}
+        role="alert"
+        testID={id === RUN_NOTICE_ID ? 'run-notification' : 'notification'}
+        style={styles.row}
+      >
         <Icon name="notifications" size={18} tone="caution" />
-        <View style={styles.text}>
+        <Touchable style={styles.text} onPress={() => tapNotification(id)}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" tone="inkSoft">
             {body}
           </Text>
-        </View>
+        </Touchable>
         <IconButton icon="close" label={t('preview.dismiss')} onPress={() => withdrawNotification(id)} />
       </View>
     ));
@@ -39,5 +46,5 @@ const useStyles = themedStyles((palette) => ({
     borderTopColor: palette.outline,
     backgroundColor: palette.inset,
   },
-  text: { flex: 1 },
+  text: { flex: 1, justifyContent: 'center' },
 }));

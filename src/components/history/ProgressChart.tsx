@@ -94,6 +94,7 @@ export function ProgressChart({ dots, lastSeasonBest, selected, onPick, onOpen }
   const gRanks = [...dots.map((dot) => dot.gRank), last.personalBest, lastSeasonBest ?? last.personalBest];
   return (
     <Chart
+      testID="progress-chart"
       summary={t('history.progress.summary', {
         count: dots.length,
         first: formats.gRank(first.gRank),

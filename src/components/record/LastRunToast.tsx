@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { getRunBrief } from '../../db/runBrief';
 import type { SessionRun } from '../../db/sessions';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
+import { joinSentences, liftLineOf } from '../../i18n/liftLine';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Icon, Text, Touchable } from '../common';
 
@@ -14,34 +17,43 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
   const formats = useFormats();
   const navigation = useNavigation();
   const [scale] = useState(() => new Animated.Value(0.85));
-  const gRank = formats.gRank(run.gRank);
-  const figures = t('record.lastRunFigures', {
+  const brief = useDbQuery(['runBrief', run.id], (db) => getRunBrief(db, run.id)).data;
+  const line = brief && liftLineOf(t, formats, brief);
+  const label = line && joinSentences(line.result, line.change, line.focus);
+  const size = t('record.lastRunFigures', {
     distance: formats.distance(run.distanceM).text,
     vertical: formats.vertical(run.verticalM).text,
   });
-  const label = t(run.gRank === null ? 'record.lastRunUnscored' : 'record.lastRunScored', { gRank, figures });
+  useEffect(() => Animated.spring(scale, { toValue: 1, useNativeDriver: Platform.OS !== 'web' }).start(), [scale]);
   useEffect(() => {
-    Animated.spring(scale, { toValue: 1, useNativeDriver: Platform.OS !== 'web' }).start();
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label, scale]);
+    if (label) AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
       <Touchable
         testID="last-run"
-        aria-label={label}
+        aria-label={joinSentences(t('record.lastRun'), label)}
         style={styles.toast}
         onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       >
-        <Text variant="figureLarge" tone="brandInk" testID="last-run-g-rank">
-          {gRank}
-        </Text>
-        <View style={styles.words}>
-          <Text variant="label">{t('record.lastRun')}</Text>
-          <Text variant="caption" tone="inkSoft">
-            {figures}
+        <View style={styles.head}>
+          <Text variant="hero" tone="brandInk" testID="last-run-g-rank">
+            {formats.gRank(run.gRank)}
           </Text>
+          <View style={styles.words}>
+            <Text variant="caption" tone="inkSoft">
+              {t('record.lastRun')}
+            </Text>
+            <Text variant="label">{line?.change || size}</Text>
+          </View>
+          <Icon name="chevron-forward" size={20} tone="inkSoft" />
         </View>
-        <Icon name="chevron-forward" size={20} tone="inkSoft" />
+        {line?.focus ? <Text variant="heading">{line.focus}</Text> : null}
+        {line?.figures ? (
+          <Text variant="caption" tone="inkSoft">
+            {line.figures}
+          </Text>
+        ) : null}
       </Touchable>
     </Animated.View>
   );
@@ -49,13 +61,12 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
+    gap: 2,
     paddingVertical: SPACE.md,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
     backgroundColor: palette.brandTint,
   },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { usableFix, type Fix } from '@ski/engine';
+import { LOW_RATE_HZ, usableFix, type Fix } from '@ski/engine';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,12 +45,13 @@ export function GpsPill({ fix }: { fix: Fix | null }): ReactElement {
   return <Pill icon={fix ? 'navigate' : 'navigate-outline'} tone={GPS_TONES[grade]} label={label} testID="gps" />;
 }
 
-export function MotionPill({ rateHz }: { rateHz: number | null }): ReactElement {
+/** Shown only while motion is missing or arrives too slowly. */
+export function MotionPill({ rateHz }: { rateHz: number | null }): ReactElement | null {
   const { t } = useTranslation();
-  const label = t(rateHz ? 'record.motion.rate' : rateHz === 0 ? 'record.motion.none' : 'record.motion.waiting', {
-    rate: useFormats().number(rateHz ?? 0),
-  });
-  return <Pill icon="pulse" tone={rateHz ? 'good' : rateHz === 0 ? 'bad' : 'inkSoft'} label={label} testID="motion" />;
+  const { number } = useFormats();
+  if (rateHz === null || rateHz >= LOW_RATE_HZ) return null;
+  const label = t(rateHz === 0 ? 'record.motion.none' : 'record.motion.rate', { rate: number(rateHz) });
+  return <Pill icon="pulse" tone={rateHz === 0 ? 'bad' : 'caution'} label={label} testID="motion" />;
 }
 
 const useStyles = themedStyles((palette) => ({

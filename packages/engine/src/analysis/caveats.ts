@@ -1,7 +1,7 @@
 import type { RunQuality } from '../results';
 
 /** Phones deliver 45 to 50 Hz when asked for 50. Well below that, the edges of a turn are timed less finely. */
-const LOW_RATE_HZ = 25;
+export const LOW_RATE_HZ = 25;
 /** Less than this is shorter than most turns. */
 const NOTABLE_GAP_MS = 1000;
 

@@ -1,5 +1,5 @@
 export { breakDownGRank } from './breakdown';
-export type { Caveat } from './caveats';
+export { LOW_RATE_HZ, type Caveat } from './caveats';
 export * from './coach';
 export { leadOver } from './compareWindows';
 export * from './explainRun';

@@ -3,7 +3,7 @@ import { mean, sum } from 'd3-array';
 
 /** Chance passes this once in 20, counting both directions. */
 export const CLEAR_EVIDENCE = 1.96;
-/** Chance passes this once in 100. For a question that is asked again after every run. */
+/** Chance passes this once in 100. */
 export const STRONG_EVIDENCE = 2.58;
 /** The usual spread counts as this many values, so that two or three that happen to agree prove nothing. */
 const USUAL_SPREAD_WEIGHT = 3;
@@ -35,8 +35,8 @@ function evidenceOf(difference: number, standardError: number, freedom: number):
   return (Math.sign(difference) * size * (8 * freedom + 1)) / (8 * freedom + 3);
 }
 
-export function verdictOf(evidence: number, needed: number): Verdict {
-  if (Math.abs(evidence) < needed) return 'unclear';
+function verdictOf(evidence: number): Verdict {
+  if (Math.abs(evidence) < CLEAR_EVIDENCE) return 'unclear';
   return evidence > 0 ? 'higher' : 'lower';
 }
 
@@ -55,17 +55,16 @@ export function evidenceAbove(estimate: Estimate, level: number): number {
 
 /**
  * A t-test of two groups, neither of them empty. `usualSpread` is the standard deviation that such values have when
- * nothing changes. It steadies the spread of small groups, and gives way to that of large ones.
+ * nothing changes. The groups are never taken to be steadier than that.
  */
 export function compareGroups(
   earlier: readonly number[],
   later: readonly number[],
   usualSpread: number,
-  needed: number = CLEAR_EVIDENCE,
 ): Change {
   const [before, after] = [mean(earlier) ?? NaN, mean(later) ?? NaN];
   const freedom = earlier.length + later.length - 2 + USUAL_SPREAD_WEIGHT;
   const squares = squaresAround(before, earlier) + squaresAround(after, later) + USUAL_SPREAD_WEIGHT * usualSpread ** 2;
-  const standardError = Math.sqrt((squares / freedom) * (1 / earlier.length + 1 / later.length));
-  return { before, after, verdict: verdictOf(evidenceOf(after - before, standardError, freedom), needed) };
+  const standardError = Math.sqrt(Math.max(squares / freedom, usualSpread ** 2) * (1 / earlier.length + 1 / later.length));
+  return { before, after, verdict: verdictOf(evidenceOf(after - before, standardError, freedom)) };
 }

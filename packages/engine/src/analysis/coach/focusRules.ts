@@ -17,7 +17,6 @@ export interface Setting {
   speedMps: number;
   /** Height lost per metre ridden. */
   grade: number;
-  isSnowboard: boolean;
 }
 
 export interface FocusRule {
@@ -104,8 +103,7 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
   },
   weakSide: {
     valuesOf: sideGaps,
-    // Ankles and knees bend one way only, so a board's two edges always differ.
-    boundsIn: ({ isSnowboard }) => ({ sound: 0, limit: isSnowboard ? 0.32 : 0.15 }),
+    boundsIn: () => ({ sound: 0, limit: 0.15 }),
     worse: 1,
     runSpread: () => 0.06,
     explains: [],
@@ -131,7 +129,7 @@ export function inRidersTerms(verdict: Verdict, worse: FocusRule['worse']): 'bet
   return (verdict === 'higher' ? 1 : -1) === worse ? 'worse' : 'better';
 }
 
-export function settingOf(turns: readonly Turn[], grade: number, isSnowboard: boolean): Setting {
+export function settingOf(turns: readonly Turn[], grade: number): Setting {
   const turnMs = mean(turns, (turn) => turn.durationMs) ?? 0;
-  return { turnMs, speedMps: mean(shapeValues('speedMps')(turns)) ?? 0, grade, isSnowboard };
+  return { turnMs, speedMps: mean(shapeValues('speedMps')(turns)) ?? 0, grade };
 }

@@ -10,6 +10,8 @@ export const MIN_COACHED_TURNS = 6;
 const MAX_HANDLED_SHARE = 0.25;
 /** A milder fault than this may itself be a symptom: a traverse, for one, blurs the ends of a turn's load. */
 const MARKED_SEVERITY = 1.5;
+/** Knees and ankles bend one way only, so a board's two edges may differ this many times as much as two skis. */
+const BOARD_SIDE_ALLOWANCE = 2;
 
 /** Why a run gives no focus. */
 export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | 'fewTurns' | 'unclear' | 'sound';
@@ -17,6 +19,8 @@ export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | '
 export interface Habit extends Estimate {
   /** 0 when sound, and 1 at the limit from which it is worth a lesson. */
   severity: number;
+  /** It is past that limit, and differs from sound riding by more than its noise. */
+  isFault: boolean;
 }
 
 /** What the whole of one run shows, with no knowledge of other runs. */
@@ -29,10 +33,7 @@ export interface RunHabits {
   strongerSide: TurnSide | null;
 }
 
-export type CoachableRun = Pick<
-  ScoredRun,
-  'turns' | 'quality' | 'startedAt' | 'endedAt' | 'distanceM' | 'verticalM'
-> & { equipment?: string | null };
+export type CoachableRun = Pick<ScoredRun, 'turns' | 'quality' | 'startedAt' | 'endedAt' | 'distanceM' | 'verticalM'>;
 
 function whyUnreadable({ turns, quality, startedAt, endedAt }: CoachableRun): NoFocusReason | null {
   if (quality.noGRankReason === 'noMotion' || quality.noGRankReason === 'noGyroscope') return 'noMotion';
@@ -43,8 +44,7 @@ function whyUnreadable({ turns, quality, startedAt, endedAt }: CoachableRun): No
   return turns.some((turn) => turn.shape) ? null : 'noShape';
 }
 
-/** A fault is past its limit, and differs from sound riding by more than its noise. */
-function judge(focus: Focus, estimate: Estimate, setting: Setting): { severity: number; isFault: boolean } {
+function judge(focus: Focus, estimate: Estimate, setting: Setting): Pick<Habit, 'severity' | 'isFault'> {
   const { boundsIn, worse } = FOCUS_RULES[focus];
   const bounds = boundsIn(setting);
   if (!bounds) return { severity: 0, isFault: false };
@@ -63,30 +63,41 @@ function firstToTeach(faults: readonly Focus[], severityOf: (fault: Focus) => nu
   return greatest(basics, severityOf) ?? EVENNESS_FOCUSES.find((focus) => faults.includes(focus)) ?? null;
 }
 
-/** Measures a run's habits, and chooses its focus. */
-export function readHabits(run: CoachableRun): RunHabits {
-  const unreadable = whyUnreadable(run);
-  if (unreadable) return { measures: {}, focus: null, noFocusReason: unreadable, strongerSide: null };
-
-  const setting = settingOf(run.turns, run.verticalM / (run.distanceM || Infinity), run.equipment === 'snowboard');
-  const measures: RunHabits['measures'] = {};
-  const faults: Focus[] = [];
-  for (const focus of FOCUSES) {
-    const estimate = estimateMean(FOCUS_RULES[focus].valuesOf(run.turns));
-    if (!estimate) continue;
-    const { severity, isFault } = judge(focus, estimate, setting);
-    measures[focus] = { ...estimate, severity };
-    if (isFault) faults.push(focus);
-  }
-
+function conclude(measures: RunHabits['measures']): RunHabits {
+  const faults = FOCUSES.filter((focus) => measures[focus]?.isFault);
   const focus = firstToTeach(faults, (fault) => measures[fault]?.severity ?? 0);
   const isInDoubt = Object.values(measures).some((habit) => habit.severity >= 1);
   return {
     measures,
     focus,
     noFocusReason: focus ? null : isInDoubt ? 'unclear' : 'sound',
-    strongerSide: faults.includes('weakSide') ? sideAhead(measures.weakSide?.mean ?? 0) : null,
+    strongerSide: measures.weakSide?.isFault ? sideAhead(measures.weakSide.mean) : null,
   };
+}
+
+/** Measures a run's habits, and chooses its focus. */
+export function readHabits(run: CoachableRun): RunHabits {
+  const unreadable = whyUnreadable(run);
+  if (unreadable) return { measures: {}, focus: null, noFocusReason: unreadable, strongerSide: null };
+
+  const setting = settingOf(run.turns, run.verticalM / (run.distanceM || Infinity));
+  const measures: RunHabits['measures'] = {};
+  for (const focus of FOCUSES) {
+    const estimate = estimateMean(FOCUS_RULES[focus].valuesOf(run.turns));
+    if (estimate) measures[focus] = { ...estimate, ...judge(focus, estimate, setting) };
+  }
+  return conclude(measures);
+}
+
+/** The same run's habits, given that it was ridden on a snowboard. */
+export function onSnowboard(habits: RunHabits): RunHabits {
+  const { weakSide } = habits.measures;
+  if (!weakSide) return habits;
+  const severity = weakSide.severity / BOARD_SIDE_ALLOWANCE;
+  return conclude({
+    ...habits.measures,
+    weakSide: { ...weakSide, severity, isFault: weakSide.isFault && severity >= 1 },
+  });
 }
 
 /** The side that a mean of `weakSide` favours. */

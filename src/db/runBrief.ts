@@ -1,0 +1,28 @@
+import { getCoaching, type RunCoaching } from './coaching';
+import type { Db } from './database';
+import { getRunReport } from './runComparisons';
+import type { Run } from './schema';
+
+/** What a rider is told of a run on the way back up. */
+export interface RunBrief extends Pick<Run, 'gRank' | 'equipment' | 'stance'> {
+  isNewBest: boolean;
+  /** Against the usual G-Rank on this slope where there is one, and otherwise against the previous run. */
+  change: { against: 'usual' | 'previous'; points: number } | null;
+  coaching: RunCoaching | null;
+}
+
+/** Null for a run that is gone. */
+export async function getRunBrief(db: Db, runId: string): Promise<RunBrief | null> {
+  const report = await getRunReport(db, runId);
+  if (!report) return null;
+  const { run, deltas, slope } = report;
+  const points = slope.againstUsual ?? deltas.previous;
+  return {
+    gRank: run.gRank,
+    equipment: run.equipment,
+    stance: run.stance,
+    isNewBest: deltas.bestBefore !== null && deltas.bestBefore > 0,
+    change: points === null ? null : { against: slope.againstUsual === null ? 'previous' : 'usual', points },
+    coaching: await getCoaching(db, run),
+  };
+}

@@ -1,0 +1,1 @@
+export { runNotices } from '../preview/runNotices';
