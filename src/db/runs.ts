@@ -20,11 +20,7 @@ export type NewRun = ScoredRun & Pick<Run, 'id' | 'sessionId'> & Partial<Run>;
 export type RunWithDetail = Run & RunDetail & { polyline: string; numberInDay: number; resortName: string | null };
 
 /** Everything that is kept of a run beside its row. */
-export async function putDetails(
-  db: Db,
-  runId: string,
-  run: ScoredRun & Partial<Pick<Run, 'equipment'>>,
-): Promise<void> {
+export async function putDetails(db: Db, runId: string, run: ScoredRun): Promise<void> {
   const { points, turns, bestWindowTrace, quality } = run;
   await db.delete(runDetails).where(eq(runDetails.runId, runId));
   await db
@@ -48,7 +44,7 @@ export async function replaceFigures(db: Db, stored: Run, scored: ScoredRun): Pr
     .update(runs)
     .set({ ...figures, ...raiseRevision('figures') })
     .where(eq(runs.id, stored.id));
-  await putDetails(db, stored.id, { ...scored, equipment: stored.equipment });
+  await putDetails(db, stored.id, scored);
 }
 
 /** Stores the rider's word on a run. */
