@@ -3,9 +3,11 @@ import { openDatabase, type Database } from './core/database';
 import { OperatorError } from './core/errors';
 import { readSettings } from './core/settings';
 import { readImportFiles } from './importFiles';
+import { fromCallersFolder } from './paths';
 import { startServer } from './server';
 import { addDemoRiders, removeDemoRiders } from './services/demoRiders';
 import { importResorts } from './services/resortImport';
+import { restore } from './services/restore';
 
 async function withDatabase<T>(work: (db: Database) => Promise<T>): Promise<T> {
   const { db, close } = await openDatabase(readSettings(process.env));
@@ -33,6 +35,11 @@ async function demoRiders({ remove }: { remove?: boolean }): Promise<void> {
   else console.log(`Added ${await withDatabase(addDemoRiders)} demo riders.`);
 }
 
+async function restoreBackup(backup?: string): Promise<void> {
+  await restore(readSettings(process.env), backup && fromCallersFolder(backup));
+  console.log('Restored. Every rider is signed out, and stays off the boards until they sign in again.');
+}
+
 const program = new Command('ski-run-tracker-server').description('Settings come from the environment.');
 program.command('serve', { isDefault: true }).description('serve the API').action(serve);
 program
@@ -46,6 +53,11 @@ program
   .description('put demo riders with simulated runs on the boards of today, in place of earlier ones')
   .option('--remove', 'only remove them')
   .action(demoRiders);
+program
+  .command('restore')
+  .description('put a backup into an empty database, revoke every token and take every rider off the boards')
+  .argument('[backup]', "a copy of DATA_DIR, or pg_dump's SQL; leave it out if the data is already back")
+  .action(restoreBackup);
 
 try {
   await program.parseAsync();

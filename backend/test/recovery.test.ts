@@ -71,7 +71,8 @@ test.skipIf(onPostgres)('an accepted run outlives a power cut, which keeps only 
 test('a restore revokes every token, and keeps each rider off the boards until they sign in again', async () => {
   const server = await serve(database.env);
   const [stays, leaves] = [await signUpRider(server.url), await signUpRider(server.url)];
-  for (const rider of [stays, leaves]) await rider.upload(exactRun({ dayKey: '2025-01-15', peaksG: Array(8).fill(0.8) }));
+  for (const rider of [stays, leaves])
+    await rider.upload(exactRun({ dayKey: '2025-01-15', peaksG: Array(8).fill(0.8) }));
   await server.close();
   const backup = join(scratch, 'backup');
   if (onPostgres) writeFileSync(backup, execFileSync('pg_dump', [database.env.DATABASE_URL]));
