@@ -64,3 +64,6 @@ export const DARK: Palette = {
   bad: '#F87171',
   scrim: '#000000AA',
 };
+
+/** Behind the first three ranks, under `onBrand` text, in either theme. */
+export const MEDALS: readonly string[] = ['#FFD700', '#9CA3AF', '#D4956B'];

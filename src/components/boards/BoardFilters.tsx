@@ -3,14 +3,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
-import { COUNTRIES } from '../../i18n/countries';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
-import { offeredPeriods } from './boardRules';
+import { offeredPeriods, RECENT_PERIODS } from './boardRules';
 import { ResortSheet } from './ResortSheet';
 
 const METRIC_LABELS = { grank: 'common.gRank', distance: 'common.distance', vertical: 'common.vertical' } as const;
-const RECENT_PERIODS = ['thisSeason', 'today', 'yesterday'] as const;
 
 /** A board's query, with what is needed to show it. */
 export type BoardChoice = BoardQuery & { resortName?: string };
@@ -54,6 +52,7 @@ function PeriodChip({
 export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): ReactElement {
   const { metric, periodKey, resortName, country, ageGroup } = choice;
   const { t } = useTranslation();
+  const formats = useFormats();
   const [isChoosingResort, setIsChoosingResort] = useState(false);
   const shownResort = resortName ?? t('boards.filters.allResorts');
   return (
@@ -78,7 +77,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
           isChip
           isActive={country !== undefined}
           label={t('boards.filters.country')}
-          choices={[{ value: '', label: t('boards.filters.allCountries') }, ...COUNTRIES]}
+          choices={[{ value: '', label: t('boards.filters.allCountries') }, ...formats.countries()]}
           value={country ?? ''}
           onChange={(value) => onChange({ country: value || undefined })}
         />

@@ -1,9 +1,10 @@
-import { COUNTRY_NAMES, type ResortSummary } from '@ski/contract';
+import type { ResortSummary } from '@ski/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listResorts } from '../../db/resorts';
 import { useDbQuery } from '../../hooks/useDbQuery';
+import { useFormats } from '../../hooks/useFormats';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { Sheet, Text, TextField, Touchable } from '../common';
 import { ServerMessage, useObstacle } from './ServerMessage';
@@ -15,12 +16,13 @@ type Choose = (resort: ResortSummary | null) => void;
 
 function ResortRow({ resort, onChoose }: { resort: ResortSummary | null; onChoose: Choose }): ReactElement {
   const { t } = useTranslation();
+  const formats = useFormats();
   return (
     <Touchable style={styles.row} onPress={() => onChoose(resort)} testID="resort-choice">
       <Text variant="label">{resort?.name ?? t('boards.filters.allResorts')}</Text>
       {resort?.country ? (
         <Text variant="caption" tone="inkSoft">
-          {COUNTRY_NAMES[resort.country]}
+          {formats.country(resort.country)}
         </Text>
       ) : null}
     </Touchable>

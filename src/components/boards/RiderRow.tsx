@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
-import { SPACE, themedStyles } from '../../theme';
+import { shortResortName } from '../../i18n/shortResortName';
+import { MEDALS, RADIUS, SPACE, themedStyles } from '../../theme';
 import { Icon, Text, Touchable } from '../common';
 
 interface RiderRowProps {
@@ -19,10 +20,12 @@ export function RiderRow({ row, metric, isOwn, onPress, style, testID }: RiderRo
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
+  // A run's distance is in metres or feet too, since in kilometres whole pages of riders would look tied.
   const { value, unit } =
-    metric === 'grank' ? { value: formats.gRank(row.value), unit: '' } : formats[metric](row.value);
+    metric === 'grank' ? { value: formats.gRank(row.value), unit: '' } : formats.vertical(row.value);
   const rank = formats.number(row.rank);
-  const resort = row.resort?.name ?? t('common.unknownArea');
+  const medal = MEDALS.at(row.rank - 1);
+  const resort = row.resort ? shortResortName(row.resort.name) : t('common.unknownArea');
   const place = isOwn ? t('boards.you', { resort }) : resort;
   return (
     <Touchable
@@ -32,9 +35,11 @@ export function RiderRow({ row, metric, isOwn, onPress, style, testID }: RiderRo
       onPress={() => onPress(row)}
       testID={testID}
     >
-      <Text variant="figureSmall" tone={isOwn ? 'brandInk' : 'inkSoft'} style={styles.rank} testID="rider-rank">
-        {rank}
-      </Text>
+      <View style={[styles.rank, { backgroundColor: medal }]}>
+        <Text variant="figureSmall" tone={medal ? 'onBrand' : isOwn ? 'brandInk' : 'inkSoft'} testID="rider-rank">
+          {rank}
+        </Text>
+      </View>
       <View style={styles.lines}>
         <Text variant="label" numberOfLines={1}>
           {row.displayName}
@@ -64,6 +69,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.rule,
   },
   own: { backgroundColor: palette.brandTint },
-  rank: { minWidth: 28 },
+  rank: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   lines: { flex: 1 },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshServerQueries } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 import { refreshNetwork, useNetwork } from '../../stores/network';
-import { Button, Spinner, StateMessage } from '../common';
+import { Button, Skeleton, StateMessage } from '../common';
 
 export type Obstacle = 'offline' | 'signedOut' | 'failed' | 'loading';
 
@@ -22,7 +22,7 @@ export function useObstacle({ isPending, hasFailed }: { isPending: boolean; hasF
 export function ServerMessage({ obstacle }: { obstacle: Obstacle }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (obstacle === 'loading') return <Spinner />;
+  if (obstacle === 'loading') return <Skeleton />;
   const needsAccount = obstacle === 'signedOut';
   return (
     <StateMessage

@@ -15,6 +15,9 @@ import { subDays } from 'date-fns/subDays';
 const OFFERED_DAYS = 366;
 const OFFERED_SEASONS = 10;
 
+/** The first of the offered periods, which move with the date. */
+export const RECENT_PERIODS = ['thisSeason', 'today', 'yesterday'] as const;
+
 /** This season, today and yesterday, then earlier seasons, then earlier days. */
 export function offeredPeriods(now: number): BoardPeriod[] {
   const dayKeys = Array.from({ length: OFFERED_DAYS }, (_, ago) => dayKeyAt(subDays(now, ago).getTime()));
@@ -23,6 +26,13 @@ export function offeredPeriods(now: number): BoardPeriod[] {
   const [thisSeason, ...seasons] = seasonKeys.map((periodKey) => ({ period: 'season' as const, periodKey }));
   const [today, yesterday, ...days] = dayKeys.map((periodKey) => ({ period: 'day' as const, periodKey }));
   return [thisSeason, today, yesterday, ...seasons, ...days];
+}
+
+/** A period that was chosen as "Today", "Yesterday" or "This season" keeps that meaning as time passes. */
+export function periodAsOf(now: number, chosen: BoardPeriod, chosenAt: number): BoardPeriod {
+  const recent = offeredPeriods(chosenAt).slice(0, RECENT_PERIODS.length);
+  const place = recent.findIndex(({ periodKey }) => periodKey === chosen.periodKey);
+  return place < 0 ? chosen : offeredPeriods(now)[place];
 }
 
 /** A board can change between two pages, and a rider who is then on both is shown once. */

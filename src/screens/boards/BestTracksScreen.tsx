@@ -5,11 +5,14 @@ import { ServerMessage, useObstacle } from '../../components/boards/ServerMessag
 import { Screen, StateMessage } from '../../components/common';
 import { useBestTracks } from '../../hooks/useBestTracks';
 import { useFormats } from '../../hooks/useFormats';
+import { useFreshBoards } from '../../hooks/useFreshBoards';
+import { shortResortName } from '../../i18n/shortResortName';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function BestTracksScreen({ route: { params } }: ScreenProps<'BestTracks'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  useFreshBoards();
   const { data, isPending, isError } = useBestTracks(params);
   const obstacle = useObstacle({ isPending, hasFailed: isError });
   const period = params.period === 'day' ? formats.day(params.periodKey) : params.periodKey;
@@ -17,7 +20,7 @@ export function BestTracksScreen({ route: { params } }: ScreenProps<'BestTracks'
   return (
     <Screen
       title={t('boards.tracks.title')}
-      subtitle={data ? `${data.resort.name} · ${period}` : period}
+      subtitle={data ? `${shortResortName(data.resort.name)} · ${period}` : period}
       scrolls={!hasMap}
     >
       {obstacle && <ServerMessage obstacle={obstacle} />}

@@ -1,32 +1,28 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { BoardRow } from '@ski/contract';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardFilters, type BoardChoice } from '../../components/boards/BoardFilters';
 import { BoardList } from '../../components/boards/BoardList';
-import { offeredPeriods } from '../../components/boards/boardRules';
-import { OwnStanding } from '../../components/boards/OwnStanding';
+import { offeredPeriods, periodAsOf } from '../../components/boards/boardRules';
 import { ServerMessage, useObstacle } from '../../components/boards/ServerMessage';
 import { IconButton, Screen } from '../../components/common';
+import { useFreshBoards } from '../../hooks/useFreshBoards';
 import { useBoard } from '../../hooks/useServerQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { refreshServerQueries } from '../../app/cloud';
 import { showToast } from '../../stores/toasts';
 
 export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): ReactElement {
   const { t } = useTranslation();
-  const [now, setNow] = useState(Date.now);
-  const [choice, setChoice] = useState<BoardChoice>(() => ({ metric: 'grank', ...offeredPeriods(now)[0] }));
+  const now = useFreshBoards();
+  const [chosen, setChosen] = useState<{ board: BoardChoice; at: number }>(() => ({
+    board: { metric: 'grank', ...offeredPeriods(now)[0] },
+    at: now,
+  }));
+  const choice = useMemo(() => ({ ...chosen.board, ...periodAsOf(now, chosen.board, chosen.at) }), [chosen, now]);
   const { resortName, ...query } = choice;
   const { period, periodKey, resortId } = query;
   const board = useBoard(query);
   const obstacle = useObstacle({ isPending: board.isPending, hasFailed: board.isError && !board.isFetchNextPageError });
-  useFocusEffect(
-    useCallback(() => {
-      setNow(Date.now());
-      refreshServerQueries();
-    }, []),
-  );
 
   function openTrack({ resort, profileId }: BoardRow): void {
     if (resort) navigation.navigate('BestTracks', { resortId: resort.id, profileId, period, periodKey });
@@ -56,13 +52,16 @@ export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): React
       }
     >
       <BoardList
-        {...{ board, query, obstacle }}
-        header={<BoardFilters choice={choice} now={now} onChange={(change) => setChoice({ ...choice, ...change })} />}
+        {...{ board, query, obstacle, now }}
+        header={
+          <BoardFilters
+            choice={choice}
+            now={now}
+            onChange={(change) => setChosen({ board: { ...choice, ...change }, at: now })}
+          />
+        }
         onRowPress={openTrack}
       />
-      {!obstacle && board.data && (
-        <OwnStanding own={board.data.pages[0].own} query={query} now={now} onPress={openTrack} />
-      )}
     </Screen>
   );
 }
