@@ -4,8 +4,8 @@ import type { Run } from './schema';
 export const ACHIEVEMENT_CODES = ['personalBest', 'seasonDays', 'dayDistance', 'dayVertical', 'firstRun'] as const;
 export type AchievementCode = (typeof ACHIEVEMENT_CODES)[number];
 
-const DAY_DISTANCE_M = 10_000;
-const DAY_VERTICAL_M = 1000;
+export const DAY_DISTANCE_M = 10_000;
+export const DAY_VERTICAL_M = 1000;
 const SEASON_DAY_COUNT = 10;
 /** Figures that add up to a threshold on paper can fall this far short of it in floating point. */
 const ROUNDING_M = 1e-6;
@@ -23,8 +23,12 @@ interface Earning {
   run: CountedRun;
 }
 
+export function reaches(thresholdM: number, totalM: number): boolean {
+  return totalM >= thresholdM - ROUNDING_M;
+}
+
 function crosses(thresholdM: number, beforeM: number, addedM: number): boolean {
-  return beforeM < thresholdM - ROUNDING_M && beforeM + addedM >= thresholdM - ROUNDING_M;
+  return !reaches(thresholdM, beforeM) && reaches(thresholdM, beforeM + addedM);
 }
 
 /** What one season's runs earn. They come in the order ridden, from the season's start. */

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '../services/crashReports';
 import { ApiError } from '../services/ridersApiError';
@@ -13,12 +14,20 @@ interface Action<Input> {
 /** Something that the rider asks for, which takes a moment and can fail. */
 export function useAction<Input = void>(work: (input: Input) => Promise<void>): Action<Input> {
   const { t } = useTranslation();
+  // A second tap can land before the next render has made the button busy.
+  const isRunning = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: work,
     // By default it would keep the typed password for minutes.
     gcTime: 0,
     onError: (cause) => cause instanceof ApiError || reportError(cause),
+    onSettled: () => void (isRunning.current = false),
   });
+  function run(input: Input): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutate(input);
+  }
   const failure = error instanceof ApiError ? t(`account.failure.${error.code}`) : t('common.saveFailed');
-  return { run: (input) => isPending || mutate(input), isBusy: isPending, failure: error ? failure : undefined };
+  return { run, isBusy: isPending, failure: error ? failure : undefined };
 }

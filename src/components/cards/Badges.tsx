@@ -2,8 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import type { AchievementCode } from '../../db/achievementRules';
+import { DAY_DISTANCE_M, DAY_VERTICAL_M, type AchievementCode } from '../../db/achievementRules';
 import type { Badge } from '../../db/achievements';
+import { useFormats } from '../../hooks/useFormats';
 import { FONT, RADIUS } from '../../theme';
 import type { IconName } from '../common';
 
@@ -28,7 +29,12 @@ interface BadgesProps {
 /** A row of pills, for a screen or a card. */
 export function Badges({ badges, fill, ink, fontSize, allowFontScaling, testID }: BadgesProps): ReactElement | null {
   const { t } = useTranslation();
+  const formats = useFormats();
   if (badges.length === 0) return null;
+  const goals = {
+    distance: formats.goal('distance', DAY_DISTANCE_M).text,
+    vertical: formats.goal('vertical', DAY_VERTICAL_M).text,
+  };
   const gap = fontSize * 0.45;
   return (
     <View
@@ -38,7 +44,7 @@ export function Badges({ badges, fill, ink, fontSize, allowFontScaling, testID }
       style={{ flexDirection: 'row', flexWrap: 'wrap', gap }}
     >
       {badges.map(({ code, count }) => {
-        const name = t(`cards.badges.${code}`);
+        const name = t(`cards.badges.${code}`, goals);
         return (
           <View
             key={code}

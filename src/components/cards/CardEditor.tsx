@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { CardContent } from '../../db/cards';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import { RADIUS, themedStyles } from '../../theme';
 import { CARD_GRID, CARD_THEME_NAMES, type CardThemeName } from '../../theme/cardThemes';
-import { PickerField, Segmented } from '../common';
+import { PickerField, Segmented, Sheet, Text, Touchable } from '../common';
 import { ShareCard } from './ShareCard';
 
 const CARD_SHAPE = CARD_GRID.width / CARD_GRID.height;
+/** At this width the smallest print is 11 points high. */
+const ENLARGED_WIDTH = 400;
 
 interface CardEditorProps {
   content: CardContent;
@@ -25,6 +27,7 @@ export function CardEditor({ content, themeName, onChooseTheme, onChooseRun }: C
   const formats = useFormats();
   const runName = useRunName();
   const [width, setWidth] = useState(0);
+  const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
       <View
@@ -33,12 +36,24 @@ export function CardEditor({ content, themeName, onChooseTheme, onChooseRun }: C
         onLayout={({ nativeEvent: { layout } }) => setWidth(Math.min(layout.width, layout.height * CARD_SHAPE))}
       >
         {width > 0 && (
-          <View style={styles.preview}>
+          <Touchable style={styles.preview} accessibilityHint={t('cards.enlarge')} onPress={() => setIsEnlarged(true)}>
             <ShareCard content={content} themeName={themeName} width={width} />
             <View style={styles.outline} />
-          </View>
+          </Touchable>
         )}
       </View>
+      {width < CARD_GRID.width && (
+        <Text variant="caption" tone="inkSoft" centered aria-hidden>
+          {t('cards.enlarge')}
+        </Text>
+      )}
+      {isEnlarged && (
+        <Sheet title={t('cards.preview')} onClose={() => setIsEnlarged(false)}>
+          <ScrollView horizontal testID="card-enlarged">
+            <ShareCard content={content} themeName={themeName} width={ENLARGED_WIDTH} />
+          </ScrollView>
+        </Sheet>
+      )}
       <Segmented
         label={t('cards.themeLabel')}
         choices={CARD_THEME_NAMES.map((value) => ({ value, label: t(`cards.themes.${value}`) }))}

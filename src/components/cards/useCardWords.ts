@@ -7,8 +7,6 @@ import type { Stat } from '../common';
 import { useResortNames } from '../day/useResortNames';
 import { useTotalsStats } from '../day/useTotalsStats';
 
-const MOST_RESORTS_NAMED = 2;
-
 interface CardWords {
   kind: string;
   title: string;
@@ -36,8 +34,7 @@ export function useCardWords({ kind, leadRun, totals, resortNames }: CardContent
       lastStat: stats.days,
     },
   }[kind];
-  const count = resortNames.length;
-  const place = count > MOST_RESORTS_NAMED ? t('cards.resortCount', { count }) : count > 0 && nameResorts(resortNames);
+  const place = resortNames.length > 0 && nameResorts(resortNames);
   const source = { turnCount: leadRun.turnCount, number: leadRun.numberInDay, day: formats.shortDay(leadRun.dayKey) };
   return {
     kind: t(`cards.kinds.${kind}`),

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +5,10 @@ import { CardEditor } from '../../components/cards/CardEditor';
 import { CardImage, shareCardImage } from '../../components/cards/CardImage';
 import { Button, Failure, Loaded, Screen, Segmented, StateMessage } from '../../components/common';
 import { CARD_KINDS, getCard } from '../../db/cards';
+import { useAction } from '../../hooks/useAction';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../navigation/routes';
-import { reportError } from '../../services/crashReports';
 import { useSettings } from '../../stores/settings';
 import { SPACE } from '../../theme';
 import type { CardThemeName } from '../../theme/cardThemes';
@@ -22,21 +21,18 @@ export function CardBuilderScreen({ route, navigation }: ScreenProps<'CardBuilde
   const chosen = useDbQuery(['card', profileId, subject], (db) => getCard(db, profileId, subject));
   const query = useLastLoaded(chosen);
   const image = useRef<View>(null);
-  const sharing = useMutation({
-    mutationFn: () => shareCardImage(image, `${subject.kind}-${subject.dayKey}`),
-    onError: (error) => reportError(error),
-  });
+  const sharing = useAction(() => shareCardImage(image, `${subject.kind}-${subject.dayKey}`));
 
   const footer = query.data && (
     <View style={styles.footer}>
-      <Failure message={sharing.isError ? t('cards.shareFailed') : undefined} />
+      <Failure message={sharing.failure && t('cards.shareFailed')} />
       <Button
         icon="share-outline"
         label={t('cards.share')}
-        isBusy={sharing.isPending}
+        isBusy={sharing.isBusy}
         // The card in view is still the one from before.
         disabled={chosen.isPending}
-        onPress={() => sharing.mutate()}
+        onPress={() => sharing.run()}
       />
     </View>
   );
