@@ -5,8 +5,10 @@ import './src/app/backgroundFetch';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { startSync } from './src/app/cloud';
+import { followLanguage } from './src/app/language';
 import { startRescoring } from './src/app/rescoring';
 
+followLanguage();
 void startSync();
 void startRescoring();
 registerRootComponent(App);

@@ -1,12 +1,25 @@
 import type { Units } from '@ski/contract';
 import { getLocales } from 'expo-localization';
-import { t } from 'i18next';
+import { changeLanguage, t } from 'i18next';
 import { createFormats, type Formats } from './formats';
+import { localeFor, type Language, type Locale } from './languages';
 
-const [{ languageTag }] = getLocales();
+let locale: Locale = localeFor('en', getLocales());
+let formats: Partial<Record<Units, Formats>> = {};
 
-/** The formats of the phone's locale, for each choice of units. */
-export const FORMATS: Record<Units, Formats> = {
-  metric: createFormats('metric', languageTag, t),
-  imperial: createFormats('imperial', languageTag, t),
-};
+/** Switches texts, figures and dates together. */
+export function setLanguage(choice: Language | 'system'): void {
+  const wanted = localeFor(choice, getLocales());
+  if (wanted.tag === locale.tag) return;
+  locale = wanted;
+  formats = {};
+  void changeLanguage(locale.language);
+}
+
+export function currentLocale(): Locale {
+  return locale;
+}
+
+export function formatsFor(units: Units): Formats {
+  return (formats[units] ??= createFormats(units, locale, t));
+}

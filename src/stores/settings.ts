@@ -7,6 +7,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 import type { StoredAccount } from '../db/schema';
 import { profileOf, type ProfileEdits } from '../db/syncAccounts';
+import type { Language } from '../i18n/languages';
 
 /** An account's profile lives in SQLite, and is only copied here. `displayName` is empty until the rider sets one. */
 export interface Settings extends Required<ProfileFields> {
@@ -15,6 +16,7 @@ export interface Settings extends Required<ProfileFields> {
   profileId: string;
   createdAt: number;
   appearance: 'system' | 'light' | 'dark';
+  language: Language | 'system';
   isOnboarded: boolean;
 }
 
@@ -34,6 +36,7 @@ function defaultSettings(): Settings {
     equipment: 'ski',
     stance: 'regular',
     appearance: 'system',
+    language: 'system',
     isOnboarded: false,
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { COUNTRIES } from '../../i18n/countries';
+import { useFormats } from '../../hooks/useFormats';
 import { PickerField } from '../common';
 
 interface CountryFieldProps {
@@ -10,10 +10,11 @@ interface CountryFieldProps {
 
 export function CountryField({ value, onChange }: CountryFieldProps): ReactElement {
   const { t } = useTranslation();
+  const formats = useFormats();
   return (
     <PickerField
       label={t('settings.country')}
-      choices={[{ value: '', label: t('settings.noCountry') }, ...COUNTRIES]}
+      choices={[{ value: '', label: t('settings.noCountry') }, ...formats.countries()]}
       value={value ?? ''}
       onChange={(code) => onChange(code || null)}
     />

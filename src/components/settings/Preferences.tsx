@@ -2,7 +2,8 @@ import { EQUIPMENT, STANCES, unitsSchema } from '@ski/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editProfile } from '../../app/cloud';
-import { useSettings } from '../../stores/settings';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
+import { useSettings, type Settings } from '../../stores/settings';
 import { Card, PickerField, Section } from '../common';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -35,10 +36,19 @@ export function RidingSettings(): ReactElement {
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation();
-  const { units, appearance } = useSettings();
+  const { units, appearance, language } = useSettings();
   return (
     <Section title={t('settings.display')}>
       <Card>
+        <PickerField<Settings['language']>
+          label={t('settings.language.label')}
+          choices={[
+            { value: 'system', label: t('settings.language.system') },
+            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+          ]}
+          value={language}
+          onChange={(value) => useSettings.setState({ language: value })}
+        />
         <PickerField
           label={t('settings.units.label')}
           choices={unitsSchema.options.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
