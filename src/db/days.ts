@@ -18,7 +18,9 @@ export interface DayRun extends Run {
   numberInDay: number;
   polyline: string;
   /** The parts of the route that have fixes. */
-  stretches: LatLon[][];
+  routeParts: LatLon[][];
+  /** False where turns could not be measured, so that its count of 0 says nothing. */
+  hasMotion: boolean;
 }
 
 export interface Day {
@@ -51,15 +53,25 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
   const pointsAroundGaps = sql<
     string | null
   >`case when json_extract(${runDetails.quality}, '$.fixGapMs') > 0 then ${runDetails.points} end`;
+  const hasMotion =
+    sql`coalesce(json_extract(${runDetails.quality}, '$.noGRankReason'), '') not in ('noMotion', 'noGyroscope')`.mapWith(
+      Boolean,
+    );
   const rows = await db
-    .select({ ...getTableColumns(runs), numberInDay, polyline: runDetails.polyline, points: pointsAroundGaps })
+    .select({
+      ...getTableColumns(runs),
+      numberInDay,
+      hasMotion,
+      polyline: runDetails.polyline,
+      points: pointsAroundGaps,
+    })
     .from(runs)
     .innerJoin(runDetails, eq(runDetails.runId, runs.id))
     .where(and(isKept, eq(runs.dayKey, dayKey)))
     .orderBy(runs.startedAt);
   return rows.map(({ points, ...run }) => ({
     ...run,
-    stretches: points ? unbrokenParts(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
+    routeParts: points ? unbrokenParts(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
   }));
 }
 

@@ -1,8 +1,10 @@
 import { previousSeasonKey, seasonDays, seasonKeyOf } from '@ski/contract';
 import { compareGRanks, typicalDays, type Change, type TypicalDay } from '@ski/engine';
+import { sort } from 'd3-array';
 import { and, between, desc, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { listDays, type DayTotals } from './days';
+import { listUncountedDays, type UncountedDay } from './dayTimeline';
 import { isKept } from './riderScope';
 import { runs } from './schema';
 import { getTotals, type Totals } from './totals';
@@ -13,7 +15,8 @@ export interface SeasonTotals extends Totals {
 
 export interface Season {
   totals: SeasonTotals;
-  days: DayTotals[];
+  /** Newest first, with those that have descents but no run. */
+  days: (DayTotals | UncountedDay)[];
   /** The seasons to choose from. */
   seasonKeys: string[];
 }
@@ -47,14 +50,20 @@ async function listTypicalDays(db: Db, seasonKey: string): Promise<TypicalDay[]>
   return typicalDays(scored);
 }
 
-/** The chosen season, or else the newest that has a run, so that History does not go blank on 1 July. */
+/** The chosen season, or else the newest that was ridden, so that History does not go blank on 1 July. */
 export async function getHistory(db: Db, chosenKey: string | null, currentKey: string): Promise<Season> {
-  const riddenKeys = await listSeasonKeys(db);
+  const uncountedDays = await listUncountedDays(db);
+  const uncountedKeys = uncountedDays.map(({ dayKey }) => seasonKeyOf(dayKey));
+  const riddenKeys = [...(await listSeasonKeys(db)), ...uncountedKeys].sort().reverse();
   const seasonKey = chosenKey ?? riddenKeys[0] ?? currentKey;
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
+  const days = [
+    ...(await listDays(db, firstDayKey, lastDayKey)),
+    ...uncountedDays.filter(({ dayKey }) => seasonKeyOf(dayKey) === seasonKey),
+  ];
   return {
     totals: await getSeasonTotals(db, seasonKey),
-    days: await listDays(db, firstDayKey, lastDayKey),
+    days: sort(days, ({ dayKey }) => dayKey).reverse(),
     seasonKeys: [...new Set([currentKey, ...riddenKeys])],
   };
 }
@@ -68,4 +77,15 @@ export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey?:
   const later = await getSeasonTotals(db, laterKey);
   const change = compareGRanks(await listTypicalDays(db, earlierKey), await listTypicalDays(db, laterKey));
   return { later, earlier, change, seasonKeys };
+}
+
+/** As `compareSeasons`, but the first season ridden is set against the next, since there is nothing before it. */
+export async function compareWithNearest(
+  db: Db,
+  seasonKey: string,
+  otherSeasonKey?: string,
+): Promise<SeasonComparison> {
+  const seasonKeys = await listSeasonKeys(db);
+  const nearestKey = seasonKeys.find((key) => key < seasonKey) ?? seasonKeys.findLast((key) => key > seasonKey);
+  return compareSeasons(db, seasonKey, otherSeasonKey ?? nearestKey);
 }

@@ -7,6 +7,9 @@ import { SignUpScreen } from '../screens/account/SignUpScreen';
 import { BestTracksScreen } from '../screens/boards/BestTracksScreen';
 import { TopRidersScreen } from '../screens/boards/TopRidersScreen';
 import { CardBuilderScreen } from '../screens/cards/CardBuilderScreen';
+import { CorrectDayScreen } from '../screens/day/CorrectDayScreen';
+import { CorrectRunScreen } from '../screens/day/CorrectRunScreen';
+import { DayMapScreen } from '../screens/day/DayMapScreen';
 import { DaySummaryScreen } from '../screens/day/DaySummaryScreen';
 import { CompareSeasonsScreen } from '../screens/history/CompareSeasonsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -27,6 +30,9 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): R
     <Stack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="DaySummary" component={DaySummaryScreen} />
+      <Stack.Screen name="DayMap" component={DayMapScreen} />
+      <Stack.Screen name="CorrectDay" component={CorrectDayScreen} />
+      <Stack.Screen name="CorrectRun" component={CorrectRunScreen} />
       <Stack.Screen name="RunDetail" component={RunDetailScreen} />
       <Stack.Screen name="CompareRuns" component={CompareRunsScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />

@@ -7,6 +7,10 @@ import type { CardSubject } from '../db/cards';
 export type StackRoutes = {
   Home: undefined;
   DaySummary: { dayKey: string };
+  /** The view opens on the area of `runId`. */
+  DayMap: { dayKey: string; runId: string; isSelected: boolean };
+  CorrectDay: { dayKey: string };
+  CorrectRun: { runId: string };
   RunDetail: { runId: string };
   /** Without `otherRunId`, the run is compared with the personal best. */
   CompareRuns: { runId: string; otherRunId?: string };

@@ -17,6 +17,7 @@ export function sessionStatus(session: OpenSession, sampling: Sampling, now: num
     permission: session.row.pauseReason === 'permission' && !sampling.hasLocationAccess,
   };
   return {
+    id: session.row.id,
     state: session.row.state,
     elapsedMs: session.elapsedMs(now),
     runCount: runs.length,

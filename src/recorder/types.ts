@@ -34,6 +34,7 @@ export interface RecorderParts {
 }
 
 export interface SessionStatus {
+  id: string;
   state: Session['state'];
   /** Time spent recording, without the pauses. */
   elapsedMs: number;

@@ -2,6 +2,8 @@
 export const MAP_INK = {
   route: '#FFD600',
   ownRoute: '#4DB8FF',
+  /** A route that is not the subject. */
+  faded: '#C9D1DA',
   casing: '#111111',
   ring: '#FFFFFF',
   start: '#34D399',

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NewerDatabaseError } from '../../db/migrate';
 import { SPACE, usePalette } from '../../theme';
 import { Button } from './Button';
+import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
 export function Spinner(): ReactElement {
@@ -21,7 +22,7 @@ interface LoadedProps<T> {
 export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
   const { t } = useTranslation();
   if (query.isSuccess) return children(query.data);
-  if (query.isPending) return <Spinner />;
+  if (query.isPending) return <Skeleton />;
   if (query.error instanceof NewerDatabaseError) {
     return (
       <StateMessage

@@ -7,6 +7,7 @@ export * from './PickerField';
 export * from './Screen';
 export * from './Segmented';
 export * from './Sheet';
+export * from './Skeleton';
 export * from './StateMessage';
 export * from './StatGrid';
 export * from './SwitchField';

@@ -9,7 +9,7 @@ import { Icon, Text, Touchable } from '../common';
 import { BestGRank } from './BestGRank';
 
 interface BestRunProps {
-  run: DayRun | null;
+  run: DayRun;
   onOpenRun: (runId: string) => void;
 }
 
@@ -22,27 +22,21 @@ export function BestRun({ run, onOpenRun }: BestRunProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <View style={hasLargeText ? styles.stack : styles.row}>
-      <BestGRank gRank={run?.gRank ?? null} testID="day-best-g-rank" />
-      {run ? (
-        <Touchable testID="best-run" style={styles.link} onPress={() => onOpenRun(run.id)}>
-          <View style={styles.words}>
-            <Text variant="caption" tone="brandInk">
-              {t('day.bestRun')}
-            </Text>
-            <Text variant="label" numberOfLines={1}>
-              {runName(run)}
-            </Text>
-            <Text variant="caption" tone="inkSoft">
-              {formats.timeOfDay(run.startedAt)}
-            </Text>
-          </View>
-          <Icon name="chevron-forward" size={18} tone="brandInk" />
-        </Touchable>
-      ) : (
-        <Text variant="caption" tone="inkSoft" style={styles.reason}>
-          {t('day.noScoredRun')}
-        </Text>
-      )}
+      <BestGRank gRank={run.gRank} testID="day-best-g-rank" />
+      <Touchable testID="best-run" style={styles.link} onPress={() => onOpenRun(run.id)}>
+        <View style={styles.words}>
+          <Text variant="caption" tone="brandInk">
+            {t('day.bestRun')}
+          </Text>
+          <Text variant="label" numberOfLines={1}>
+            {runName(run)}
+          </Text>
+          <Text variant="caption" tone="inkSoft">
+            {formats.timeOfDay(run.startedAt, run.utcOffsetMin)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="brandInk" />
+      </Touchable>
     </View>
   );
 }
@@ -63,5 +57,4 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.brandTint,
   },
   words: { flexShrink: 1 },
-  reason: { flexShrink: 1 },
 }));

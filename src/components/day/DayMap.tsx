@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { DayRun } from '../../db/days';
-import { Section } from '../common';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { IconButton, Section } from '../common';
 import { groupByArea, RouteMap } from '../map';
 import { dayMapShapes } from './dayMapShapes';
 import { useResortNames } from './useResortNames';
@@ -10,32 +11,51 @@ import { useResortNames } from './useResortNames';
 interface DayMapProps {
   runs: readonly DayRun[];
   resortNames: readonly string[];
-  onOpenRun: (runId: string) => void;
+  /** Opens the full map with a run selected, or with only that run's area in view. */
+  onOpen: (at: { runId: string; isSelected: boolean }) => void;
 }
 
 /** The day's runs, on one map for each area that was ridden. */
-export function DayMap({ runs, resortNames, onOpenRun }: DayMapProps): ReactElement | null {
+export function DayMap({ runs, resortNames, onOpen }: DayMapProps): ReactElement | null {
+  const styles = useStyles();
   const { t } = useTranslation();
   const placeName = useResortNames()(resortNames);
   const areas = useMemo(
-    () => groupByArea(runs, (run) => run.stretches[0]?.[0]).map((area) => ({ area, shapes: dayMapShapes(area) })),
+    () => groupByArea(runs, (run) => run.routeParts[0]?.[0]).map((area) => ({ area, shapes: dayMapShapes(area) })),
     [runs],
   );
   if (areas.length === 0) return null;
   return (
     <Section title={placeName}>
-      {areas.map(({ area, shapes }) => (
-        <RouteMap
-          key={area[0].id}
-          {...shapes}
-          testID="day-map"
-          label={t('day.mapLabel', { count: area.length })}
-          onLinePress={onOpenRun}
-          style={styles.map}
-        />
-      ))}
+      {areas.map(({ area, shapes }) => {
+        const openArea = (): void => onOpen({ runId: area[0].id, isSelected: false });
+        return (
+          <View key={area[0].id}>
+            <RouteMap
+              {...shapes}
+              testID="day-map"
+              label={t('day.mapLabel', { count: area.length })}
+              onLinePress={(runId) => onOpen({ runId, isSelected: true })}
+              onPress={openArea}
+              style={styles.map}
+            />
+            <IconButton icon="expand-outline" label={t('day.openMap')} onPress={openArea} style={styles.open} />
+          </View>
+        );
+      })}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 280 } });
+const useStyles = themedStyles((palette) => ({
+  map: { height: 260 },
+  open: {
+    position: 'absolute',
+    top: SPACE.sm,
+    right: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+}));

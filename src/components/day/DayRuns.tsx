@@ -1,52 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Day, DayTotals } from '../../db/days';
+import type { DayTotals } from '../../db/days';
+import type { WholeDay } from '../../hooks/useWholeDay';
 import { EarnedBadges } from '../cards/EarnedBadges';
-import { Button, Card, Section, StatGrid } from '../common';
+import { Card, Section, StatGrid } from '../common';
 import { BestRun } from './BestRun';
-import { DayChart } from './DayChart';
+import { DayLinks } from './DayLinks';
 import { DayMap } from './DayMap';
+import { LeadFigure } from './LeadFigure';
 import { listStyles, SHOWS_NEW_ROWS } from './listStyles';
+import { PracticeCard } from './PracticeCard';
 import { RunRow } from './RunRow';
+import { TimelineCard } from './TimelineCard';
 import { useTotalsStats } from './useTotalsStats';
 
 interface DayRunsProps {
-  day: Day;
+  day: WholeDay;
   totals: DayTotals;
-  onOpenRun: (runId: string) => void;
-  onExport: () => void;
+  actions: ReactElement;
 }
 
-/** A day that has runs: its best, map, totals and chart, over the runs themselves. */
-export function DayRuns({ day: { runs, bestRun }, totals, onOpenRun, onExport }: DayRunsProps): ReactElement {
+/** A day that has runs: its best, totals, map and timeline, over the runs themselves. */
+export function DayRuns({ day, totals, actions }: DayRunsProps): ReactElement {
+  const { dayKey, runs, bestRun, timeline } = day;
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const stats = useTotalsStats(totals, 'day');
+  const openRun = (runId: string): void => navigate('RunDetail', { runId });
   return (
     <FlashList
       data={runs}
       keyExtractor={(run) => run.id}
       renderItem={({ item }) => (
-        <RunRow run={item} isBest={runs.length > 1 && item.id === bestRun?.id} onOpenRun={onOpenRun} />
+        <RunRow run={item} isBest={runs.length > 1 && item.id === bestRun?.id} onOpenRun={openRun} />
       )}
       maintainVisibleContentPosition={SHOWS_NEW_ROWS}
       contentContainerStyle={listStyles.content}
       ListHeaderComponent={
         <View style={listStyles.header}>
-          <BestRun run={bestRun} onOpenRun={onOpenRun} />
-          <DayMap runs={runs} resortNames={totals.resortNames} onOpenRun={onOpenRun} />
+          {bestRun ? (
+            <BestRun run={bestRun} onOpenRun={openRun} />
+          ) : (
+            <LeadFigure
+              {...stats.vertical}
+              note={t(runs.some((run) => run.hasMotion) ? 'day.noScoredRun' : 'day.noMotion')}
+            />
+          )}
           <Card>
-            <StatGrid columns={2} stats={[stats.runs, stats.distance, stats.vertical, stats.maxSpeed]} />
-            <EarnedBadges firstDayKey={totals.dayKey} lastDayKey={totals.dayKey} testID="day-badges" />
+            <StatGrid
+              columns={bestRun ? 2 : 3}
+              stats={[stats.runs, stats.distance, ...(bestRun ? [stats.vertical] : []), stats.maxSpeed]}
+            />
+            <EarnedBadges firstDayKey={dayKey} lastDayKey={dayKey} testID="day-badges" />
           </Card>
-          {bestRun && <DayChart runs={runs} bestRun={bestRun} onOpenRun={onOpenRun} />}
-          <Section title={t('common.runs')}>{null}</Section>
+          <DayLinks day={day} />
+          <DayMap runs={runs} resortNames={totals.resortNames} onOpen={(at) => navigate('DayMap', { dayKey, ...at })} />
+          <TimelineCard day={day} onSelect={(runId) => navigate('DayMap', { dayKey, runId, isSelected: true })} />
+          <Section title={t('common.runsLabel', { count: runs.length })}>{null}</Section>
         </View>
       }
       ListFooterComponent={
         <View style={listStyles.footer}>
-          <Button kind="secondary" icon="download-outline" label={t('day.export')} onPress={onExport} />
+          {timeline.practice && <PracticeCard practice={timeline.practice} isWholeDay={false} />}
+          {actions}
         </View>
       }
     />

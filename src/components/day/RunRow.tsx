@@ -1,7 +1,9 @@
+import { pitchDeg } from '@ski/engine';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayRun } from '../../db/days';
+import { durationMs } from '../../db/dayTimeline';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
@@ -28,12 +30,14 @@ export function RunRow({ run, isBest, onOpenRun }: RunRowProps): ReactElement {
   const color = runColor(run.numberInDay);
   const badge = <MapBadge text={String(run.numberInDay)} color={color} />;
   const hasLargeText = useHasLargeText();
+  const duration = t('common.minutes', { minutes: formats.elapsed(durationMs(run)) });
+  const turns = run.hasMotion ? t('day.turnCount', { count: run.turnCount }) : t('day.turnsNotMeasured');
   return (
     <ScoreRow
       testID="run-row"
       title={runName(run)}
-      subtitle={t('day.runWhen', { time: formats.timeOfDay(run.startedAt), count: run.turnCount })}
-      gRank={run.gRank}
+      subtitle={[formats.timeOfDay(run.startedAt, run.utcOffsetMin), duration, turns].join(' · ')}
+      gRank={run.hasMotion ? run.gRank : undefined}
       gRankLabel={t(isBest ? 'day.best' : 'common.gRank')}
       isBest={isBest}
       onPress={() => onOpenRun(run.id)}
@@ -52,6 +56,7 @@ export function RunRow({ run, isBest, onOpenRun }: RunRowProps): ReactElement {
         {t('day.runFigures', {
           distance: formats.distance(run.distanceM).text,
           vertical: formats.vertical(run.verticalM).text,
+          pitch: formats.number(pitchDeg(run)),
           speed: formats.speed(run.maxSpeedMs).text,
         })}
       </Text>

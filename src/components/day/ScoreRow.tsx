@@ -11,7 +11,8 @@ interface ScoreRowProps {
   subtitle: string;
   /** Further lines, which also run under the score. */
   children?: ReactNode;
-  gRank: number | null;
+  /** Null shows a dash. Leave it out where no score could be expected. */
+  gRank?: number | null;
   gRankLabel: string;
   isBest?: boolean;
   onPress: () => void;
@@ -36,14 +37,16 @@ export function ScoreRow(props: ScoreRowProps): ReactElement {
               {subtitle}
             </Text>
           </View>
-          <View style={styles.score}>
-            <Text variant="figure" tone={isBest ? 'brandInk' : 'ink'} testID={`${testID}-g-rank`}>
-              {formats.gRank(gRank)}
-            </Text>
-            <Text variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'} isTight>
-              {gRankLabel}
-            </Text>
-          </View>
+          {gRank !== undefined && (
+            <View style={styles.score}>
+              <Text variant="figure" tone={isBest ? 'brandInk' : 'ink'} testID={`${testID}-g-rank`}>
+                {formats.gRank(gRank)}
+              </Text>
+              <Text variant="caption" tone={isBest ? 'brandInk' : 'inkSoft'} isTight>
+                {gRankLabel}
+              </Text>
+            </View>
+          )}
           <Icon name="chevron-forward" size={16} tone="inkSoft" />
         </View>
         {children}

@@ -2,11 +2,13 @@ import type { LatLon } from '@ski/contract';
 import { haversineM } from '@ski/engine';
 import { greatest, min, range } from 'd3-array';
 import type { DayRun } from '../../db/days';
-import { runColor } from '../../theme/mapColors';
+import { MAP_INK, runColor } from '../../theme/mapColors';
 import { routeLines } from '../map/lines';
 import type { MapLine, MapMarker } from '../map/types';
 
-const LINE_WIDTH = 3;
+const WIDTHS = { usual: 3, crowded: 2, selected: 5, faded: 1.5 };
+/** More numbers than this would bury the routes. */
+const MOST_NUMBERED = 6;
 /** How many places along a route are tried for its number. */
 const BADGE_PLACES = 30;
 /** The part of a route that they span. Different pistes meet at their ends, where a number could mean any of them. */
@@ -20,25 +22,35 @@ function badgePlace(route: readonly LatLon[], taken: readonly MapMarker[]): LatL
   return greatest(places, (place) => min(taken, ({ position }) => haversineM(place, position)) ?? 0) ?? route[0];
 }
 
-/** Each run as a line in its own colour, with its number on it. Only a lone run has room for its two ends. */
-export function dayMapShapes(runs: readonly Pick<DayRun, 'id' | 'numberInDay' | 'stretches'>[]): {
-  lines: MapLine[];
-  markers: MapMarker[];
-} {
-  const lines: MapLine[] = [];
+type DrawnRun = Pick<DayRun, 'id' | 'numberInDay' | 'routeParts'>;
+
+/** Each run as a line in its own colour. A selected run lies on top of the others, which fade, and has its two ends. */
+export function dayMapShapes(
+  runs: readonly DrawnRun[],
+  selectedId?: string,
+): { lines: MapLine[]; markers: MapMarker[] } {
+  const drawn = runs.filter(({ routeParts }) => routeParts.flat().length > 0);
+  const selected = drawn.length === 1 ? drawn[0] : drawn.find(({ id }) => id === selectedId);
+  const isCrowded = drawn.length > MOST_NUMBERED;
+  const lines = drawn
+    .filter((run) => run !== selected)
+    .flatMap(({ id, routeParts, numberInDay }) =>
+      selected
+        ? routeLines(id, routeParts, MAP_INK.faded, WIDTHS.faded)
+        : routeLines(id, routeParts, runColor(numberInDay), isCrowded ? WIDTHS.crowded : WIDTHS.usual),
+    );
   const markers: MapMarker[] = [];
-  for (const { id, numberInDay, stretches } of runs) {
-    const route = stretches.flat();
-    if (route.length === 0) continue;
-    if (runs.length === 1) {
-      markers.push(
-        { id: 'start', kind: 'start', position: route[0] },
-        { id: 'end', kind: 'end', position: route[route.length - 1] },
-      );
-    }
-    const color = runColor(numberInDay);
-    lines.push(...routeLines(id, stretches, color, LINE_WIDTH));
-    markers.push({ id, kind: 'badge', text: String(numberInDay), color, position: badgePlace(route, markers) });
+  if (selected) {
+    const route = selected.routeParts.flat();
+    lines.push(...routeLines(selected.id, selected.routeParts, runColor(selected.numberInDay), WIDTHS.selected));
+    markers.push(
+      { id: 'start', kind: 'start', position: route[0] },
+      { id: 'end', kind: 'end', position: route[route.length - 1] },
+    );
+  }
+  for (const { id, numberInDay, routeParts } of selected ? [selected] : isCrowded ? [] : drawn) {
+    const position = badgePlace(routeParts.flat(), markers);
+    markers.push({ id, kind: 'badge', text: String(numberInDay), color: runColor(numberInDay), position });
   }
   return { lines, markers };
 }

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { shortResortName } from '../../i18n/shortResortName';
 
-/** Where a day was ridden, as text. */
+const MOST_RESORTS_NAMED = 2;
+
+/** Where a day was ridden, in a few words. */
 export function useResortNames(): (resortNames: readonly string[]) => string {
   const { t } = useTranslation();
-  return (resortNames) => resortNames.join(t('day.resortSeparator')) || t('common.unknownArea');
+  return (names) =>
+    names.length > MOST_RESORTS_NAMED
+      ? t('cards.resortCount', { count: names.length })
+      : names.map(shortResortName).join(', ') || t('common.unknownArea');
 }

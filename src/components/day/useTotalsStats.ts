@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { DAY_DISTANCE_M, DAY_VERTICAL_M, reaches } from '../../db/achievementRules';
 import type { Totals } from '../../db/totals';
 import { useFormats } from '../../hooks/useFormats';
+import type { Measure } from '../../i18n/formats';
 import type { Stat } from '../common';
 
 type TotalsStats = Record<'days' | 'runs' | 'distance' | 'vertical' | 'maxSpeed', Stat>;
@@ -9,17 +11,20 @@ type TotalsStats = Record<'days' | 'runs' | 'distance' | 'vertical' | 'maxSpeed'
 export function useTotalsStats(totals: Totals, scope: string): TotalsStats {
   const { t } = useTranslation();
   const formats = useFormats();
-  const stat = (name: keyof TotalsStats, { value, unit }: Pick<Stat, 'value' | 'unit'>): Stat => ({
-    label: t(`common.${name}`),
+  const stat = (name: keyof TotalsStats, label: string, { value, unit }: Pick<Stat, 'value' | 'unit'>): Stat => ({
+    label,
     value,
     unit,
     testID: `${scope}-${name}`,
   });
+  const towardsBadge = (kind: 'distance' | 'vertical', totalM: number, goalM: number): Measure =>
+    reaches(goalM, totalM) ? formats[kind](totalM) : formats.shortOf(kind, totalM, goalM);
+  const { dayCount, runCount, distanceM, verticalM, maxSpeedMs } = totals;
   return {
-    days: stat('days', { value: formats.number(totals.dayCount) }),
-    runs: stat('runs', { value: formats.number(totals.runCount) }),
-    distance: stat('distance', formats.distance(totals.distanceM)),
-    vertical: stat('vertical', formats.vertical(totals.verticalM)),
-    maxSpeed: stat('maxSpeed', formats.speed(totals.maxSpeedMs)),
+    days: stat('days', t('common.daysLabel', { count: dayCount }), { value: formats.number(dayCount) }),
+    runs: stat('runs', t('common.runsLabel', { count: runCount }), { value: formats.number(runCount) }),
+    distance: stat('distance', t('common.distance'), towardsBadge('distance', distanceM, DAY_DISTANCE_M)),
+    vertical: stat('vertical', t('common.vertical'), towardsBadge('vertical', verticalM, DAY_VERTICAL_M)),
+    maxSpeed: stat('maxSpeed', t('common.maxSpeed'), formats.speed(maxSpeedMs)),
   };
 }

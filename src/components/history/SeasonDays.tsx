@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Season } from '../../db/seasons';
 import { EarnedBadges } from '../cards/EarnedBadges';
-import { Card, Section, StateMessage, StatGrid } from '../common';
+import { Button, Card, Section, StateMessage, StatGrid } from '../common';
 import { BestGRank } from '../day/BestGRank';
+import { LeadFigure } from '../day/LeadFigure';
 import { listStyles, SHOWS_NEW_ROWS } from '../day/listStyles';
 import { useTotalsStats } from '../day/useTotalsStats';
 import { DayRow } from './DayRow';
@@ -15,12 +16,15 @@ import { SeasonLinks } from './SeasonLinks';
 interface SeasonDaysProps {
   season: Season;
   onOpenDay: (dayKey: string) => void;
+  onImport: () => void;
 }
 
 /** A season's totals, over its days. */
-export function SeasonDays({ season: { totals, days }, onOpenDay }: SeasonDaysProps): ReactElement {
+export function SeasonDays({ season: { totals, days }, onOpenDay, onImport }: SeasonDaysProps): ReactElement {
   const { t } = useTranslation();
   const stats = useTotalsStats(totals, 'season');
+  const newestWithRun = days.find((day) => 'runCount' in day);
+  const leadsWithVertical = totals.runCount > 0 && totals.bestGRank === null;
   return (
     <FlashList
       data={days}
@@ -31,19 +35,26 @@ export function SeasonDays({ season: { totals, days }, onOpenDay }: SeasonDaysPr
       ListHeaderComponent={
         <View style={listStyles.header}>
           <Card>
-            <BestGRank gRank={totals.bestGRank} testID="season-best-g-rank" />
-            <StatGrid columns={2} stats={[stats.days, stats.runs, stats.distance, stats.vertical]} />
+            {leadsWithVertical ? (
+              <LeadFigure {...stats.vertical} />
+            ) : (
+              <BestGRank gRank={totals.bestGRank} testID="season-best-g-rank" />
+            )}
+            <StatGrid
+              columns={2}
+              stats={[stats.days, stats.runs, stats.distance, leadsWithVertical ? stats.maxSpeed : stats.vertical]}
+            />
             <EarnedBadges {...seasonDays(totals.seasonKey)} testID="season-badges" />
           </Card>
-          {days.length > 0 && (
-            <>
-              <SeasonLinks seasonKey={totals.seasonKey} dayKey={days[0].dayKey} />
-              <Section title={t('common.days')}>{null}</Section>
-            </>
-          )}
+          {newestWithRun && <SeasonLinks seasonKey={totals.seasonKey} dayKey={newestWithRun.dayKey} />}
+          {days.length > 0 && <Section title={t('common.days')}>{null}</Section>}
         </View>
       }
-      ListEmptyComponent={<StateMessage icon="snow-outline" title={t('history.empty')} />}
+      ListEmptyComponent={
+        <StateMessage icon="snow-outline" title={t('history.empty')}>
+          <Button kind="secondary" label={t('files.import.pastSeasons')} onPress={onImport} />
+        </StateMessage>
+      }
     />
   );
 }

@@ -1,20 +1,31 @@
+import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { DayRun } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
 import { NO_VALUE } from '../../i18n/formats';
 import type { SessionStatus } from '../../recorder/types';
 import { SPACE } from '../../theme';
 import { Card, Icon, StatGrid, Text } from '../common';
 
-/** The elapsed time, under the session's state and over its figures. */
-export function LiveFigures({ session }: { session: SessionStatus }): ReactElement {
+interface LiveFiguresProps {
+  session: SessionStatus;
+  todaysRuns: readonly DayRun[];
+}
+
+/** The elapsed time, under the session's state and over the day's figures. */
+export function LiveFigures({ session, todaysRuns }: LiveFiguresProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const isPaused = session.state !== 'recording';
   const tone = isPaused ? 'caution' : 'brandInk';
   const elapsed = formats.elapsed(session.elapsedMs);
   const speed = session.speedMs === null ? { value: NO_VALUE } : formats.speed(session.speedMs);
+  const earlier = todaysRuns.filter(({ sessionId }) => sessionId !== session.id);
+  const runCount = earlier.length + session.runCount;
+  const distanceM = sum(earlier, (run) => run.distanceM) + session.distanceM;
+  const verticalM = sum(earlier, (run) => run.verticalM) + session.verticalM;
   return (
     <Card>
       <View>
@@ -38,10 +49,10 @@ export function LiveFigures({ session }: { session: SessionStatus }): ReactEleme
       <StatGrid
         columns={2}
         stats={[
-          { label: t('common.runs'), value: formats.number(session.runCount), testID: 'live-runs' },
+          { label: t('common.runsLabel', { count: runCount }), value: formats.number(runCount), testID: 'live-runs' },
           { label: t('record.speed'), ...speed, testID: 'live-speed' },
-          { label: t('common.distance'), ...formats.distance(session.distanceM), testID: 'live-distance' },
-          { label: t('common.vertical'), ...formats.vertical(session.verticalM), testID: 'live-vertical' },
+          { label: t('common.distance'), ...formats.distance(distanceM), testID: 'live-distance' },
+          { label: t('common.vertical'), ...formats.vertical(verticalM), testID: 'live-vertical' },
         ]}
       />
     </Card>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Day } from '../../db/days';
 import type { Totals } from '../../db/totals';
+import type { WholeDay } from '../../hooks/useWholeDay';
 import { MAP_INK, runColor } from '../../theme/mapColors';
 import { Card, Icon, StatGrid, Text, Touchable } from '../common';
 import { BestGRank } from '../day/BestGRank';
@@ -22,15 +22,15 @@ const NO_TOTALS: Totals = {
 };
 
 /** Today's totals, which open the Day Summary once there is something in it. */
-export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactElement {
+export function TodayCard({ day }: { day: WholeDay }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { totals, runs } = day;
+  const { dayKey, totals, runs, timeline } = day;
   const routes = useMemo(
     () => ({ polylines: runs.map((run) => run.polyline), color: runs.map((run) => runColor(run.numberInDay)) }),
     [runs],
   );
-  const canOpen = totals !== null;
+  const canOpen = totals !== null || timeline.hasRecording;
   const stats = useTotalsStats(totals ?? NO_TOTALS, 'today');
   const card = (
     <Card>
@@ -47,6 +47,11 @@ export function TodayCard({ dayKey, day }: { dayKey: string; day: Day }): ReactE
         {totals && <RouteThumbnail {...routes} {...THUMBNAIL} casingColor={MAP_INK.casing} />}
       </View>
       <StatGrid stats={[stats.runs, stats.distance, stats.vertical]} />
+      {timeline.practice && (
+        <Text variant="caption" tone="inkSoft">
+          {t('day.practice.count', { count: timeline.practice.descentCount })}
+        </Text>
+      )}
     </Card>
   );
   if (!canOpen) return card;

@@ -14,7 +14,7 @@ export const TodayMap = memo(function TodayMap({ dayKey, runs }: { dayKey: strin
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lines = useMemo(
-    () => runs.flatMap((run) => routeLines(run.id, run.stretches, runColor(run.numberInDay))),
+    () => runs.flatMap((run) => routeLines(run.id, run.routeParts, runColor(run.numberInDay))),
     [runs],
   );
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +10,16 @@ import { DeleteRun } from './DeleteRun';
 
 export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const [isExporting, setIsExporting] = useState(false);
   return (
     <View style={styles.actions}>
+      <Button
+        kind="secondary"
+        icon="create-outline"
+        label={t('corrections.run.title')}
+        onPress={() => navigate('CorrectRun', { runId: run.id })}
+      />
       <Button
         kind="secondary"
         icon="download-outline"

@@ -4,6 +4,7 @@ import boards from './boards.json';
 import cards from './cards.json';
 import coach from './coach.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import day from './day.json';
 import files from './files.json';
 import history from './history.json';
@@ -19,6 +20,7 @@ export const en = {
   cards,
   coach,
   common,
+  corrections,
   day,
   files,
   history,

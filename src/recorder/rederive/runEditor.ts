@@ -19,6 +19,7 @@ export interface Edit {
 
 /** Each rejects, and changes nothing, if the run is gone or the span cannot be a run. */
 export interface RunEditor {
+  /** A run that counted only at the rider's word goes back to what the engine made of it. */
   dismiss(runId: string): Promise<Edit>;
   /** Makes a run of a segment, or of any span between runs. A dismissed or lapsed run there comes back, with its name. */
   count(sessionId: string, span: TimeSpan): Promise<Edit>;
@@ -41,6 +42,10 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
     const run = await database.read((db) => getRidersRun(db, runId));
     if (!run) throw new Error('The run is no longer on this phone.');
     return run;
+  }
+
+  async function hasRecording(run: Run): Promise<boolean> {
+    return (await database.read((db) => listPartSpans(db, run.sessionId, run))).length > 0;
   }
 
   /** Every other run is pinned, so that it can neither move nor take the place of this one. */
@@ -97,7 +102,11 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
   }
 
   return {
-    dismiss: async (runId) => edit(await read(runId), { standing: 'dismissed' }),
+    async dismiss(runId) {
+      const run = await read(runId);
+      const isTakenBack = run.standing === 'counted' && (await hasRecording(run));
+      return edit(run, { standing: isTakenBack ? 'lapsed' : 'dismissed' });
+    },
     restore,
     async count(sessionId, { startedAt, endedAt }) {
       const span = { startedAt, endedAt };
@@ -110,7 +119,7 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
     },
     async trim(runId, trim) {
       const run = await read(runId);
-      if ((await database.read((db) => listPartSpans(db, run.sessionId, run))).length === 0) {
+      if (!(await hasRecording(run))) {
         throw new Error('The run has no recording on this phone.');
       }
       if (!trim) {

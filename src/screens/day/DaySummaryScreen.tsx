@@ -1,33 +1,37 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Loaded, Screen, StateMessage } from '../../components/common';
+import { DayActions } from '../../components/day/DayActions';
+import { DayLinks } from '../../components/day/DayLinks';
 import { DayRuns } from '../../components/day/DayRuns';
-import { ExportSheet } from '../../components/export/ExportSheet';
-import { getDay, type Day } from '../../db/days';
-import { useDbQuery } from '../../hooks/useDbQuery';
+import { PracticeCard } from '../../components/day/PracticeCard';
+import { TimelineCard } from '../../components/day/TimelineCard';
 import { useFormats } from '../../hooks/useFormats';
+import { useWholeDay, type WholeDay } from '../../hooks/useWholeDay';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'>): ReactElement {
   const { dayKey } = route.params;
   const { t } = useTranslation();
   const formats = useFormats();
-  const query = useDbQuery(['daySummary', dayKey], (db) => getDay(db, dayKey));
-  const [exportedRunIds, setExportedRunIds] = useState<string[] | null>(null);
+  const query = useWholeDay(dayKey);
   const hasRuns = Boolean(query.data?.totals);
 
-  function content(day: Day): ReactElement {
-    if (day.totals) {
-      return (
-        <DayRuns
-          day={day}
-          totals={day.totals}
-          onOpenRun={(runId) => navigation.navigate('RunDetail', { runId })}
-          onExport={() => setExportedRunIds(day.runs.map((run) => run.id))}
-        />
-      );
-    }
-    return <StateMessage icon="snow-outline" title={t('day.empty.title')} body={t('day.empty.body')} />;
+  function content(day: WholeDay): ReactElement {
+    if (day.totals) return <DayRuns day={day} totals={day.totals} actions={<DayActions day={day} />} />;
+    const { practice, segments, hasRecording, dismissed } = day.timeline;
+    return (
+      <>
+        {practice ? (
+          <PracticeCard practice={practice} isWholeDay />
+        ) : (
+          <StateMessage icon="snow-outline" title={t('day.empty.title')} body={t('day.empty.body')} />
+        )}
+        <DayLinks day={day} />
+        {segments.length > 0 && <TimelineCard day={day} />}
+        {(hasRecording || dismissed.length > 0) && <DayActions day={day} />}
+      </>
+    );
   }
 
   return (
@@ -46,9 +50,6 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
       }
     >
       <Loaded query={query}>{content}</Loaded>
-      {exportedRunIds && (
-        <ExportSheet runIds={exportedRunIds} fileStem={dayKey} onClose={() => setExportedRunIds(null)} />
-      )}
     </Screen>
   );
 }

@@ -1,22 +1,28 @@
 import { dayKeyAt, seasonKeyOf } from '@ski/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Loaded, Screen } from '../../components/common';
+import { useRecording } from '../../app/recordingStore';
+import { IconButton, Loaded, Screen } from '../../components/common';
 import { SeasonDays } from '../../components/history/SeasonDays';
 import { SeasonPicker } from '../../components/history/SeasonPicker';
 import { getHistory } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACE } from '../../theme';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
   const [chosenKey, setChosenKey] = useState<string | null>(null);
+  // Starting or ending a ride brings today back into view.
+  useEffect(
+    () => useRecording.subscribe((now, before) => now.session?.state !== before.session?.state && setChosenKey(null)),
+    [],
+  );
   const query = useLastLoaded(
     useDbQuery(['history', chosenKey], (db) => getHistory(db, chosenKey, seasonKeyOf(dayKeyAt(Date.now())))),
   );
+  const openImport = (): void => navigation.navigate('Import');
   return (
     <Screen
       isTabRoot
@@ -24,13 +30,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       title={t('common.tabs.history')}
       actions={
         query.data && (
-          <View style={styles.picker}>
+          <View style={styles.actions}>
             <SeasonPicker
               label={t('history.season')}
               seasonKeys={query.data.seasonKeys}
               value={chosenKey ?? query.data.totals.seasonKey}
               onChange={setChosenKey}
             />
+            <IconButton icon="download-outline" label={t('files.import.title')} onPress={openImport} />
           </View>
         )
       }
@@ -40,6 +47,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           <SeasonDays
             key={season.totals.seasonKey}
             season={season}
+            onImport={openImport}
             onOpenDay={(dayKey) => navigation.navigate('DaySummary', { dayKey })}
           />
         )}
@@ -48,4 +56,4 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ picker: { marginRight: SPACE.md } });
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', alignItems: 'center' } });

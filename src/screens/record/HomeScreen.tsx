@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen, Spinner } from '../../components/common';
 import { useCommands } from '../../components/record/useCommands';
 import { useWhereabouts } from '../../components/record/useWhereabouts';
-import { getDay } from '../../db/days';
-import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
+import { useWholeDay } from '../../hooks/useWholeDay';
+import { shortResortName } from '../../i18n/shortResortName';
 import { followLiveFigures, useRecording } from '../../app/recordingStore';
 import { ReadyView } from './ReadyView';
 import { RecordingView } from './RecordingView';
@@ -18,14 +18,19 @@ export function HomeScreen(): ReactElement {
   const isLoaded = useRecording((status) => status.isLoaded);
   const dayKey = useRecording((status) => status.dayKey);
   const session = useRecording((status) => status.session);
-  const today = useDbQuery(['day', dayKey], (db) => getDay(db, dayKey));
+  const today = useWholeDay(dayKey);
   const { fix, resortName } = useWhereabouts();
   const commands = useCommands();
   useFocusEffect(followLiveFigures);
 
   const shared = { dayKey, today, fix, commands };
   return (
-    <Screen isTabRoot scrolls={false} title={resortName ?? t('common.unknownArea')} subtitle={formats.day(dayKey)}>
+    <Screen
+      isTabRoot
+      scrolls={false}
+      title={resortName ? shortResortName(resortName) : t('common.unknownArea')}
+      subtitle={formats.day(dayKey)}
+    >
       {!isLoaded ? <Spinner /> : session ? <RecordingView session={session} {...shared} /> : <ReadyView {...shared} />}
     </Screen>
   );

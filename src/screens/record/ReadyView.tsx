@@ -11,23 +11,23 @@ import { Ridge } from '../../components/record/Ridge';
 import { StartDisc } from '../../components/record/StartDisc';
 import { TodayCard } from '../../components/record/TodayCard';
 import type { Commands } from '../../components/record/useCommands';
-import type { Day } from '../../db/days';
 import { NewerDatabaseError } from '../../db/migrate';
+import type { WholeDay } from '../../hooks/useWholeDay';
 import { SPACE, useHasLargeText } from '../../theme';
 
 export interface HomeViewProps {
   dayKey: string;
-  today: UseQueryResult<Day>;
+  today: UseQueryResult<WholeDay>;
   fix: Fix | null;
   commands: Commands;
 }
 
 /** Home before Start. */
-export function ReadyView({ dayKey, today, fix, commands }: HomeViewProps): ReactElement {
+export function ReadyView({ today, fix, commands }: HomeViewProps): ReactElement {
   const { t } = useTranslation();
   // Large text makes the totals tall enough to push Start out of view, so they then come after it.
   const isStartFirst = useHasLargeText();
-  const totals = <Loaded query={today}>{(day) => <TodayCard dayKey={dayKey} day={day} />}</Loaded>;
+  const totals = <Loaded query={today}>{(day) => <TodayCard day={day} />}</Loaded>;
   // Nothing can be recorded until the app is updated, which the message says.
   if (today.error instanceof NewerDatabaseError) return totals;
   return (

@@ -32,10 +32,11 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        {isPaused ? <PermissionGate>{health}</PermissionGate> : health}
+        {isPaused && <PermissionGate>{health}</PermissionGate>}
         {session.warnings.map((warning) => warning !== 'permission' && <WarningCard key={warning} warning={warning} />)}
-        <LiveFigures session={session} />
         {session.lastRun && <LastRunToast key={session.lastRun.id} run={session.lastRun} />}
+        {!isPaused && health}
+        <LiveFigures session={session} todaysRuns={runs ?? []} />
         {runs?.length ? (
           <TodayMap dayKey={dayKey} runs={runs} />
         ) : (

@@ -6,6 +6,7 @@ export * from './explainRun';
 export * from './measuredParts';
 export * from './nearestTurn';
 export type { Change } from './noise';
+export * from './pitch';
 export { steadySpeedMps, type ProfilePoint } from './profile';
 export * from './sameSlope';
 export type { Sides, SideSummary } from './sides';

@@ -3,9 +3,10 @@ import { greatest, mean, pairs, sum } from 'd3-array';
 
 import type { ScoredRun, TrackPoint, Turn } from '../results';
 import { median } from '../track/numbers';
-import { haversineM, RAD_PER_DEG } from '../track/geo';
+import { haversineM } from '../track/geo';
 import { REST_SPEED_MPS } from '../track/smoother';
 import { pointsBetween, speedAtMps } from '../track/trackPoints';
+import { pitchDeg } from './pitch';
 import { steadySpeedMps } from './profile';
 import { middleT } from './turnAverages';
 
@@ -52,7 +53,7 @@ function slopeDegOf(track: readonly TrackPoint[]): number | null {
   const [first, last] = [track[0], track[track.length - 1]];
   const distanceM = Math.max(haversineM(first, last), sum(pairs(track, haversineM)) / 2);
   if (distanceM < MIN_SLOPE_DISTANCE_M) return null;
-  return Math.max(0, Math.atan2(first.altM - last.altM, distanceM) / RAD_PER_DEG);
+  return pitchDeg({ verticalM: first.altM - last.altM, distanceM });
 }
 
 /** `turns` must not be empty. */

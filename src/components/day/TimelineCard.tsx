@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../hooks/useFormats';
+import type { WholeDay } from '../../hooks/useWholeDay';
+import { Card, Section, StatGrid, Text } from '../common';
+import { TimelineChart } from './TimelineChart';
+
+/** How the day went by. */
+export function TimelineCard({ day, onSelect }: { day: WholeDay; onSelect?: (runId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { hasRecording, timeSpent } = day.timeline;
+  if (!hasRecording) {
+    return (
+      <Text variant="caption" tone="inkSoft" testID="runs-only">
+        {t('day.timeline.runsOnly')}
+      </Text>
+    );
+  }
+  const lifts = t('day.timeline.onLifts', { count: timeSpent.liftCount });
+  return (
+    <Section title={t('day.timeline.title')}>
+      <Card>
+        <TimelineChart day={day} height={150} onSelect={onSelect} />
+        <StatGrid
+          stats={[
+            { label: t('day.timeline.riding'), value: formats.timeSpent(timeSpent.ridingMs), testID: 'time-riding' },
+            { label: lifts, value: formats.timeSpent(timeSpent.liftMs), testID: 'time-on-lifts' },
+            { label: t('day.timeline.resting'), value: formats.timeSpent(timeSpent.restMs), testID: 'time-resting' },
+          ]}
+        />
+      </Card>
+    </Section>
+  );
+}
