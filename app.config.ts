@@ -43,8 +43,12 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     googleServicesFile: firebase?.ios,
     config: { usesNonExemptEncryption: false },
-    // Plain HTTP reaches only a development server on the same network.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Plain HTTP reaches only a development server on the same network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Without it a locked iPhone speaks no run's result. The plugins add the other modes.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: appId,

@@ -1,5 +1,6 @@
 // Stand-ins for the native modules alone. Expo's JavaScript, the device layer and all above it are the real ones.
 import type { Device } from '../../src/device/types';
+import { nativeModule, standIn } from './standIn';
 
 export const SYSTEMS = ['ios', 'android'] as const;
 export type System = (typeof SYSTEMS)[number];
@@ -39,12 +40,10 @@ function systemState(system: System) {
 type SystemState = ReturnType<typeof systemState>;
 
 function nativeModules(system: System, state: SystemState, appState: { currentState: string }) {
-  const module = <T extends object>(members: T) =>
-    Object.assign(new globalThis.expo.NativeModule(), { __expo_module_name__: 'Fake' }, members);
   const call = (body: (...args: any[]) => unknown = () => undefined) => jest.fn(async (...args) => body(...args));
   return {
     ExpoGo: null,
-    ExpoLocation: module({
+    ExpoLocation: nativeModule({
       getForegroundPermissionsAsync: call(() => state.foreground),
       getBackgroundPermissionsAsync: call(() => state.background),
       requestForegroundPermissionsAsync: call(() => state.foreground),
@@ -64,31 +63,34 @@ function nativeModules(system: System, state: SystemState, appState: { currentSt
       }),
       removeWatchAsync: call(),
     }),
-    ExpoTaskManager: module({
+    ExpoTaskManager: nativeModule({
       EVENT_NAME: 'executeTask',
       notifyTaskFinishedAsync: call(),
       unregisterTaskAsync: call(),
     }),
-    ExponentDeviceMotion: module({
+    ExponentDeviceMotion: nativeModule({
       setUpdateInterval: call(),
       getPermissionsAsync: call(() => state.motion),
       requestPermissionsAsync: call(() => state.motion),
     }),
-    ExpoBarometer: module({}),
-    RideMotion: module({
+    ExpoBarometer: nativeModule({}),
+    RideMotion: nativeModule({
       start: call(),
       stop: call(() => NO_READINGS),
       isGpsOffWhenLocked: call(() => state.isGpsOffWhenLocked),
     }),
-    ExpoBattery: module({ getBatteryLevelAsync: call(() => state.batteryLevel) }),
-    ExpoNotificationPermissionsModule: module({
+    ExpoBattery: nativeModule({ getBatteryLevelAsync: call(() => state.batteryLevel) }),
+    ExpoNotificationPermissionsModule: nativeModule({
       getPermissionsAsync: call(() => state.notifications),
       requestPermissionsAsync: call(() => state.notifications),
     }),
-    ExpoNotificationScheduler: module({ scheduleNotificationAsync: call(), cancelScheduledNotificationAsync: call() }),
-    ExpoNotificationPresenter: module({ dismissNotificationAsync: call() }),
-    ExpoNotificationChannelManager: module({ setNotificationChannelAsync: call() }),
-    ExpoNotificationsHandlerModule: module({ handleNotificationAsync: call() }),
+    ExpoNotificationScheduler: nativeModule({
+      scheduleNotificationAsync: call(),
+      cancelScheduledNotificationAsync: call(),
+    }),
+    ExpoNotificationPresenter: nativeModule({ dismissNotificationAsync: call() }),
+    ExpoNotificationChannelManager: nativeModule({ setNotificationChannelAsync: call() }),
+    ExpoNotificationsHandlerModule: nativeModule({ handleNotificationAsync: call() }),
   };
 }
 
@@ -109,11 +111,7 @@ export function launch(system: System, state = systemState(system), currentState
   });
 
   const native = nativeModules(system, state, AppState);
-  for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
-    const requireOther = core[name];
-    core[name] = (moduleName: keyof typeof native) =>
-      moduleName in native ? native[moduleName] : requireOther(moduleName);
-  }
+  standIn(native);
   // Jest resolves files as for iOS.
   const channels = 'expo-notifications/build/setNotificationChannelAsync';
   jest.doMock(channels, () => jest.requireActual(system === 'android' ? `${channels}.android` : channels));

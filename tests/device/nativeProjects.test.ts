@@ -65,7 +65,7 @@ describe.each([
 
   test('Info.plist has a scene, the background modes and usage texts, and nothing is signed for push', () => {
     const { infoPlist, entitlements } = config._internal.modResults.ios;
-    expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location']);
+    expect(infoPlist.UIBackgroundModes.sort()).toEqual(['audio', 'fetch', 'location']);
     expect(infoPlist).toMatchObject({
       CFBundleShortVersionString: version,
       NSLocationWhenInUseUsageDescription: expect.stringContaining('your runs'),

@@ -1,12 +1,11 @@
+import { probes, runTask, setConnected, system } from '../device/cloudModules';
 import '../../src/i18n';
 import '../../src/app/backgroundFetch';
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addEventListener, configure } from '@react-native-community/netinfo';
-import { configure as configureWaits, waitFor } from '@testing-library/react-native';
-import { BackgroundFetchResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-fetch';
-import { setItemAsync } from 'expo-secure-store';
-import { defineTask } from 'expo-task-manager';
+import { configure, waitFor } from '@testing-library/react-native';
+import { BackgroundFetchResult } from 'expo-background-fetch';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { appDatabase } from '../../src/db/appDatabase';
 import { getRunWithDetail, insertRun } from '../../src/db/runs';
@@ -16,7 +15,7 @@ import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
 import { madeUpRun } from '../support/madeUpRun';
 
-configureWaits({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('../../src/services/crashReports', () => ({ reportError: jest.fn(), setCrashAccount: jest.fn() }));
 jest.mock('../../src/services/ridersApi', () => {
@@ -24,27 +23,6 @@ jest.mock('../../src/services/ridersApi', () => {
   return { server, ridersApiFor: server.apiFor };
 });
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB', measurementSystem: 'metric' }] }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => items.set(key, value)),
-    deleteItemAsync: async (key) => items.delete(key),
-  };
-});
-jest.mock('expo-background-fetch', () => ({
-  BackgroundFetchResult: { NewData: 2, Failed: 3 },
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock('expo-task-manager', () => ({
-  defineTask: jest.fn(),
-  isTaskRegisteredAsync: async () => {
-    const { registerTaskAsync, unregisterTaskAsync } = jest.requireMock('expo-background-fetch');
-    return registerTaskAsync.mock.calls.length > unregisterTaskAsync.mock.calls.length;
-  },
-}));
 
 const { server } = jest.requireMock('../../src/services/ridersApi');
 const PROFILE = { displayName: 'Ada', birthYear: 1990, country: 'CH', units: 'imperial', publicOnBoards: true };
@@ -53,7 +31,6 @@ function setAppState(state) {
   AppState.currentState = state;
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
 }
-const setConnected = (isConnected) => addEventListener.mock.calls[0][0]({ isConnected });
 
 /** Saves a run, and returns a way to read its sync state. */
 async function record() {
@@ -65,6 +42,7 @@ async function record() {
 
 beforeAll(startSync);
 beforeEach(async () => {
+  system.isLocked = false;
   setAppState('active');
   await cloud.signUp({ email: `${randomUUID()}@example.com`, password: 'powder day', profile: PROFILE });
   await waitFor(() => expect(useAccount.getState().account).toBeTruthy());
@@ -76,20 +54,23 @@ afterEach(async () => {
 });
 
 test('NetInfo probes no host', () => {
-  expect(configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+  setConnected(true);
+  expect(probes).not.toHaveBeenCalled();
 });
 
-test('the token is only in the keychain, where a locked phone can read it', async () => {
-  const [key, token, options] = setItemAsync.mock.lastCall;
-  expect([key, options]).toEqual([expect.stringMatching(/^[\w.-]+$/), { keychainAccessible: 'afterFirstUnlock' }]);
+test('the token is only in the keychain, on this device alone, and goes at sign-out', async () => {
+  const [{ value: token, access }] = [...system.keychain].find(([key]) => key.startsWith('token.'))!.slice(1);
+  expect(access).toBe(AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+  await cloud.signOut();
+  expect(JSON.stringify([...system.keychain])).not.toContain(token);
 });
 
 test('crash reports and the background fetch follow signing in and out', async () => {
   expect(setCrashAccount).toHaveBeenLastCalledWith(useAccount.getState().account.id);
-  expect(registerTaskAsync).toHaveBeenLastCalledWith('sync', expect.objectContaining({ minimumInterval: 900 }));
+  expect(system.tasks.get('sync')).toMatchObject({ minimumInterval: 900 });
   await cloud.signOut();
-  await waitFor(() => expect(unregisterTaskAsync).toHaveBeenCalledTimes(registerTaskAsync.mock.calls.length));
+  await waitFor(() => expect(system.tasks.size).toBe(0));
   expect(setCrashAccount).toHaveBeenLastCalledWith(null);
 });
 
@@ -104,11 +85,12 @@ test.each([
   await waitFor(async () => expect(await syncState()).toBe('synced'));
 });
 
-test('a background fetch sends the runs of a pocketed phone', async () => {
+test('a background fetch sends the runs of a locked phone that came online while the app slept', async () => {
   setAppState('background');
+  setConnected(false);
   const syncState = await record();
-  const [, runTask] = defineTask.mock.calls.find(([name]) => name === 'sync');
-  expect(await runTask()).toBe(BackgroundFetchResult.NewData);
+  Object.assign(system, { isLocked: true, isConnected: true });
+  expect(await runTask('sync')).toBe(BackgroundFetchResult.NewData);
   expect(await syncState()).toBe('synced');
 });
 

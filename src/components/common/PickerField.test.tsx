@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import '../../i18n';
 import { PickerField } from './PickerField';
@@ -9,7 +9,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@react-native-picker/picker', () => ({ Picker: Object.assign(() => null, { Item: () => null }) }));
+// Jest resolves files as for iOS, so Android's half of the library is named here.
+jest.mock('@react-native-picker/picker/dist/commonjs/PickerAndroid', () =>
+  jest.requireActual('@react-native-picker/picker/dist/commonjs/PickerAndroid.android'),
+);
 
 const CHOICES = [
   { value: '', label: 'Not set' },
@@ -22,7 +25,9 @@ function show() {
   return onChange;
 }
 
-const spinTo = (value: string) => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value, 1);
+/** The library's native view, which is as far as its JavaScript goes. */
+const nativePicker = () =>
+  screen.UNSAFE_getByType(Picker).find((node) => typeof node.type === 'string' && node.props.items);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -32,7 +37,7 @@ test.each([
 ])('on iOS the wheel changes nothing until %s settles it', (button, calls) => {
   const onChange = show();
   fireEvent.press(screen.getByRole('button', { name: 'Country' }));
-  spinTo('CH');
+  act(() => nativePicker().props.onChange({ nativeEvent: { newValue: 'CH', newIndex: 1 } }));
   expect(onChange).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: button }));
   expect(onChange.mock.calls).toEqual(calls);
@@ -42,7 +47,11 @@ test.each([
 test('on Android a choice in the system dialog counts at once', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const onChange = show();
-  expect(screen.UNSAFE_getByType(Picker).props.accessibilityLabel).toBe('Country');
-  spinTo('CH');
+  expect(nativePicker().props).toMatchObject({
+    accessibilityLabel: 'Country',
+    selected: 0,
+    items: [{}, { label: 'Switzerland' }],
+  });
+  act(() => nativePicker().props.onSelect({ nativeEvent: { position: 1 } }));
   expect(onChange.mock.calls).toEqual([['CH']]);
 });
