@@ -24,7 +24,7 @@ export async function saveResortMap(db: Db, resortId: string, { version, map }: 
   const counts = { pisteCount: countPistes(map), liftCount: map.lifts.length, sizeBytes: JSON.stringify(map).length };
   await removeResortMap(db, resortId);
   await db.insert(resortMaps).values({ resortId, version, west, south, east, north, ...counts, map });
-  await db.update(resorts).set({ isMapRemoved: false }).where(eq(resorts.id, resortId));
+  await db.update(resorts).set({ mapVersion: version, isMapRemoved: false }).where(eq(resorts.id, resortId));
   await unnameDaysNear(db, map.bounds);
 }
 

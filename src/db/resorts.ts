@@ -91,7 +91,3 @@ export async function forgetResorts(db: Db): Promise<void> {
   await db.delete(resorts).where(notInArray(resorts.id, ridden));
   await db.update(resorts).set({ boundary: null, isMapRemoved: true });
 }
-
-export async function listBoundedResorts(db: Db): Promise<Resort[]> {
-  return (await db.select().from(resorts).where(isNotNull(resorts.boundary))) as Resort[];
-}

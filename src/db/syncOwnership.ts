@@ -1,8 +1,9 @@
 // Rides pass to an account, from it, or off the phone. A session takes its recording and its segments with it.
-import { and, eq, exists, isNull, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
+import { forgetResorts } from './resorts';
 import { isKept } from './riderScope';
-import { accounts, resorts, runs, segments, sessions } from './schema';
+import { accounts, runs, segments, sessions } from './schema';
 import { confirmCode } from './syncAccounts';
 import { isUnsent } from './syncRuns';
 
@@ -41,12 +42,11 @@ export async function releaseAccount(db: Db, accountId: string): Promise<void> {
   }
 }
 
-/** Erases an account's finished rides, but for the sessions that `spared` lists, and then the resorts that no run needs. */
+/** Erases an account's finished rides, but for the sessions that `spared` lists, and the places that the phone knows. */
 async function eraseRides(db: Db, accountId: string, spared: SQL): Promise<void> {
   await db.delete(sessions).where(and(eq(sessions.accountId, accountId), sql`${sessions.id} not in (${spared})`));
   await db.delete(runs).where(and(eq(runs.accountId, accountId), sql`${runs.sessionId} not in (${spared})`));
-  const resortsInUse = db.select({ id: resorts.id }).from(resorts).innerJoin(runs, eq(runs.resortId, resorts.id));
-  await db.delete(resorts).where(notInArray(resorts.id, resortsInUse));
+  await forgetResorts(db);
 }
 
 const OPEN_SESSIONS = sql`select id from sessions where state != 'finished'`;

@@ -1,23 +1,27 @@
-import { resortAt, type LatLon, type ResortSummary } from '@ski/contract';
-import { useEffect, useMemo } from 'react';
-import { appDatabase } from '../db/appDatabase';
-import { listBoundedResorts } from '../db/resorts';
-import { ridersApiFor } from '../services/ridersApi';
-import { createResortLookup } from '../services/sync/resortLookup';
+import { cellAt, resortAt, type LatLon, type ResortSummary } from '@ski/contract';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { resortKeeper } from '../app/resorts';
+import { listResortsInCell } from '../db/resorts';
+import { reportError } from '../services/crashReports';
 import { useNetwork } from '../stores/network';
 import { useDbQuery } from './useDbQuery';
 
-// With no token, the server cannot tell whose position it is.
-const lookUpResort = createResortLookup(appDatabase, ridersApiFor(null));
+/** A visit that finds everything stored sends nothing, so this only sets how soon a failed one is tried again. */
+const VISIT_EVERY_MS = 35_000;
 
-/** The resort at a position. The server is asked once, and its boundary then serves offline too. */
+/** The resort at a position, by the stored boundaries. While online, it keeps them and the resort's map up to date. */
 export function useResortAt(position: LatLon | null): Pick<ResortSummary, 'id' | 'name'> | null {
   const isOnline = useNetwork((network) => network.isOnline);
-  const known = useDbQuery(['boundedResorts'], listBoundedResorts).data;
+  const cell = position && cellAt(position);
+  const known = useDbQuery(['resortsInCell', cell], async (db) => (cell ? listResortsInCell(db, cell) : [])).data;
   const resort = useMemo(() => (position && known ? resortAt(known, position) : null), [known, position]);
-  const isUnknown = known !== undefined && resort === null;
+
+  const visit = useEffectEvent(() => position && resortKeeper.visit(position).catch(reportError));
   useEffect(() => {
-    if (position && isUnknown && isOnline) void lookUpResort(position);
-  }, [position, isUnknown, isOnline]);
+    if (!cell || !isOnline) return;
+    void visit();
+    const timer = setInterval(() => visit(), VISIT_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [cell, resort?.id, isOnline]);
   return resort;
 }

@@ -3,8 +3,9 @@ import {
   accountSchema,
   bestTracksSchema,
   boardPageSchema,
+  cellResortsSchema,
   issuedCodeSchema,
-  resortLookupSchema,
+  mapDownloadSchema,
   resortSearchSchema,
   riderBestTrackSchema,
   runChangesSchema,
@@ -53,7 +54,9 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
       getRunChanges: (cursor) => get('/runs', { cursor }, runChangesSchema),
       compareRuns: async (digest) => (await get('/runs/index', { digest }, runComparisonSchema)).index,
 
-      resolveResort: async ({ lat, lon }) => (await get('/resorts', { lat, lon }, resortLookupSchema)).resort,
+      getResortsInCell: async (cell) => (await get(`/resorts/cells/${cell}`, {}, cellResortsSchema)).resorts,
+      getResortMap: (resortId, version) =>
+        get(`/resorts/${encodeURIComponent(resortId)}/map`, { version }, mapDownloadSchema),
       searchResorts: async (q) => (await show('/resorts/search', { q }, resortSearchSchema)).resorts,
 
       getBoard: (query) => show('/leaderboard', query, boardPageSchema),

@@ -1,4 +1,6 @@
 import {
+  boundaryBounds,
+  cellBounds,
   digestOfRuns,
   mergeRevisions,
   partRevisionsOf,
@@ -6,6 +8,7 @@ import {
   type Account,
   type BestTrack,
   type BoardPage,
+  type MapDownload,
   type RejectionReason,
   type Resort,
   type ResortSummary,
@@ -13,6 +16,7 @@ import {
   type RunUpload,
   type SignedInWithCode,
 } from '@ski/contract';
+import { boundsOverlap } from '@ski/engine';
 import { ApiError, type ApiErrorCode } from './ridersApiError';
 import type { RidersApiFor } from './ridersApiHttp';
 
@@ -24,6 +28,8 @@ export interface Call {
 /** What the stand-in answers. Change it at any time. */
 export interface Script {
   resorts: Resort[];
+  /** By resort id. */
+  maps: Record<string, MapDownload>;
   board: BoardPage;
   bestTracks: BestTrack[];
   reject?: (run: RunUpload) => RejectionReason | undefined;
@@ -58,7 +64,7 @@ function refuse(code: ApiErrorCode): never {
 
 /** A stand-in for the server, for tests: it accepts runs, has canned boards, and can reject, fail or delay. */
 export function createMemoryRidersApi(): MemoryRidersApi {
-  const script: Script = { resorts: [], board: { rows: [], own: null, nextCursor: null }, bestTracks: [] };
+  const script: Script = { resorts: [], maps: {}, board: { rows: [], own: null, nextCursor: null }, bestTracks: [] };
   const calls: Call[] = [];
   const riders = new Map<string, Rider>();
   const idsByToken = new Map<string | null, string>();
@@ -144,7 +150,11 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         return digestOfRuns(index) === digest ? null : index;
       },
 
-      resolveResort: async (position) => resortAt(script.resorts, position),
+      getResortsInCell: async (cell) =>
+        script.resorts
+          .filter(({ boundary }) => boundsOverlap(boundaryBounds(boundary), cellBounds(cell)))
+          .map((resort) => ({ ...resort, mapVersion: script.maps[resort.id]?.version ?? null })),
+      getResortMap: async (resortId) => script.maps[resortId] ?? refuse('notFound'),
       searchResorts: async (text) =>
         script.resorts.filter(({ name }) => name.toLowerCase().includes(text.toLowerCase())),
       getBoard: async () => me() && script.board,

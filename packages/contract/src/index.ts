@@ -6,6 +6,7 @@ export * from './errors';
 export * from './polyline';
 export * from './profile';
 export * from './resort';
+export * from './resortCells';
 export * from './resortMap';
 export * from './ride';
 export * from './ridersApi';

@@ -99,5 +99,3 @@ export function indexResortMaps(maps: readonly ResortMap[]): MountainIndex {
     pistesAlong: (points) => (points.length === 0 ? [] : indexFor(boundsOfPositions(points)).pistesAlong(points)),
   };
 }
-
-export * from './resortCells';

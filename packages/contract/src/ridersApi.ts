@@ -9,7 +9,9 @@ import type {
   SignUp,
 } from './account';
 import type { BestTrack, BestTracks, BoardPeriod, BoardPage, BoardQuery } from './boards';
-import type { LatLon, Resort, ResortSummary } from './resort';
+import type { ResortSummary } from './resort';
+import type { ListedResort } from './resortCells';
+import type { MapDownload } from './resortMap';
 import type { RunChanges, RunUpload, UploadResult } from './run';
 import type { RunIndex } from './runIndex';
 
@@ -43,9 +45,11 @@ export interface RidersApi {
   /** GET /runs/index?digest=. Null if the server's runs have this `digestOfRuns` too. */
   compareRuns(digest: string): Promise<RunIndex | null>;
 
-  /** GET /resorts?lat=&lon=, public */
-  resolveResort(position: LatLon): Promise<Resort | null>;
-  /** GET /resorts/search?q= */
+  /** GET /resorts/cells/:cell, public */
+  getResortsInCell(cell: string): Promise<ListedResort[]>;
+  /** GET /resorts/:resortId/map?version=, public */
+  getResortMap(resortId: string, version: string): Promise<MapDownload>;
+  /** GET /resorts/search?q=, public */
   searchResorts(text: string): Promise<ResortSummary[]>;
 
   /** GET /leaderboard */

@@ -1,0 +1,70 @@
+import { cellAt, resortAt } from '@ski/contract';
+import { boundsOverlap } from '@ski/engine';
+import { group } from 'd3-array';
+import type { Database } from '../../db/database';
+import { listMapBounds, mountainOver } from '../../db/resortMaps';
+import { listResortsInCell } from '../../db/resorts';
+import {
+  getRunTracks,
+  listUnnamedRuns,
+  setResortOfRuns,
+  setRunPistes,
+  surroundingsOf,
+  type RunPlace,
+} from '../../db/runPlaces';
+
+/** About a day's runs. Between two writes, the screens and the recorder get their turn at the database. */
+const RUNS_PER_WRITE = 25;
+
+async function nameResorts(database: Database, cell: string, runs: RunPlace[]): Promise<void> {
+  if (runs.length === 0) return;
+  const known = await database.read((db) => listResortsInCell(db, cell));
+  for (const [resort, placed] of group(runs, ({ start }) => resortAt(known, start))) {
+    const runIds = placed.map(({ id }) => id);
+    if (resort) await database.write((db) => setResortOfRuns(db, runIds, resort.id));
+  }
+}
+
+async function namePistes(database: Database, runs: RunPlace[]): Promise<void> {
+  for (let i = 0; i < runs.length; i += RUNS_PER_WRITE) {
+    const some = runs.slice(i, i + RUNS_PER_WRITE);
+    const mountain = await database.read((db) =>
+      mountainOver(
+        db,
+        some.map(({ start }) => start),
+      ),
+    );
+    const tracks = await database.read((db) =>
+      getRunTracks(
+        db,
+        some.map(({ id }) => id),
+      ),
+    );
+    const matched = tracks
+      .map(({ runId, points }) => ({ runId, pistes: mountain?.pistesAlong(points) ?? [] }))
+      .filter(({ pistes }) => pistes.length > 0);
+    if (matched.length === 0) continue;
+    await database.write(async (db) => {
+      for (const { runId, pistes } of matched) await setRunPistes(db, runId, pistes);
+    });
+  }
+}
+
+/** Gives earlier runs their resort and pistes, from what the phone has stored. */
+export async function nameRuns(database: Database): Promise<void> {
+  const unnamed = await database.read(listUnnamedRuns);
+  const mapBounds = await database.read(listMapBounds);
+  const isOnMap = ({ start }: RunPlace): boolean =>
+    mapBounds.some((bounds) => boundsOverlap(bounds, surroundingsOf(start)));
+  for (const [cell, runs] of group(unnamed, ({ start }) => cellAt(start))) {
+    await nameResorts(
+      database,
+      cell,
+      runs.filter((run) => run.resortId === null),
+    );
+    await namePistes(
+      database,
+      runs.filter((run) => run.lacksPistes && isOnMap(run)),
+    );
+  }
+}
