@@ -7,8 +7,10 @@ import { App } from './App';
 import { startSync } from './src/app/cloud';
 import { followLanguage } from './src/app/language';
 import { startRescoring } from './src/app/rescoring';
+import { startKeepingResorts } from './src/app/resorts';
 
 followLanguage();
 void startSync();
 void startRescoring();
+startKeepingResorts();
 registerRootComponent(App);
