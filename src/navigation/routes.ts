@@ -25,8 +25,8 @@ export type StackRoutes = {
   PocketTest: undefined;
   About: undefined;
   SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: undefined;
+  SignUp: { email: string } | undefined;
+  ResetPassword: { email: string };
   NewRecoveryCode: { accountId: string };
 };
 

@@ -32,7 +32,7 @@ export function DeleteRun({ run }: { run: RunWithDetail }): ReactElement {
       />
       {isAsking && (
         <Sheet title={t('run.delete.title')} onClose={() => setIsAsking(false)}>
-          <Text>{t('run.delete.local', { name })}</Text>
+          <Text>{t('run.delete.body', { name })}</Text>
           {run.syncState !== 'local' && <DeletionNotice runCount={1} />}
           <Failure message={deletion.failure} />
           <Button

@@ -7,12 +7,13 @@ import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { FormField } from '../../components/common';
 import { cloud } from '../../app/cloud';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ResetPasswordScreen(): ReactElement {
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordResetSchema),
-    defaultValues: { email: '', recoveryCode: '', password: '' },
+    defaultValues: { email: route.params.email, recoveryCode: '', password: '' },
   });
   return (
     <AccountForm

@@ -13,10 +13,11 @@ import { useAccount } from '../../stores/account';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount((state) => state.account);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: account?.email ?? '', password: '' },
   });
+  const openForm = (name: 'SignUp' | 'ResetPassword'): void => navigation.navigate(name, { email: getValues('email') });
   return (
     <AccountForm
       title={t('account.signIn.action')}
@@ -26,8 +27,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       onSubmit={cloud.signIn}
       footer={
         <>
-          <Button label={t('account.signUp.action')} kind="secondary" onPress={() => navigation.navigate('SignUp')} />
-          <Button label={t('account.signIn.forgot')} kind="bare" onPress={() => navigation.navigate('ResetPassword')} />
+          <Button label={t('account.signUp.action')} kind="secondary" onPress={() => openForm('SignUp')} />
+          <Button label={t('account.signIn.forgot')} kind="bare" onPress={() => openForm('ResetPassword')} />
         </>
       }
     >

@@ -9,18 +9,19 @@ import { FormField, SwitchField } from '../../components/common';
 import { birthYearTextSchema } from '../../components/settings/birthYearText';
 import { CountryField } from '../../components/settings/CountryField';
 import { cloud } from '../../app/cloud';
+import type { ScreenProps } from '../../navigation/routes';
 import { useSettings } from '../../stores/settings';
 
 const formSchema = signUpSchema.extend({ profile: profileFieldsSchema.extend({ birthYear: birthYearTextSchema }) });
 
 /** Shows all that others could learn of the new rider, since the settings that fill it may be somebody else's. */
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const { displayName, birthYear, country, units, equipment, stance } = useSettings();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      email: '',
+      email: route.params?.email ?? '',
       password: '',
       profile: {
         displayName,
