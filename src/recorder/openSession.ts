@@ -1,12 +1,12 @@
 import { sliceSamples, type LiveReading, type RideSamples, type ScoredRun } from '@ski/engine';
 import { releaseReserve } from '../db/diskReserve';
-import type { JournalEntry } from '../db/journal';
-import { unpackExactly } from '../db/packing/exactSamples';
+import { appendToJournal } from '../db/journal';
 import type { Session } from '../db/schema';
 import { createSerialQueue } from '../db/serialQueue';
 import { getSessionRuns, type SessionRun } from '../db/sessions';
 import { FollowedMountain } from './followedMountain';
-import { mergeSamples, spanOf } from './sampleOrder';
+import type { Remains } from './remains';
+import { orderSamples, spanOf } from './sampleOrder';
 import { writeCheckpoint } from './sessionWriter';
 import type { RecorderParts } from './types';
 import { UnbrokenRecording, type Settled } from './unbrokenRecording';
@@ -15,8 +15,6 @@ import { UnbrokenRecording, type Settled } from './unbrokenRecording';
 const CHECKPOINT_MS = 3500;
 /** A retry writes all that has piled up, so it comes less often. */
 const RETRY_MS = 30_000;
-/** The rest of a descent and the next lift, where the rider may look at the phone. */
-const SAMPLES_LOST_NOTICE_MS = 20 * 60_000;
 
 /** A session that has not ended. Memory holds the truth, and `save` brings the database up to it. */
 export class OpenSession {
@@ -29,6 +27,8 @@ export class OpenSession {
   /** Until when the rider is told that some of the journal could not be read at launch. */
   samplesLostUntilT: number = 0;
   private recording: UnbrokenRecording | null = null;
+  /** The row as it is in the database. */
+  private writtenRow: Session | null = null;
   private readonly unsaved: Settled[] = [];
   /** Whether anything that a screen shows has changed since the last save. */
   private hasNews: boolean = false;
@@ -45,12 +45,12 @@ export class OpenSession {
   }
 
   /** Picks up the recording as it was when the process died. */
-  async replay(journal: JournalEntry[]): Promise<void> {
-    this.recording = new UnbrokenRecording(this.row, { mountain: this.mountain }, this.parts.reportError);
-    const samples = mergeSamples(journal.flatMap((entry) => this.readEntry(entry)));
-    if (journal.length === 0) return;
-    await this.mountain.follow(samples.fixes).catch(this.parts.reportError);
-    this.collect(this.recording.add(samples, journal[journal.length - 1].lastT, true));
+  async replay({ stored, journalled, lastT }: Remains): Promise<void> {
+    const { derivedUntilT, resumedAt } = this.row;
+    const options = { mountain: this.mountain, ...(derivedUntilT > (resumedAt ?? 0) && { resumeAtT: derivedUntilT }) };
+    this.recording = new UnbrokenRecording(this.row, options, this.parts.reportError);
+    await this.mountain.follow(journalled.fixes).catch(this.parts.reportError);
+    this.collect(this.recording.replay(stored, journalled, lastT));
     this.unsavedFromT = this.recording.lastSampleT();
   }
 
@@ -81,12 +81,13 @@ export class OpenSession {
   /** Returns what was taken of a delivery, if anything: a late sample from before a pause is dropped. */
   add(delivery: Partial<RideSamples>, now: number): RideSamples | null {
     if (!this.recording) return null;
-    const samples = sliceSamples(mergeSamples([delivery]), this.row.resumedAt ?? 0, Infinity);
+    const [ordered, resumedAt] = [orderSamples(delivery), this.row.resumedAt ?? 0];
+    const samples = spanOf(ordered).firstT < resumedAt ? sliceSamples(ordered, resumedAt, Infinity) : ordered;
     const { firstT, lastT } = spanOf(samples);
     if (firstT > lastT) return null;
     this.unsavedFromT = Math.min(this.unsavedFromT, firstT);
     this.mountain.follow(samples.fixes).catch(this.parts.reportError);
-    this.collect(this.recording.add(samples, now, false));
+    this.collect(this.recording.add(samples, now));
     return samples;
   }
 
@@ -101,7 +102,7 @@ export class OpenSession {
   }
 
   /** Never rejects: a failure sets `hasSaveFailed`, and leaves everything in memory for the next try. */
-  save(changes: Partial<Session> = {}): Promise<void> {
+  save(changes: Partial<Session> | null = null): Promise<void> {
     const hasNews = this.hasNews || this.hasSaveFailed;
     this.hasNews = false;
     this.unsavedFromT = this.lastSampleT();
@@ -146,16 +147,6 @@ export class OpenSession {
     this.hasNews = true;
   }
 
-  private readEntry({ samples }: JournalEntry): RideSamples[] {
-    try {
-      return [unpackExactly(samples)];
-    } catch (error) {
-      if (this.samplesLostUntilT === 0) this.parts.reportError(error);
-      this.samplesLostUntilT = this.parts.device.now() + SAMPLES_LOST_NOTICE_MS;
-      return [];
-    }
-  }
-
   private collect(settled: Settled): void {
     if (settled.segments.length + settled.parts.length === 0) return;
     this.unsaved.push(settled);
@@ -164,26 +155,31 @@ export class OpenSession {
     }
   }
 
-  private async write(changes: Partial<Session>, hasNews: boolean): Promise<void> {
-    const session = { ...this.row, ...this.recording?.progress(), ...changes };
+  private async write(changes: Partial<Session> | null, hasNews: boolean): Promise<void> {
+    const { row } = this;
     const settled = [...this.unsaved];
     const journal = this.recording?.journalUpdate() ?? null;
+    // Most checkpoints only add to the journal, and a replay may as well begin where the last one would have.
+    const isRowDue = changes !== null || settled.length > 0 || row !== this.writtenRow;
+    const session = isRowDue ? { ...row, ...this.recording?.progress(), ...changes } : null;
     const hasRuns = settled.some(({ runs }) => runs.length > 0);
     this.savedRuns = await this.parts.database.write(
       async (db) => {
-        await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
-        return hasRuns ? getSessionRuns(db, session) : this.savedRuns;
+        if (session) await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
+        else if (journal?.entry) await appendToJournal(db, journal.entry);
+        return hasRuns ? getSessionRuns(db, row) : this.savedRuns;
       },
       hasNews || settled.some(({ segments }) => segments.length > 0) ? 'rides' : 'journal',
     );
     this.isStored = true;
+    this.writtenRow = row;
     journal?.confirm();
     this.unsaved.splice(0, settled.length);
-    this.note(changes);
+    if (changes) this.note(changes);
   }
 
   /** Drivers name a full disk in different ways, so it is known by the reserve's room being what helps. */
-  private async writeIntoReserve(changes: Partial<Session>, failure: unknown): Promise<void> {
+  private async writeIntoReserve(changes: Partial<Session> | null, failure: unknown): Promise<void> {
     if (!(await this.parts.database.write(releaseReserve, 'journal'))) throw failure;
     await this.write(changes, true);
     this.isOnReserve = true;

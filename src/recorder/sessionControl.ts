@@ -1,9 +1,9 @@
 import { utcOffsetMinAt } from '@ski/contract';
 import { holdReserve, releaseReserve } from '../db/diskReserve';
-import { readJournal } from '../db/journal';
 import { getOpenSession, getSessionRuns, newSession } from '../db/sessions';
 import { Alerts } from './alerts';
 import { OpenSession } from './openSession';
+import { readRemains } from './remains';
 import { Sampling } from './sampling';
 import type { RecorderParts, Refusal } from './types';
 
@@ -11,6 +11,8 @@ import type { RecorderParts, Refusal } from './types';
 const IDLE_MS = 3 * 60 * 60_000;
 /** After a longer death the rider could be anywhere, so the open run is closed and recording begins afresh. */
 const MAX_OUTAGE_MS = 2 * 60_000;
+/** The rest of a descent and the next lift, where the rider may look at the phone. */
+const SAMPLES_LOST_NOTICE_MS = 20 * 60_000;
 
 /** The steps of a session's life. The caller runs them one at a time, and samples may arrive during any of them. */
 export class SessionControl {
@@ -28,7 +30,7 @@ export class SessionControl {
   async load(): Promise<void> {
     const stored = await this.parts.database.read(async (db) => {
       const row = await getOpenSession(db);
-      return row && { row, journal: await readJournal(db), savedRuns: await getSessionRuns(db, row) };
+      return row && { row, savedRuns: await getSessionRuns(db, row) };
     });
     if (!stored) return;
     const session = new OpenSession(stored.row, this.parts);
@@ -36,8 +38,12 @@ export class SessionControl {
     session.isStored = true;
     if (stored.row.state === 'recording') {
       const isAllowed = await this.sampling.isAllowed();
-      await session.replay(stored.journal);
-      if (session.samplesLostUntilT > 0) await this.alerts.show('samplesLost');
+      const remains = await readRemains(this.parts, stored.row);
+      await session.replay(remains);
+      if (remains.hasLostSamples) {
+        session.samplesLostUntilT = this.now() + SAMPLES_LOST_NOTICE_MS;
+        await this.alerts.show('samplesLost');
+      }
       const lastSampleT = session.lastSampleT();
       const outageMs = Math.abs(this.now() - lastSampleT);
       this.parts.device.keepClockFrom(lastSampleT);

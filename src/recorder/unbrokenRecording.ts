@@ -1,5 +1,6 @@
 import {
   createRideEngine,
+  joinSamples,
   sliceSamples,
   type DeriveOptions,
   type DerivedDay,
@@ -12,7 +13,7 @@ import type { JournalEntry } from '../db/journal';
 import { packExactly } from '../db/packing/exactSamples';
 import { MOTION_MARGIN_MS, packRecording, type RecordingPart } from '../db/packing/recordingParts';
 import type { Session } from '../db/schema';
-import { mergeSamples, spanOf } from './sampleOrder';
+import { mergeSamples, NO_MOTION, spanOf } from './sampleOrder';
 
 /** Between descents, samples are packed once there are this many, since a shorter part deflates badly. */
 const MIN_PART_MS = 3 * 60_000;
@@ -30,7 +31,6 @@ export interface Settled extends DerivedDay {
 interface Delivery {
   samples: RideSamples;
   lastT: number;
-  isJournalled: boolean;
 }
 
 export interface JournalUpdate {
@@ -44,6 +44,7 @@ export interface JournalUpdate {
 export class UnbrokenRecording {
   private engine: RideEngine;
   private held: Delivery[] = [];
+  private unjournalled: Delivery[] = [];
   private newestT: number;
   private derivedUntilT: number;
   private keptUntilT: number;
@@ -62,19 +63,16 @@ export class UnbrokenRecording {
     this.descents = [{ startedAt: start.derivedUntilT, endedAt: start.derivedUntilT }];
   }
 
-  add(samples: RideSamples, now: number, isJournalled: boolean): Settled {
-    const { firstT, lastT } = spanOf(samples);
-    this.held.push({ samples, lastT, isJournalled });
-    // Held to the clock, since one wild timestamp would otherwise make everything else look old.
-    this.newestT = Math.max(this.newestT, Math.min(lastT, now));
-    const { replayFromT } = this.start;
-    const unseen = firstT < replayFromT ? sliceSamples(samples, replayFromT, Infinity) : samples;
-    const derived = this.derive(() => this.engine.add(unseen));
-    // A descent is packed as it is saved, so that deleting or correcting it finds all of its samples stored.
-    const descentEndT = Math.ceil(this.descents[this.descents.length - 1]?.endedAt ?? 0) + 1;
-    const untilT = Math.max(descentEndT, this.replayFromT() - MOTION_MARGIN_MS);
-    const isDue = descentEndT > this.keptUntilT || untilT - this.keptUntilT >= MIN_PART_MS;
-    return { ...derived, parts: isDue ? this.packUntil(untilT) : [] };
+  add(samples: RideSamples, now: number): Settled {
+    this.unjournalled.push(this.hold(samples, now));
+    return this.feed(samples);
+  }
+
+  /** Takes up what a killed process left: its journal, and the end of its stored recording to lead into that. */
+  replay(stored: RideSamples, journalled: RideSamples, lastT: number): Settled {
+    this.hold(journalled, lastT);
+    const track = joinSamples([stored, { ...sliceSamples(journalled, this.keptUntilT, Infinity), motion: NO_MOTION }]);
+    return this.feed({ ...track, motion: sliceSamples(journalled, this.start.replayFromT, Infinity).motion });
   }
 
   finish(): Settled {
@@ -98,14 +96,32 @@ export class UnbrokenRecording {
   /** Lets go of what is settled, written or not, and says how to bring the journal in line with the rest. */
   journalUpdate(): JournalUpdate {
     const trimBeforeT = Math.min(this.replayFromT(), this.keptUntilT);
-    if (this.held[0]?.lastT < trimBeforeT) this.held = this.held.filter(({ lastT }) => lastT >= trimBeforeT);
-    const unwritten = this.held.filter(({ isJournalled }) => !isJournalled);
-    const samples = mergeSamples(unwritten.map((delivery) => delivery.samples));
+    const isNeeded = ({ lastT }: Delivery): boolean => lastT >= trimBeforeT;
+    if (this.held.length > 0 && !isNeeded(this.held[0])) this.held = this.held.filter(isNeeded);
+    this.unjournalled = this.unjournalled.filter(isNeeded);
+    const written = this.unjournalled.map(({ samples }) => samples);
     return {
-      entry: unwritten.length > 0 ? { lastT: Math.ceil(this.newestT), samples: packExactly(samples) } : null,
+      entry: written.length > 0 ? { lastT: Math.ceil(this.newestT), samples: packExactly(written) } : null,
       trimBeforeT,
-      confirm: () => unwritten.forEach((delivery) => (delivery.isJournalled = true)),
+      confirm: () => this.unjournalled.splice(0, written.length),
     };
+  }
+
+  private hold(samples: RideSamples, now: number): Delivery {
+    const delivery = { samples, lastT: spanOf(samples).lastT };
+    this.held.push(delivery);
+    // Held to the clock, since one wild timestamp would otherwise make everything else look old.
+    this.newestT = Math.max(this.newestT, Math.min(delivery.lastT, now));
+    return delivery;
+  }
+
+  private feed(samples: RideSamples): Settled {
+    const { segments, runs } = this.derive(() => this.engine.add(samples));
+    // A descent is packed as it is saved, so that deleting or correcting it finds all of its samples stored.
+    const descentEndT = Math.ceil(this.descents[this.descents.length - 1]?.endedAt ?? 0) + 1;
+    const untilT = Math.max(descentEndT, this.replayFromT() - MOTION_MARGIN_MS);
+    const isDue = descentEndT > this.keptUntilT || untilT - this.keptUntilT >= MIN_PART_MS;
+    return { segments, runs, parts: isDue ? this.packUntil(untilT) : [] };
   }
 
   private replayFromT(): number {
@@ -125,6 +141,7 @@ export class UnbrokenRecording {
   /** Keeps only what is new. A replay can find a saved run again, with its ends placed a little differently. */
   private derive(step: () => DerivedDay): DerivedDay {
     const derived = this.guarded(step);
+    if (derived.segments.length === 0) return derived;
     const savedUntilT = this.derivedUntilT;
     const isNew = ({ startedAt, endedAt }: TimeSpan): boolean => (startedAt + endedAt) / 2 > savedUntilT;
     const segments = derived.segments.filter(isNew);

@@ -1,7 +1,7 @@
 // The format in which a recording is kept: each column as whole steps from its last value, then deflated.
 import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch, type RideSamples } from '@ski/engine';
 import { deflateSync, inflateSync } from 'fflate';
-import { fromTables, toTables } from './sampleTables';
+import { fromTables, toNumbers, toTables } from './sampleTables';
 
 const FORMAT = 1;
 /** Motion at 10 Hz has half the rows and no averaging to hide the rounding, so it is rounded this much more finely. */
@@ -32,9 +32,9 @@ function finenessFor(motion: MotionBatch): number {
 
 /** The motion is to be thinned already. */
 export function packCompactly(samples: RideSamples): Uint8Array {
-  const { motion } = samples;
+  const tables = toTables(toNumbers([samples]));
+  const [, , motion] = tables;
   const fineness = finenessFor(motion);
-  const tables = toTables(samples);
   const bytes = new Uint8Array(MAX_CODE_BYTES * tables.reduce((count, table) => count + 1 + table.length, 2));
   let length = 0;
   // Arithmetic, since a time does not fit the 32 bits of a shift.
@@ -68,28 +68,40 @@ export function packCompactly(samples: RideSamples): Uint8Array {
   return deflateSync(bytes.subarray(0, length), { level: 1 });
 }
 
+/** Fills one column of a table, and returns the offset after its codes. They are read in place, since a call for each is slow. */
+function readColumn(bytes: Uint8Array, offset: number, table: Float64Array, column: number, steps: number[]): number {
+  const [stride, stepsPerUnit] = [steps.length, steps[column]];
+  let last = 0;
+  for (let i = column, end = table.length; i < end; i += stride) {
+    let code = bytes[offset++];
+    const isRise = (code & 1) === 1;
+    if (code >= 128) {
+      code -= 128;
+      let scale = 128;
+      for (; bytes[offset] >= 128; scale *= 128) code += (bytes[offset++] - 128) * scale;
+      code += bytes[offset++] * scale;
+    }
+    last += isRise ? (code - 1) / 2 : -code / 2;
+    table[i] = code === UNKNOWN ? NaN : last / stepsPerUnit;
+  }
+  return offset;
+}
+
 export function unpackCompactly(packed: Uint8Array): RideSamples {
   const bytes = inflateSync(packed);
   let offset = 0;
-  function read(): number {
-    let code = 0;
+  function readCount(): number {
+    let count = 0;
     let scale = 1;
-    for (; bytes[offset] >= 128; scale *= 128) code += (bytes[offset++] - 128) * scale;
-    return code + bytes[offset++] * scale;
+    for (; bytes[offset] >= 128; scale *= 128) count += (bytes[offset++] - 128) * scale;
+    return count + bytes[offset++] * scale;
   }
 
-  const format = read();
+  const format = readCount();
   if (format !== FORMAT) throw new Error(`The samples have format ${format}, and this release reads ${FORMAT}.`);
-  const tables = stepsFor(read()).map((steps) => {
-    const table = new Float64Array(read());
-    steps.forEach((stepsPerUnit, column) => {
-      let last = 0;
-      for (let i = column; i < table.length; i += steps.length) {
-        const code = read();
-        last += code % 2 === 1 ? (code - 1) / 2 : -code / 2;
-        table[i] = code === UNKNOWN ? NaN : last / stepsPerUnit;
-      }
-    });
+  const tables = stepsFor(readCount()).map((steps) => {
+    const table = new Float64Array(readCount());
+    for (const column of steps.keys()) offset = readColumn(bytes, offset, table, column, steps);
     return table;
   });
   return fromTables(tables);

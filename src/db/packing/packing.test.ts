@@ -34,12 +34,12 @@ const samples: RideSamples = {
 const NOTHING: RideSamples = { fixes: [], pressure: [], motion: new Float64Array() };
 
 test.each([samples, NOTHING])('both formats keep zeros, unknowns and extremes apart: case %#', (each) => {
-  expect(unpackExactly(packExactly(each))).toEqual(each);
+  expect(unpackExactly(packExactly([each]))).toEqual(each);
   expect(unpackCompactly(packCompactly(each))).toEqual(each);
 });
 
 test('a journal entry can be read from any offset of a buffer', () => {
-  const shifted = Uint8Array.from([0, ...packExactly(samples)]).subarray(1);
+  const shifted = Uint8Array.from([0, ...packExactly([samples])]).subarray(1);
   expect(unpackExactly(shifted)).toEqual(samples);
 });
 
