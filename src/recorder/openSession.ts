@@ -165,7 +165,8 @@ export class OpenSession {
     const hasRuns = settled.some(({ runs }) => runs.length > 0);
     this.savedRuns = await this.parts.database.write(
       async (db) => {
-        if (session) await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
+        if (session)
+          await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
         else if (journal?.entry) await appendToJournal(db, journal.entry);
         return hasRuns ? getSessionRuns(db, row) : this.savedRuns;
       },

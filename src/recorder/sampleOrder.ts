@@ -9,7 +9,11 @@ export function spanOf({ fixes, motion, pressure }: RideSamples): { firstT: numb
   const lastMotionT = motion[motion.length - STRIDE];
   return {
     firstT: Math.min(fixes[0]?.t ?? Infinity, pressure[0]?.t ?? Infinity, motion[0] ?? Infinity),
-    lastT: Math.max(fixes[fixes.length - 1]?.t ?? -Infinity, pressure[pressure.length - 1]?.t ?? -Infinity, lastMotionT ?? -Infinity),
+    lastT: Math.max(
+      fixes[fixes.length - 1]?.t ?? -Infinity,
+      pressure[pressure.length - 1]?.t ?? -Infinity,
+      lastMotionT ?? -Infinity,
+    ),
   };
 }
 
