@@ -4,6 +4,7 @@ import { OperatorError } from './core/errors';
 import { readSettings } from './core/settings';
 import { readImportFiles } from './importFiles';
 import { fromCallersFolder } from './paths';
+import { addModerationCommands } from './moderationCommands';
 import { startServer } from './server';
 import { addDemoRiders, removeDemoRiders } from './services/demoRiders';
 import { importResorts } from './services/resortImport';
@@ -58,6 +59,7 @@ program
   .description('put a backup into an empty database, revoke every token and take every rider off the boards')
   .argument('[backup]', "a copy of DATA_DIR, or pg_dump's SQL; leave it out if the data is already back")
   .action(restoreBackup);
+addModerationCommands(program, withDatabase);
 
 try {
   await program.parseAsync();

@@ -13,4 +13,5 @@ describe('resorts', async () => void (await import('./api/resorts')));
 describe('revisions', async () => void (await import('./api/revisions')));
 describe('a phone of release 1.0.0', async () => void (await import('./api/firstRelease')));
 describe('boards', async () => void (await import('./api/boards')));
+describe('moderation', async () => void (await import('./api/moderation')));
 describe('settings', async () => void (await import('./api/settings')));

@@ -1,4 +1,4 @@
-import { dayKeyAt, encodePolyline } from '@ski/contract';
+import { dayKeyAt, encodePolyline, visibleOrNull } from '@ski/contract';
 import type { RunDetail, ScoredRun } from '@ski/engine';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
@@ -93,11 +93,11 @@ export async function getRunWithDetail(db: Db, runId: string): Promise<RunWithDe
   return run ?? null;
 }
 
-/** An empty name restores the default one. */
+/** An empty or invisible name restores the default one. */
 export async function renameRun(db: Db, runId: string, name: string): Promise<void> {
   await db
     .update(runs)
-    .set({ name: name || null, ...raiseRevision('name') })
+    .set({ name: visibleOrNull(name), ...raiseRevision('name') })
     .where(and(eq(runs.id, runId), isRidersRun));
 }
 

@@ -1,3 +1,4 @@
+import { visibleOrNull } from '@ski/contract';
 import { useTranslation } from 'react-i18next';
 
 interface NamedRun {
@@ -8,5 +9,5 @@ interface NamedRun {
 /** What a run is called: the rider's name for it, or else its place in its day. */
 export function useRunName(): (run: NamedRun) => string {
   const { t } = useTranslation();
-  return ({ name, numberInDay }) => name ?? t('common.defaultRunName', { number: numberInDay });
+  return ({ name, numberInDay }) => visibleOrNull(name) ?? t('common.defaultRunName', { number: numberInDay });
 }

@@ -4,6 +4,7 @@ import {
   bestTracksSchema,
   boardPageSchema,
   cellResortsSchema,
+  hiddenRidersSchema,
   issuedCodeSchema,
   mapDownloadSchema,
   resortSearchSchema,
@@ -63,6 +64,10 @@ export function createHttpRidersApi(baseUrl: string, send: Fetch): RidersApiFor 
       getBestTracks: (resortId, query) => show(bestTracksPath(resortId), query, bestTracksSchema),
       getRiderBestTrack: async (resortId, profileId, query) =>
         (await show(`${bestTracksPath(resortId)}/${profileId}`, query, riderBestTrackSchema)).track,
+
+      hideRider: (profileId, body) => tell({ method: 'PUT', path: `/hidden-riders/${profileId}`, body, token }),
+      showRider: (profileId) => tell({ method: 'DELETE', path: `/hidden-riders/${profileId}`, token }),
+      listHiddenRiders: async () => (await get('/hidden-riders', {}, hiddenRidersSchema)).riders,
     };
   };
 }

@@ -43,6 +43,7 @@ interface Rider {
   account: Account;
   password: string;
   recoveryCode: string;
+  hiddenIds: Set<string>;
   /** Null marks a deletion. */
   runs: Map<string, { change: number; run: RunUpload | null }>;
 }
@@ -86,12 +87,19 @@ export function createMemoryRidersApi(): MemoryRidersApi {
 
   function answersFor(token: string | null): RidersApi {
     const me = (): Rider => riderWithId(idsByToken.get(token)) ?? refuse('unauthorized');
+    const isHidden = ({ profileId }: { profileId: string }): boolean => me().hiddenIds.has(profileId);
     const store = (id: string, run: RunUpload | null): void => void me().runs.set(id, { change: ++serial, run });
     return {
       async signUp({ email, password, profile }) {
         if (riders.has(email)) refuse('emailTaken');
         const account = { id: `account-${++serial}`, email, profile, timesHidden: 0 };
-        const rider = { account, password, recoveryCode: `code-${serial}`, runs: new Map() };
+        const rider = {
+          account,
+          password,
+          recoveryCode: `code-${serial}`,
+          runs: new Map(),
+          hiddenIds: new Set<string>(),
+        };
         riders.set(email, rider);
         return signedIn(rider);
       },
@@ -157,13 +165,16 @@ export function createMemoryRidersApi(): MemoryRidersApi {
       getResortMap: async (resortId) => script.maps[resortId] ?? refuse('notFound'),
       searchResorts: async (text) =>
         script.resorts.filter(({ name }) => name.toLowerCase().includes(text.toLowerCase())),
-      getBoard: async () => me() && script.board,
+      getBoard: async () => me() && { ...script.board, rows: script.board.rows.filter((row) => !isHidden(row)) },
       getBestTracks: async (resortId) => ({
         resort: script.resorts.find(({ id }) => id === resortId) ?? refuse('notFound'),
         tracks: script.bestTracks,
       }),
       getRiderBestTrack: async (_resortId, profileId) =>
         script.bestTracks.find((track) => track.profileId === profileId) ?? null,
+      hideRider: async (profileId) => void me().hiddenIds.add(profileId),
+      showRider: async (profileId) => void me().hiddenIds.delete(profileId),
+      listHiddenRiders: async () => script.board.rows.filter(isHidden),
     };
   }
 

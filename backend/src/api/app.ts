@@ -12,12 +12,13 @@ import { answerError } from './errorAnswers';
 import { accountRoutes } from './v1/account';
 import { authRoutes } from './v1/auth';
 import { boardRoutes } from './v1/boards';
+import { hiddenRiderRoutes } from './v1/hiddenRiders';
 import { resortRoutes } from './v1/resorts';
 import { runRoutes } from './v1/runs';
 import { serviceRoutes } from './v1/service';
 import { validateWithZod } from './validation';
 
-const V1_ROUTES = [authRoutes, accountRoutes, runRoutes, resortRoutes, boardRoutes, serviceRoutes];
+const V1_ROUTES = [authRoutes, accountRoutes, runRoutes, resortRoutes, boardRoutes, hiddenRiderRoutes, serviceRoutes];
 const LOCAL_PREVIEW_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 /** For every body but a run's. */
 const MAX_BODY_BYTES = 16 * 1024;

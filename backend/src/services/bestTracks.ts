@@ -5,20 +5,21 @@ import { boardEntries } from '../models/boardEntries';
 import { riders } from '../models/riders';
 import { runs } from '../models/runs';
 import { BEST_FIRST, mayBeMinor, onBoard } from './boards';
+import { RIDER_LABEL, showTo } from './moderation';
 
 const MAX_BEST_TRACKS = 200;
 
 /** The tracks behind a resort's G-Rank board, best first: the top ones, or that of one rider. */
-export function readBestTracks(
+export async function readBestTracks(
   db: Database,
+  viewerId: string,
   resortId: string,
   query: BoardPeriod,
   profileId?: string,
 ): Promise<BestTrack[]> {
-  return db
+  const tracks = await db
     .select({
-      profileId: riders.id,
-      displayName: riders.displayName,
+      ...RIDER_LABEL,
       gRank: boardEntries.value,
       dayKey: sql<string | null>`case when not ${mayBeMinor()} then ${runs.dayKey} end`,
       polyline: sql<string>`${runs.bestTrack}`,
@@ -35,4 +36,5 @@ export function readBestTracks(
     )
     .orderBy(...BEST_FIRST)
     .limit(MAX_BEST_TRACKS);
+  return showTo(db, viewerId, tracks);
 }

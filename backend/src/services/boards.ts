@@ -7,11 +7,13 @@ import { boardEntries, boardId, EVERYWHERE } from '../models/boardEntries';
 import { resorts } from '../models/resorts';
 import { riders } from '../models/riders';
 import { runs } from '../models/runs';
+import { RIDER_LABEL, showTo } from './moderation';
 
 export const BOARD_PAGE_ROWS = 50;
 export const BEST_FIRST: SQL[] = [desc(boardEntries.value), desc(boardEntries.riderId)];
 
-type UnrankedRow = Omit<BoardRow, 'rank'>;
+type UnrankedRow = Omit<BoardRow, 'rank'> & { isDemoRider: boolean };
+type RankedRow = UnrankedRow & { rank: number };
 
 export function mayBeMinor(): SQL {
   return sql`coalesce(${boardEntries.birthYear} >= ${firstMinorBirthYear(Date.now())}, false)`;
@@ -54,8 +56,7 @@ function readRows(tx: Database, which: SQL | undefined, limit: number): Promise<
     .as('page');
   return tx
     .select({
-      profileId: riders.id,
-      displayName: riders.displayName,
+      ...RIDER_LABEL,
       value: page.value,
       resort: { id: resorts.id, name: resorts.name },
     })
@@ -76,7 +77,7 @@ async function rank(
   board: SQL | undefined,
   rows: UnrankedRow[],
   own: UnrankedRow | undefined,
-): Promise<Pick<BoardPage, 'rows' | 'own'>> {
+): Promise<{ rows: RankedRow[]; own: RankedRow | null }> {
   const topValue = (rows[0] ?? own)?.value;
   if (topValue === undefined) return { rows: [], own: null };
   const ownValue = own?.value ?? topValue;
@@ -106,6 +107,9 @@ export function readBoard(db: Database, riderId: string, query: BoardQuery): Pro
     const rows = found.slice(0, BOARD_PAGE_ROWS);
     const [own] = await readRows(tx, and(board, eq(boardEntries.riderId, riderId)), 1);
     const nextCursor = found.length > rows.length ? cursorAfter(rows[rows.length - 1]) : null;
-    return { ...(await rank(tx, board, rows, own)), nextCursor };
+    const ranked = await rank(tx, board, rows, own);
+    const isBarred = !own && (await tx.$count(riders, and(eq(riders.id, riderId), eq(riders.isBarred, true)))) > 0;
+    // After ranking, so that hiding a rider changes nobody's rank.
+    return { own: ranked.own, rows: await showTo(tx, riderId, ranked.rows), nextCursor, ...(isBarred ? { isBarred } : {}) };
   }, ONE_SNAPSHOT);
 }

@@ -21,7 +21,7 @@ test('only the routes that need no account answer without a token', async () => 
   const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api/v1', '')}`),
   );
-  expect(routes).toHaveLength(23);
+  expect(routes).toHaveLength(26);
   for (const token of [undefined, 'made-up']) {
     const open = [];
     for (const route of routes) {

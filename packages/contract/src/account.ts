@@ -26,8 +26,8 @@ export type PasswordReset = z.infer<typeof passwordResetSchema>;
 export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
-  // An answer is not judged by the phone's clock, which may be years behind.
-  profile: profileFieldsSchema.extend({ birthYear: z.int().nullable() }),
+  // An answer is not judged by the phone's clock, which may be years behind, nor by rules newer than the name.
+  profile: profileFieldsSchema.extend({ birthYear: z.int().nullable(), displayName: z.string() }),
   /** How many requests have turned visibility off. */
   timesHidden: z.int(),
 });

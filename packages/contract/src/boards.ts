@@ -40,6 +40,8 @@ export const boardPageSchema = z.object({
   /** The caller's row with its true rank, whatever the page. Null where the caller is not on this board. */
   own: boardRowSchema.nullable(),
   nextCursor: z.string().nullable(),
+  /** Set where the operator has taken the caller off all boards. */
+  isBarred: z.boolean().optional(),
 });
 export type BoardPage = z.infer<typeof boardPageSchema>;
 
@@ -57,3 +59,11 @@ export type BestTrack = z.infer<typeof bestTrackSchema>;
 export const bestTracksSchema = z.object({ resort: resortSummarySchema, tracks: z.array(bestTrackSchema) });
 export type BestTracks = z.infer<typeof bestTracksSchema>;
 export const riderBestTrackSchema = z.object({ track: bestTrackSchema.nullable() });
+
+export const hiddenRiderSchema = boardRowSchema.pick({ profileId: true, displayName: true });
+export type HiddenRider = z.infer<typeof hiddenRiderSchema>;
+export const hiddenRidersSchema = z.object({ riders: z.array(hiddenRiderSchema) });
+
+/** `isReported` also tells the operator. */
+export const hidingSchema = z.object({ isReported: z.boolean() });
+export type Hiding = z.infer<typeof hidingSchema>;

@@ -3,6 +3,7 @@ export * from './ageGroups';
 export * from './boards';
 export * from './calendar';
 export * from './errors';
+export * from './names';
 export * from './polyline';
 export * from './profile';
 export * from './resort';

@@ -1,5 +1,6 @@
 import countries from 'i18n-iso-countries/langs/en.json';
 import { z } from 'zod';
+import { displayNameFault } from './names';
 import { EQUIPMENT, STANCES } from './ride';
 
 // Each message is a code, which the app translates.
@@ -21,7 +22,10 @@ export function lineOfText(minLength: number, maxLength: number, lengthCode: str
     .refine((text) => !/[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u.test(text), 'controlCharacters');
 }
 
-export const displayNameSchema = lineOfText(2, 24, 'displayNameLength').regex(/[^\p{Cf}\s]/u, 'displayNameLength');
+export const displayNameSchema = lineOfText(2, 24, 'displayNameLength').check(({ value, issues }) => {
+  const fault = issues.length === 0 ? displayNameFault(value) : null;
+  if (fault) issues.push({ code: 'custom', message: fault, input: value });
+});
 export const birthYearSchema = z
   .int('birthYearRange')
   .refine((year) => year >= MIN_BIRTH_YEAR && year <= new Date().getFullYear(), 'birthYearRange');

@@ -8,7 +8,7 @@ import type {
   SignIn,
   SignUp,
 } from './account';
-import type { BestTrack, BestTracks, BoardPeriod, BoardPage, BoardQuery } from './boards';
+import type { BestTrack, BestTracks, BoardPeriod, BoardPage, BoardQuery, HiddenRider, Hiding } from './boards';
 import type { ResortSummary } from './resort';
 import type { ListedResort } from './resortCells';
 import type { MapDownload } from './resortMap';
@@ -58,4 +58,11 @@ export interface RidersApi {
   getBestTracks(resortId: string, query: BoardPeriod): Promise<BestTracks>;
   /** GET /resorts/:resortId/best-tracks/:profileId */
   getRiderBestTrack(resortId: string, profileId: string, query: BoardPeriod): Promise<BestTrack | null>;
+
+  /** PUT /hidden-riders/:profileId. Leaves the rider out of the caller's boards and tracks. */
+  hideRider(profileId: string, hiding: Hiding): Promise<void>;
+  /** DELETE /hidden-riders/:profileId */
+  showRider(profileId: string): Promise<void>;
+  /** GET /hidden-riders */
+  listHiddenRiders(): Promise<HiddenRider[]>;
 }

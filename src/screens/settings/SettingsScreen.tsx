@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../../components/account/AccountSection';
 import { DeleteAccountSection } from '../../components/account/DeleteAccountSection';
+import { HiddenRidersSection } from '../../components/account/HiddenRidersSection';
 import { Screen } from '../../components/common';
 import { NotificationsOff } from '../../components/settings/NotificationsOff';
 import { PhoneSettings } from '../../components/settings/PhoneSettings';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <NotificationsOff why={t('onboarding.notifications.offHint')} />
       <AccountSection />
       <ProfileSettings />
+      <HiddenRidersSection />
       <RidingSettings />
       <DisplaySettings />
       <DataSection />

@@ -38,9 +38,9 @@ export const boardRoutes: Routes = async (app, { db }) => {
       querystring: tracksQuerySchema,
       response: { 200: bestTracksSchema },
     },
-    handler: async ({ params, query }) => ({
+    handler: async ({ riderId, params, query }) => ({
       resort: await getResort(db, params.resortId),
-      tracks: await readBestTracks(db, params.resortId, query),
+      tracks: await readBestTracks(db, riderId, params.resortId, query),
     }),
   });
 
@@ -51,8 +51,8 @@ export const boardRoutes: Routes = async (app, { db }) => {
       querystring: tracksQuerySchema,
       response: { 200: riderBestTrackSchema },
     },
-    handler: async ({ params, query }) => {
-      const [track = null] = await readBestTracks(db, params.resortId, query, params.profileId);
+    handler: async ({ riderId, params, query }) => {
+      const [track = null] = await readBestTracks(db, riderId, params.resortId, query, params.profileId);
       return { track };
     },
   });

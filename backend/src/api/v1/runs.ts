@@ -4,6 +4,7 @@ import {
   runRenameSchema,
   runUploadSchema,
   uploadResultSchema,
+  visibleOrNull,
 } from '@ski/contract';
 import { z } from 'zod';
 import { ApiError } from '../../core/errors';
@@ -36,7 +37,8 @@ export const runRoutes: Routes = async (app, { db, settings }) => {
       body: runUploadSchema,
       response: { 200: uploadResultSchema },
     },
-    handler: ({ riderId, body }) => uploadRun(db, riderId, body, settings.MAX_ACCOUNT_BYTES),
+    handler: ({ riderId, body }) =>
+      uploadRun(db, riderId, { ...body, name: visibleOrNull(body.name) }, settings.MAX_ACCOUNT_BYTES),
   });
 
   app.get('/runs', {
@@ -65,7 +67,7 @@ export const runRoutes: Routes = async (app, { db, settings }) => {
       response: NO_CONTENT,
     },
     handler: async ({ riderId, params, body }, reply) =>
-      reply.status(204).send(await renameRun(db, riderId, params.id, body.name)),
+      reply.status(204).send(await renameRun(db, riderId, params.id, visibleOrNull(body.name))),
   });
 
   app.delete('/runs/:id', {
