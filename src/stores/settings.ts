@@ -17,6 +17,8 @@ export interface Settings extends Required<ProfileFields> {
   createdAt: number;
   appearance: 'system' | 'light' | 'dark';
   language: Language | 'system';
+  /** Each run's result is said aloud, on the lift or at rest. */
+  speaksResults: boolean;
   isOnboarded: boolean;
 }
 
@@ -37,6 +39,7 @@ function defaultSettings(): Settings {
     stance: 'regular',
     appearance: 'system',
     language: 'system',
+    speaksResults: false,
     isOnboarded: false,
   };
 }

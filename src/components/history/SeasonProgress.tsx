@@ -48,6 +48,9 @@ export function SeasonProgress({ progress, onOpenRun }: SeasonProgressProps): Re
   return (
     <>
       <Card>
+        <Text variant="heading" role="heading">
+          {t('history.progress.everyRun')}
+        </Text>
         <ProgressChart
           dots={dots}
           lastSeasonBest={bestGRank}

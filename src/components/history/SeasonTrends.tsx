@@ -55,18 +55,20 @@ export function SeasonTrends({ progress: { trends, focus } }: { progress: Progre
   const pointTrend = chosen === 'focus' ? 'typical' : chosen;
   const shownFocus = chosen === 'focus' ? focus : null;
   return (
-    <Card>
+    <>
       <Segmented
         label={t('coach.trends.choose')}
         choices={names.map((value) => ({ value, label: t(`coach.trends.${value}`) }))}
         value={shownFocus ? 'focus' : pointTrend}
         onChange={setChosen}
       />
-      {shownFocus ? (
-        <FocusTrendView focus={shownFocus} />
-      ) : (
-        <TrendView trend={trends[pointTrend]} about={t(`coach.trends.about.${pointTrend}`)} format={gRank} />
-      )}
-    </Card>
+      <Card>
+        {shownFocus ? (
+          <FocusTrendView focus={shownFocus} />
+        ) : (
+          <TrendView trend={trends[pointTrend]} about={t(`coach.trends.about.${pointTrend}`)} format={gRank} />
+        )}
+      </Card>
+    </>
   );
 }

@@ -46,7 +46,7 @@ export function TypicalTurnSection({
     { label: t('run.shape.radius'), read: (turn) => turn.radiusM, format: (radiusM) => formats.vertical(radiusM).text },
     { label: t('run.panel.angle'), read: (turn) => turn.angleDeg, format: degrees },
     { label: t('run.shape.build'), read: (turn) => turn.buildMs, format: seconds },
-    { label: t('coach.focus.hold.measure'), read: (turn) => turn.hold, format: percent },
+    { label: t('run.shape.hold'), read: (turn) => turn.hold, format: percent },
     { label: t('run.shape.dead'), read: (turn) => turn.deadMs, format: seconds },
     { label: t('common.turns'), read: (turn) => turn.count, format: formats.number },
   ];

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { editProfile } from '../../app/cloud';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { useSettings, type Settings } from '../../stores/settings';
-import { Card, PickerField, Section } from '../common';
+import { Card, PickerField, Section, SwitchField } from '../common';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function RidingSettings(): ReactElement {
   const { t } = useTranslation();
-  const { equipment, stance } = useSettings();
+  const { equipment, stance, speaksResults } = useSettings();
   return (
     <Section title={t('settings.riding')}>
       <Card>
@@ -29,6 +29,12 @@ export function RidingSettings(): ReactElement {
             onChange={(value) => editProfile({ stance: value })}
           />
         )}
+        <SwitchField
+          label={t('coach.lift.speak.label')}
+          hint={t('coach.lift.speak.hint')}
+          value={speaksResults}
+          onChange={(value) => useSettings.setState({ speaksResults: value })}
+        />
       </Card>
     </Section>
   );

@@ -11,7 +11,7 @@ import { CLEAR_EVIDENCE, compareGroups, estimateMean, evidenceAbove, type Change
 
 /** How much an unchanged rider's typical G-Rank differs from day to day, and from run to run within a day. */
 const DAY_SPREAD_POINTS = 4;
-const RUN_SPREAD_POINTS = 5;
+const RUN_SPREAD_POINTS = 7;
 /** With fewer runs on either side, nothing is claimed. */
 const MIN_COMPARED_RUNS = 3;
 /** What is usual follows the rider as they improve. */

@@ -26,7 +26,7 @@ export interface FocusRule {
   boundsIn(setting: Setting): { sound: number; limit: number } | null;
   /** 1 where more is worse, and -1 where less is. */
   worse: 1 | -1;
-  /** How much it differs between the runs of an unchanged rider, with slope and snow, around `level`. */
+  /** Its standard deviation around `level` from slope and snow alone, as found between the real runs of one day. */
   runSpread(level: number): number;
   /** The measures that this fault drags with it when it is marked. They are its symptoms, so they wait. */
   explains: readonly Focus[];
@@ -76,21 +76,21 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     valuesOf: shapeValues('deadMs'),
     boundsIn: ({ turnMs }) => ({ sound: SOUND_DEAD_SHARE * turnMs, limit: 0.25 * turnMs }),
     worse: 1,
-    runSpread: (deadMs) => 0.2 * deadMs,
+    runSpread: (deadMs) => 0.27 * deadMs,
     explains: [],
   },
   early: {
     valuesOf: shapeValues('loadCentre'),
     boundsIn: () => ({ sound: 0.5, limit: 0.525 }),
     worse: 1,
-    runSpread: () => 0.01,
+    runSpread: () => 0.012,
     explains: ['hold', 'link', 'finish'],
   },
   hold: {
     valuesOf: shapeValues('hold'),
     boundsIn: () => ({ sound: 0.63, limit: 0.58 }),
     worse: -1,
-    runSpread: () => 0.02,
+    runSpread: () => 0.035,
     explains: ['link', 'finish'],
   },
   finish: {
@@ -98,28 +98,28 @@ export const FOCUS_RULES: Record<Focus, FocusRule> = {
     boundsIn: ({ speedMps, grade }) =>
       grade < LEAST_FINISHING_GRADE ? null : { sound: 1.4 * leastAngleDeg(speedMps), limit: leastAngleDeg(speedMps) },
     worse: -1,
-    runSpread: (angleDeg) => 0.15 * angleDeg,
+    runSpread: (angleDeg) => 0.22 * angleDeg,
     explains: [],
   },
   weakSide: {
     valuesOf: sideGaps,
     boundsIn: () => ({ sound: 0, limit: 0.15 }),
     worse: 1,
-    runSpread: () => 0.06,
+    runSpread: () => 0.1,
     explains: [],
   },
   beat: {
     valuesOf: changesIn('durationMs'),
     boundsIn: () => ({ sound: 0.15, limit: 0.27 }),
     worse: 1,
-    runSpread: () => 0.04,
+    runSpread: () => 0.055,
     explains: [],
   },
   evenLoad: {
     valuesOf: changesIn('peakLatG'),
     boundsIn: () => ({ sound: 0.12, limit: 0.21 }),
     worse: 1,
-    runSpread: () => 0.04,
+    runSpread: () => 0.055,
     explains: [],
   },
 };
