@@ -110,6 +110,11 @@ export function readBoard(db: Database, riderId: string, query: BoardQuery): Pro
     const ranked = await rank(tx, board, rows, own);
     const isBarred = !own && (await tx.$count(riders, and(eq(riders.id, riderId), eq(riders.isBarred, true)))) > 0;
     // After ranking, so that hiding a rider changes nobody's rank.
-    return { own: ranked.own, rows: await showTo(tx, riderId, ranked.rows), nextCursor, ...(isBarred ? { isBarred } : {}) };
+    return {
+      own: ranked.own,
+      rows: await showTo(tx, riderId, ranked.rows),
+      nextCursor,
+      ...(isBarred ? { isBarred } : {}),
+    };
   }, ONE_SNAPSHOT);
 }

@@ -91,7 +91,9 @@ export function BoardList({ board, query, obstacle, header, onRowPress, now }: B
         keyboardShouldPersistTaps="handled"
         testID="board"
       />
-      {data && !obstacle && !isOwnInView && <OwnStanding {...{ own, query, now }} onPress={onRowPress} />}
+      {data && !obstacle && !isOwnInView && (
+        <OwnStanding {...{ own, query, now }} isBarred={data.pages[0].isBarred ?? false} onPress={onRowPress} />
+      )}
     </>
   );
 }

@@ -13,6 +13,8 @@ const MENDED_IN_SETTINGS: Absence[] = ['hidden', 'noBirthYear', 'noCountry'];
 
 interface OwnStandingProps {
   own: BoardRow | null;
+  /** The operator has taken the rider off all boards. */
+  isBarred: boolean;
   query: BoardQuery;
   /** When the board was fetched. */
   now: number;
@@ -20,7 +22,7 @@ interface OwnStandingProps {
 }
 
 /** Pinned under the board: the rider's row with its true rank, or why there is none. */
-export function OwnStanding({ own, query, now, onPress }: OwnStandingProps): ReactElement {
+export function OwnStanding({ own, isBarred, query, now, onPress }: OwnStandingProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,9 +33,9 @@ export function OwnStanding({ own, query, now, onPress }: OwnStandingProps): Rea
   return (
     <View style={styles.absent}>
       <Text variant="caption" tone="inkSoft" style={styles.reason} testID="own-absence">
-        {t(`boards.absence.${absence}`)}
+        {t(`boards.absence.${isBarred ? 'barred' : absence}`)}
       </Text>
-      {MENDED_IN_SETTINGS.includes(absence) && (
+      {!isBarred && MENDED_IN_SETTINGS.includes(absence) && (
         <Button label={t('common.tabs.settings')} kind="bare" onPress={() => navigation.navigate('SettingsTab')} />
       )}
     </View>

@@ -5,7 +5,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { shortResortName } from '../../i18n/shortResortName';
 import { MEDALS, RADIUS, SPACE, themedStyles } from '../../theme';
-import { Icon, Text, Touchable } from '../common';
+import { RiderActions } from '../account/RiderActions';
+import { Text, Touchable } from '../common';
 
 interface RiderRowProps {
   row: BoardRow;
@@ -28,45 +29,47 @@ export function RiderRow({ row, metric, isOwn, onPress, style, testID }: RiderRo
   const resort = row.resort ? shortResortName(row.resort.name) : t('common.unknownArea');
   const place = isOwn ? t('boards.you', { resort }) : resort;
   return (
-    <Touchable
-      style={[styles.row, isOwn && styles.own, style]}
-      aria-label={t('boards.rowLabel', { rank, name: row.displayName, value: `${value} ${unit}`.trim(), place })}
-      accessibilityHint={t('boards.rowHint')}
-      onPress={() => onPress(row)}
-      testID={testID}
-    >
-      <View style={[styles.rank, { backgroundColor: medal }]}>
-        <Text variant="figureSmall" tone={medal ? 'onBrand' : isOwn ? 'brandInk' : 'inkSoft'} testID="rider-rank">
-          {rank}
+    <View style={[styles.frame, isOwn && styles.own, style]}>
+      <Touchable
+        style={styles.row}
+        aria-label={t('boards.rowLabel', { rank, name: row.displayName, value: `${value} ${unit}`.trim(), place })}
+        accessibilityHint={t('boards.rowHint')}
+        onPress={() => onPress(row)}
+        testID={testID}
+      >
+        <View style={[styles.rank, { backgroundColor: medal }]}>
+          <Text variant="figureSmall" tone={medal ? 'onBrand' : isOwn ? 'brandInk' : 'inkSoft'} testID="rider-rank">
+            {rank}
+          </Text>
+        </View>
+        <View style={styles.lines}>
+          <Text variant="label" numberOfLines={1}>
+            {row.displayName}
+          </Text>
+          <Text variant="caption" tone="inkSoft" numberOfLines={1}>
+            {place}
+          </Text>
+        </View>
+        <Text variant="figure" testID="rider-value">
+          {value}
+          {unit ? <Text variant="caption" tone="inkSoft">{` ${unit}`}</Text> : null}
         </Text>
-      </View>
-      <View style={styles.lines}>
-        <Text variant="label" numberOfLines={1}>
-          {row.displayName}
-        </Text>
-        <Text variant="caption" tone="inkSoft" numberOfLines={1}>
-          {place}
-        </Text>
-      </View>
-      <Text variant="figure" testID="rider-value">
-        {value}
-        {unit ? <Text variant="caption" tone="inkSoft">{` ${unit}`}</Text> : null}
-      </Text>
-      <Icon name="chevron-forward" size={16} tone="inkSoft" />
-    </Touchable>
+      </Touchable>
+      <RiderActions rider={row} />
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  frame: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.rule },
   row: {
+    flex: 1,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.gutter,
+    paddingLeft: SPACE.gutter,
     paddingVertical: SPACE.sm,
-    borderBottomWidth: 1,
-    borderColor: palette.rule,
   },
   own: { backgroundColor: palette.brandTint },
   rank: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
