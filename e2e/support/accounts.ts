@@ -122,3 +122,16 @@ export async function returnToBoard(page: Page) {
   await openTab(page, 'home');
   await openTab(page, 'boards');
 }
+
+/** Opens the only day in History, and returns its runs. */
+export async function openLatestDay(page: Page) {
+  await openTab(page, 'history');
+  await page.getByTestId('day-row').click();
+  return page.getByTestId('run-row');
+}
+
+export async function signOut(page: Page) {
+  await openTab(page, 'settings');
+  await button(page, 'Sign out').click();
+  await page.getByTestId('confirm-sign-out').click();
+}
