@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { databaseWith, runOn } from '../../tests/support/storedRuns';
 import { deleteRun } from './runs';
-import { compareSeasons, getHistory } from './seasons';
+import { compareSeasons, compareWithNearest, getHistory } from './seasons';
 
 describe('history', () => {
   test('with no rides it shows the current season, at zero', async () => {
@@ -76,4 +76,10 @@ describe('comparing seasons', () => {
   test.each(['2021/22', '2022/23'])('%s has no change, since one side has no G-Rank', async (seasonKey) => {
     expect((await (await rides()).read((db) => compareSeasons(db, seasonKey))).change).toBeNull();
   });
+});
+
+test('opened from the older of two seasons, the comparison is of those two', async () => {
+  const database = await databaseWith([runOn('2023-01-15', 9), runOn('2025-01-15', 9)]);
+  const { earlier, later } = await database.read((db) => compareWithNearest(db, '2022/23'));
+  expect([earlier.seasonKey, later.seasonKey]).toEqual(['2022/23', '2024/25']);
 });

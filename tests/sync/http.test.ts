@@ -44,6 +44,11 @@ test("a captive portal's 200 is no proof that a run or an account was deleted", 
 
 test.each<[string, number, (api: RidersApi) => Promise<unknown>]>([
   ['a request', 30, (api) => api.getAccount()],
+  [
+    'a board, which the rider is waiting for,',
+    8,
+    (api) => api.getBoard({ metric: 'grank', period: 'season', periodKey: '2024/25' }),
+  ],
   ['an upload of a megabyte', 130, (api) => api.uploadRun({ polyline: 'x'.repeat(1e6) } as RunUpload)],
 ])('%s is given up after %i seconds', async (_, seconds, request) => {
   vi.useFakeTimers();

@@ -1,6 +1,6 @@
 import type { BoardQuery, ProfileFields } from '@ski/contract';
 import { expect, test } from 'vitest';
-import { joinPages, offeredPeriods, whyAbsent } from './boardRules';
+import { joinPages, offeredPeriods, periodAsOf, whyAbsent } from './boardRules';
 
 const NOW = new Date(2025, 0, 1, 0, 30).getTime();
 
@@ -35,4 +35,10 @@ test.each<[string, Partial<ProfileFields>, Partial<BoardQuery>]>([
   const rider = { displayName: 'Ada', birthYear: 1990, country: 'CH', units: 'metric', publicOnBoards: true } as const;
   const board = { metric: 'grank', period: 'season', periodKey: '2024/25' } as const;
   expect(whyAbsent({ ...rider, ...profile }, { ...board, ...query }, NOW)).toBe(absence);
+});
+
+test('"Today" left open overnight is the new day, and a date that was picked stays', () => {
+  const lastNight = new Date(2024, 11, 31, 22).getTime();
+  const asOfNow = (periodKey: string) => periodAsOf(NOW, { period: 'day', periodKey }, lastNight).periodKey;
+  expect(['2024-12-31', '2024-12-30', '2024-12-20'].map(asOfNow)).toEqual(['2025-01-01', '2024-12-31', '2024-12-20']);
 });

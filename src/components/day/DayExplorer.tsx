@@ -34,7 +34,10 @@ export function DayExplorer({ day, runId, isSelected, onOpenRun }: DayExplorerPr
   const selected = view.isSelected ? day.runs.find(({ id }) => id === view.runId) : undefined;
   const areas = useMemo(() => groupByArea(day.runs, (run) => run.routeParts[0]?.[0]), [day.runs]);
   const area = areas.find((runs) => runs.some(({ id }) => id === view.runId)) ?? day.runs;
-  const wholeArea = useMemo(() => area.flatMap((run) => run.routeParts.flat()), [area]);
+  const inView = useMemo(
+    () => (selected ? [selected] : area).flatMap((run) => run.routeParts.flat()),
+    [area, selected],
+  );
   const shapes = useMemo(() => dayMapShapes(area, selected?.id), [area, selected?.id]);
   const lift =
     selected &&
@@ -46,7 +49,7 @@ export function DayExplorer({ day, runId, isSelected, onOpenRun }: DayExplorerPr
         isInteractive
         testID="full-day-map"
         label={t('day.mapLabel', { count: area.length })}
-        fitTo={wholeArea}
+        fitTo={inView}
         onLinePress={select}
         onPress={() => select()}
         style={styles.map}

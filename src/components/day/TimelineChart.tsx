@@ -21,6 +21,8 @@ import { marksToLabel } from './scoreLabels';
 const MINUTE_MS = 60_000;
 /** Keeps the noise of a level day from filling the chart. */
 const MIN_HEIGHT_SPAN = 30;
+/** The axis ends at a fine step, so that the day fills the chart. */
+const DOMAIN_STEPS = 12;
 /** In points: "88.8" with some air, and the height of the row of scores. */
 const SCORE_LABEL = { width: 29, height: 20 };
 
@@ -102,6 +104,7 @@ export function TimelineChart(props: TimelineChartProps): ReactElement | null {
       yDomain={roundDomain(
         drawn.flatMap(({ outline }) => outline.map(({ altM }) => altM / unitM)),
         MIN_HEIGHT_SPAN,
+        DOMAIN_STEPS,
       )}
       onTap={(x, _y, plot) => selectAt(plot.x.invert(x))}
       onPick={followsDrag ? selectAt : undefined}

@@ -82,6 +82,15 @@ test.each([
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 });
 
+test('two taps on Share make one image', async () => {
+  jest.mocked(captureRef).mockResolvedValue('/tmp/shot.png');
+  await show();
+  pressShare();
+  pressShare();
+  await waitFor(() => expect(releaseCapture).toHaveBeenCalled());
+  expect(captureRef).toHaveBeenCalledTimes(1);
+});
+
 test('Share waits for the chosen card, so that the one before is not sent under its name', async () => {
   await show();
   let release;
