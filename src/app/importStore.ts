@@ -7,6 +7,7 @@ import { importFiles, type Importer, type ImportOptions } from '../services/impo
 import type { Outcome } from '../services/import/outcomes';
 import { pickFiles, type PickedFile } from '../services/pickFiles';
 import { useSettings } from '../stores/settings';
+import { applySettings } from './backup';
 
 interface ImportState {
   files: PickedFile[];
@@ -19,7 +20,13 @@ interface ImportState {
 
 export const useImport = create<ImportState>(() => ({ files: [], progress: null, outcomes: [], wasCancelled: false }));
 
-const importer: Importer = { database: appDatabase, newId: randomUUID, rider: useSettings.getState, reportError };
+const importer: Importer = {
+  database: appDatabase,
+  newId: randomUUID,
+  rider: useSettings.getState,
+  applySettings,
+  reportError,
+};
 let running = new AbortController();
 
 export function canBeAddedAnyway(outcome: Outcome): outcome is Outcome & { kind: 'skipped' } {

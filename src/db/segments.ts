@@ -8,6 +8,8 @@ import { runs, segments, sessions, type Run, type Session, type StoredSegment } 
 import { gapOver, overlay } from './segmentOverlay';
 import { overlaps, spanning } from './timeSpans';
 
+type PlacedRun = Pick<Run, 'sessionId' | 'startedAt' | 'endedAt' | 'trim'>;
+
 export function listSessionSegments(db: Db, sessionId: string): Promise<StoredSegment[]> {
   return db.select().from(segments).where(eq(segments.sessionId, sessionId)).orderBy(segments.startedAt);
 }
@@ -41,7 +43,7 @@ export async function placeSegments(db: Db, session: Session, placed: readonly S
 }
 
 /** A run's span with the ends that the rider trimmed off it, which are the descents that border on it. */
-export async function getUntrimmedSpan(db: Db, run: Run): Promise<TimeSpan> {
+export async function getUntrimmedSpan(db: Db, run: PlacedRun): Promise<TimeSpan> {
   let span = spanning([run]);
   if (!run.trim) return span;
   const ends = (await listSessionSegments(db, run.sessionId)).filter(
@@ -53,7 +55,7 @@ export async function getUntrimmedSpan(db: Db, run: Run): Promise<TimeSpan> {
 }
 
 /** Erases a run's samples, so that it cannot be derived again, and leaves a gap in the timeline. */
-export async function eraseRunRecording(db: Db, run: Run): Promise<void> {
+export async function eraseRunRecording(db: Db, run: PlacedRun): Promise<void> {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, run.sessionId));
   if (!session) return;
   const span = await getUntrimmedSpan(db, run);

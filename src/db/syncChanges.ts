@@ -2,7 +2,7 @@
 import { mergeRevisions, partRevisionsOf, type RunChanges, type RunUpload } from '@ski/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from './database';
-import { insertRun, putDetails } from './runs';
+import { insertRun, putDetails, type NewRun } from './runs';
 import { accounts, purgedRuns, runs, sessions, type Run } from './schema';
 import { getSignedInAccount } from './syncAccounts';
 import { getUpload, purgeRun, retryOverlaps, syncedFields } from './syncRuns';
@@ -19,6 +19,19 @@ async function updateSession(db: Db, before: Run, { standing, trim, equipment, s
   }
 }
 
+function toScored({ polyline, ...merged }: RunUpload, pistes: Run['pistes']): NewRun {
+  return { ...merged, revisedIn: partRevisionsOf(merged), pistes };
+}
+
+/** Replaces a run by the merge of it and another phone's copy. */
+export async function storeMergedRun(db: Db, stored: Run, merged: RunUpload & Partial<Run>): Promise<void> {
+  const scored = toScored(merged, isSameSpan(stored, merged) ? stored.pistes : null);
+  const { points, turns, bestWindowTrace, quality, ...row } = scored;
+  await db.update(runs).set(row).where(eq(runs.id, stored.id));
+  await putDetails(db, stored.id, scored);
+  await updateSession(db, stored, merged);
+}
+
 async function applyServerRun(db: Db, accountId: string, { run, resort }: RunChanges['runs'][number]): Promise<void> {
   if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
   const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
@@ -28,18 +41,9 @@ async function applyServerRun(db: Db, accountId: string, { run, resort }: RunCha
 
   // Where this phone has a newer part, the merged revision is above the server's, and so is sent.
   const merged = own ? mergeRevisions(own, run) : run;
-  const { polyline, ...scored } = {
-    ...merged,
-    ...(await syncedFields(db, resort)),
-    revisedIn: partRevisionsOf(merged),
-    syncedRevision: run.revision,
-    pistes: stored && isSameSpan(stored, merged) ? stored.pistes : null,
-  };
-  if (!stored) return insertRun(db, { ...scored, accountId });
-  const { points, turns, bestWindowTrace, quality, ...row } = scored;
-  await db.update(runs).set(row).where(eq(runs.id, run.id));
-  await putDetails(db, run.id, scored);
-  await updateSession(db, stored, merged);
+  const synced = { ...merged, ...(await syncedFields(db, resort)), syncedRevision: run.revision };
+  if (!stored) return insertRun(db, { ...toScored(synced, null), accountId });
+  await storeMergedRun(db, stored, synced);
   await retryOverlaps(db, accountId, run.dayKey);
 }
 

@@ -17,6 +17,24 @@ export async function shareText(fileName: string, mimeType: string, text: string
   await shareAsync(file.uri, { mimeType });
 }
 
+/** Shares a file that is too large for memory. `fill` writes it piece by piece, and if it fails no file is left. */
+export async function shareBytes(
+  fileName: string,
+  mimeType: string,
+  fill: (write: (bytes: Uint8Array) => void) => Promise<void>,
+): Promise<void> {
+  const file = cacheFile(fileName);
+  file.create();
+  const handle = file.open();
+  try {
+    await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType });
+}
+
 /** Shares a PNG from view-shot, which names it by a bare path on iOS and by a file URI on Android. */
 export async function shareImage(fileName: string, uri: string): Promise<void> {
   const file = cacheFile(fileName);

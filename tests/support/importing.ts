@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fileInMemory } from '@ski/ride-files';
 import type { Database } from '../../src/db/database';
+import { writeBackup } from '../../src/services/backup/writeBackup';
 import { importFiles, type Importer, type ImportOptions } from '../../src/services/import/importFiles';
 import type { Outcome } from '../../src/services/import/outcomes';
 
@@ -9,6 +10,7 @@ export function importerFor(database: Database): Importer {
     database,
     newId: randomUUID,
     rider: () => ({ profileId: 'rider', stance: 'goofy' }),
+    applySettings() {},
     reportError(error) {
       throw error;
     },
@@ -28,4 +30,11 @@ export async function importAll(
     { signal: new AbortController().signal, onProgress() {}, onOutcome: (each) => outcomes.push(each), ...options },
   );
   return outcomes;
+}
+
+export async function backUp(database: Database, settings: Record<string, unknown> = {}): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  const { signal } = new AbortController();
+  await writeBackup(database, { settings, signal, onProgress() {}, write: (bytes) => parts.push(bytes) });
+  return Buffer.concat(parts);
 }

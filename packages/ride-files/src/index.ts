@@ -1,5 +1,6 @@
 export { fileInMemory, readWhole, type SeekableFile } from './archives/bytes';
 export type { ZipEntry } from './archives/zip';
+export { createZipWriter } from './archives/zipWriter';
 export { BACKUP_MANIFEST, findRides, type Finding } from './findRides';
 export { MAX_RIDE_FILE_BYTES } from './limits';
 export type { OpenRide } from './openRide';

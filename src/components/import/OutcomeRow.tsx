@@ -22,12 +22,14 @@ function describe(outcome: Outcome, t: TFunction): string {
     case 'added':
       if (outcome.runCount === 0) return t('files.added.practice');
       return t(outcome.isPart ? 'files.added.moreRuns' : 'files.added.runs', { count: outcome.runCount });
-    case 'restored': {
-      const restored = t('files.added.restored', { count: outcome.runCount });
-      return outcome.keptRunCount > 0
-        ? `${restored} ${t('files.added.kept', { count: outcome.keptRunCount })}`
-        : restored;
-    }
+    case 'restored':
+      return [
+        t('files.added.restored', { count: outcome.runCount }),
+        outcome.keptRunCount > 0 && t('files.added.kept', { count: outcome.keptRunCount }),
+        outcome.damagedCount > 0 && t('files.added.damaged', { count: outcome.damagedCount }),
+      ]
+        .filter(Boolean)
+        .join(' ');
     case 'skipped':
       return t(`files.skipped.${outcome.cause}`);
     case 'refused': {

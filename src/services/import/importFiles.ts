@@ -1,7 +1,9 @@
-import type { RideSamples } from '@ski/engine';
+import type { DeriveOptions, Fix, RideSamples } from '@ski/engine';
 import { RideFileError, findRides, type Finding, type OpenRide, type SeekableFile } from '@ski/ride-files';
+import { mountainOver } from '../../db/resortMaps';
+import { restoreBackup, type RestoreParts } from '../backup/restoreBackup';
 import { Cancelled, createPacer, type Pacer } from '../pacer';
-import { importOuting, localTimeOf, type ImportParts } from './importOuting';
+import { importOuting, localTimeOf } from './importOuting';
 import type { Outcome, Verdict } from './outcomes';
 import { outingsOf } from './outings';
 
@@ -14,7 +16,7 @@ export interface ImportOptions {
   insistOn?: Pick<Outcome, 'fileIndex' | 'path'> & { dayKey: string | null };
 }
 
-export interface Importer extends ImportParts {
+export interface Importer extends RestoreParts {
   reportError(error: unknown): void;
 }
 
@@ -34,7 +36,10 @@ async function* importRide(job: Job, { pieces, facts: told }: OpenRide): AsyncIt
   const facts = insistOn ? { ...told, sport: 'snow' as const } : told;
   if (facts.sport === 'other') return yield { kind: 'skipped', cause: 'otherSport', dayKey: null };
   let outingCount = 0;
-  for await (const outing of outingsOf(paced(pieces, pace), async () => ({}))) {
+  const optionsAt = async (start: Fix): Promise<DeriveOptions> => ({
+    mountain: await job.database.read((db) => mountainOver(db, [start])),
+  });
+  for await (const outing of outingsOf(paced(pieces, pace), optionsAt)) {
     outingCount++;
     await pace();
     if (insistOn?.dayKey && insistOn.dayKey !== localTimeOf(outing, facts).dayKey) continue;
@@ -45,7 +50,7 @@ async function* importRide(job: Job, { pieces, facts: told }: OpenRide): AsyncIt
 
 async function* importFinding(job: Job, finding: Finding): AsyncIterable<Verdict> {
   if (finding.kind === 'ride') return yield* importRide(job, finding);
-  if (finding.kind === 'backup') return yield { kind: 'refused', cause: 'newerBackup', line: null };
+  if (finding.kind === 'backup') return yield* restoreBackup(job, finding.entries);
   // A watch's export is full of indoor workouts and step counts.
   if (finding.path === '' || finding.error.code !== 'noTrack') throw finding.error;
   yield { kind: 'skipped', cause: 'noRuns', dayKey: null };

@@ -8,7 +8,7 @@ export type RefusalCause = RefusalCode | 'newerBackup' | 'failed';
 /** What became of a day, or of a whole file. */
 export type Verdict =
   | { kind: 'added'; dayKey: string; runCount: number; /** The rest of it was there already. */ isPart: boolean }
-  | { kind: 'restored'; runCount: number; keptRunCount: number }
+  | { kind: 'restored'; runCount: number; keptRunCount: number; /** Of sessions. */ damagedCount: number }
   | { kind: 'skipped'; cause: SkipCause; dayKey: string | null }
   | { kind: 'refused'; cause: RefusalCause; line: number | null };
 
