@@ -9,10 +9,22 @@ export const MAP_INK = {
   start: '#34D399',
 } as const;
 
-/** What stands in for tiles. */
+/** What stands in for tiles, and the mountain under the routes. On a dark ground a black piste is drawn pale. */
 export const MAP_GROUND = {
-  light: { ground: '#EEF2F6', grid: '#DFE5EC', ink: '#525C68' },
-  dark: { ground: '#14181D', grid: '#20262D', ink: '#9AA5B1' },
+  light: {
+    ground: '#EEF2F6',
+    grid: '#E3E8EF',
+    ink: '#525C68',
+    lift: '#6B4E8F',
+    pistes: { green: '#2E9E4F', blue: '#2F74D0', red: '#D63C3C', black: '#22262B', amber: '#B8860B', grey: '#8892A0' },
+  },
+  dark: {
+    ground: '#14181D',
+    grid: '#1C2228',
+    ink: '#9AA5B1',
+    lift: '#A48CC7',
+    pistes: { green: '#3FB565', blue: '#4C8FE8', red: '#E85A5A', black: '#D5DAE0', amber: '#D4A72C', grey: '#6B7683' },
+  },
 } as const;
 
 // Pale enough to carry a number in the casing's colour. Orange is kept for the best 8 turns.

@@ -7,10 +7,12 @@ import { SPACE, themedStyles, usePalette } from '../../theme';
 import { MAP_INK } from '../../theme/mapColors';
 import { Sheet, Text, Touchable } from '../common';
 import { MAX_ZOOM, RouteMap, type MapLine, type MapMarker } from '../map';
-import { clusterTracks, drawTrack, type DrawnTrack, type TrackGroup } from './trackClusters';
+import { clusterTracks, drawTrack, type DrawnTrack, type TrackGroup } from '../../services/map/trackClusters';
 import { TrackRow } from './TrackRow';
 
 const SELECTED_WIDTH = 6;
+/** Labels are grouped again after this much zoom. */
+const ZOOM_STEP = 0.25;
 
 interface BestTracksMapProps {
   tracks: readonly BestTrack[];
@@ -34,19 +36,8 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
   const [listed, setListed] = useState<DrawnTrack[] | null>(null);
   const selected = drawn.find((track) => track.profileId === selectedId);
 
-  // The selected track keeps a label of its own at any zoom.
-  const groupsAt = useMemo(
-    () =>
-      clusterTracks(
-        drawn.filter((track) => track !== selected),
-        MAX_ZOOM,
-      ),
-    [drawn, selected],
-  );
-  const groups = useMemo(
-    (): TrackGroup[] => [...groupsAt(zoom), ...(selected ? [{ position: selected.route[0], tracks: [selected] }] : [])],
-    [groupsAt, zoom, selected],
-  );
+  const groupsAt = useMemo(() => clusterTracks(drawn, MAX_ZOOM), [drawn]);
+  const groups = useMemo(() => groupsAt(zoom), [groupsAt, zoom]);
   const lines = useMemo((): MapLine[] => {
     const others = drawn.filter((track) => track !== selected);
     return [
@@ -57,13 +48,15 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
     ];
   }, [drawn, selected, brand]);
 
-  function markerOf({ position, tracks: [best, ...rest] }: TrackGroup): MapMarker {
-    const marker = { id: best.profileId, kind: 'badge', position } as const;
+  function markerOf({ position, tracks: members }: TrackGroup): MapMarker {
+    const [best, ...rest] = members;
+    const selectedColor = members.some((track) => track === selected) ? brand : null;
+    const marker = { id: best.profileId, kind: 'badge', position, color: selectedColor ?? MAP_INK.ring } as const;
     const words = { name: best.displayName, score: formats.gRank(best.gRank), count: rest.length + 1 };
     if (rest.length > 0) {
       return { ...marker, text: t('boards.tracks.cluster', words), label: t('boards.tracks.clusterLabel', words) };
     }
-    const color = best === selected ? brand : MAP_INK.route;
+    const color = selectedColor ?? MAP_INK.route;
     return { ...marker, color, text: words.score, label: t('boards.tracks.label', words) };
   }
 
@@ -91,7 +84,7 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
         fitKey={fit.key}
         onLinePress={setSelectedId}
         onMarkerPress={openGroup}
-        onZoomChange={(level) => setZoom(Math.floor(level))}
+        onZoomChange={(level) => setZoom(Math.floor(level / ZOOM_STEP) * ZOOM_STEP)}
         style={styles.map}
       />
       <View style={styles.panel} aria-live="polite" testID="selected-track">

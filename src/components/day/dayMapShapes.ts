@@ -3,8 +3,8 @@ import { haversineM } from '@ski/engine';
 import { greatest, min, range } from 'd3-array';
 import type { DayRun } from '../../db/days';
 import { MAP_INK, runColor } from '../../theme/mapColors';
-import { routeLines } from '../map/lines';
-import type { MapLine, MapMarker } from '../map/types';
+import { routeLines, type MapLine } from '../../services/map/lines';
+import type { MapMarker } from '../map/types';
 
 const WIDTHS = { usual: 3, crowded: 2, selected: 5, faded: 1.5 };
 /** More numbers than this would bury the routes. */

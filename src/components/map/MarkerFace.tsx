@@ -20,8 +20,9 @@ export function MapBadge({ text, color = MAP_INK.ring }: BadgeProps): ReactEleme
 
 export function MarkerFace({ kind, text, color, label }: MapMarker): ReactElement {
   const { brand } = usePalette();
+  // A native marker takes its size from its first child, and Fabric would leave out a view that only lays out.
   return (
-    <View style={[styles.box, label !== undefined && styles.target]}>
+    <View collapsable={false} style={[styles.box, Boolean(label) && styles.target]}>
       {kind === 'badge' ? (
         <MapBadge text={text} color={color} />
       ) : (

@@ -1,45 +1,54 @@
+import { encodePolyline, packMap } from '@ski/contract';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import {
+  animateToRegion,
+  features,
+  pinch,
+  renderPolyline,
+  tapGround,
+  tapMarker,
+  tiles,
+  watchNativeMaps,
+} from '../../../tests/support/reactNativeMaps';
+import { resortAround } from '../../../tests/sync/resorts';
+import { appDatabase } from '../../db/appDatabase';
+import { saveResortMap } from '../../db/resortMaps';
+import { forgetResorts, rememberResort } from '../../db/resorts';
 import '../../i18n';
+import type { MapLine } from '../../services/map/lines';
+import { BestTracksMap } from '../boards/BestTracksMap';
 import { RouteMap, type RouteMapProps } from './RouteMap';
-import type { MapLine, MapMarker } from './types';
-
-const mockAnimateToRegion = jest.fn();
-const mockDrawLine = jest.fn();
+import { MAX_NATIVE_SHAPES } from './TileSurface';
+import type { MapMarker } from './types';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
-  const double = (testID: string, methods: () => object) =>
-    function Double({ ref, ...props }: { ref: unknown }) {
-      useImperativeHandle(ref, methods);
-      if (testID === 'polyline') mockDrawLine();
-      return createElement('View', { testID, ...props });
-    };
-  return {
-    __esModule: true,
-    default: double('tiles', () => ({ animateToRegion: mockAnimateToRegion })),
-    Marker: double('marker', () => ({ redraw() {} })),
-    Polyline: double('polyline', () => ({})),
-  };
-});
+jest.mock('react-native-maps', () => jest.requireActual('../../../tests/support/reactNativeMaps'));
 
 const TOP = { lat: 46.81, lon: 9.8 };
 const MIDDLE = { lat: 46.805, lon: 9.8 };
 const BOTTOM = { lat: 46.8, lon: 9.8 };
 const LINES: MapLine[] = [{ id: 'run', coordinates: [TOP, BOTTOM], color: 'yellow', width: 4 }];
 
-function show(props: Partial<RouteMapProps> = {}) {
-  const map = (more: Partial<RouteMapProps>) => <RouteMap label="Route" lines={LINES} {...props} {...more} />;
-  render(map({}));
+/** Unless it `readsMaps`, the map stays bare and nothing happens after the test's own steps. */
+function showElement(element: ReactElement, readsMaps = false) {
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, enabled: readsMaps } } });
+  render(element, { wrapper: ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider> });
   fireEvent(screen.getByTestId('route-map'), 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } });
+}
+
+function show(props: Partial<RouteMapProps> = {}, readsMaps = false) {
+  const map = (more: Partial<RouteMapProps>) => <RouteMap label="Route" lines={LINES} {...props} {...more} />;
+  showElement(map({}), readsMaps);
   return (more: Partial<RouteMapProps>) => screen.rerender(map(more));
 }
 
-const tiles = () => screen.getByTestId('tiles');
-const tapTiles = (latitude: number, longitude: number, action?: string) =>
-  fireEvent(tiles(), 'press', { nativeEvent: { action, coordinate: { latitude, longitude } } });
+function expectAsWanted({ wanted, ...shown }) {
+  expect(shown).toEqual(wanted);
+}
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -64,29 +73,28 @@ describe('on map tiles', () => {
   test('moving a marker neither draws the lines again nor moves the view', () => {
     const selection: MapMarker = { id: 'turn', kind: 'selection', position: TOP };
     const update = show({ markers: [selection] });
-    mockDrawLine.mockClear();
+    renderPolyline.mockClear();
     update({ markers: [{ ...selection, position: MIDDLE }] });
     expect(screen.getByTestId('marker').props.coordinate.latitude).toBe(MIDDLE.lat);
-    expect(mockDrawLine).not.toHaveBeenCalled();
-    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+    expect(renderPolyline).not.toHaveBeenCalled();
+    expect(animateToRegion).not.toHaveBeenCalled();
   });
 
   test('the view moves once to a new region', () => {
     const update = show();
     update({ fitTo: [TOP, MIDDLE] });
     update({ fitTo: [TOP, MIDDLE] });
-    expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
-    expect(mockAnimateToRegion.mock.calls[0][0].latitude).toBeCloseTo(46.8075, 4);
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+    expect(animateToRegion.mock.calls[0][0].latitude).toBeCloseTo(46.8075, 4);
   });
 
   test('a tap goes to a badge, else to a line, else to the ground', () => {
     const [onMarkerPress, onLinePress, onPress] = [jest.fn(), jest.fn(), jest.fn()];
     const markers: MapMarker[] = [{ id: 'score', kind: 'badge', text: '71.2', label: 'Ana, 71.2', position: TOP }];
     show({ markers, onMarkerPress, onLinePress, onPress });
-    fireEvent.press(screen.getByLabelText('Ana, 71.2'));
-    tapTiles(TOP.lat, TOP.lon, 'marker-press');
-    tapTiles(MIDDLE.lat, 9.8005);
-    tapTiles(MIDDLE.lat, 9.805);
+    tapMarker(screen.getByLabelText('Ana, 71.2'));
+    tapGround(MIDDLE.lat, 9.8005);
+    tapGround(MIDDLE.lat, 9.805);
     expect(onMarkerPress.mock.calls).toEqual([['score']]);
     expect(onLinePress.mock.calls).toEqual([['run']]);
     expect(onPress.mock.calls).toEqual([[{ lat: MIDDLE.lat, lon: 9.805 }]]);
@@ -96,7 +104,7 @@ describe('on map tiles', () => {
     const onLinePress = jest.fn();
     const markers: MapMarker[] = [{ id: 'lap', kind: 'badge', text: '2', position: MIDDLE }];
     show({ lines: [...LINES, { ...LINES[0], id: 'lap' }], markers, onLinePress });
-    tapTiles(46.8055, 9.8);
+    tapGround(46.8055, 9.8);
     expect(onLinePress.mock.calls).toEqual([['lap']]);
   });
 
@@ -104,13 +112,98 @@ describe('on map tiles', () => {
     const onZoomChange = jest.fn();
     show({ isInteractive: true, onZoomChange });
     const region = tiles().props.initialRegion;
-    const halved = { ...region, latitudeDelta: region.latitudeDelta / 2, longitudeDelta: region.longitudeDelta / 2 };
-    fireEvent(tiles(), 'regionChangeComplete', halved);
+    pinch(2);
     const [[before], [after]] = onZoomChange.mock.calls;
     expect(after - before).toBeCloseTo(1, 2);
-    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+    expect(animateToRegion).not.toHaveBeenCalled();
     fireEvent.press(screen.getByLabelText('Recentre the map'));
-    expect(mockAnimateToRegion.mock.calls[0][0]).toEqual(region);
+    expect(animateToRegion.mock.calls[0][0]).toEqual(region);
+  });
+
+  test('as lines and markers come and go, Android keeps no dashes or ghosts, and iOS keeps their order', () => {
+    const [run] = LINES;
+    const [gap, best] = [
+      { ...run, isDashed: true },
+      { ...run, id: 'best', color: 'orange' },
+    ];
+    const badge = (id: string): MapMarker => ({ id, kind: 'badge', text: id, position: TOP });
+    const readNative = watchNativeMaps();
+    const update = show({ lines: [gap, run], markers: [badge('b')] });
+    readNative();
+    for (const change of [
+      { lines: [run, best], markers: [badge('b')] },
+      { lines: [gap, run, best], markers: [badge('a'), badge('b')] },
+      { lines: [{ ...gap, color: 'grey' }, run, best], markers: [] },
+    ]) {
+      update(change);
+      expectAsWanted(readNative());
+    }
+  });
+
+  test("a badge's outer view, which gives it its size, is one that Fabric keeps", () => {
+    show({ markers: [{ id: 'score', kind: 'badge', text: '71.2', label: 'Ana', position: TOP }] });
+    const [outer] = screen.getByTestId('marker').findAll((node) => node.type === 'View' && !node.props.testID);
+    expect(outer.props.collapsable).toBe(false);
+    expect(outer).toHaveStyle({ minWidth: 48, minHeight: 48 });
+  });
+
+  test('best tracks cluster when zoomed out, the selected one too, and a tap on the cluster lists its riders', () => {
+    const track = (displayName: string, gRank: number, lon: number) => {
+      const polyline = encodePolyline([TOP, BOTTOM].map(({ lat }) => ({ lat, lon })));
+      return { profileId: displayName, displayName, gRank, dayKey: null, polyline };
+    };
+    showElement(<BestTracksMap tracks={[track('Ana', 70, 9.8), track('Ben', 60, 9.81)]} profileId="Ben" />);
+    const labels = () => features('marker').map(({ accessibilityLabel }) => accessibilityLabel);
+    expect(labels()).toEqual(['Ana, G-Rank 70.0', 'Ben, G-Rank 60.0']);
+    tapMarker(screen.getByLabelText('Ana, G-Rank 70.0'));
+    expect(screen.getByTestId('selected-track')).toHaveTextContent(/Ana/);
+    pinch(1 / 8);
+    expect(labels()).toEqual(['2 riders, best G-Rank 70.0']);
+    tapMarker(screen.getByTestId('marker'));
+    expect(screen.getAllByTestId('listed-track')).toHaveLength(2);
+  });
+});
+
+describe('with a stored map', () => {
+  afterEach(() => appDatabase.write(forgetResorts));
+
+  async function showMountain(pisteCount: number, props?: Partial<RouteMapProps>) {
+    const lineAt = (lon: number) => [TOP, BOTTOM].map(({ lat }) => [lon, lat]);
+    const piste = { difficulty: 'easy', convention: 'europe', isArea: false };
+    const pistes = Array.from({ length: pisteCount }, (_, i) => ({
+      ...piste,
+      id: `${i}`,
+      name: `<b>${i}</b>`,
+      lines: [lineAt(9.8 + i * 1e-5)],
+    }));
+    const map = packMap({ pistes, lifts: [{ id: 'lift', name: 'Chair', kind: 'chair_lift', line: lineAt(9.797) }] });
+    await appDatabase.write(async (db) => {
+      await rememberResort(db, resortAround(MIDDLE));
+      await saveResortMap(db, 'test-valley', { version: `${pisteCount}`, map });
+    });
+    show(props, true);
+  }
+
+  test('pistes and lifts arrive under the route with their credit, and lose their names when zoomed out', async () => {
+    const onLinePress = jest.fn();
+    await showMountain(1, { isInteractive: true, onLinePress });
+    const readNative = watchNativeMaps();
+    readNative();
+    await screen.findByText('© OpenStreetMap contributors');
+    expectAsWanted(readNative());
+    expect(features('polyline').map(({ strokeWidth }) => strokeWidth)).toEqual([1.5, 1.25, 7, 4]);
+    expect(screen.getByText('<b>0</b>', { hidden: true })).toBeTruthy();
+    tapMarker(screen.getAllByTestId('marker').at(-1));
+    expect(onLinePress).toHaveBeenCalledWith('run');
+    pinch(1 / 8);
+    expect([features('marker').length, features('polyline').length]).toEqual([0, 4]);
+  });
+
+  test('of a large mountain a bounded number of lines is drawn, its lifts among them', async () => {
+    await showMountain(MAX_NATIVE_SHAPES + 20);
+    await screen.findByText('© OpenStreetMap contributors');
+    expect(features('polyline')).toHaveLength(MAX_NATIVE_SHAPES + 2);
+    expect(features('polyline').filter(({ lineDashPattern }) => lineDashPattern)).toHaveLength(1);
   });
 });
 

@@ -2,13 +2,15 @@ import type { LatLon } from '@ski/contract';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMountainShapes } from '../../hooks/useMountainShapes';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import { IconButton } from '../common';
-import { mainAreaBounds } from './areas';
-import { boundsOf, cameraFitting, zoomed, type Camera, type Size } from './camera';
-import { shapeNear, type Shape } from './lines';
+import { mainAreaBounds } from '../../services/map/areas';
+import { cameraFitting, viewBounds, zoomed, type Camera, type Size } from '../../services/map/camera';
+import { shapeNear, type MapLine, type Shape } from '../../services/map/lines';
+import { MapCredit } from './MapCredit';
 import { Surface } from './Surface';
-import type { MapLine, MapMarker } from './types';
+import type { MapMarker } from './types';
 
 const FIT_PADDING = 40;
 const NO_MARKERS: readonly MapMarker[] = [];
@@ -36,7 +38,7 @@ export interface RouteMapProps {
   testID?: string;
 }
 
-/** Routes and markers, over the phone's map where there is one and over a plain ground elsewhere. */
+/** Routes and markers on the area's stored pistes and lifts, over the phone's map where there is one and over a plain ground elsewhere. */
 export function RouteMap({ style, testID = 'route-map', ...props }: RouteMapProps): ReactElement {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
@@ -61,12 +63,13 @@ function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
 
-  const bounds = useMemo(() => (fitTo ? boundsOf(fitTo) : mainAreaBounds(lines)), [fitTo, lines]);
+  const bounds = useMemo(() => (fitTo ? viewBounds(fitTo) : mainAreaBounds(lines)), [fitTo, lines]);
   const [west, south, east, north] = bounds;
   const fitted = useMemo(
     () => cameraFitting([west, south, east, north], size, FIT_PADDING),
     [west, south, east, north, size],
   );
+  const mountain = useMountainShapes(bounds);
   const fit = `${bounds.join()} ${fitKey}`;
   const [view, setView] = useState<{ fit: string; moved?: Camera }>({ fit });
   if (view.fit !== fit) setView({ fit });
@@ -90,9 +93,10 @@ function SizedMap(props: RouteMapProps & { size: Size }): ReactElement {
   return (
     <>
       <Surface
-        {...{ camera, size, lines, markers, label, isInteractive, onTap, onMarkerPress }}
+        {...{ camera, size, mountain, lines, markers, label, isInteractive, onTap, onMarkerPress }}
         onCameraChange={moveTo}
       />
+      {mountain.length > 0 && <MapCredit />}
       {isInteractive && (
         <View style={styles.controls}>
           <IconButton icon="add" label={t('day.map.zoomIn')} onPress={() => moveTo(zoomed(camera, 1))} />

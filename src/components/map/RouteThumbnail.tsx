@@ -2,8 +2,8 @@ import { decodePolyline } from '@ski/contract';
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { MAP_INK } from '../../theme/mapColors';
-import { mainAreaBounds } from './areas';
-import { cameraFitting, type Size } from './camera';
+import { mainAreaBounds } from '../../services/map/areas';
+import { cameraFitting, type Size } from '../../services/map/camera';
 import { SvgLines } from './SvgLines';
 
 interface RouteThumbnailProps extends Size {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { G, Path, Rect, Text } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { useSettings } from '../../stores/settings';
-import { FONT, SPACE, useIsDark } from '../../theme';
-import { MAP_GROUND } from '../../theme/mapColors';
-import { metresPerPoint, toScreen, type Camera, type Size } from './camera';
-import { scaleBarFor } from './scaleBar';
+import { FONT, SPACE } from '../../theme';
+import { metresPerPoint, toScreen, type Camera, type Size } from '../../services/map/camera';
+import { scaleBarFor, type ScaleBar } from '../../services/map/scaleBar';
+import { useMapGround } from './useMapGround';
 
 interface SvgGroundProps {
   camera: Camera;
@@ -17,14 +17,16 @@ interface SvgGroundProps {
   gridOrigin: LatLon;
 }
 
-/** Stands in for map tiles: a grid whose squares are as long as the scale bar, and a north mark. */
-export function SvgGround({ camera, size, gridOrigin }: SvgGroundProps): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
+function useScale(camera: Camera): ScaleBar & { step: number } {
   const units = useSettings((settings) => settings.units);
-  const colors = MAP_GROUND[useIsDark() ? 'dark' : 'light'];
-  const { lengthM, format } = scaleBarFor(metresPerPoint(camera), units);
-  const step = lengthM / metresPerPoint(camera);
+  const bar = scaleBarFor(metresPerPoint(camera), units);
+  return { ...bar, step: bar.lengthM / metresPerPoint(camera) };
+}
+
+/** Stands in for map tiles: a grid whose squares are as long as the scale bar. */
+export function SvgGround({ camera, size, gridOrigin }: SvgGroundProps): ReactElement {
+  const colors = useMapGround();
+  const { step } = useScale(camera);
   const origin = toScreen(camera, size, gridOrigin);
   const grid = [
     ...range(origin.x % step, size.width, step).map((x) => `M${x} 0V${size.height}`),
@@ -34,6 +36,18 @@ export function SvgGround({ camera, size, gridOrigin }: SvgGroundProps): ReactEl
     <>
       <Rect {...size} fill={colors.ground} />
       <Path d={grid} stroke={colors.grid} />
+    </>
+  );
+}
+
+/** A scale bar and a north mark. */
+export function SvgScale({ camera, size }: Omit<SvgGroundProps, 'gridOrigin'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const colors = useMapGround();
+  const { lengthM, format, step } = useScale(camera);
+  return (
+    <>
       <G transform={`translate(${SPACE.lg} ${size.height - SPACE.md})`}>
         <Path d={`M0 -5V0H${step}V-5`} stroke={colors.ink} strokeWidth={1.5} fill="none" />
         <Text x={step / 2} y={-6} textAnchor="middle" fontFamily={FONT.bold} fontSize={11} fill={colors.ink}>

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { MAP_INK } from '../../theme/mapColors';
-import type { Camera, Size } from './camera';
-import { strokesOf, svgPath } from './lines';
-import type { MapLine } from './types';
+import type { Camera, Size } from '../../services/map/camera';
+import { strokesOf, svgPath, type MapLine } from '../../services/map/lines';
 
 interface SvgLinesProps {
   camera: Camera;
@@ -25,7 +24,7 @@ const SvgLine = memo(function SvgLine({
 });
 
 /** Later lines lie over earlier ones. A line is projected again only when it or the view changes. */
-export function SvgLines({ lines, ...view }: SvgLinesProps): ReactElement {
+export const SvgLines = memo(function SvgLines({ lines, ...view }: SvgLinesProps): ReactElement {
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       {lines.map((line, index) => (
@@ -33,4 +32,4 @@ export function SvgLines({ lines, ...view }: SvgLinesProps): ReactElement {
       ))}
     </G>
   );
-}
+});

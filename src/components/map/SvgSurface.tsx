@@ -1,30 +1,45 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { Touchable } from '../common';
-import { fromScreen, toScreen } from './camera';
+import { fromScreen, reframing, snapped, toScreen } from '../../services/map/camera';
 import { MarkerFace } from './MarkerFace';
-import { SvgGround } from './SvgGround';
+import { SvgGround, SvgScale } from './SvgGround';
 import { SvgLines } from './SvgLines';
+import { SvgMountain, SvgNames } from './SvgMountain';
 import type { SurfaceProps } from './types';
 import { useMapGestures } from './useMapGestures';
+import { useMountainView, useSameCamera } from './useMountainView';
 
 /** Keeps a browser from scrolling the page under a dragged map. */
 const OWNS_TOUCHES = Platform.select({ web: { touchAction: 'none' } as ViewStyle });
 
 /** A marker is centred in a square that is wider than any marker. */
 const PLACE_SIZE = 96;
+/** Routes are projected once for a zoom and then moved, but not so far that a drawing's numbers lose precision. */
+const ROUTE_STEP = 8192;
 
 /** The map without tiles, for the browser and for Android without a maps key. */
 export function SvgSurface(props: SurfaceProps): ReactElement {
-  const { camera, size, lines, markers, label, isInteractive, onMarkerPress } = props;
+  const { camera, size, mountain, lines, markers, label, isInteractive, onMarkerPress } = props;
   const gestures = useMapGestures(props);
   const [gridOrigin] = useState(() => fromScreen(camera, size, { x: 0, y: 0 }));
+  const routeCamera = useSameCamera(snapped(camera, ROUTE_STEP));
+  const view = useMountainView(camera, size, isInteractive);
   return (
     <>
       <Svg {...size} style={StyleSheet.absoluteFill} aria-hidden>
         <SvgGround camera={camera} size={size} gridOrigin={gridOrigin} />
-        <SvgLines camera={camera} size={size} lines={lines} />
+        <G transform={reframing(view, camera, size)}>
+          <SvgMountain view={view} mountain={mountain} />
+        </G>
+        <G transform={reframing({ camera: routeCamera, size }, camera, size)}>
+          <SvgLines camera={routeCamera} size={size} lines={lines} />
+        </G>
+        <G transform={reframing(view, camera, size)}>
+          <SvgNames view={view} mountain={mountain} />
+        </G>
+        <SvgScale camera={camera} size={size} />
       </Svg>
       <View
         style={[StyleSheet.absoluteFill, isInteractive && OWNS_TOUCHES]}

@@ -1,18 +1,24 @@
-import type { LatLon } from '@ski/contract';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { Bounds } from '@ski/engine';
+import { sort } from 'd3-array';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, type LatLng, type MapMarker as NativeMarker, type Region } from 'react-native-maps';
+import MapView, { type Region } from 'react-native-maps';
+import { cameraFitting, visibleBounds, type Camera, type Size } from '../../services/map/camera';
+import type { MapLine } from '../../services/map/lines';
+import { placeNames } from '../../services/map/mountainNames';
+import { shapesInView } from '../../services/map/mountainShapes';
 import { useIsDark } from '../../theme';
-import { MAP_INK } from '../../theme/mapColors';
-import { cameraFitting, visibleBounds, type Bounds, type Camera, type Size } from './camera';
-import { strokesOf } from './lines';
+import { createAppendOnlyKeys } from './appendOnlyKeys';
 import { MarkerFace } from './MarkerFace';
-import type { MapLine, MapMarker, SurfaceProps } from './types';
+import { SHAPE_LAYERS } from './mountainStyle';
+import { NameFace, TileLine, TileMarker, TileShape } from './TileFeatures';
+import type { SurfaceProps } from './types';
+import { useMountainView } from './useMountainView';
 
 const MOVE_MS = 300;
-const CENTRED = { x: 0.5, y: 0.5 };
-
-const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
+/** Each is a native view. Of a larger mountain, the most important in view are drawn, and zooming in brings the rest. */
+export const MAX_NATIVE_SHAPES = 250;
+const MAX_NATIVE_NAMES = 20;
 
 function regionOf(camera: Camera, size: Size): Region {
   const [west, south, east, north] = visibleBounds(camera, size);
@@ -29,52 +35,25 @@ function boundsOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: 
   return [longitude - halfWidth, latitude - halfHeight, longitude + halfWidth, latitude + halfHeight];
 }
 
-const TileLine = memo(function TileLine({ line, order }: { line: MapLine; order: number }): ReactElement[] {
-  const coordinates = line.coordinates.map(toLatLng);
-  return strokesOf(line, MAP_INK.casing).map(({ color, width, dashes }, layer) => (
-    <Polyline
-      key={layer}
-      coordinates={coordinates}
-      strokeColor={color}
-      strokeWidth={width}
-      lineDashPattern={dashes}
-      zIndex={2 * order + layer}
-    />
-  ));
-});
-
-interface TileMarkerProps {
-  marker: MapMarker;
-  order: number;
-  onPress: () => void;
-}
-
-function TileMarker({ marker, order, onPress }: TileMarkerProps): ReactElement {
-  const native = useRef<NativeMarker>(null);
-  // Tracking view changes would redraw every marker on every frame, so each is drawn when its face changes.
-  useEffect(() => native.current?.redraw(), [marker.kind, marker.text, marker.color]);
-  return (
-    <Marker
-      ref={native}
-      coordinate={toLatLng(marker.position)}
-      anchor={CENTRED}
-      zIndex={order}
-      tracksViewChanges={false}
-      accessibilityLabel={marker.label}
-      stopPropagation
-      onPress={onPress}
-    >
-      <MarkerFace {...marker} />
-    </Marker>
-  );
+function identityOf({ id, color, width, isDashed, coordinates }: MapLine): string {
+  return JSON.stringify([id, color, width, isDashed, coordinates.length, coordinates[0]]);
 }
 
 /** The phone's own map. Offline its ground may be blank, and the lines are still drawn. */
 export function TileSurface(props: SurfaceProps): ReactElement {
-  const { camera, size, lines, markers, label, isInteractive, onCameraChange, onTap, onMarkerPress } = props;
+  const { camera, size, mountain, lines, markers, label, isInteractive, onCameraChange, onTap, onMarkerPress } = props;
   const map = useRef<MapView>(null);
   const shownCamera = useRef(camera);
   const [initialRegion] = useState(() => regionOf(camera, size));
+  const isDark = useIsDark();
+  const view = useMountainView(camera, size, isInteractive);
+  const shapes = useMemo(() => {
+    const drawn =
+      mountain.length <= MAX_NATIVE_SHAPES ? mountain : shapesInView(mountain, view).slice(0, MAX_NATIVE_SHAPES);
+    return sort(drawn, ({ kind }) => SHAPE_LAYERS.indexOf(kind));
+  }, [mountain, view]);
+  const names = useMemo(() => placeNames(mountain, view, MAX_NATIVE_NAMES, false), [mountain, view]);
+  const keyFor = createAppendOnlyKeys();
 
   useEffect(() => {
     if (camera === shownCamera.current) return;
@@ -88,7 +67,7 @@ export function TileSurface(props: SurfaceProps): ReactElement {
       style={StyleSheet.absoluteFill}
       accessibilityLabel={label}
       initialRegion={initialRegion}
-      userInterfaceStyle={useIsDark() ? 'dark' : 'light'}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -104,17 +83,33 @@ export function TileSurface(props: SurfaceProps): ReactElement {
         if (action !== 'marker-press') onTap({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}
     >
-      {lines.map((line, order) => (
-        <TileLine key={order} line={line} order={order} />
-      ))}
-      {markers.map((marker, order) => (
-        <TileMarker
-          key={marker.id}
-          marker={marker}
-          order={order}
-          onPress={() => (marker.label && onMarkerPress ? onMarkerPress(marker.id) : onTap(marker.position))}
-        />
-      ))}
+      {[
+        ...shapes.map((shape) => <TileShape key={keyFor(`${shape.bounds} ${shape.color} ${isDark}`)} shape={shape} />),
+        ...lines.map((line, order) => <TileLine key={keyFor(identityOf(line))} line={line} order={order} />),
+        ...markers.map((marker, order) => (
+          <TileMarker
+            key={keyFor(marker.id)}
+            position={marker.position}
+            order={order + 1}
+            label={marker.label}
+            faceKey={`${marker.kind} ${marker.text} ${marker.color}`}
+            onPress={() => (marker.label && onMarkerPress ? onMarkerPress(marker.id) : onTap(marker.position))}
+          >
+            <MarkerFace {...marker} />
+          </TileMarker>
+        )),
+        ...names.map((name) => (
+          <TileMarker
+            key={keyFor(name.text)}
+            position={name.position}
+            order={0}
+            faceKey={name.text}
+            onPress={() => onTap(name.position)}
+          >
+            <NameFace {...name} />
+          </TileMarker>
+        )),
+      ]}
     </MapView>
   );
 }

@@ -1,7 +1,7 @@
-export { groupByArea } from './areas';
-export { MAX_ZOOM } from './camera';
-export { routeLines } from './lines';
+export { groupByArea } from '../../services/map/areas';
+export { MAX_ZOOM } from '../../services/map/camera';
+export { routeLines, type MapLine } from '../../services/map/lines';
 export { MapBadge } from './MarkerFace';
 export { RouteMap } from './RouteMap';
 export { RouteThumbnail } from './RouteThumbnail';
-export type { MapLine, MapMarker } from './types';
+export type { MapMarker } from './types';

@@ -1,15 +1,7 @@
 import type { LatLon } from '@ski/contract';
-import type { Camera, Size } from './camera';
-
-export interface MapLine {
-  /** What `onLinePress` reports. The stretches of one route share it. */
-  id: string;
-  coordinates: readonly LatLon[];
-  color: string;
-  width?: number;
-  /** For a stretch that was not measured. */
-  isDashed?: boolean;
-}
+import type { Camera, Size } from '../../services/map/camera';
+import type { MapLine } from '../../services/map/lines';
+import type { MountainShape } from '../../services/map/mountainShapes';
 
 export interface MapMarker {
   id: string;
@@ -27,6 +19,8 @@ export interface MapMarker {
 export interface SurfaceProps {
   camera: Camera;
   size: Size;
+  /** The stored pistes and lifts of the area. */
+  mountain: readonly MountainShape[];
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
   label: string;

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 import { TAP_SLOP } from '../../theme';
-import { fromScreen, panned, zoomed, type Camera, type Point } from './camera';
+import { fromScreen, panned, zoomed, type Camera, type Point } from '../../services/map/camera';
 import type { SurfaceProps } from './types';
 
 interface Grip extends Point {

@@ -8,6 +8,7 @@ import corrections from './corrections.json';
 import day from './day.json';
 import files from './files.json';
 import history from './history.json';
+import mountain from './mountain.json';
 import onboarding from './onboarding.json';
 import pocketTest from './pocketTest.json';
 import record from './record.json';
@@ -25,6 +26,7 @@ export const en = {
   files,
   history,
   about,
+  mountain,
   onboarding,
   pocketTest,
   record,

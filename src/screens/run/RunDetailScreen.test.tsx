@@ -3,7 +3,7 @@ import { Text as SvgText } from 'react-native-svg';
 import { gFor, paperRun, paperTurns, withShape } from '../../../tests/support/paperRuns';
 import { PHONE_LAYOUT, RunDetailAlone, setTextScale } from '../../../tests/support/RunDetailAlone';
 import * as plot from '../../components/charts/plot';
-import * as mapLines from '../../components/map/lines';
+import * as mapLines from '../../services/map/lines';
 import { appDatabase } from '../../db/appDatabase';
 import { insertRun } from '../../db/runs';
 import { useSettings } from '../../stores/settings';

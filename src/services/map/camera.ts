@@ -1,7 +1,6 @@
 // A north-up Web Mercator view. The world is 512 points wide at zoom 0, as supercluster counts it.
 import type { LatLon } from '@ski/contract';
-import { clamp } from '@ski/engine';
-import { extent } from 'd3-array';
+import { boundsOfPositions, clamp, type Bounds } from '@ski/engine';
 
 export interface Point {
   x: number;
@@ -17,8 +16,6 @@ export interface Size {
 export interface Camera extends Point {
   zoom: number;
 }
-
-export type Bounds = [west: number, south: number, east: number, north: number];
 
 const WORLD_POINTS = 512;
 const EQUATOR_M = 40_075_017;
@@ -57,10 +54,9 @@ export function zoomed(camera: Camera, steps: number): Camera {
   return { ...camera, zoom: clampZoom(camera.zoom + steps) };
 }
 
-export function boundsOf(positions: readonly LatLon[]): Bounds {
-  const [west = 0, east = 0] = extent(positions, ({ lon }) => lon);
-  const [south = 0, north = 0] = extent(positions, ({ lat }) => lat);
-  return [west, south, east, north];
+/** With no positions, any place will do. */
+export function viewBounds(positions: readonly LatLon[]): Bounds {
+  return positions.length > 0 ? boundsOfPositions(positions) : [0, 0, 0, 0];
 }
 
 /** The closest view that holds `bounds` with `padding` points to spare on each side. */
@@ -80,4 +76,23 @@ export function visibleBounds(camera: Camera, size: Size): Bounds {
 
 export function metresPerPoint(camera: Camera): number {
   return (EQUATOR_M * Math.cos(fromWorld(camera).lat * RADIANS)) / scaleAt(camera.zoom);
+}
+
+/**
+ * A view near `camera` that stays the same until it has moved by `step` points. What is drawn for it can be moved as
+ * a whole meanwhile, if it is `step` points wider and higher.
+ */
+export function snapped(camera: Camera, step: number, zoom: number = camera.zoom): Camera {
+  const cells = scaleAt(zoom) / step;
+  return { x: Math.round(camera.x * cells) / cells, y: Math.round(camera.y * cells) / cells, zoom };
+}
+
+/** The SVG transform that puts what was drawn for one view where it belongs in another. */
+export function reframing(drawn: { camera: Camera; size: Size }, camera: Camera, size: Size): string {
+  const growth = 2 ** (camera.zoom - drawn.camera.zoom);
+  const shift = (from: number, to: number, drawnLength: number, length: number): number =>
+    (from - to) * scaleAt(camera.zoom) + (length - growth * drawnLength) / 2;
+  const right = shift(drawn.camera.x, camera.x, drawn.size.width, size.width);
+  const down = shift(drawn.camera.y, camera.y, drawn.size.height, size.height);
+  return `translate(${right} ${down}) scale(${growth})`;
 }

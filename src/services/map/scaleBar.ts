@@ -4,7 +4,7 @@ import { UNIT_SIZES } from '../../i18n/formats';
 
 const IDEAL_POINTS = 56;
 
-interface ScaleBar {
+export interface ScaleBar {
   lengthM: number;
   /** The format that shows the length as a round number: `vertical` has the small unit. */
   format: 'distance' | 'vertical';

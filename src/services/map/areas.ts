@@ -1,8 +1,8 @@
 import type { LatLon } from '@ski/contract';
-import { haversineM } from '@ski/engine';
+import { haversineM, type Bounds } from '@ski/engine';
 import { greatest } from 'd3-array';
-import { boundsOf, type Bounds } from './camera';
-import type { MapLine } from './types';
+import { viewBounds } from './camera';
+import type { MapLine } from './lines';
 
 /** Wider than any linked ski area. Routes farther apart than this would be specks on one map. */
 const AREA_REACH_M = 30_000;
@@ -23,5 +23,5 @@ export function groupByArea<T>(routes: readonly T[], startOf: (route: T) => LatL
 /** The bounds of the area that has most of the lines. */
 export function mainAreaBounds(lines: readonly MapLine[]): Bounds {
   const areas = groupByArea(lines, (line) => line.coordinates[0]);
-  return boundsOf(greatest(areas, (area) => area.length)?.flatMap((line) => line.coordinates) ?? []);
+  return viewBounds(greatest(areas, (area) => area.length)?.flatMap((line) => line.coordinates) ?? []);
 }

@@ -1,13 +1,13 @@
 import { haversineM } from '@ski/engine';
 import { expect, test } from 'vitest';
-import { boundsOf, cameraFitting, fromScreen, MAX_ZOOM, metresPerPoint, toScreen } from './camera';
+import { viewBounds, cameraFitting, fromScreen, MAX_ZOOM, metresPerPoint, toScreen } from './camera';
 import { routeLines, shapeNear } from './lines';
 import { scaleBarFor } from './scaleBar';
 
 const SIZE = { width: 300, height: 200 };
 const NORTH = { lat: 46.81, lon: 9.8 };
 const SOUTH = { lat: 46.8, lon: 9.8 };
-const CAMERA = cameraFitting(boundsOf([NORTH, SOUTH]), SIZE, 20);
+const CAMERA = cameraFitting(viewBounds([NORTH, SOUTH]), SIZE, 20);
 const near = (x: number, y: number) => ({ x: expect.closeTo(x, 3), y: expect.closeTo(y, 3) });
 
 test('a fitted route fills the view inside its padding, north up', () => {
@@ -15,7 +15,7 @@ test('a fitted route fills the view inside its padding, north up', () => {
 });
 
 test('a single position is centred, at the closest zoom', () => {
-  const camera = cameraFitting(boundsOf([NORTH]), SIZE, 20);
+  const camera = cameraFitting(viewBounds([NORTH]), SIZE, 20);
   expect(camera.zoom).toBe(MAX_ZOOM);
   expect(toScreen(camera, SIZE, NORTH)).toEqual(near(150, 100));
 });

@@ -3,7 +3,16 @@ import { clamp } from '@ski/engine';
 import { least, min, pairs } from 'd3-array';
 import { line as svgLine } from 'd3-shape';
 import { toScreen, type Camera, type Point, type Size } from './camera';
-import type { MapLine } from './types';
+
+export interface MapLine {
+  /** What `onLinePress` reports. The parts of one route share it. */
+  id: string;
+  coordinates: readonly LatLon[];
+  color: string;
+  width?: number;
+  /** For a part that was not measured. */
+  isDashed?: boolean;
+}
 
 const LINE_WIDTH = 4;
 const GAP_WIDTH = 2;
@@ -12,12 +21,12 @@ const GAP_DASHES = [2, 8];
 /** A step shorter than this many points cannot be seen. */
 const SMALLEST_STEP = 1;
 
-/** One route as lines: its measured stretches, joined by dashes where there were no fixes. */
-export function routeLines(id: string, stretches: readonly LatLon[][], color: string, width?: number): MapLine[] {
-  const gaps = pairs(stretches, (before, after) => [before[before.length - 1], after[0]]);
+/** One route as lines: its measured parts, joined by dashes where there were no fixes. */
+export function routeLines(id: string, parts: readonly LatLon[][], color: string, width?: number): MapLine[] {
+  const gaps = pairs(parts, (before, after) => [before[before.length - 1], after[0]]);
   return [
     ...gaps.map((coordinates) => ({ id, coordinates, color, width: GAP_WIDTH, isDashed: true })),
-    ...stretches.map((coordinates) => ({ id, coordinates, color, width })),
+    ...parts.map((coordinates) => ({ id, coordinates, color, width })),
   ];
 }
 

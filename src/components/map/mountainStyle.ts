@@ -1,0 +1,24 @@
+import type { MountainShape } from '../../services/map/mountainShapes';
+import type { GroundColors } from './useMapGround';
+
+/** Thinner and paler than any route. `alpha` is two hexadecimal digits. */
+const STYLES = {
+  area: { width: 0, alpha: '22' },
+  piste: { width: 1.5, alpha: 'A6' },
+  lift: { width: 1.25, alpha: 'CC', dashes: [7, 3] },
+};
+
+/** From the bottom up. */
+export const SHAPE_LAYERS = ['area', 'piste', 'lift'] as const;
+
+export function styleOf(
+  { kind, color }: MountainShape,
+  ground: GroundColors,
+): { color: string; width: number; dashes?: number[] } {
+  const { alpha, ...stroke } = STYLES[kind];
+  return { ...stroke, color: (color ? ground.pistes[color] : ground.lift) + alpha };
+}
+
+export function nameColorOf({ kind }: MountainShape, ground: GroundColors): string {
+  return kind === 'lift' ? ground.lift : ground.ink;
+}

@@ -1,0 +1,19 @@
+import { unpackMaps, type ResortMap } from '@ski/contract';
+import type { Bounds } from '@ski/engine';
+import { useMemo } from 'react';
+import { getMapsOver } from '../db/resortMaps';
+import { toMountainShapes, type MountainShape } from '../services/map/mountainShapes';
+import { useDbQuery } from './useDbQuery';
+
+/** About 5 km. Views of one resort then share a query, and a rider who pans finds its neighbours. */
+const GRID_DEG = 0.05;
+const NO_MAPS: ResortMap[] = [];
+
+/** The stored pistes and lifts in and around an area. */
+export function useMountainShapes([west, south, east, north]: Bounds): MountainShape[] {
+  const below = (deg: number): number => Math.round(deg / GRID_DEG - 1) * GRID_DEG;
+  const above = (deg: number): number => Math.round(deg / GRID_DEG + 1) * GRID_DEG;
+  const area: Bounds = [below(west), below(south), above(east), above(north)];
+  const maps = useDbQuery(['maps', ...area], (db) => getMapsOver(db, area)).data ?? NO_MAPS;
+  return useMemo(() => toMountainShapes(unpackMaps(maps)), [maps]);
+}
