@@ -9,5 +9,5 @@ export interface Licence {
 
 export const APP_VERSION: string = Constants.expoConfig?.version ?? '';
 export const LICENCES: Licence[] = Constants.expoConfig?.extra?.licences ?? [];
-/** How riders reach whoever publishes this build and runs its server. Empty if the build does not say. */
+/** How riders can reach whoever publishes this build and runs its server. Empty if the build does not say. */
 export const OPERATOR_CONTACT: string = process.env.EXPO_PUBLIC_OPERATOR_CONTACT ?? '';

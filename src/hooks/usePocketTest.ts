@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { device } from '../device';
+import { speak } from '../device/speech';
 import { LocationOffError } from '../device/types';
 import { reportError } from '../services/crashReports';
 import { createPocketTest, type PocketStage, type PocketTest } from '../services/pocketTest/pocketTest';
@@ -32,6 +33,7 @@ export function usePocketTest(): PocketTestControl {
     test.current = createPocketTest({
       device,
       noticeFor: (cue) => ({ title: t(`pocketTest.cue.${cue}.title`), body: t(`pocketTest.cue.${cue}.body`) }),
+      speak,
       onStage: setStage,
       reportError,
     });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, Segmented, Sheet, Text } from '../components/common';
+import { PickerField, Section, Segmented, Sheet, Text } from '../components/common';
 import { PermissionsSection } from './PermissionsSection';
 import { SeasonSection } from './SeasonSection';
 import { SourceSection } from './SourceSection';
@@ -27,14 +27,13 @@ export function PreviewSheet(): ReactElement {
       </Section>
       <SeasonSection />
       <PermissionsSection />
-      <Section title={t('preview.battery.title')}>
-        <Segmented
+        <PickerField
+          testID="battery"
           label={t('preview.battery.title')}
           choices={BATTERIES.map((value) => ({ value, label: t(`preview.battery.${value}`) }))}
           value={battery}
           onChange={(value) => changeSystemSetting({ battery: value })}
         />
-      </Section>
     </Sheet>
   );
 }

@@ -34,10 +34,12 @@ async function lockedPhone(system: System) {
   clocks.trueT = startT;
   const app = openApp(launch(system));
   const { t } = jest.requireActual('i18next');
+  const speak = jest.fn();
   let stage: PocketStage;
   const pocketTest = createPocketTest({
     device: app.phone.device,
     noticeFor: (cue) => ({ title: cue, body: cue }),
+    speak,
     onStage: (next) => (stage = next),
     reportError: (error) => expect(error).toBeUndefined(),
   });
@@ -46,11 +48,11 @@ async function lockedPhone(system: System) {
   await app.recorder.refresh();
   app.phone.moveTo('background');
   const text = () => reportText('Heading', wordsOf(stage.report, t, createFormats('metric', 'en', t)));
-  return { ...app, pocketTest, text, report: () => stage.report };
+  return { ...app, pocketTest, speak, text, report: () => stage.report };
 }
 
 test.each(SYSTEMS)('a sound %s phone is cued, passes, and stores nothing', async (system) => {
-  const { phone, play, report, text, recorder } = await lockedPhone(system);
+  const { phone, play, report, text, recorder, speak } = await lockedPhone(system);
   await play(LEFT_FIRST[system]);
 
   const near = (value: number, digits: number) => expect.closeTo(value, digits);
@@ -67,6 +69,7 @@ test.each(SYSTEMS)('a sound %s phone is cued, passes, and stores nothing', async
     ['right', undefined],
     ['done', undefined],
   ]);
+  expect(speak.mock.calls.flat()).toEqual(['left', 'right', 'done']);
   expect([phone.state.task, recorder.status().session]).toEqual([null, null]);
 });
 

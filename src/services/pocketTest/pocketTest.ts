@@ -4,7 +4,6 @@ import type { Device, Notice, PocketDelivery } from '../../device/types';
 import { CUES, POCKET_TEST_MS, TURN_WINDOW_MS } from './plan';
 import { reportOn, type PocketReport } from './report';
 
-const NOTIFICATION_ID = 'pocketTest';
 /** If the system stops the app, this long after the end the rider is still told that the test is over. */
 const OVERDUE_MS = 10_000;
 
@@ -16,6 +15,8 @@ export type PocketStage =
 interface PocketTestParts {
   device: Device;
   noticeFor(cue: TurnSide | 'done'): Notice;
+  /** Says a cue aloud too, since a notification may be silenced. */
+  speak(text: string): void;
   onStage(stage: PocketStage): void;
   reportError(error: unknown): void;
 }
@@ -27,8 +28,12 @@ export interface PocketTest {
   cancel(): Promise<void>;
 }
 
+function idOf(kind: TurnSide | 'done'): string {
+  return `pocketTest-${kind}`;
+}
+
 /** One test. It runs from the locking of the phone, and deliveries drive it, since timers do not run in a pocket. */
-export function createPocketTest({ device, noticeFor, onStage, reportError }: PocketTestParts): PocketTest {
+export function createPocketTest({ device, noticeFor, speak, onStage, reportError }: PocketTestParts): PocketTest {
   const deliveries: Partial<RideSamples>[] = [];
   const inTurn = createSerialQueue();
   let lockedT: number | null = null;
@@ -36,15 +41,19 @@ export function createPocketTest({ device, noticeFor, onStage, reportError }: Po
   let isOver = false;
 
   function notify(kind: TurnSide | 'done', delayMs?: number): void {
-    const id = `${NOTIFICATION_ID}-${kind}`;
-    inTurn(() => device.notify(id, noticeFor(kind), delayMs)).catch(reportError);
+    if (!delayMs) speak(noticeFor(kind).title);
+    inTurn(() => device.notify(idOf(kind), noticeFor(kind), delayMs)).catch(reportError);
+  }
+
+  function withdraw(cue: TurnSide): void {
+    inTurn(() => device.cancelNotification(idOf(cue))).catch(reportError);
   }
 
   function stop(): Promise<void> {
     isOver = true;
     return inTurn(async () => {
       await device.stopPocketTest();
-      for (const kind of ['left', 'right', 'done']) await device.cancelNotification(`${NOTIFICATION_ID}-${kind}`);
+      for (const kind of ['left', 'right', 'done'] as const) await device.cancelNotification(idOf(kind));
     }).catch(reportError);
   }
 
@@ -67,6 +76,7 @@ export function createPocketTest({ device, noticeFor, onStage, reportError }: Po
     if (!isLocked || lockedMs >= POCKET_TEST_MS) return void finish(lockedT, lockedMs, isLocked);
     const cue = CUES.find(({ atMs }) => lockedMs >= atMs && lockedMs < atMs + TURN_WINDOW_MS)?.side ?? null;
     if (cue && cue !== lastCue) notify(cue);
+    if (lastCue && cue !== lastCue) withdraw(lastCue);
     lastCue = cue;
     onStage({ name: 'walking', leftMs: POCKET_TEST_MS - lockedMs, cue });
   }
