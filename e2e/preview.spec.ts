@@ -108,7 +108,7 @@ test('a bad file is refused by name and cause, and the chosen ride stays', async
 test('a low battery slows the motion to 10 Hz and shows one notification', async ({ page }) => {
   await openApp(page);
   await openPreviewControls(page);
-  await page.getByRole('tab', { name: '5%' }).click();
+  await page.getByTestId('battery').selectOption('low');
   await closePreviewControls(page);
   await startRide(page, descentOf(12));
   await replayToEnd(page);

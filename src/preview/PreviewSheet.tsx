@@ -27,13 +27,13 @@ export function PreviewSheet(): ReactElement {
       </Section>
       <SeasonSection />
       <PermissionsSection />
-        <PickerField
-          testID="battery"
-          label={t('preview.battery.title')}
-          choices={BATTERIES.map((value) => ({ value, label: t(`preview.battery.${value}`) }))}
-          value={battery}
-          onChange={(value) => changeSystemSetting({ battery: value })}
-        />
+      <PickerField
+        testID="battery"
+        label={t('preview.battery.title')}
+        choices={BATTERIES.map((value) => ({ value, label: t(`preview.battery.${value}`) }))}
+        value={battery}
+        onChange={(value) => changeSystemSetting({ battery: value })}
+      />
     </Sheet>
   );
 }

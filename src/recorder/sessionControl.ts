@@ -1,5 +1,6 @@
 import { utcOffsetMinAt } from '@ski/contract';
 import { holdReserve, releaseReserve } from '../db/diskReserve';
+import { deleteSessionIfEmpty } from '../db/emptySession';
 import { getOpenSession, getSessionRuns, newSession } from '../db/sessions';
 import { Alerts } from './alerts';
 import { OpenSession } from './openSession';
@@ -130,7 +131,11 @@ export class SessionControl {
     if (!(await misdated.finish(this.now()))) return misdated.resume(this.now());
     takeTrueTime();
     this.session = null;
-    await this.start();
+    const { database, reportError } = this.parts;
+    await database.write((db) => deleteSessionIfEmpty(db, misdated.row.id)).catch(reportError);
+    if (!(await this.start())) return;
+    await this.silence();
+    await this.alerts.show('stopped');
   }
 
   /** The checks that samples drive, since timers do not run in a pocket. */

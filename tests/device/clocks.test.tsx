@@ -1,6 +1,7 @@
 import { simulateRide } from '@ski/engine/simulator';
 import { checkRun } from '../../backend/src/services/runChecks/checkRun';
 import type { RunWithDetail } from '../../src/db/runs';
+import { sessions } from '../../src/db/schema';
 import { HOUR_MS, MINUTE_MS } from '../support/units';
 import { clocks, fakeTheClocks, relaunch, startAndPocket } from './nativeApp';
 import { SYSTEMS } from './nativePhone';
@@ -72,6 +73,9 @@ describe.each(SYSTEMS)('on %s', (system) => {
     const runs = await after.stop();
     expectTrueDates(runs);
     expect(runs.map((run) => checkRun(run, clocks.trueT))).toEqual([null, null]);
+    expect(await after.database.read((db) => db.select().from(sessions))).toMatchObject([
+      { dayKey: expected[0].dayKey },
+    ]);
     expect(after.recorder.status().dayKey).toBe(expected[0].dayKey);
   });
 
