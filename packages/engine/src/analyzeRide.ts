@@ -2,9 +2,10 @@ import { extent } from 'd3-array';
 import { FRAME_MS } from './motion/frames';
 import { createMotionBuffer, type MotionBuffer } from './motion/motionBuffer';
 import type { LateralTrace, ScoredRun } from './results';
-import { createRideEngine, type DeriveOptions, type EngineOutput } from './rideEngine';
+import { createRideEngine, type DeriveOptions } from './rideEngine';
 import { runMotion, scoreRun } from './runs/scoreRun';
 import { MOTION_STRIDE, type RideSamples } from './samples';
+import type { DerivedDay } from './timeline';
 import { withoutDisplaced } from './track/jumps';
 import { toRunTrack } from './track/runTrack';
 import { isTime } from './track/timeOrder';
@@ -25,13 +26,12 @@ function bufferOf({ motion }: RideSamples): MotionBuffer {
 }
 
 /** The segments and runs of a whole recording, found by the engine that the phone runs. */
-export function deriveDay(samples: RideSamples, options?: DeriveOptions): EngineOutput {
+export function deriveDay(samples: RideSamples, options?: DeriveOptions): DerivedDay {
   const engine = createRideEngine(options);
   const [early, last] = [engine.add(samples), engine.finish()];
   return {
     segments: [...early.segments, ...last.segments],
     runs: [...early.runs, ...last.runs],
-    missedDescents: [...early.missedDescents, ...last.missedDescents],
   };
 }
 

@@ -1,113 +1,73 @@
 import type { MountainIndex } from './map/mountain';
 import { createMotionBuffer } from './motion/motionBuffer';
-import type { LiveReading, MissedDescent } from './results';
-import { DescentFinder } from './runs/descentFinder';
-import { judgeStretch } from './runs/judgeStretch';
-import { LiveMeter } from './runs/liveMeter';
-import { scoreRun } from './runs/scoreRun';
+import type { LiveReading } from './results';
+import { ShakeMeter } from './runs/evidence/shaking';
+import { TimelineBuilder } from './runs/timelineBuilder';
 import type { RideSamples } from './samples';
-import type { Correction, DerivedDay, Segment } from './timeline';
-import { AirScale } from './track/airScale';
+import type { Correction, DerivedDay } from './timeline';
 import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
 
-/** The track's medians look this far before the start of a run. */
-const WARM_UP_MS = 10_000;
+/** A run may begin a step before the open labels, and the track's medians look a little further back. */
+const LEAD_IN_MS = 20_000;
 
 export interface DeriveOptions {
+  /** Where two overlap, the later in the list holds. */
   corrections?: readonly Correction[];
   mountain?: MountainIndex | null;
+  /** The end of the last segment that an earlier engine returned. The first segment starts there. */
+  resumeAtT?: number | null;
   tuning?: Tuning;
 }
 
-export interface EngineOutput extends DerivedDay {
-  missedDescents: MissedDescent[];
-}
-
-/** Turns one unbroken recording into runs. After a pause, make a new one. */
+/** Turns a recording into segments and runs. What it has returned never changes. */
 export interface RideEngine {
-  /** Takes samples as they arrive, in batches of any size, and returns what they finished. It keeps `motion`, uncopied. */
-  add(samples: Partial<RideSamples>): EngineOutput;
-  /** Ends the recording, and closes an open run. */
-  finish(): EngineOutput;
+  /** Takes samples as they arrive, in batches of any size, and returns what became final. It keeps `motion`, uncopied. */
+  add(samples: Partial<RideSamples>): DerivedDay;
+  /** Ends the recording, and closes the open segment. */
+  finish(): DerivedDay;
   live(): LiveReading;
-  /** A new engine given the samples from this time on finds every run that this one has not yet returned. */
+  /**
+   * No motion before this is still needed. A new engine goes on where this one is when it is given that motion,
+   * `resumeAtT`, and the fixes and pressure from some minutes before it.
+   */
   replayFromT(): number;
 }
 
-export function createRideEngine({ mountain, tuning = DEFAULT_TUNING }: DeriveOptions = {}): RideEngine {
-  const motionBuffer = createMotionBuffer();
-  const meter = new LiveMeter();
-  const airScale = new AirScale();
-  let found: EngineOutput = { segments: [], runs: [], missedDescents: [] };
-  let judgedUntilT = 0;
-
-  let labelledT: number | null = null;
-  let lastT = 0;
-
-  function label(endedAt: number, facts: Partial<Segment>): void {
-    const blank = { verticalM: 0, distanceM: 0, turnCount: null, isDescent: false, lift: null, outline: [] };
-    found.segments.push({ kind: 'rest', startedAt: labelledT ?? endedAt, endedAt, ...blank, ...facts });
-    labelledT = endedAt;
-  }
-
-  function restUntil(t: number): void {
-    if (labelledT !== null && t > labelledT) label(t, {});
-  }
-
-  const finder = new DescentFinder((stretch) => {
-    // Two stretches share the foot of a lift, but two runs never overlap.
-    const unjudged = stretch.filter(({ t }) => t >= judgedUntilT);
-    for (const verdict of judgeStretch(unjudged, { tuning, airScale: airScale.read(), motion: motionBuffer })) {
-      restUntil(verdict.startedAt);
-      if (verdict.reason !== null) {
-        found.missedDescents.push(verdict);
-        label(verdict.endedAt, { kind: verdict.reason === 'ride' ? 'lift' : 'practice', isDescent: true });
-      } else {
-        const run = scoreRun(verdict.startedAt, verdict.endedAt, verdict.track, motionBuffer);
-        const { verticalM, distanceM, turnCount, points } = run;
-        found.runs.push({ ...run, pistes: mountain?.pistesAlong(points) ?? null });
-        label(run.endedAt, { kind: 'run', isDescent: true, verticalM, distanceM, turnCount, outline: points });
-      }
-      judgedUntilT = verdict.endedAt + 1;
-    }
-  });
+export function createRideEngine(options: DeriveOptions = {}): RideEngine {
+  const { corrections = [], mountain = null, resumeAtT = null, tuning = DEFAULT_TUNING } = options;
+  const motion = createMotionBuffer();
+  const shakeMeter = new ShakeMeter();
+  const timeline = new TimelineBuilder({ corrections, mountain, motion, resumeAtT }, shakeMeter);
   const track = createTrackStream(tuning, {
-    onSample: (sample) => {
-      labelledT ??= sample.t;
-      lastT = sample.t;
-      airScale.add(sample);
-      meter.add(sample);
-      finder.add(sample);
-    },
-    onBreak: () => finder.close(),
+    onSample: (sample) => timeline.add(sample),
+    onBreak: () => timeline.breakTrack(),
   });
-
-  /** No run that is still to be returned begins before this. */
-  const undecidedT = (): number => Math.min(finder.heldFromT(), track.settledT());
-
-  function takeFound(): EngineOutput {
-    const output = found;
-    found = { segments: [], runs: [], missedDescents: [] };
-    return output;
-  }
+  const replayFromT = (): number =>
+    Math.max(0, Math.floor(Math.min(timeline.descentsFromT(), track.settledT()) - LEAD_IN_MS));
 
   return {
     add(samples) {
-      if (samples.motion) motionBuffer.add(samples.motion);
+      if (samples.motion) {
+        motion.add(samples.motion);
+        shakeMeter.add(samples.motion);
+      }
       track.add(samples);
-      const fromT = undecidedT();
-      motionBuffer.forgetBefore(fromT);
-      meter.settle(fromT);
-      return takeFound();
+      motion.forgetBefore(replayFromT());
+      shakeMeter.forgetBefore(track.settledT() - LEAD_IN_MS);
+      return timeline.take();
     },
     finish() {
       track.finish();
-      restUntil(lastT);
-      meter.settle(Infinity);
-      return takeFound();
+      timeline.finish();
+      return timeline.take();
     },
-    live: () => meter.read(track.newest()),
-    replayFromT: () => Math.max(judgedUntilT, Math.floor(undecidedT() - WARM_UP_MS)),
+    live() {
+      const reading = timeline.live();
+      // The newest fix is ahead of the settled track.
+      reading.speedMs = track.newest()?.speedMs ?? reading.speedMs;
+      return reading;
+    },
+    replayFromT,
   };
 }

@@ -1,7 +1,7 @@
 import { MOTION_STRIDE, type MotionBatch, type RideSamples } from './samples';
 
 /** The first row at or after `t`. */
-function motionRowAt(motion: MotionBatch, t: number): number {
+export function motionRowAt(motion: MotionBatch, t: number): number {
   let low = 0;
   let high = Math.floor(motion.length / MOTION_STRIDE);
   while (low < high) {

@@ -1,22 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { deriveDay, MOTION_ACC, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
 import type { Descent, Segment } from '../src/simulator';
-import { changeFixes, expectWithin, rest, ride } from './rides';
+import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
 
 const straight = (more: Partial<Descent> = {}): Segment => ({ kind: 'descent', turns: 0, durationS: 90, ...more });
 const turning: Segment = { kind: 'descent', speedMs: 7, durationS: 40 };
 const gondolaDown: Segment = { kind: 'lift', type: 'gondola', verticalM: -300 };
 const noMotion = { sensors: { hasMotion: false } };
 
-function expectOneWholeRun({ runs, missedDescents, truth }: ReturnType<typeof ride>) {
-  expect([runs.length, missedDescents]).toEqual([1, []]);
-  expectWithin(runs[0].verticalM, truth.descents[0].verticalM, 0.05);
+function expectOneWholeRun(day: ReturnType<typeof ride>) {
+  expect(kinds(day)).toEqual(['run']);
+  expectWithin(day.runs[0].verticalM, day.truth.descents[0].verticalM, 0.05);
 }
 
 function expectOnlyRides(samples: RideSamples) {
-  const { runs, missedDescents } = deriveDay(samples);
-  expect(runs).toEqual([]);
-  expect(new Set(missedDescents.map(({ reason }) => reason))).toEqual(new Set(['ride']));
+  expect(kinds(deriveDay(samples))).toEqual(['lift']);
 }
 
 describe.each(['thigh', 'chest'] as const)('the snow shakes a %s pocket enough to keep', (pocket) => {
@@ -84,7 +82,6 @@ describe('a ride down stays a ride', () => {
   });
 
   it('between two runs, with no wait at either station', () => {
-    const { runs, missedDescents } = ride([turning, gondolaDown, turning], noMotion);
-    expect([runs.length, missedDescents.map(({ reason }) => reason)]).toEqual([2, ['ride']]);
+    expect(kinds(ride([turning, gondolaDown, turning], noMotion))).toEqual(['run', 'lift', 'run']);
   });
 });

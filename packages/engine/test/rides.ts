@@ -4,7 +4,8 @@ import {
   deriveDay,
   createRideEngine,
   sliceSamples,
-  type EngineOutput,
+  type DerivedDay,
+  type DeriveOptions,
   type Fix,
   type RideEngine,
   type RideSamples,
@@ -13,9 +14,14 @@ import { simulateRide, type RideOptions, type Segment, type SimulatedRide } from
 
 export const rest = (durationS: number): Segment => ({ kind: 'rest', durationS });
 
-export function ride(segments: Segment[], options: Omit<RideOptions, 'segments'> = {}): SimulatedRide & EngineOutput {
+export function ride(segments: Segment[], options: Omit<RideOptions, 'segments'> = {}): SimulatedRide & DerivedDay {
   const simulated = simulateRide({ segments, ...options });
   return { ...simulated, ...deriveDay(simulated.samples) };
+}
+
+/** What happened, in order and without the rests. */
+export function kinds({ segments }: DerivedDay): string[] {
+  return segments.map(({ kind }) => kind).filter((kind) => kind !== 'rest');
 }
 
 export function expectWithin(actual: number, expected: number, share: number) {
@@ -36,9 +42,10 @@ export function inBatches({ samples, truth }: SimulatedRide, batchMs: number): R
 /** Feeds a new engine, and calls `afterEach` with what each batch finished. */
 export function feed(
   batches: Partial<RideSamples>[],
-  afterEach?: (engine: RideEngine, output: EngineOutput, index: number) => void,
-): EngineOutput {
-  const engine = createRideEngine();
+  afterEach?: (engine: RideEngine, output: DerivedDay, index: number) => void,
+  options?: DeriveOptions,
+): DerivedDay {
+  const engine = createRideEngine(options);
   const outputs = batches.map((batch, index) => {
     const output = engine.add(batch);
     afterEach?.(engine, output, index);
@@ -48,6 +55,5 @@ export function feed(
   return {
     segments: outputs.flatMap((o) => o.segments),
     runs: outputs.flatMap((o) => o.runs),
-    missedDescents: outputs.flatMap((o) => o.missedDescents),
   };
 }

@@ -1,10 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { deriveDay, analyzeSingleRun, sliceSamples } from '../src';
 import { simulateDay, type Segment } from '../src/simulator';
-import { changeFixes, expectWithin, rest, ride } from './rides';
+import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
 
 const descent = (durationS: number): Segment => ({ kind: 'descent', durationS });
-const reasons = ({ missedDescents }) => missedDescents.map(({ reason }) => reason);
 
 describe.each([
   ['a barometer', { hasBarometer: true }],
@@ -15,9 +14,10 @@ describe.each([
 
   it('dates each run of a day from pushing off to stopping', () => {
     const { samples, truth } = simulateDay({ runs: 4, ...noMotion });
-    const { runs, missedDescents } = deriveDay(samples);
+    const day = deriveDay(samples);
+    const { runs } = day;
     expect(runs).toHaveLength(4);
-    expect(missedDescents).toEqual([]);
+    expect(kinds(day).filter((kind) => kind !== 'lift')).toEqual(['run', 'run', 'run', 'run']);
     truth.descents.forEach((real, i) => {
       expect(Math.abs(runs[i].startedAt - real.startT)).toBeLessThan(3000);
       expect(Math.abs(runs[i].endedAt - real.endT)).toBeLessThan(4000);
@@ -29,8 +29,11 @@ describe.each([
 
   it('makes no run of 5 minutes on a lift', () => {
     const found = ride([rest(20), { kind: 'lift', durationS: 300 }, rest(20)], withMotion);
-    expect(found.runs).toEqual([]);
-    expect(found.missedDescents).toEqual([]);
+    expect(found.segments).toMatchObject([
+      { kind: 'rest' },
+      { kind: 'lift', isDescent: false },
+      { kind: 'rest', isDescent: false },
+    ]);
   });
 
   it('counts only the 1 km descent after 5 minutes up a lift', () => {
@@ -48,14 +51,14 @@ describe.each([
 
   it.each<[string, Segment]>([
     ['a cable car across a valley', { kind: 'lift', type: 'cableCar', verticalM: 150 }],
+    ['a gondola at 7 m/s across one', { kind: 'lift', type: 'cableCar', speedMs: 7, verticalM: 210 }],
     ['a gondola 500 m down', { kind: 'lift', type: 'gondola', verticalM: -500 }],
     ['a gondola down that halts on the way', { kind: 'lift', type: 'gondola', verticalM: -300, stopS: 20 }],
     ['a short chair down', { kind: 'lift', verticalM: -50 }],
   ])('calls %s a ride', (_name, segment) => {
     for (const options of [withMotion, noMotion]) {
       const found = ride([rest(20), segment, rest(20)], options);
-      expect(found.runs).toEqual([]);
-      expect(new Set(reasons(found))).toEqual(new Set(['ride']));
+      expect(kinds(found)).toEqual(['lift']);
     }
   });
 
@@ -65,8 +68,8 @@ describe.each([
     expectWithin(runs[0].verticalM, truth.descents[0].verticalM, 0.1);
   });
 
-  it('makes no run of a chair that stops for 90 s and swings', () => {
-    expect(ride([{ kind: 'lift', stopS: 90 }], withMotion).runs).toEqual([]);
+  it('makes one lift of a chair that stops for 90 s and swings', () => {
+    expect(kinds(ride([{ kind: 'lift', stopS: 90 }], withMotion))).toEqual(['lift']);
   });
 
   it.each([
@@ -75,11 +78,11 @@ describe.each([
   ])('calls a drive of %i m down hairpins a ride', (distanceM, verticalM) => {
     const found = ride([{ kind: 'drive', distanceM, verticalM }], noMotion);
     expect(found.runs).toEqual([]);
-    expect(reasons(found)).toEqual(['ride']);
+    expect(kinds(found)).toEqual(['vehicle']);
   });
 
   it('calls a drive down a steep road a ride when the phone is calm', () => {
-    expect(reasons(ride([{ kind: 'drive', distanceM: 2000, verticalM: 260 }], withMotion))).toEqual(['ride']);
+    expect(kinds(ride([{ kind: 'drive', distanceM: 2000, verticalM: 260 }], withMotion))).toEqual(['vehicle']);
   });
 
   it('counts a straight cat track, with or without motion', () => {
@@ -87,9 +90,9 @@ describe.each([
     for (const options of [withMotion, noMotion]) expect(ride([catTrack], options).runs).toHaveLength(1);
   });
 
-  it('reports a straight nursery descent as too small, and not as a ride', () => {
+  it('calls a straight nursery descent practice, and not a ride', () => {
     const nursery: Segment = { kind: 'descent', turns: 0, verticalM: 22, speedMs: 4, grade: 0.16 };
-    expect(reasons(ride([rest(20), nursery, rest(60)], noMotion))).toEqual(['tooLittleVertical']);
+    expect(kinds(ride([rest(20), nursery, rest(60)], noMotion))).toEqual(['practice']);
   });
 
   it.each([
@@ -97,7 +100,7 @@ describe.each([
     [89, 0.895],
   ])('cuts no ride out of gentle turns (seed %i)', (seed, form) => {
     const found = deriveDay(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
-    expect([found.runs.length, found.missedDescents]).toEqual([4, []]);
+    expect(found.segments.filter(({ isDescent }) => isDescent).map(({ kind }) => kind)).toEqual(Array(4).fill('run'));
   });
 
   it('tells linked turns down the fall line from a gondola by positions alone', () => {
@@ -138,18 +141,18 @@ describe.each([
   });
 
   it.each<[string, Segment]>([
-    ['tooSlow', { kind: 'descent', speedMs: 2, turnMs: 5000, peakLatG: 0.08, grade: 0.2, verticalM: 40 }],
-    ['tooLittleVertical', { kind: 'descent', level: 'beginner', verticalM: 20 }],
-    ['tooShort', { kind: 'descent', level: 'expert', verticalM: 45 }],
-  ])('reports a descent that is %s', (reason, segment) => {
+    ['too slow', { kind: 'descent', speedMs: 2, turnMs: 5000, peakLatG: 0.08, grade: 0.2, verticalM: 40 }],
+    ['too low', { kind: 'descent', level: 'beginner', verticalM: 20 }],
+    ['too short', { kind: 'descent', level: 'expert', verticalM: 45 }],
+  ])('calls a descent that is %s practice', (_name, segment) => {
     const found = ride([rest(20), segment, rest(60)], withMotion);
     expect(found.runs).toEqual([]);
-    expect(reasons(found)).toEqual([reason]);
+    expect(kinds(found)).toEqual(['practice']);
   });
 
   it('finds nothing in walking and standing about', () => {
     const found = ride([rest(300), { kind: 'walk', durationS: 300 }], noMotion);
-    expect([found.runs, found.missedDescents]).toEqual([[], []]);
+    expect(kinds(found)).toEqual([]);
   });
 });
 

@@ -1,6 +1,14 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { deriveDay, createRideEngine, joinSamples, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
+import {
+  deriveDay,
+  createRideEngine,
+  joinSamples,
+  MOTION_STRIDE,
+  sliceSamples,
+  type DerivedDay,
+  type RideSamples,
+} from '../src';
 import { changeFixes, expectWithin, feed, inBatches, rest, ride } from './rides';
 
 const laps = ride(
@@ -16,7 +24,7 @@ const laps = ride(
   { sensors: { rateHz: 10 } },
 );
 const { samples, truth } = laps;
-const inOrder = { segments: laps.segments, runs: laps.runs, missedDescents: laps.missedDescents };
+const inOrder = { segments: laps.segments, runs: laps.runs };
 const seconds = inBatches(laps, 1000);
 const tens = inBatches(laps, 10_000);
 
@@ -99,17 +107,19 @@ describe('as time passes', () => {
     expect(readings[returnedAt]).toMatchObject({ isInRun: false, distanceM: 0, verticalM: 0 });
   });
 
-  it('a new engine fed from replayFromT finds exactly the runs not yet returned', () => {
-    let returned = 0;
-    feed(tens, (engine, { runs }) => {
-      returned += runs.length;
-      const replayed = deriveDay({
-        ...sliceSamples(samples, engine.replayFromT(), Infinity),
-        motion: new Float64Array(),
+  it('a new engine, resumed at any moment, returns exactly what the old one had not', () => {
+    const returned: DerivedDay = { segments: [], runs: [] };
+    feed(tens, (engine, { segments, runs }, i) => {
+      returned.segments.push(...segments);
+      returned.runs.push(...runs);
+      if (i % 3 > 0) return;
+      const resumeAtT = returned.segments.at(-1)?.endedAt;
+      const track = sliceSamples(samples, (resumeAtT ?? 0) - 300_000, Infinity);
+      const { motion } = sliceSamples(samples, engine.replayFromT(), Infinity);
+      expect(deriveDay({ ...track, motion }, { resumeAtT })).toEqual({
+        segments: inOrder.segments.slice(returned.segments.length),
+        runs: inOrder.runs.slice(returned.runs.length),
       });
-      const wanted = inOrder.runs.slice(returned);
-      expect(replayed.runs.map((run) => run.points)).toEqual(wanted.map((run) => run.points));
-      expect(replayed.missedDescents).toEqual([]);
     });
   });
 

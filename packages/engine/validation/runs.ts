@@ -8,9 +8,10 @@ import { cost, dayErrors, holdsRide, percent, summary } from './dayErrors';
 import { backwards, DEGRADED } from './degrade';
 import { readIndexed, type Reference } from './recordedDays';
 
-const GRID: Tuning[] = cross([2, 4, 6], cross([5, 10, 15], [2, 3, 5])).map(
-  ([smoothingFixes, [gpsNoiseM, cableStrayM]]) => ({ smoothingFixes, gpsNoiseM, cableStrayM }),
-);
+const GRID: Tuning[] = cross([2, 4, 6], [5, 10, 15]).map(([smoothingFixes, gpsNoiseM]) => ({
+  smoothingFixes,
+  gpsNoiseM,
+}));
 const BACKWARDS_PIVOT_T = 4e12;
 
 const folder = process.argv[2];
@@ -87,7 +88,6 @@ show(
       hasMotion ? 'with motion' : 'without motion',
       {
         'one run': `${outputs.filter(({ runs }) => runs.length === 1).length}/${clips.length}`,
-        missed: outputs.flatMap(({ missedDescents }) => missedDescents.map(({ reason }) => reason)).join(', '),
       },
     ];
   }),

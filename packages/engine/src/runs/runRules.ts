@@ -1,8 +1,7 @@
 // When a run starts and ends.
-import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { haversineM } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
-import { heightAtM, type TrackSample } from '../track/trackSample';
+import { coastingM, heightAtM, type TrackSample } from '../track/trackSample';
 
 export const START_SPEED_MPS = 2.5;
 const START_DROP_M = 15;
@@ -13,8 +12,10 @@ export const MIN_VERTICAL_M = 30;
 
 const LIFT_GAIN_M = 10;
 const LIFT_MS = 20_000;
-/** The slowest tow covers this in 20 s. Altitude that climbs while the rider stands still is noise. */
-const LIFT_TRAVEL_M = 20;
+/** A climb that needs longer than this to show is on foot. */
+export const LIFT_MEMORY_MS = 120_000;
+/** The slowest carpet covers this in 20 s. Altitude that climbs while the rider stands still is noise. */
+const LIFT_TRAVEL_M = 12;
 
 /** Whether the start rule holds at `sample`, one of `samples`. */
 export function meetsStartRule(samples: readonly TrackSample[], sample: TrackSample): boolean {
@@ -23,17 +24,18 @@ export function meetsStartRule(samples: readonly TrackSample[], sample: TrackSam
   );
 }
 
-/** Whether the newest sample is in a sustained ascent from `foot`. */
-export function isAscending(samples: readonly TrackSample[], foot: TrackSample): boolean {
+/** The foot of the sustained ascent that the newest sample is in, if it is in one. */
+export function ascentFoot(samples: readonly TrackSample[]): TrackSample | null {
   const newest = samples[samples.length - 1];
-  const coastedM = foot.paceMps ** 2 / (2 * STANDARD_GRAVITY_MS2);
   const sinceT = newest.t - LIFT_MS;
-  if (newest.heightM - foot.heightM < LIFT_GAIN_M + newest.noiseM + coastedM || foot.t > sinceT) return false;
   // A step in the altitude gains as much, but does not rise in both halves of the time.
   const halfwayM = heightAtM(samples, sinceT + LIFT_MS / 2);
-  return (
-    heightAtM(samples, sinceT) < halfwayM &&
-    halfwayM < newest.heightM &&
-    haversineM(samples[indexAfter(samples, sinceT) - 1], newest) >= LIFT_TRAVEL_M
-  );
+  if (samples[0].t > sinceT || halfwayM >= newest.heightM || heightAtM(samples, sinceT) >= halfwayM) return null;
+  let foot = newest;
+  for (let i = samples.length - 2; i >= 0 && samples[i].heightM < newest.heightM + newest.noiseM; i--) {
+    if (samples[i].heightM < foot.heightM) foot = samples[i];
+  }
+  const hasGained = newest.heightM - foot.heightM >= LIFT_GAIN_M + newest.noiseM + coastingM(foot);
+  if (!hasGained || foot.t > sinceT) return null;
+  return haversineM(samples[indexAfter(samples, sinceT) - 1], newest) >= LIFT_TRAVEL_M ? foot : null;
 }

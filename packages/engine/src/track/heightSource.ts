@@ -5,6 +5,13 @@ import { FIX_GAP_MS } from './trackPoints';
 const STEP_NOISE_M = 30;
 /** Across a gap the way travelled is unknown, and the steepest descent bounds the change. */
 const MAX_SINK_MS = 15;
+/** Altitude that has lagged catches up in one step. It is believed if the last minute or two stay gentler than this. */
+const CATCHING_UP = { grade: 0.5, sinceMs: 60_000 };
+
+interface Measured {
+  place: Placed;
+  heightM: number;
+}
 
 function isPossibleStep(stepM: number, from: Placed, to: Placed): boolean {
   if (stepM <= STEP_NOISE_M) return true;
@@ -22,15 +29,28 @@ export class HeightSource {
   private barometerOffsetM: number | null = null;
   /** Where the height was last measured. */
   private measured: Placed | null = null;
+  /** One from over a minute ago, and the one that will take its place. */
+  private earlier: Measured[] = [];
 
   next(place: Placed, gpsAltM: number | null, barometerAltM: number | null): number {
     if (gpsAltM !== null) {
       const heightM = gpsAltM + (this.gpsOffsetM ??= this.heightM - gpsAltM);
-      if (isPossibleStep(Math.abs(heightM - this.heightM), this.measured ?? place, place)) this.heightM = heightM;
+      const isPossible = isPossibleStep(Math.abs(heightM - this.heightM), this.measured ?? place, place);
+      if (isPossible || this.isCatchingUp(place, heightM)) this.heightM = heightM;
     }
     if (barometerAltM !== null) this.heightM = barometerAltM + (this.barometerOffsetM ??= this.heightM - barometerAltM);
     if (gpsAltM !== null) this.gpsOffsetM = this.heightM - gpsAltM;
     if (gpsAltM !== null || barometerAltM !== null) this.measured = place;
+    const later = this.earlier[this.earlier.length - 1];
+    if (!later || place.t - later.place.t >= CATCHING_UP.sinceMs) {
+      this.earlier = [...this.earlier.slice(-1), { place, heightM: this.heightM }];
+    }
     return this.heightM;
+  }
+
+  private isCatchingUp(place: Placed, heightM: number): boolean {
+    return this.earlier.some(
+      (then) => Math.abs(heightM - then.heightM) <= CATCHING_UP.grade * haversineM(then.place, place),
+    );
   }
 }

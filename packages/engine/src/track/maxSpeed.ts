@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../results';
 import { paceBetweenMps } from './geo';
-import { median } from './numbers';
+import { median, medianInPlace } from './numbers';
 import { withoutBursts, type SpeedReading } from './speedBursts';
 
 const ROLLING_MS = 3000;
@@ -10,6 +10,8 @@ const READING_REACH_MS = 1000;
 const MIN_STEP_MS = 900;
 /** A step this many times longer than usual bridges dropped fixes, and often the jump that they were dropped for. */
 const BRIDGING_STEPS = 3;
+/** A position that has lagged catches up in a step or two. So no step counts as much faster than most of those around it. */
+const PEAK = { factor: 1.25, steps: 2 };
 
 interface Step {
   durationMs: number;
@@ -45,7 +47,11 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
     from = to;
   }
   const usualMs = median(steps.map(({ durationMs }) => durationMs)) ?? 0;
-  return withoutBursts(steps.filter(({ durationMs }) => durationMs <= BRIDGING_STEPS * usualMs));
+  const believed = withoutBursts(steps.filter(({ durationMs }) => durationMs <= BRIDGING_STEPS * usualMs));
+  return believed.map(({ durationMs, speedMs }, i) => {
+    const around = believed.slice(Math.max(0, i - PEAK.steps), i + PEAK.steps + 1).map((step) => step.speedMs);
+    return { durationMs, speedMs: Math.min(speedMs, PEAK.factor * (medianInPlace(around, around.length) ?? 0)) };
+  });
 }
 
 /** The best of the windows that begin with a step. */

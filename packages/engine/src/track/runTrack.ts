@@ -1,6 +1,6 @@
 import { pairs, sum } from 'd3-array';
 import type { MotionQuality, RunQuality, TrackPoint } from '../results';
-import { altitudeProfileM } from './altitudeProfile';
+import { altitudeProfileM, isBarometric } from './altitudeProfile';
 import { reportedSpeeds } from './maxSpeed';
 import { measureTrack, type TrackFigures } from './measureTrack';
 import { roundTo } from './numbers';
@@ -17,8 +17,8 @@ export interface RunTrack {
 
 /** Turns samples into points as they are stored. The run lasts from `startT` to `endT`. See `AirScale`. */
 export function toRunTrack(samples: readonly TrackSample[], startT: number, endT: number, airScale = 1): RunTrack {
-  const isBarometric = 2 * samples.filter(({ barometerAltM }) => barometerAltM !== null).length > samples.length;
-  const altsM = altitudeProfileM(samples, isBarometric ? airScale : 1);
+  const hasBarometer = isBarometric(samples);
+  const altsM = altitudeProfileM(samples, hasBarometer ? airScale : 1);
   const believed = new Set<TrackSample>(withoutBursts(reportedSpeeds(samples)));
   const points = samples.map((sample, i) => ({
     t: sample.t,
@@ -33,7 +33,7 @@ export function toRunTrack(samples: readonly TrackSample[], startT: number, endT
     points,
     figures: measureTrack(points),
     quality: {
-      altitudeSource: isBarometric ? 'barometer' : 'gps',
+      altitudeSource: hasBarometer ? 'barometer' : 'gps',
       fixGapMs: sum(stepsMs.filter((stepMs) => stepMs > FIX_GAP_MS)),
       mocked: samples.some(({ mocked }) => mocked),
     },

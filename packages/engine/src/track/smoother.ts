@@ -1,15 +1,13 @@
-import type { Fix } from '../samples';
 import { haversineM, paceBetweenMps } from './geo';
 import { HeightSource } from './heightSource';
 import { medianInPlace } from './numbers';
+import type { Reading } from './reading';
 import { FIX_GAP_MS } from './trackPoints';
 import type { TrackSample } from './trackSample';
-import type { Tuning } from './tuning';
+import { BAROMETER_NOISE_M, type Tuning } from './tuning';
 
 /** Below this the rider is waiting. */
 export const REST_SPEED_MPS = 1.5;
-/** Wind and clothing move a pocketed barometer by a few metres. */
-const BAROMETER_NOISE_M = 5;
 /** A reading this many times the noise away from the median is a fault. */
 const FAULT_NOISES = 2;
 /** A median over longer would cut the top off a hill. */
@@ -30,7 +28,7 @@ export class Smoother {
     private readonly pass: (sample: TrackSample) => void,
   ) {}
 
-  add({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked }: Fix, barometerAltM: number | null): void {
+  add({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked, resumed, barometerAltM }: Reading): void {
     this.window.push({
       t,
       lat,
@@ -41,6 +39,7 @@ export class Smoother {
       speedMs,
       courseDeg,
       mocked,
+      resumed,
       barometerAltM,
       heightM: 0,
       ownHeightM: 0,

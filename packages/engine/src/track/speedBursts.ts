@@ -11,6 +11,7 @@ const MAX_GAIN_MS2 = 4.5;
 const SPEED_NOISE_MPS = 1;
 /** A receiver that comes back from a gap overshoots while it catches up, so a gap earns no more time than this. */
 const MAX_CREDIT_MS = 3000;
+const LONE_GAIN = 1.4;
 const OPENING_READINGS = 5;
 
 /** Drops each reading that is further above the last believed one than `limitMs2` allows. */
@@ -26,7 +27,16 @@ function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: num
   });
 }
 
+/** A reading that stands alone between two silences comes from a receiver that is finding its place again. */
+function isLonePeak(readings: readonly SpeedReading[], index: number): boolean {
+  if (index === 0 || index === readings.length - 1) return false;
+  const [before, { t, speedMs }, after] = [readings[index - 1], readings[index], readings[index + 1]];
+  const isAlone = t - before.t > MAX_CREDIT_MS && after.t - t > MAX_CREDIT_MS;
+  return isAlone && speedMs > LONE_GAIN * Math.max(before.speedMs, after.speedMs);
+}
+
 /** The readings that a rider could both accelerate to and brake from. */
 export function withoutBursts<T extends SpeedReading>(readings: readonly T[]): T[] {
-  return reachable(reachable(readings, MAX_GAIN_MS2).reverse(), MAX_GRIP_MS2).reverse();
+  const supported = readings.filter((_, i) => !isLonePeak(readings, i));
+  return reachable(reachable(supported, MAX_GAIN_MS2).reverse(), MAX_GRIP_MS2).reverse();
 }

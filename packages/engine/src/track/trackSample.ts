@@ -1,16 +1,15 @@
-import type { Fix } from '../samples';
+import { STANDARD_GRAVITY_MS2 } from '../samples';
+import type { Reading } from './reading';
 import { indexAfter } from './timeOrder';
 
 /** A kept fix, with what its neighbours and the barometer add to it. */
-export interface TrackSample extends Fix {
+export interface TrackSample extends Reading {
   /** Smoothed, and continuous when the source changes. Only its changes mean anything. */
   heightM: number;
   /** This fix's own reading on the scale of `heightM`, unless that is a fault. Medians cut the top off a hill. */
   ownHeightM: number;
   /** The smallest rise or fall of `heightM` that is more than noise. */
   noiseM: number;
-  /** Unsmoothed, in the standard atmosphere. */
-  barometerAltM: number | null;
   /** Smoothed speed: the receiver's, else from the positions. */
   paceMps: number;
   /** Whether the rider moved, rather than waited, between the sample before and this one. */
@@ -20,6 +19,11 @@ export interface TrackSample extends Fix {
 /** Unsmoothed, where the receiver gives it. */
 export function ownSpeedMps(sample: TrackSample): number {
   return sample.speedMs ?? sample.paceMps;
+}
+
+/** How far uphill the rider's speed alone could carry them. */
+export function coastingM({ paceMps }: TrackSample): number {
+  return (paceMps * paceMps) / (2 * STANDARD_GRAVITY_MS2);
 }
 
 /** The height at `t`, held before the first sample. `t` must be before the last. */

@@ -1,5 +1,7 @@
 import { MOTION_STRIDE, type Fix, type RideSamples } from '../samples';
+import { AltitudeFaults } from './altitudeFaults';
 import { Barometer } from './barometer';
+import { HeldAltitude } from './heldAltitude';
 import { createJumpGate } from './jumps';
 import { Smoother } from './smoother';
 import { dropUntil, insertByTime, isTime, StreamClock } from './timeOrder';
@@ -43,6 +45,8 @@ function passedT({ nowT }: StreamClock): number {
 export function createTrackStream(tuning: Tuning, listener: TrackListener): TrackStream {
   const barometer = new Barometer();
   const smoother = new Smoother(tuning, listener.onSample);
+  const faults = new AltitudeFaults(tuning.gpsNoiseM, (reading) => smoother.add(reading));
+  const repeats = new HeldAltitude((reading) => faults.add(reading));
   const held: Fix[] = [];
   const fixClock = new StreamClock();
   const motionClock = new StreamClock();
@@ -53,16 +57,36 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   let keptT = Infinity;
   let newest: Fix | null = null;
   let settledT = -Infinity;
+  let resumedT = -Infinity;
+  /** Until the first fix after a pause is kept. */
+  let isPaused = false;
 
   const gate = createJumpGate<Fix>((fix) => {
     breakIfSilentUntil(fix.t);
     keptT = fix.t;
-    smoother.add(fix, barometer.altAtM(fix.t));
+    const { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked } = fix;
+    const resumed = isPaused;
+    isPaused = false;
+    repeats.add({
+      t,
+      lat,
+      lon,
+      altM,
+      hAccM,
+      vAccM,
+      speedMs,
+      courseDeg,
+      mocked,
+      resumed,
+      barometerAltM: barometer.altAtM(t),
+    });
   });
 
   function breakIfSilentUntil(t: number): void {
     if (!(t - keptT > MAX_GAP_MS)) return;
     keptT = Infinity;
+    repeats.flush();
+    faults.flush();
     smoother.flush();
     listener.onBreak();
   }
@@ -89,7 +113,11 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
 
   function addFix(reported: Fix): void {
     if (!isTime(reported.t)) return;
-    if (reported.resumed && reported.t > fixClock.nowT) finish();
+    if (reported.resumed && reported.t > Math.max(fixClock.nowT, resumedT)) {
+      finish();
+      resumedT = reported.t;
+      isPaused = true;
+    }
     fixClock.see(reported.t);
     const fix = usableFix(reported);
     if (fix && fix.t > releasedT) {
@@ -128,7 +156,8 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
       releaseUntil(untilT);
       releaseUnbroken();
       breakIfSilentUntil(untilT);
-      settledT = Math.min(smoother.waitingFromT(), held[0]?.t ?? Infinity, Math.max(untilT, releasedT));
+      const waitingT = Math.min(smoother.waitingFromT(), faults.waitingFromT(), repeats.waitingFromT());
+      settledT = Math.min(waitingT, held[0]?.t ?? Infinity, Math.max(untilT, releasedT));
       barometer.forgetBefore(settledT);
     },
     finish,

@@ -4,8 +4,9 @@ export interface Tuning {
   smoothingFixes: number;
   /** How far smoothed GPS altitude wanders within a minute. A smaller rise or fall means nothing. */
   gpsNoiseM: number;
-  /** How far the fixes of a cabin stray from a straight line at constant speed, as a root mean square. */
-  cableStrayM: number;
 }
 
-export const DEFAULT_TUNING: Tuning = { smoothingFixes: 4, gpsNoiseM: 10, cableStrayM: 3 };
+export const DEFAULT_TUNING: Tuning = { smoothingFixes: 4, gpsNoiseM: 10 };
+
+/** Wind and clothing move a pocketed barometer by a few metres. */
+export const BAROMETER_NOISE_M = 5;

@@ -1,0 +1,29 @@
+// Short turns hardly leave the fall line, but they swing the course for most of the time.
+import { eastOfM, northOfM, RAD_PER_DEG } from '../../track/geo';
+import type { Step } from '../steps';
+
+const MAX_SWING_DEG = { receiver: 8, betweenFixes: 12 };
+/** Fixes further apart than this do not show single turns. */
+const MAX_FIX_STEP_MS = 2500;
+
+/** How many courses a step has, and how many are off the direction given. Nobody turns uphill, so a climb has none. */
+export function countSwings(
+  { samples, riseM }: Step,
+  eastM: number,
+  northM: number,
+): { courses: number; swings: number } {
+  const count = { courses: 0, swings: 0 };
+  if (riseM > 0) return count;
+  const degPerRad = 1 / RAD_PER_DEG;
+  const lineDeg = Math.atan2(eastM, northM) * degPerRad;
+  for (let i = 1; i < samples.length; i++) {
+    const before = samples[i - 1];
+    const sample = samples[i];
+    if (sample.courseDeg === null && sample.t - before.t > MAX_FIX_STEP_MS) continue;
+    const courseDeg = sample.courseDeg ?? Math.atan2(eastOfM(before, sample), northOfM(before, sample)) * degPerRad;
+    const offDeg = Math.abs(((courseDeg - lineDeg + 540) % 360) - 180);
+    count.courses++;
+    if (offDeg > (sample.courseDeg === null ? MAX_SWING_DEG.betweenFixes : MAX_SWING_DEG.receiver)) count.swings++;
+  }
+  return count;
+}

@@ -1,0 +1,116 @@
+// A cable carries its load along a straight line at one speed, whatever the slope. A rider keeps to neither for long.
+import { STANDARD_GRAVITY_MS2 } from '../../samples';
+import type { Step } from '../steps';
+import type { LiftMap } from './liftMap';
+import type { Mark, Trail } from './trail';
+
+/**
+ * Recorded lifts mostly keep within `sureM` of their line, and recorded riders mostly stray by more than `noneM`. The
+ * longer the window, the poorer the reception that it sees through. `weight` is for each second of a sure line.
+ */
+const WINDOWS = [
+  { durationS: 35, sureM: 0.5, noneM: 1.6, weight: 0.5, levelWeight: 0 },
+  { durationS: 80, sureM: 1.2, noneM: 3.2, weight: 0.7, levelWeight: 0.3 },
+  { durationS: 160, sureM: 3, noneM: 8, weight: 1.2, levelWeight: 0.4 },
+  { durationS: 320, sureM: 12, noneM: 28, weight: 1.2, levelWeight: 0 },
+  { durationS: 480, sureM: 20, noneM: 48, weight: 1.2, levelWeight: 0 },
+];
+/** The strays hold from this speed. A slower rider covers less ground in a window, and strays less. */
+const USUAL_CABLE_MPS = 3.5;
+/** A line whose end is this far out, against its usual stray, has gone on past the station. */
+const END = { strays: 2.5, noiseM: 3 };
+/** A rider halts often, and a cable no more than once, and once more in this time. */
+const S_PER_HALT = 160;
+/** For each second on no line, which speaks for snow. A doubtful line lies between this and its weight. */
+export const OFF_LINE = { downhill: -0.5, elsewhere: -0.25 };
+const MIN_STEPS = 4;
+const STEP = { alongShare: 0.8, speedSpread: 1.75 };
+/** Cables slow down, and fixes are stamped late, so straying along the line counts for less than straying across it. */
+const ALONG_SHARE = 1 / 3;
+/** From a brisk walk to the fastest cable car. */
+const SLOWEST_CABLE_MPS = 1.7;
+export const FASTEST_CABLE_MPS = 13;
+/** On less than this a rider comes to a stop. */
+const LEAST_GLIDING_GRADE = 0.03;
+/** A soft piste, and a rider who stands upright. On more than these can hold, a rider who goes straight speeds up. */
+const MOST_RESISTANCE = { grade: 0.1, friction: 0.08, dragPerM: 0.006 };
+/** With this share of a window along a mapped lift, the line is that lift's. */
+const MAPPED = { share: 0.75, weight: 1.5, doubt: 1.5 };
+
+function steepestGlide(speedMps: number): number {
+  const { grade, friction, dragPerM } = MOST_RESISTANCE;
+  return Math.max(grade, friction + (dragPerM * speedMps * speedMps) / STANDARD_GRAVITY_MS2);
+}
+
+/** What the window after `index` says for a cable, for each second. Null when it is no line, 0 when it may be a cat track. */
+function weighWindow(
+  trail: Trail,
+  index: number,
+  window: (typeof WINDOWS)[number],
+  map: LiftMap | null,
+): number | null {
+  const first = trail.marks[index];
+  const last = trail.marks[trail.marks.length - 1];
+  const durationS = last.timeS - first.timeS;
+  if (last.halts - trail.marks[index + 1].halts > 1 + durationS / S_PER_HALT) return null;
+  if (2 * (last.swings - first.swings) > last.courses - first.courses + 1) return null;
+  const { speedMps, acrossM, alongM, endM } = trail.fitAfter(index);
+  if (!(speedMps >= SLOWEST_CABLE_MPS && speedMps <= FASTEST_CABLE_MPS)) return null;
+  if (endM > END.strays * Math.hypot(acrossM, alongM) + END.noiseM) return null;
+  const fallGrade = (first.heightM - last.heightM) / (speedMps * durationS);
+  const isFalling = fallGrade >= LEAST_GLIDING_GRADE;
+
+  const isAlongLift = last.mappedS - first.mappedS >= MAPPED.share * durationS;
+  const lift = isAlongLift ? map?.carrierOf(last.step, speedMps, isFalling) : null;
+  // A cabin's roof spoils the fixes. Under a chair there is often a piste, so there the line must be as sure as ever.
+  const hasDoubt = lift === 'cabin' ? window !== WINDOWS[0] : lift === 'open' && !isFalling;
+  // A lift that is slowed down for a passenger keeps to its line as no rider does.
+  const isDeadStraight = window !== WINDOWS[0] && acrossM < WINDOWS[1].sureM;
+  const leeway = (hasDoubt ? MAPPED.doubt : 1) * (isFalling ? Math.min(1, speedMps / USUAL_CABLE_MPS) : 1);
+  const strayM = (isDeadStraight ? acrossM : Math.hypot(acrossM, ALONG_SHARE * alongM)) / leeway;
+  const sureness = Math.min(1, (window.noneM - strayM) / (window.noneM - window.sureM));
+  if (!(sureness > 0)) return null;
+
+  const offLine = isFalling ? OFF_LINE.downhill : OFF_LINE.elsewhere;
+  const weighed = (weight: number): number => offLine + sureness * (weight - offLine);
+  if (lift) return weighed(Math.min(MAPPED.weight, 2 * window.weight));
+  if (!isFalling) return weighed(fallGrade < -LEAST_GLIDING_GRADE ? window.weight : window.levelWeight);
+  if (map?.hasNoLiftAt(last.step.to)) return null;
+  return weighed(fallGrade > steepestGlide(speedMps) ? window.weight : 0);
+}
+
+/** A long window hardly notices a few steps at its ends that go another way, or at another speed. */
+function keepsTo({ eastM, northM, lengthM, durationS }: Step, first: Mark, last: Mark): boolean {
+  const lineEastM = last.eastM - first.eastM;
+  const lineNorthM = last.northM - first.northM;
+  const lineM = Math.sqrt(lineEastM * lineEastM + lineNorthM * lineNorthM);
+  const progressM = (eastM * lineEastM + northM * lineNorthM) / lineM;
+  const usualM = (lineM * durationS) / (last.timeS - first.timeS);
+  return (
+    progressM >= STEP.alongShare * lengthM &&
+    progressM * STEP.speedSpread >= usualM &&
+    progressM <= STEP.speedSpread * usualM
+  );
+}
+
+/** Marks the steps after `decidedT` that the newest one shows to be on a line. Returns the start of the first changed. */
+export function markLines(trail: Trail, decidedT: number, map: LiftMap | null): number {
+  const { marks } = trail;
+  let changedT = Infinity;
+  for (const window of WINDOWS) {
+    const index = Math.min(trail.indexBefore(window.durationS), marks.length - 1 - MIN_STEPS);
+    const weight = index < 0 ? null : weighWindow(trail, index, window, map);
+    if (weight === null) continue;
+    for (let i = marks.length - 1; i > index && marks[i].step.from.t >= decidedT; i--) {
+      const { step } = marks[i];
+      if (
+        (step.lineWeight !== null && step.lineWeight >= weight) ||
+        !keepsTo(step, marks[index], marks[marks.length - 1])
+      )
+        continue;
+      step.lineWeight = weight;
+      changedT = Math.min(changedT, step.from.t);
+    }
+  }
+  return changedT;
+}

@@ -1,0 +1,91 @@
+// Snow shakes a phone without a pattern, and the harder the faster. A seat leaves it calm, and a hand swings it in a rhythm.
+import { MOTION_ACC, MOTION_STRIDE, type MotionBatch } from '../../samples';
+import { motionRowAt } from '../../sampleSlices';
+import { medianInPlace } from '../../track/numbers';
+import type { Step } from '../steps';
+
+// Metro reads an import through a getter, which is too slow for a loop over samples.
+const STRIDE = MOTION_STRIDE;
+const ACC = MOTION_ACC;
+
+/** The force is read on the clock's fifths, so that any sampling rate, and thinned motion, give the same jolts. */
+const BEAT_MS = 200;
+const MIN_JOLTS = 10;
+/** For each m/s. Recorded riders have over twice the calm figure on the chest, and over four times in a pocket. */
+const JOLT_MS2 = { calm: 0.1, snow: 0.2 };
+/** A phone held in the hand has less than this. */
+const LEAST_SNOW_JOLT_MS2 = 0.7;
+/** One rhythm explains half of random shaking, and nearly all of a swing. */
+const RHYTHM_SHARE = 0.85;
+
+/** The share of the jolts that one steady rhythm explains. In any sine, a value's neighbours sum to a multiple of it. */
+function rhythmShare(jolts: readonly number[]): number {
+  let own = 0;
+  let around = 0;
+  let both = 0;
+  for (let i = 3, end = jolts.length - 3; i < end; i++) {
+    const jolt = jolts[i];
+    const neighbours = jolts[i - 3] + jolts[i + 3];
+    own += jolt * jolt;
+    around += neighbours * neighbours;
+    both += jolt * neighbours;
+  }
+  const leftOver = around - (both * both) / own;
+  return 1 - leftOver / (2 * own);
+}
+
+/** Holds the motion until the steps of the same time have come. Steps must be asked about in order. */
+export class ShakeMeter {
+  private batches: MotionBatch[] = [];
+
+  add(batch: MotionBatch): void {
+    if (batch.length >= STRIDE) this.batches.push(batch);
+  }
+
+  forgetBefore(t: number): void {
+    const { batches } = this;
+    // By the next batch too, so that one wild timestamp cannot keep a batch for ever.
+    while (batches.length > 1 && (batches[0][batches[0].length - STRIDE] < t || batches[1][0] < t)) batches.shift();
+  }
+
+  feelOf({ from, to }: Step): Step['feel'] {
+    const jolts = this.joltsBetween(from.t, to.t);
+    const sizes: number[] = [];
+    for (let i = 0; i < jolts.length; i += 3) {
+      sizes.push(Math.sqrt(jolts[i] * jolts[i] + jolts[i + 1] * jolts[i + 1] + jolts[i + 2] * jolts[i + 2]));
+    }
+    if (sizes.length < MIN_JOLTS) return null;
+    const joltMs2 = medianInPlace(sizes, sizes.length) ?? 0;
+    const speedMps = Math.min(from.paceMps, to.paceMps);
+    if (joltMs2 <= JOLT_MS2.calm * speedMps) return 'calm';
+    const isHard = joltMs2 >= Math.max(LEAST_SNOW_JOLT_MS2, JOLT_MS2.snow * speedMps);
+    return isHard && rhythmShare(jolts) < RHYTHM_SHARE ? 'snow' : null;
+  }
+
+  /** The change of the felt force from beat to beat, as x, y and z in turn. */
+  private joltsBetween(fromT: number, toT: number): number[] {
+    this.forgetBefore(fromT);
+    const jolts: number[] = [];
+    let beatT = Math.ceil(fromT / BEAT_MS) * BEAT_MS;
+    let lastX = NaN;
+    let lastY = NaN;
+    let lastZ = NaN;
+    for (const batch of this.batches) {
+      for (let row = motionRowAt(batch, beatT) * STRIDE, end = batch.length; row < end; row += STRIDE) {
+        const t = batch[row];
+        if (!(t >= beatT)) continue;
+        if (t >= toT) return jolts;
+        beatT = (Math.floor(t / BEAT_MS) + 1) * BEAT_MS;
+        const x = batch[row + ACC] - lastX;
+        const y = batch[row + ACC + 1] - lastY;
+        const z = batch[row + ACC + 2] - lastZ;
+        // A reading that only repeats, or is not a number, says nothing.
+        if (x * x + y * y + z * z > 0) jolts.push(x, y, z);
+        lastX = batch[row + ACC];
+        lastY = batch[row + ACC + 1];
+        lastZ = batch[row + ACC + 2];
+      }
+    }
+    return jolts;
+  }
+}

@@ -1,0 +1,74 @@
+import type { MountainIndex } from '../../map/mountain';
+import type { TrackSample } from '../../track/trackSample';
+import { ascentFoot, LIFT_MEMORY_MS } from '../runRules';
+import type { Step } from '../steps';
+import { LiftMap } from './liftMap';
+import { markLines } from './line';
+import { markPower } from './power';
+import type { ShakeMeter } from './shaking';
+import { Trail } from './trail';
+
+/** Motion is read only this far below the recent top, since only the motion of descents is stored. */
+export const DESCENT_M = 25;
+/** A carpet moves faster than this, and the fixes of a rider who stands drift slower. */
+const CREEPING_MPS = 0.5;
+/** Slower than this, a receiver's course is mostly noise. */
+const SURE_COURSE_MPS = 3;
+
+/** Gathers the evidence about each step of one unbroken track. A step can show something about earlier ones too. */
+export class Witness {
+  /** Whether the newest step is in a sustained ascent. */
+  isAscending = false;
+  private readonly trail = new Trail();
+  private readonly recent: Step[] = [];
+  private readonly ends: TrackSample[] = [];
+  private readonly map: LiftMap | null;
+
+  constructor(
+    private readonly shakeMeter: ShakeMeter,
+    mountain: MountainIndex | null,
+  ) {
+    this.map = mountain && new LiftMap(mountain);
+  }
+
+  /** Returns the start of the earliest step whose evidence changed. Those before `decidedT` no longer matter. */
+  add(step: Step, decidedT: number): number {
+    const { recent, ends, trail, map } = this;
+    if (ends.length === 0) ends.push(step.from);
+    recent.push(step);
+    ends.push(step.to);
+    while (recent.length > 1 && recent[0].to.t < step.to.t - LIFT_MEMORY_MS) {
+      recent.shift();
+      ends.shift();
+    }
+    const isTravelling = step.lengthM >= CREEPING_MPS * step.durationS;
+    if (map && isTravelling) map.place(step);
+    const ascentT = this.markAscent(isTravelling && step.riseM > 0 ? ascentFoot(ends) : null);
+    if (!step.isMoving) return Math.min(step.from.t, ascentT);
+
+    trail.add(step);
+    if (step.riseM < 0) this.readDescent(step);
+    return Math.min(step.from.t, ascentT, markLines(trail, decidedT, map), markPower(trail));
+  }
+
+  private markAscent(foot: TrackSample | null): number {
+    this.isAscending = foot !== null;
+    let changedT = Infinity;
+    for (let i = this.recent.length - 1; foot && i >= 0 && this.recent[i].from.t >= foot.t; i--) {
+      const step = this.recent[i];
+      if (step.isAscent) break;
+      step.isAscent = step.lengthM >= CREEPING_MPS * step.durationS;
+      changedT = step.from.t;
+    }
+    return changedT;
+  }
+
+  private readDescent(step: Step): void {
+    const { marks } = this.trail;
+    const [before, last] = [marks[marks.length - 2], marks[marks.length - 1]];
+    const hasSureCourse = step.to.courseDeg !== null && step.to.paceMps > SURE_COURSE_MPS;
+    step.isTurning = hasSureCourse && 2 * (last.swings - before.swings) > last.courses - before.courses;
+    const topM = step.to.heightM + DESCENT_M;
+    if (this.ends.some(({ heightM }) => heightM >= topM)) step.feel = this.shakeMeter.feelOf(step);
+  }
+}
