@@ -3,7 +3,7 @@ import {
   analyzeSingleRun,
   createRideEngine,
   joinSamples,
-  type EngineOutput,
+  type DerivedDay,
   type MountainIndex,
   type RideSamples,
   type ScoredRun,
@@ -21,15 +21,14 @@ export async function analyzeAsDay(
   pieces: AsyncIterable<RideSamples>,
   onRun?: RunListener,
   mountain?: MountainIndex,
-): Promise<EngineOutput> {
+): Promise<DerivedDay> {
   const engine = createRideEngine({ mountain });
-  const found: EngineOutput = { segments: [], runs: [], missedDescents: [] };
+  const found: DerivedDay = { segments: [], runs: [] };
   let recent: RideSamples[] = [];
 
-  function collect({ segments, runs, missedDescents }: EngineOutput): void {
+  function collect({ segments, runs }: DerivedDay): void {
     found.segments.push(...segments);
     found.runs.push(...runs);
-    found.missedDescents.push(...missedDescents);
     for (const run of runs) onRun?.(run, joinSamples(recent));
   }
 
@@ -42,11 +41,11 @@ export async function analyzeAsDay(
   return found;
 }
 
-export async function analyzeAsOneRun(pieces: AsyncIterable<RideSamples>, onRun?: RunListener): Promise<EngineOutput> {
+export async function analyzeAsOneRun(pieces: AsyncIterable<RideSamples>, onRun?: RunListener): Promise<DerivedDay> {
   const parts: RideSamples[] = [];
   for await (const piece of pieces) parts.push(piece);
   const samples = joinSamples(parts);
   const run = analyzeSingleRun(samples);
   if (run) onRun?.(run, samples);
-  return { segments: [], runs: run ? [run] : [], missedDescents: [] };
+  return { segments: [], runs: run ? [run] : [] };
 }

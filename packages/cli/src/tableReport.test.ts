@@ -26,7 +26,7 @@ it('lists the runs with totals, and says why one has no G-Rank', () => {
     bestWindowStartTurn: null,
     quality: { noGRankReason: 'noGyroscope' },
   } as ScoredRun;
-  expect(tableReport('day.csv', { runs: [scored, unscored], missedDescents: [] }).split('\n')).toEqual([
+  expect(tableReport('day.csv', { runs: [scored, unscored], segments: [] }).split('\n')).toEqual([
     'day.csv: 2 runs on 2025-01-15 (times in UTC)',
     '',
     'Run     Start     Time  Distance  Vertical  Max speed  Turns  G-Rank  Best 8',
@@ -39,13 +39,12 @@ it('lists the runs with totals, and says why one has no G-Rank', () => {
   ]);
 });
 
-it('names the rules that descents missed when there is no run', () => {
-  const missedDescents = (['tooLittleVertical', 'tooShort', 'tooLittleVertical'] as const).map((reason) => ({
-    startedAt: T,
-    endedAt: T + 20_000,
-    reason,
-  }));
-  expect(tableReport('day.csv', { runs: [], missedDescents })).toBe(
-    'day.csv: no runs\n2 descents did not count: less than 30 m of vertical.\n1 descent did not count: shorter than 30 s.\n',
-  );
+it('says why descents did not count when there is no run', () => {
+  const segments = ['practice', 'rest', 'lift', 'practice'].map((kind) => ({ kind, isDescent: kind !== 'rest' }));
+  expect(tableReport('day.csv', { runs: [], segments }).split('\n')).toEqual([
+    'day.csv: no runs',
+    '2 descents did not count: too slow to start a run, or under 30 s or 30 m of vertical.',
+    '1 descent did not count: a ride on a lift.',
+    '',
+  ]);
 });

@@ -1,9 +1,9 @@
-import type { EngineOutput, MissedDescent, ScoredRun } from '@ski/engine';
+import type { DerivedDay, ScoredRun, Segment } from '@ski/engine';
 import { group, max, sum } from 'd3-array';
 import {
-  MISSED_RULES,
   NO_G_RANK,
   NO_G_RANK_CAUSES,
+  NO_RUN_CAUSES,
   counted,
   formatBestWindow,
   formatClock,
@@ -45,17 +45,18 @@ function noGRankNotes(runs: ScoredRun[]): string[] {
   });
 }
 
-function noRunNotes(missedDescents: MissedDescent[]): string[] {
-  if (missedDescents.length === 0) {
+function noRunNotes(segments: Segment[]): string[] {
+  const descents = segments.filter(({ isDescent }) => isDescent);
+  if (descents.length === 0) {
     return ['No descent was found. For part of a descent, or a file without positions, use --single-run.'];
   }
-  return [...group(missedDescents, (descent) => descent.reason)].map(
-    ([reason, alike]) => `${counted(alike.length, 'descent')} did not count: ${MISSED_RULES[reason]}.`,
+  return [...group(descents, ({ kind }) => kind)].map(
+    ([kind, alike]) => `${counted(alike.length, 'descent')} did not count: ${NO_RUN_CAUSES[kind]}.`,
   );
 }
 
-export function tableReport(file: string, { runs, missedDescents }: EngineOutput): string {
-  if (runs.length === 0) return [`${file}: no runs`, ...noRunNotes(missedDescents), ''].join('\n');
+export function tableReport(file: string, { segments, runs }: DerivedDay): string {
+  if (runs.length === 0) return [`${file}: no runs`, ...noRunNotes(segments), ''].join('\n');
   const dates = [...new Set(runs.map((run) => formatDate(run.startedAt)))].join(', ');
   const title = `${file}: ${counted(runs.length, 'run')} on ${dates} (times in UTC)`;
   const notes = noGRankNotes(runs);

@@ -3,9 +3,9 @@ import {
   MIN_RUN_MS,
   MIN_VERTICAL_M,
   WINDOW_TURNS,
-  type MissedDescent,
   type NoGRankReason,
   type ScoredRun,
+  type SegmentKind,
 } from '@ski/engine';
 
 export const NO_G_RANK = '—';
@@ -17,11 +17,10 @@ export const NO_G_RANK_CAUSES: Record<NoGRankReason, string> = {
   tooFewTurns: `fewer than ${WINDOW_TURNS} valid turns`,
 };
 
-export const MISSED_RULES: Record<MissedDescent['reason'], string> = {
-  tooSlow: 'too slow to start a run',
-  tooShort: `shorter than ${MIN_RUN_MS / 1000} s`,
-  tooLittleVertical: `less than ${MIN_VERTICAL_M} m of vertical`,
-  ride: 'a ride down by lift or road',
+export const NO_RUN_CAUSES: Partial<Record<SegmentKind, string>> = {
+  practice: `too slow to start a run, or under ${MIN_RUN_MS / 1000} s or ${MIN_VERTICAL_M} m of vertical`,
+  lift: 'a ride on a lift',
+  vehicle: 'a ride in a vehicle',
 };
 
 export function counted(count: number, noun: string): string {

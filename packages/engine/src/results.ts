@@ -117,13 +117,6 @@ export interface ScoredRun extends RunFigures, RunDetail {
   pistes: RunPiste[] | null;
 }
 
-/** A descent that did not become a run, and the rule that it missed. */
-export interface MissedDescent {
-  startedAt: number;
-  endedAt: number;
-  reason: 'tooSlow' | 'tooShort' | 'tooLittleVertical' | 'ride';
-}
-
 /** The state at the newest fix. The totals are those of the open run alone, and 0 between runs. */
 export interface LiveReading {
   /** What the rider is doing, as far as can be told yet. Null before the first fixes. */

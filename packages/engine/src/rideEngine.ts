@@ -9,7 +9,7 @@ import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING, type Tuning } from './track/tuning';
 
 /** A run may begin a step before the open labels, and the track's medians look a little further back. */
-const LEAD_IN_MS = 20_000;
+const LEAD_IN_MS = 15_000;
 
 export interface DeriveOptions {
   /** Where two overlap, the later in the list holds. */
@@ -53,8 +53,9 @@ export function createRideEngine(options: DeriveOptions = {}): RideEngine {
         shakeMeter.add(samples.motion);
       }
       track.add(samples);
-      motion.forgetBefore(replayFromT());
-      shakeMeter.forgetBefore(track.settledT() - LEAD_IN_MS);
+      const neededT = replayFromT();
+      motion.forgetBefore(neededT);
+      shakeMeter.forgetBefore(neededT);
       return timeline.take();
     },
     finish() {

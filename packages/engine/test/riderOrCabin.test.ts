@@ -14,7 +14,7 @@ function expectOneWholeRun(day: ReturnType<typeof ride>) {
 }
 
 function expectOnlyRides(samples: RideSamples) {
-  expect(kinds(deriveDay(samples))).toEqual(['lift']);
+  expect(kinds(deriveDay(samples)).filter((kind) => kind !== 'gap')).toEqual(['lift']);
 }
 
 describe.each(['thigh', 'chest'] as const)('the snow shakes a %s pocket enough to keep', (pocket) => {

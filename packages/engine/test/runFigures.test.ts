@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { deriveDay, measureTrack, unbrokenParts, type Fix, type RideSamples } from '../src';
 import type { Segment } from '../src/simulator';
 import { METRES_PER_DEG } from '../src/track/geo';
-import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
+import { changeFixes, expectWithin, rest, ride } from './rides';
 
 const noMotion = { hasMotion: false };
 const positionsOnly = (samples: RideSamples) => changeFixes(samples, 0, Infinity, () => ({ speedMs: null }));
@@ -137,7 +137,7 @@ describe('altitude', () => {
       pressure: samples.pressure.map((p, i) => (i === 50 || i === 51 ? { ...p, pressureHpa: p.pressureHpa + 3 } : p)),
     });
     const skating = ride([{ kind: 'skate', durationS: 120 }], { sensors: noMotion });
-    expect(kinds(deriveDay(satOn(skating.samples)))).toEqual([]);
+    expect(deriveDay(satOn(skating.samples)).segments.filter(({ isDescent }) => isDescent)).toEqual([]);
     const skiing = ride(withFlat, { sensors: noMotion });
     expect(onlyRun(satOn(skiing.samples)).verticalM).toBeCloseTo(skiing.runs[0].verticalM, 0);
   });

@@ -1,14 +1,21 @@
 import { least } from 'd3-array';
+import { REST_SPEED_MPS } from '../track/smoother';
 import { ownSpeedMps, type TrackSample } from '../track/trackSample';
 import type { Leg } from './bestLabels';
 import { goesDown, goesOn, MAX_STOP_MS, rideSpans, withoutStations, type Ride } from './rideSpans';
+import { REST_MS } from './runRules';
 import { snowSpans } from './snowSpans';
-import type { Span } from './spans';
+import { gapSpan, type Span } from './spans';
 import { samplesOf, type Step } from './steps';
 
 /** The slowest sample of a ride's first or last step, where the rider gets on or off without standing still. */
 function stationIn({ samples }: Step): number {
   return samples.indexOf(least(samples, ownSpeedMps) ?? samples[0]);
+}
+
+/** Next to a ride, a silence this long holds some of the ride and some of the slope, and nothing says how much. */
+function hidesStation({ from, to, isMoving }: Step): boolean {
+  return isMoving && to.t - from.t > REST_MS && Math.min(from.paceMps, to.paceMps) >= REST_SPEED_MPS;
 }
 
 /** Turns final legs into spans, in order. A ride stays open until it is clear that it has not just stopped. */
@@ -69,12 +76,17 @@ export class SpanMaker {
 
   private addSnow(steps: readonly Step[], rideStart: Step | null): void {
     const rideEnd = this.ride && this.rideEnd() === steps[0].from ? this.ride.steps[this.ride.steps.length - 1] : null;
+    const [first, last] = [steps[0], steps[steps.length - 1]];
+    const hiddenTop = rideEnd && hidesStation(first) ? [first] : [];
+    const hiddenFoot = rideStart && hidesStation(last) && !hiddenTop.includes(last) ? [last] : [];
     const samples = [
-      ...(rideEnd?.samples.slice(stationIn(rideEnd), -1) ?? []),
-      ...samplesOf(steps),
-      ...(rideStart?.samples.slice(1, stationIn(rideStart) + 1) ?? []),
+      ...(rideEnd && hiddenTop.length === 0 ? rideEnd.samples.slice(stationIn(rideEnd), -1) : []),
+      ...samplesOf(steps.slice(hiddenTop.length, steps.length - hiddenFoot.length)),
+      ...(rideStart && hiddenFoot.length === 0 ? rideStart.samples.slice(1, stationIn(rideStart) + 1) : []),
     ];
-    for (const span of snowSpans(samples, this.airScale())) this.addSpan(span);
+    const gapOf = ({ from, to }: Step): Span => gapSpan(from.t, to.t);
+    const spans = [...hiddenTop.map(gapOf), ...snowSpans(samples, this.airScale()), ...hiddenFoot.map(gapOf)];
+    for (const span of spans) this.addSpan(span);
   }
 
   private passSpan(span: Span): void {

@@ -25,8 +25,10 @@ export interface Step {
   isAscent: boolean;
   /** Part of a spell that is faster than gravity could make it. */
   isPowered: boolean;
-  /** The receiver's course swings from side to side. */
-  isTurning: boolean;
+  /** By the receiver: its course swings from side to side, or course and speed hardly change. */
+  course: 'turning' | 'steady' | null;
+  /** It starts or stops harder than a large cabin may. */
+  isSudden: boolean;
   /** Null where the motion was not read, or says nothing. */
   feel: 'calm' | 'snow' | null;
   /** The mapped lifts that it runs along. */
@@ -55,7 +57,8 @@ function stepOf(samples: TrackSample[]): Step {
     lineWeight: null,
     isAscent: false,
     isPowered: false,
-    isTurning: false,
+    course: null,
+    isSudden: false,
     feel: null,
     lifts: NO_LIFTS,
     isMidLine: false,

@@ -29,6 +29,8 @@ const WEIGHTS = {
   snow: { lift: -1, vehicle: -1.5 },
 } satisfies Record<string, Weight>;
 
+/** Once for the step, against a lift. */
+const SUDDEN_COST = 40;
 const STEEPEST_ROAD_GRADE = 0.2;
 /** No piste stays this steep. Such a fall is a fault of the altitude, and says nothing for snow. */
 const STEEPEST_PISTE_GRADE = 0.8;
@@ -60,14 +62,16 @@ export function weigh(step: Step): Weight {
     total.lift += lineWeight * seconds;
   } else {
     const isFault = -riseM > STEEPEST_PISTE_GRADE * lengthM;
-    if (!step.isAscent && !isFault) count(riseM < 0 ? WEIGHTS.offLineDownhill : WEIGHTS.offLine);
+    if (!step.isAscent && !isFault && step.course !== 'steady')
+      count(riseM < 0 ? WEIGHTS.offLineDownhill : WEIGHTS.offLine);
     if (to.paceMps > DRIVING_MPS) count(WEIGHTS.offLineAtSpeed);
-    if (step.isTurning) count(WEIGHTS.turning);
+    if (step.course === 'turning') count(WEIGHTS.turning);
   }
   if (to.paceMps > FASTEST_CABLE_MPS) count(WEIGHTS.tooFastForCable);
   if (Math.abs(riseM) > STEEPEST_ROAD_GRADE * lengthM) count(WEIGHTS.tooSteepForRoad);
   if (step.isPowered) count(WEIGHTS.powered);
   if (step.feel !== null) count(WEIGHTS[step.feel]);
+  if (step.isSudden && !step.isAscent) total.lift -= SUDDEN_COST;
   return total;
 }
 
@@ -76,7 +80,8 @@ const CHANGE = { lift: 4, vehicle: 30, freeMps: 2, perMps: 8, midLine: 40 };
 
 /** The cost of getting on or off a lift, and a vehicle, where `step` begins. */
 export function changeCosts(before: Step | null, step: Step): Weight {
-  if (before === null) return { lift: 0, vehicle: CHANGE.vehicle };
+  // A recording may begin on a lift.
+  if (before === null) return { lift: step.isMoving ? 0 : CHANGE.lift, vehicle: CHANGE.vehicle };
   let slowestMps =
     before.isMoving && step.isMoving ? Math.min(before.lengthM / before.durationS, step.lengthM / step.durationS) : 0;
   if (slowestMps > CHANGE.freeMps) {

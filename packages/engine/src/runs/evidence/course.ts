@@ -6,6 +6,10 @@ const MAX_SWING_DEG = { receiver: 8, betweenFixes: 12 };
 /** Fixes further apart than this do not show single turns. */
 const MAX_FIX_STEP_MS = 2500;
 
+function degreesApart(firstDeg: number, secondDeg: number): number {
+  return Math.abs(((firstDeg - secondDeg + 540) % 360) - 180);
+}
+
 /** How many courses a step has, and how many are off the direction given. Nobody turns uphill, so a climb has none. */
 export function countSwings(
   { samples, riseM }: Step,
@@ -21,9 +25,22 @@ export function countSwings(
     const sample = samples[i];
     if (sample.courseDeg === null && sample.t - before.t > MAX_FIX_STEP_MS) continue;
     const courseDeg = sample.courseDeg ?? Math.atan2(eastOfM(before, sample), northOfM(before, sample)) * degPerRad;
-    const offDeg = Math.abs(((courseDeg - lineDeg + 540) % 360) - 180);
+    const offDeg = degreesApart(courseDeg, lineDeg);
     count.courses++;
     if (offDeg > (sample.courseDeg === null ? MAX_SWING_DEG.betweenFixes : MAX_SWING_DEG.receiver)) count.swings++;
   }
   return count;
+}
+
+const STEADY = { courseDeg: 6, speedShare: 0.1 };
+
+/** A receiver's course and speed stay true when poor reception makes its positions wander. */
+export function isSteady({ from, samples }: Step): boolean {
+  const { courseDeg, speedMs } = from;
+  if (courseDeg === null || speedMs === null || samples.length < 3) return false;
+  return samples.every(
+    (sample) =>
+      degreesApart(sample.courseDeg ?? NaN, courseDeg) <= STEADY.courseDeg &&
+      Math.abs((sample.speedMs ?? NaN) - speedMs) <= STEADY.speedShare * speedMs,
+  );
 }

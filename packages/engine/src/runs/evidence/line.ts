@@ -1,19 +1,20 @@
 // A cable carries its load along a straight line at one speed, whatever the slope. A rider keeps to neither for long.
 import { STANDARD_GRAVITY_MS2 } from '../../samples';
-import type { Step } from '../steps';
+import { samplesOf, type Step } from '../steps';
 import type { LiftMap } from './liftMap';
 import type { Mark, Trail } from './trail';
 
 /**
  * Recorded lifts mostly keep within `sureM` of their line, and recorded riders mostly stray by more than `noneM`. The
- * longer the window, the poorer the reception that it sees through. `weight` is for each second of a sure line.
+ * longer the window, the poorer the reception that it sees through. `weight` is for each second of a sure line, and
+ * `levelWeight` of a level one. Below `leastGrade`, a short straight descent may be a beginner's.
  */
 const WINDOWS = [
-  { durationS: 35, sureM: 0.5, noneM: 1.6, weight: 0.5, levelWeight: 0 },
-  { durationS: 80, sureM: 1.2, noneM: 3.2, weight: 0.7, levelWeight: 0.3 },
-  { durationS: 160, sureM: 3, noneM: 8, weight: 1.2, levelWeight: 0.4 },
-  { durationS: 320, sureM: 12, noneM: 28, weight: 1.2, levelWeight: 0 },
-  { durationS: 480, sureM: 20, noneM: 48, weight: 1.2, levelWeight: 0 },
+  { durationS: 35, sureM: 0.5, noneM: 1.6, weight: 0.5, levelWeight: 0, leastGrade: 0.2 },
+  { durationS: 80, sureM: 1.2, noneM: 3.2, weight: 0.7, levelWeight: 0.3, leastGrade: 0 },
+  { durationS: 160, sureM: 3, noneM: 8, weight: 1.2, levelWeight: 0.4, leastGrade: 0 },
+  { durationS: 320, sureM: 12, noneM: 28, weight: 1.2, levelWeight: 0, leastGrade: 0 },
+  { durationS: 480, sureM: 20, noneM: 48, weight: 1.2, levelWeight: 0, leastGrade: 0 },
 ];
 /** The strays hold from this speed. A slower rider covers less ground in a window, and strays less. */
 const USUAL_CABLE_MPS = 3.5;
@@ -33,13 +34,23 @@ export const FASTEST_CABLE_MPS = 13;
 /** On less than this a rider comes to a stop. */
 const LEAST_GLIDING_GRADE = 0.03;
 /** A soft piste, and a rider who stands upright. On more than these can hold, a rider who goes straight speeds up. */
-const MOST_RESISTANCE = { grade: 0.1, friction: 0.08, dragPerM: 0.006 };
+const MOST_RESISTANCE = { grade: 0.1, friction: 0.08, dragPerM: 0.007 };
+/** The middle of a window lies this share of its length off an even slope when its halves differ by 6 % of grade. */
+const BEND = { share: 0.015, noiseShare: 0.7 };
 /** With this share of a window along a mapped lift, the line is that lift's. */
 const MAPPED = { share: 0.75, weight: 1.5, doubt: 1.5 };
 
 function steepestGlide(speedMps: number): number {
   const { grade, friction, dragPerM } = MOST_RESISTANCE;
   return Math.max(grade, friction + (dragPerM * speedMps * speedMps) / STANDARD_GRAVITY_MS2);
+}
+
+/** Whether one half of the window falls so much more than the other that a rider's speed would have changed. */
+function changesGrade(marks: readonly Mark[], index: number, speedMps: number): boolean {
+  const [first, middle, last] = [marks[index], marks[(index + marks.length) >> 1], marks[marks.length - 1]];
+  const evenM = ((last.heightM - first.heightM) * (middle.timeS - first.timeS)) / (last.timeS - first.timeS);
+  const bendM = Math.abs(middle.heightM - first.heightM - evenM);
+  return bendM > Math.max(last.step.to.noiseM * BEND.noiseShare, BEND.share * speedMps * (last.timeS - first.timeS));
 }
 
 /** What the window after `index` says for a cable, for each second. Null when it is no line, 0 when it may be a cat track. */
@@ -76,11 +87,13 @@ function weighWindow(
   if (lift) return weighed(Math.min(MAPPED.weight, 2 * window.weight));
   if (!isFalling) return weighed(fallGrade < -LEAST_GLIDING_GRADE ? window.weight : window.levelWeight);
   if (map?.hasNoLiftAt(last.step.to)) return null;
-  return weighed(fallGrade > steepestGlide(speedMps) ? window.weight : 0);
+  const isTooSteep = fallGrade > Math.max(window.leastGrade, steepestGlide(speedMps));
+  return weighed(isTooSteep || changesGrade(trail.marks, index, speedMps) ? window.weight : 0);
 }
 
 /** A long window hardly notices a few steps at its ends that go another way, or at another speed. */
-function keepsTo({ eastM, northM, lengthM, durationS }: Step, first: Mark, last: Mark): boolean {
+function keepsTo({ eastM, northM, lengthM, durationS, course }: Step, first: Mark, last: Mark): boolean {
+  if (course === 'turning') return false;
   const lineEastM = last.eastM - first.eastM;
   const lineNorthM = last.northM - first.northM;
   const lineM = Math.sqrt(lineEastM * lineEastM + lineNorthM * lineNorthM);
@@ -113,4 +126,21 @@ export function markLines(trail: Trail, decidedT: number, map: LiftMap | null): 
     }
   }
   return changedT;
+}
+
+/** Only large cabins pass `speedMps`. Their passengers stand, so they take twice as long between it and `slowMps`. */
+const LARGE_CABIN = { slowMps: 3, speedMps: 7, withinMs: 3000 };
+
+/** Whether the last of `steps` goes between a crawl and a large cabin's speed as no cabin does. */
+export function isSudden(steps: readonly Step[]): boolean {
+  const { from, to } = steps[steps.length - 1];
+  if (Math.max(steps[0].from.paceMps, from.paceMps, to.paceMps) < LARGE_CABIN.speedMps) return false;
+  if (Math.min(steps[0].from.paceMps, from.paceMps, to.paceMps) >= LARGE_CABIN.slowMps) return false;
+  const samples = samplesOf(steps);
+  const fast = samples.filter(({ paceMps }) => paceMps >= LARGE_CABIN.speedMps);
+  return samples.some(
+    (slow) =>
+      slow.paceMps < LARGE_CABIN.slowMps &&
+      fast.some(({ t }) => Math.abs(t - slow.t) <= LARGE_CABIN.withinMs && Math.max(t, slow.t) > from.t),
+  );
 }

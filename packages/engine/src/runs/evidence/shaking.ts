@@ -12,9 +12,9 @@ const ACC = MOTION_ACC;
 const BEAT_MS = 200;
 const MIN_JOLTS = 10;
 /** For each m/s. Recorded riders have over twice the calm figure on the chest, and over four times in a pocket. */
-const JOLT_MS2 = { calm: 0.1, snow: 0.2 };
-/** A phone held in the hand has less than this. */
-const LEAST_SNOW_JOLT_MS2 = 0.7;
+const JOLT_MS2 = { calm: 0.1, snow: 0.13 };
+/** A phone held quietly in the hand has less than this. */
+const LEAST_SNOW_JOLT_MS2 = 0.5;
 /** One rhythm explains half of random shaking, and nearly all of a swing. */
 const RHYTHM_SHARE = 0.85;
 

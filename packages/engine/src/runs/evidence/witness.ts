@@ -2,13 +2,14 @@ import type { MountainIndex } from '../../map/mountain';
 import type { TrackSample } from '../../track/trackSample';
 import { ascentFoot, LIFT_MEMORY_MS } from '../runRules';
 import type { Step } from '../steps';
+import { isSteady } from './course';
 import { LiftMap } from './liftMap';
-import { markLines } from './line';
+import { isSudden, markLines } from './line';
 import { markPower } from './power';
 import type { ShakeMeter } from './shaking';
 import { Trail } from './trail';
 
-/** Motion is read only this far below the recent top, since only the motion of descents is stored. */
+/** Motion is read only in a fall of this much, since only the motion of descents is stored. */
 export const DESCENT_M = 25;
 /** A carpet moves faster than this, and the fixes of a rider who stands drift slower. */
 const CREEPING_MPS = 0.5;
@@ -22,6 +23,8 @@ export class Witness {
   private readonly trail = new Trail();
   private readonly recent: Step[] = [];
   private readonly ends: TrackSample[] = [];
+  /** The motion has been read up to here. */
+  private feltT = -Infinity;
   private readonly map: LiftMap | null;
 
   constructor(
@@ -47,8 +50,10 @@ export class Witness {
     if (!step.isMoving) return Math.min(step.from.t, ascentT);
 
     trail.add(step);
-    if (step.riseM < 0) this.readDescent(step);
-    return Math.min(step.from.t, ascentT, markLines(trail, decidedT, map), markPower(trail));
+    step.isSudden = isSudden(recent.slice(-2));
+    if (step.riseM < 0) step.course = this.courseOf(step);
+    const feltT = step.riseM < 0 ? this.readMotion(step, decidedT) : Infinity;
+    return Math.min(step.from.t, ascentT, feltT, markLines(trail, decidedT, map), markPower(trail));
   }
 
   private markAscent(foot: TrackSample | null): number {
@@ -63,12 +68,25 @@ export class Witness {
     return changedT;
   }
 
-  private readDescent(step: Step): void {
+  private courseOf(step: Step): Step['course'] {
+    if (step.to.courseDeg === null || step.to.paceMps < SURE_COURSE_MPS) return null;
+    if (isSteady(step)) return 'steady';
     const { marks } = this.trail;
     const [before, last] = [marks[marks.length - 2], marks[marks.length - 1]];
-    const hasSureCourse = step.to.courseDeg !== null && step.to.paceMps > SURE_COURSE_MPS;
-    step.isTurning = hasSureCourse && 2 * (last.swings - before.swings) > last.courses - before.courses;
-    const topM = step.to.heightM + DESCENT_M;
-    if (this.ends.some(({ heightM }) => heightM >= topM)) step.feel = this.shakeMeter.feelOf(step);
+    const swings = last.swings - before.swings;
+    return swings > 1 && 2 * swings > last.courses - before.courses ? 'turning' : null;
+  }
+
+  /** Once a descent is deep enough, reads the motion of all its steps. Returns the start of the first that it read. */
+  private readMotion({ to }: Step, decidedT: number): number {
+    const { recent } = this;
+    let top = recent.length - 1;
+    while (top >= 0 && recent[top].from.heightM < to.heightM + DESCENT_M) top--;
+    if (top < 0) return Infinity;
+    const fromT = Math.max(this.feltT, decidedT);
+    const unread = recent.slice(top).filter(({ from, isMoving, riseM }) => from.t >= fromT && isMoving && riseM < 0);
+    for (const step of unread) step.feel = this.shakeMeter.feelOf(step);
+    this.feltT = to.t;
+    return unread[0]?.from.t ?? Infinity;
   }
 }
