@@ -1,7 +1,7 @@
-import { ALGORITHM_VERSION, readHabits, type EngineOutput } from '@ski/engine';
+import { ALGORITHM_VERSION, readHabits, type DerivedDay } from '@ski/engine';
 
 /** One line for a file. Track points and traces are left out: they would be most of it. */
-export function jsonReport(file: string, { segments, runs }: EngineOutput): string {
+export function jsonReport(file: string, { segments, runs }: DerivedDay): string {
   return JSON.stringify({
     file,
     algorithmVersion: ALGORITHM_VERSION,

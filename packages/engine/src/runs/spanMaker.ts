@@ -80,9 +80,13 @@ export class SpanMaker {
     const hiddenTop = rideEnd && hidesStation(first) ? [first] : [];
     const hiddenFoot = rideStart && hidesStation(last) && !hiddenTop.includes(last) ? [last] : [];
     const samples = [
-      ...(rideEnd && hiddenTop.length === 0 ? rideEnd.samples.slice(stationIn(rideEnd), -1) : []),
+      ...(rideEnd && hiddenTop.length === 0 && !hidesStation(rideEnd)
+        ? rideEnd.samples.slice(stationIn(rideEnd), -1)
+        : []),
       ...samplesOf(steps.slice(hiddenTop.length, steps.length - hiddenFoot.length)),
-      ...(rideStart && hiddenFoot.length === 0 ? rideStart.samples.slice(1, stationIn(rideStart) + 1) : []),
+      ...(rideStart && hiddenFoot.length === 0 && !hidesStation(rideStart)
+        ? rideStart.samples.slice(1, stationIn(rideStart) + 1)
+        : []),
     ];
     const gapOf = ({ from, to }: Step): Span => gapSpan(from.t, to.t);
     const spans = [...hiddenTop.map(gapOf), ...snowSpans(samples, this.airScale()), ...hiddenFoot.map(gapOf)];

@@ -1,6 +1,6 @@
 // A cable carries its load along a straight line at one speed, whatever the slope. A rider keeps to neither for long.
 import { STANDARD_GRAVITY_MS2 } from '../../samples';
-import { samplesOf, type Step } from '../steps';
+import type { Step } from '../steps';
 import type { LiftMap } from './liftMap';
 import type { Mark, Trail } from './trail';
 
@@ -126,21 +126,4 @@ export function markLines(trail: Trail, decidedT: number, map: LiftMap | null): 
     }
   }
   return changedT;
-}
-
-/** Only large cabins pass `speedMps`. Their passengers stand, so they take twice as long between it and `slowMps`. */
-const LARGE_CABIN = { slowMps: 3, speedMps: 7, withinMs: 3000 };
-
-/** Whether the last of `steps` goes between a crawl and a large cabin's speed as no cabin does. */
-export function isSudden(steps: readonly Step[]): boolean {
-  const { from, to } = steps[steps.length - 1];
-  if (Math.max(steps[0].from.paceMps, from.paceMps, to.paceMps) < LARGE_CABIN.speedMps) return false;
-  if (Math.min(steps[0].from.paceMps, from.paceMps, to.paceMps) >= LARGE_CABIN.slowMps) return false;
-  const samples = samplesOf(steps);
-  const fast = samples.filter(({ paceMps }) => paceMps >= LARGE_CABIN.speedMps);
-  return samples.some(
-    (slow) =>
-      slow.paceMps < LARGE_CABIN.slowMps &&
-      fast.some(({ t }) => Math.abs(t - slow.t) <= LARGE_CABIN.withinMs && Math.max(t, slow.t) > from.t),
-  );
 }

@@ -4,9 +4,10 @@ import { ascentFoot, LIFT_MEMORY_MS } from '../runRules';
 import type { Step } from '../steps';
 import { isSteady } from './course';
 import { LiftMap } from './liftMap';
-import { isSudden, markLines } from './line';
+import { markLines } from './line';
 import { markPower } from './power';
 import type { ShakeMeter } from './shaking';
+import { markSudden } from './sudden';
 import { Trail } from './trail';
 
 /** Motion is read only in a fall of this much, since only the motion of descents is stored. */
@@ -47,13 +48,13 @@ export class Witness {
     const isTravelling = step.lengthM >= CREEPING_MPS * step.durationS;
     if (map && isTravelling) map.place(step);
     const ascentT = this.markAscent(isTravelling && step.riseM > 0 ? ascentFoot(ends) : null);
-    if (!step.isMoving) return Math.min(step.from.t, ascentT);
+    const changedT = Math.min(step.from.t, ascentT, markSudden(recent[recent.length - 2] ?? step, step));
+    if (!step.isMoving) return changedT;
 
     trail.add(step);
-    step.isSudden = isSudden(recent.slice(-2));
     if (step.riseM < 0) step.course = this.courseOf(step);
     const feltT = step.riseM < 0 ? this.readMotion(step, decidedT) : Infinity;
-    return Math.min(step.from.t, ascentT, feltT, markLines(trail, decidedT, map), markPower(trail));
+    return Math.min(changedT, feltT, markLines(trail, decidedT, map), markPower(trail));
   }
 
   private markAscent(foot: TrackSample | null): number {
