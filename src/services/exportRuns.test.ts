@@ -1,15 +1,18 @@
-import { deriveDay, measureTrack } from '@ski/engine';
+import { deriveDay } from '@ski/engine';
 import { readRideFile } from '@ski/ride-files';
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, type FakePhone } from '../../tests/support/fakePhone';
 import { laps, recorded, startedPhone } from '../../tests/support/recordedRides';
+import { getExportSources } from '../db/exportSources';
 import type { RunWithDetail } from '../db/runs';
 import { exportGpx, exportRideLog } from './exportRuns';
 
-const idsOf = (runs: RunWithDetail[]) => runs.map((run) => run.id);
+/** One run, or the day of several. */
+const subjectOf = ([first, ...others]: RunWithDetail[]) =>
+  others.length > 0 ? { dayKey: first.dayKey } : { runId: first.id };
 
 async function expectSameRunsFromRideLog(phone: FakePhone, runs: RunWithDetail[]) {
-  const again = deriveDay(readRideFile(await exportRideLog(phone.database, idsOf(runs).reverse()))).runs;
+  const again = deriveDay(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
   expect(again).toHaveLength(runs.length);
   again.forEach((run, i) => {
     expect(runs[i].gRank).not.toBeNull();
@@ -49,7 +52,7 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
     for (const run of runs) await expectSameRunsFromRideLog(phone, [run]);
 
     phone.sqlite.exec('delete from recording_parts');
-    const tracks = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
+    const tracks = readRideFile(await exportRideLog(phone.database, subjectOf(runs)));
     expect(deriveDay(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
   });
 });
@@ -58,26 +61,26 @@ test('a straight, steady descent, known from a gondola only by its shaking, is s
   const straight = { kind: 'descent', turns: 0, durationS: 100, speedMs: 8, grade: 0.15 } as const;
   const phone = await recorded(laps(1, { segments: [straight] }));
   const runs = await phone.runs();
-  const again = deriveDay(readRideFile(await exportRideLog(phone.database, idsOf(runs)))).runs;
+  const again = deriveDay(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
   expect([runs.length, again.length]).toEqual([1, 1]);
 });
 
-test('a run that has no samples, as one restored from the server, exports its track', async () => {
+test('a run that came from the server exports its track, and has no motion to offer', async () => {
   const phone = await recorded(laps(1));
-  phone.sqlite.exec('delete from recording_parts');
   const runs = await phone.runs();
-  const { fixes, motion } = readRideFile(await exportRideLog(phone.database, idsOf(runs)));
+  const hasMotion = async () => (await phone.database.read((db) => getExportSources(db, subjectOf(runs)))).hasMotion;
+  expect(await hasMotion()).toBe(true);
+  phone.sqlite.exec('delete from recording_parts');
+  expect(await hasMotion()).toBe(false);
+  const { fixes } = readRideFile(await exportGpx(phone.database, subjectOf(runs), () => 'Run'));
   expect(fixes).toMatchObject(runs[0].points);
-  expect(motion).toHaveLength(0);
 });
 
-test('GPX holds each run as a named track of its stored points', async () => {
+test("a day's GPX names each run, and holds the way between them", async () => {
   const phone = await recorded(laps(2));
   const runs = await phone.runs();
-  const gpx = await exportGpx(phone.database, [...idsOf(runs), 'deleted'], (run) => `Lap ${run.numberInDay}`);
+  const gpx = await exportGpx(phone.database, subjectOf(runs), (run) => `Lap ${run.numberInDay}`);
   expect(gpx.match(/<name>.*</g)).toEqual(['<name>Lap 1<', '<name>Lap 2<']);
-  const { fixes } = readRideFile(gpx);
-  expect(fixes.map((fix) => fix.t)).toEqual(runs.flatMap((run) => run.points.map((point) => point.t)));
-  const first = fixes.slice(0, runs[0].points.length).map((fix) => ({ ...fix, altM: fix.altM! }));
-  expect(measureTrack(first).distanceM).toBeCloseTo(runs[0].distanceM, 0);
+  const between = readRideFile(gpx).fixes.filter(({ t }) => t > runs[0].endedAt && t < runs[1].startedAt);
+  expect(between.length).toBeCloseTo((runs[1].startedAt - runs[0].endedAt) / 1000, -1);
 });

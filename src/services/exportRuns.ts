@@ -1,6 +1,7 @@
-import type { RideSamples } from '@ski/engine';
-import { writeGpx, writeRideLog } from '@ski/ride-files';
+import { joinSamples, usableFix, type Fix, type RideSamples } from '@ski/engine';
+import { writeGpx, writeRideLog, type GpxTrack } from '@ski/ride-files';
 import type { Database } from '../db/database';
+import { getExportSources, type ExportSubject } from '../db/exportSources';
 import { readRecording } from '../db/recordings';
 import { getRunWithDetail, type RunWithDetail } from '../db/runs';
 import { mergeSamples } from '../recorder/sampleOrder';
@@ -11,46 +12,62 @@ export const EXPORT_FORMATS = {
 } as const;
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
-type RunSamples = Partial<RideSamples> & Pick<RideSamples, 'fixes'>;
-
-/** In the order ridden, and a run at a time, so that a recording can save in between. */
-async function readRuns(database: Database, runIds: readonly string[]): Promise<RunWithDetail[]> {
+/** A little at a time, so that a recording can save in between. */
+async function readSubject(
+  database: Database,
+  subject: ExportSubject,
+): Promise<{ runs: RunWithDetail[]; samples: RideSamples }> {
+  const sources = await database.read((db) => getExportSources(db, subject));
   const runs: RunWithDetail[] = [];
-  for (const runId of runIds) {
-    const run = await database.read((db) => getRunWithDetail(db, runId));
-    if (run) runs.push(run);
+  const unbroken: RideSamples[] = [];
+  for (const { id, isRecorded } of sources.runs) {
+    const run = await database.read((db) => getRunWithDetail(db, id));
+    if (!run) continue;
+    runs.push(run);
+    if (isRecorded) continue;
+    unbroken.push(joinSamples([{ fixes: run.points.map((point) => ({ ...point, vAccM: null, courseDeg: null })) }]));
   }
-  return runs.sort((a, b) => a.startedAt - b.startedAt);
+  for (const span of sources.recorded) {
+    const parts: RideSamples[] = [];
+    for await (const part of readRecording(database, span.sessionId, span)) parts.push(part);
+    unbroken.push(joinSamples(parts));
+  }
+  const ordered = unbroken.filter(({ fixes }) => fixes.length > 0).sort((a, b) => a.fixes[0].t - b.fixes[0].t);
+  for (const { fixes } of ordered.slice(1)) fixes[0].resumed = true;
+  return { runs, samples: mergeSamples(ordered) };
 }
 
-/** A run restored from the server has only its track. */
-async function samplesOf(database: Database, run: RunWithDetail): Promise<RunSamples> {
-  const { sessionId, startedAt, endedAt, points } = run;
-  const parts: RideSamples[] = [];
-  for await (const part of readRecording(database, sessionId, { startedAt, endedAt: endedAt + 1 })) parts.push(part);
-  if (parts.length > 0) return mergeSamples(parts);
-  return { fixes: points.map((point) => ({ ...point, vAccM: null, courseDeg: null })) };
+/** Other apps would draw the fixes that the engine drops. The mark of a break passes to the next fix. */
+function withoutPoorFixes(fixes: readonly Fix[]): Fix[] {
+  let resumed = false;
+  return fixes.flatMap((fix) => {
+    resumed ||= fix.resumed === true;
+    if (!usableFix(fix)) return [];
+    const kept = { ...fix, resumed };
+    resumed = false;
+    return kept;
+  });
 }
 
+/** Each run is a track with its name, and what lies between two runs is a track without one. */
 export async function exportGpx(
   database: Database,
-  runIds: readonly string[],
+  subject: ExportSubject,
   nameOf: (run: RunWithDetail) => string,
 ): Promise<string> {
-  const runs = await readRuns(database, runIds);
-  return writeGpx(runs.map((run) => ({ name: nameOf(run), points: run.points })));
+  const { runs, samples } = await readSubject(database, subject);
+  const fixes = withoutPoorFixes(samples.fixes);
+  const takeBefore = (t: number): Fix[] => {
+    const count = fixes.findIndex((fix) => fix.t >= t);
+    return fixes.splice(0, count < 0 ? fixes.length : count);
+  };
+  const tracks = runs.flatMap((run): GpxTrack[] => [
+    { name: null, points: takeBefore(run.startedAt) },
+    { name: nameOf(run), points: takeBefore(run.endedAt + 1), run },
+  ]);
+  return writeGpx([...tracks, { name: null, points: fixes }], samples.pressure);
 }
 
-export async function exportRideLog(database: Database, runIds: readonly string[]): Promise<string> {
-  const parts: RunSamples[] = [];
-  let lastFixT = Infinity;
-  for (const run of await readRuns(database, runIds)) {
-    const samples = await samplesOf(database, run);
-    const { fixes } = samples;
-    // Runs that follow closely in one recording share fixes. Otherwise there was a pause, or the log leaves time out.
-    if (fixes[0]?.t > lastFixT) fixes[0].resumed = true;
-    lastFixT = fixes[fixes.length - 1]?.t ?? lastFixT;
-    parts.push(samples);
-  }
-  return writeRideLog(mergeSamples(parts));
+export async function exportRideLog(database: Database, subject: ExportSubject): Promise<string> {
+  return writeRideLog((await readSubject(database, subject)).samples);
 }

@@ -9,4 +9,4 @@ export { RideFileError, checkFileSize, type RefusalCode } from './rideFileError'
 export { createRideFileReader, readRideFile } from './rideFileReader';
 export { writeRideLog } from './rideLog/writeRideLog';
 export { NIGHT_MS } from './tracks/trackCollector';
-export { writeGpx } from './xml/writeGpx';
+export { writeGpx, type GpxTrack } from './xml/writeGpx';

@@ -1,4 +1,4 @@
-import type { TimeSpan } from '@ski/engine';
+import type { Correction } from '@ski/engine';
 
 /** `snow` is skiing or snowboarding, where the file does not tell which. */
 export type Sport = 'ski' | 'snowboard' | 'snow' | 'other';
@@ -8,12 +8,12 @@ export interface RideFacts {
   sport: Sport | null;
   /** Of local time at the place. */
   utcOffsetMin: number | null;
-  /** The runs that this app's own GPX marks. */
-  runSpans: TimeSpan[];
+  /** For the engine: the runs that this app's own GPX marks. */
+  corrections: Correction[];
 }
 
 export function noFacts(): RideFacts {
-  return { sport: null, utcOffsetMin: null, runSpans: [] };
+  return { sport: null, utcOffsetMin: null, corrections: [] };
 }
 
 /** Each app has its own words, such as "AlpineSki", "resort_skiing_snowboarding_ws" and "e_biking". The first match wins. */

@@ -20,9 +20,7 @@ export function DayActions({ day: { dayKey, runs } }: { day: WholeDay }): ReactE
       {runs.length > 0 && (
         <Button kind="secondary" icon="download-outline" label={t('day.export')} onPress={() => setIsExporting(true)} />
       )}
-      {isExporting && (
-        <ExportSheet runIds={runs.map((run) => run.id)} fileStem={dayKey} onClose={() => setIsExporting(false)} />
-      )}
+      {isExporting && <ExportSheet subject={{ dayKey }} fileStem={dayKey} onClose={() => setIsExporting(false)} />}
     </>
   );
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { appDatabase } from '../../db/appDatabase';
+import { getExportSources, type ExportSubject } from '../../db/exportSources';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useRunName } from '../../hooks/useRunName';
 import { reportError } from '../../services/crashReports';
 import { EXPORT_FORMATS, exportGpx, exportRideLog, type ExportFormat } from '../../services/exportRuns';
@@ -16,30 +18,32 @@ const CHOICES = [
 ] as const;
 
 interface ExportSheetProps {
-  runIds: string[];
+  subject: ExportSubject;
   /** The file's name without its extension. */
   fileStem: string;
   onClose: () => void;
 }
 
-/** Hands some runs to the share sheet, as GPX or as a ride log. */
-export function ExportSheet({ runIds, fileStem, onClose }: ExportSheetProps): ReactElement {
+/** Hands a day or a run to the share sheet, as GPX or, where this phone has its motion, as a ride log. */
+export function ExportSheet({ subject, fileStem, onClose }: ExportSheetProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
   const runName = useRunName();
+  const { data: sources } = useDbQuery(['exportSources', subject], (db) => getExportSources(db, subject));
+  const choices = CHOICES.filter(({ format }) => sources && (format === 'gpx' || sources.hasMotion));
   const sharing = useMutation({
     async mutationFn(format: ExportFormat) {
       const { extension, mimeType } = EXPORT_FORMATS[format];
-      const text = format === 'gpx' ? exportGpx(appDatabase, runIds, runName) : exportRideLog(appDatabase, runIds);
+      const text = format === 'gpx' ? exportGpx(appDatabase, subject, runName) : exportRideLog(appDatabase, subject);
       await shareText(`${fileStem}.${extension}`, mimeType, await text);
     },
     onSuccess: onClose,
     onError: (error) => reportError(error),
   });
   return (
-    <Sheet title={t('record.export.title', { count: runIds.length })} onClose={onClose}>
-      {CHOICES.map(({ format, icon }) => (
+    <Sheet title={t('dayKey' in subject ? 'files.export.dayTitle' : 'files.export.runTitle')} onClose={onClose}>
+      {choices.map(({ format, icon }) => (
         <Touchable
           key={format}
           testID={`export-${format}`}
@@ -53,15 +57,15 @@ export function ExportSheet({ runIds, fileStem, onClose }: ExportSheetProps): Re
             <Icon name={icon} tone="brandInk" />
           )}
           <View style={styles.words}>
-            <Text variant="heading">{t(`record.export.${format}.title`)}</Text>
+            <Text variant="heading">{t(`files.export.${format}.title`)}</Text>
             <Text variant="caption" tone="inkSoft">
-              {t(`record.export.${format}.body`)}
+              {t(`files.export.${format}.body`)}
             </Text>
           </View>
         </Touchable>
       ))}
       <Text variant="caption" tone={sharing.isError ? 'bad' : 'inkSoft'} role={sharing.isError ? 'alert' : undefined}>
-        {t(sharing.isError ? 'record.export.failed' : 'record.export.privacy')}
+        {t(sharing.isError ? 'files.export.failed' : 'files.export.privacy')}
       </Text>
     </Sheet>
   );

@@ -29,7 +29,7 @@ export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
       <DeleteRun run={run} />
       {isExporting && (
         <ExportSheet
-          runIds={[run.id]}
+          subject={{ runId: run.id }}
           fileStem={`${run.dayKey}-run-${run.numberInDay}`}
           onClose={() => setIsExporting(false)}
         />

@@ -37,6 +37,7 @@ async function* importRide(job: Job, { pieces, facts: told }: OpenRide): AsyncIt
   if (facts.sport === 'other') return yield { kind: 'skipped', cause: 'otherSport', dayKey: null };
   let outingCount = 0;
   const optionsAt = async (start: Fix): Promise<DeriveOptions> => ({
+    corrections: facts.corrections,
     mountain: await job.database.read((db) => mountainOver(db, [start])),
   });
   for await (const outing of outingsOf(paced(pieces, pace), optionsAt)) {

@@ -6,8 +6,8 @@ import { indexAfter } from './timeOrder';
 export const FIX_GAP_MS = 10_000;
 
 /** The stretches of a track that have fixes, so that a gap is not drawn as a line. */
-export function unbrokenParts(points: readonly TrackPoint[]): TrackPoint[][] {
-  const stretches: TrackPoint[][] = [];
+export function unbrokenParts<Point extends Pick<TrackPoint, 't'>>(points: readonly Point[]): Point[][] {
+  const stretches: Point[][] = [];
   points.forEach((point, i) => {
     if (i === 0 || point.t - points[i - 1].t > FIX_GAP_MS) stretches.push([]);
     stretches[stretches.length - 1].push(point);

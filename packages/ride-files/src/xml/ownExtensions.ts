@@ -3,6 +3,7 @@ import type { PressureSample } from '@ski/engine';
 import { PRESSURE, rangeFault } from '../quantities';
 
 export const OWN_CREATOR = 'Ski Run Tracker';
+export const OWN_NAMESPACE = 'urn:ski-run-tracker:gpx:1';
 
 /** "-400:790.25 600:790.31": each reading's time from the point's own in milliseconds, and its hPa. */
 export function formatPressureReadings(readings: readonly PressureSample[], pointT: number): string {

@@ -1,4 +1,3 @@
-import type { TimeSpan } from '@ski/engine';
 import { parseUtcOffsetMin } from '../isoTime';
 import { MAX_XML_BYTES } from '../limits';
 import { commonSport, noFacts, sportNamed, type Sport } from '../rideFacts';
@@ -6,6 +5,7 @@ import { RideFileError, checkFileSize, quoted } from '../rideFileError';
 import { noSamples, type SampleReader } from '../sampleReader';
 import { DIALECTS_BY_ROOT, type Dialect } from './dialects';
 import { OWN_CREATOR } from './ownExtensions';
+import { createOwnRuns } from './ownRuns';
 import { createXmlPoints, emptyPoint, type PointTexts } from './xmlPoints';
 import { createXmlWalker, plainName, type XmlVisitor } from './xmlWalker';
 
@@ -13,55 +13,50 @@ interface TrackVisitor extends XmlVisitor, Pick<SampleReader, 'finish' | 'facts'
 
 function createTrackVisitor({ format, trackElement, pointElement, fields }: Dialect, isOwn: boolean): TrackVisitor {
   const points = createXmlPoints(format);
+  const ownRuns = isOwn ? createOwnRuns() : null;
   const facts = noFacts();
   const sports: (Sport | null)[] = [];
   let point: PointTexts | null = null;
-  /** In the app's own GPX, a track with a name is a run. */
-  let run: TimeSpan | null = null;
 
   function setField(texts: PointTexts, name: string, text: string): void {
     const field = fields.get(name);
     if (field && texts[field] === '') texts[field] = text;
   }
 
-  function addPoint(texts: PointTexts): void {
-    const fix = points.add(texts);
-    if (!fix || !run) return;
-    run.startedAt = Math.min(run.startedAt, fix.t);
-    run.endedAt = Math.max(run.endedAt, fix.t);
+  function openOutsidePoint(name: string, attributes: Record<string, string>): void {
+    if (name === trackElement) points.startTrack();
+    else if (name === 'trk') ownRuns?.startTrack();
+    else if (name === 'run')
+      ownRuns?.mark({ startedAt: Number(attributes.startedAt), endedAt: Number(attributes.endedAt) });
+    else if (name === 'activity' && 'Sport' in attributes) sports.push(sportNamed(attributes.Sport));
+    else if (name === 'course' && format === 'TCX') {
+      throw new RideFileError('noTimes', 'the TCX is a planned course, not a recording');
+    }
   }
 
   function closeOutsidePoint(name: string, text: string, parent: string): void {
-    if (name === 'type' && parent === 'trk') sports.push(sportNamed(text));
-    else if (name === 'activity' && text) sports.push(sportNamed(text));
+    if ((name === 'type' && parent === 'trk') || name === 'activity') sports.push(sportNamed(text));
     else if (name === 'timezone') facts.utcOffsetMin = parseUtcOffsetMin(text);
-    else if (name === 'name' && parent === 'trk' && isOwn) run = { startedAt: Infinity, endedAt: -Infinity };
-    else if (name === 'trk') {
-      if (run && run.endedAt > run.startedAt) facts.runSpans.push(run);
-      run = null;
-    }
   }
 
   return {
     open(name, attributes) {
       if (name === pointElement) point = emptyPoint();
-      if (point) for (const key in attributes) setField(point, plainName(key), attributes[key].trim());
-      else if (name === trackElement) points.startTrack();
-      else if (name === 'activity' && 'Sport' in attributes) sports.push(sportNamed(attributes.Sport));
-      else if (name === 'course' && format === 'TCX') {
-        throw new RideFileError('noTimes', 'the TCX is a planned course, not a recording');
-      }
+      if (!point) return openOutsidePoint(name, attributes);
+      for (const key in attributes) setField(point, plainName(key), attributes[key].trim());
     },
     close(name, text, parent) {
       if (!point) return closeOutsidePoint(name, text, parent);
       if (name !== pointElement) return setField(point, name, text);
-      addPoint(point);
+      const fix = points.add(point);
+      if (fix) ownRuns?.add(fix);
       point = null;
     },
     finish() {
       const { samples, utcOffsetMin } = points.finish();
       facts.utcOffsetMin ??= utcOffsetMin;
       facts.sport = commonSport(sports) ?? (isOwn ? 'snow' : null);
+      facts.corrections = ownRuns?.corrections() ?? [];
       return samples;
     },
     facts: () => facts,
