@@ -33,6 +33,7 @@ const PHONE_SCHEMAS: {
 } = {
   appearance: z.enum(['system', 'light', 'dark']),
   language: z.enum([...LANGUAGES, 'system']),
+  speaksResults: z.boolean(),
 };
 
 /** Leaves out what is missing or not understood, as from another release. */
