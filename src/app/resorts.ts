@@ -1,3 +1,4 @@
+import type { RidersApi } from '@ski/contract';
 import { AppState } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
 import { reportError } from '../services/crashReports';
@@ -8,9 +9,12 @@ import { useNetwork } from '../stores/network';
 /** Writes come in bursts, as in a restore. One look afterwards is enough. */
 const SETTLE_MS = 1000;
 
+/** With no token, the server cannot tell which rider asks. */
+export const anonymousApi: RidersApi = ridersApiFor(null);
+
 export const resortKeeper: ResortKeeper = createResortKeeper({
   database: appDatabase,
-  api: ridersApiFor(null),
+  api: anonymousApi,
   isOnline: () => useNetwork.getState().isOnline,
 });
 

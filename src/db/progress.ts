@@ -9,7 +9,7 @@ import { runDigests, runs, type Run } from './schema';
 import { compareSeasons, type SeasonComparison } from './seasons';
 import { numberInDay } from './runs';
 
-export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'dayKey'> {
+export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'pistes' | 'distanceM' | 'dayKey'> {
   numberInDay: number;
   gRank: number;
   /** The highest G-Rank up to and including this run, earlier seasons too. */
@@ -42,10 +42,21 @@ async function getFocusProgress(
 
 export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
-  const { id, name, dayKey, startedAt, gRank, equipment, stance } = runs;
+  const { id, name, pistes, distanceM, dayKey, startedAt, gRank, equipment, stance } = runs;
   const parts = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
   const scored = await db
-    .select({ id, name, dayKey, numberInDay, equipment, stance, gRank: sql<number>`${gRank}`, ...parts })
+    .select({
+      id,
+      name,
+      pistes,
+      distanceM,
+      dayKey,
+      numberInDay,
+      equipment,
+      stance,
+      gRank: sql<number>`${gRank}`,
+      ...parts,
+    })
     .from(runs)
     .leftJoin(runDigests, eq(runDigests.runId, id))
     .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))

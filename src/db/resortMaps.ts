@@ -12,6 +12,8 @@ const MAX_PARSED_MAPS = 24;
 
 export type StoredMap = Pick<typeof resortMaps.$inferSelect, 'resortId' | 'pisteCount' | 'liftCount' | 'sizeBytes'> & {
   name: string;
+  /** Two opposite corners of the map. */
+  corners: LatLon[];
 };
 
 /** By version, which is a digest of the content, so an entry is never out of date. The oldest comes first. */
@@ -43,13 +45,20 @@ export async function removeResortMap(db: Db, resortId: string): Promise<void> {
   await db.update(resorts).set({ isMapRemoved: true }).where(eq(resorts.id, resortId));
 }
 
-export function listStoredMaps(db: Db): Promise<StoredMap[]> {
-  const { resortId, pisteCount, liftCount, sizeBytes } = resortMaps;
-  return db
-    .select({ resortId, pisteCount, liftCount, sizeBytes, name: resorts.name })
+export async function listStoredMaps(db: Db): Promise<StoredMap[]> {
+  const { resortId, pisteCount, liftCount, sizeBytes, west, south, east, north } = resortMaps;
+  const rows = await db
+    .select({ resortId, pisteCount, liftCount, sizeBytes, west, south, east, north, name: resorts.name })
     .from(resortMaps)
     .innerJoin(resorts, eq(resorts.id, resortId))
     .orderBy(resorts.name);
+  return rows.map((row) => ({
+    ...row,
+    corners: [
+      { lon: row.west, lat: row.south },
+      { lon: row.east, lat: row.north },
+    ],
+  }));
 }
 
 export async function listMapBounds(db: Db): Promise<Bounds[]> {

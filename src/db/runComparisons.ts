@@ -40,7 +40,7 @@ export interface RunReport {
 export type RunOrder = 'best' | 'recent';
 /** Which runs are offered for a comparison. */
 export type RunChoiceList = RunOrder | 'sameSlope';
-type RunChoice = Pick<Run, 'id' | 'name' | 'dayKey' | 'gRank'> & {
+type RunChoice = Pick<Run, 'id' | 'name' | 'pistes' | 'distanceM' | 'dayKey' | 'gRank'> & {
   numberInDay: number;
   resortName: string | null;
 };
@@ -129,10 +129,10 @@ export async function getRunPair(db: Db, runId: string, otherRunId?: string): Pr
 
 /** The scored runs that a run can be compared with. */
 export async function listRunChoices(db: Db, runId: string, list: RunChoiceList, limit: number): Promise<RunChoice[]> {
-  const { id, name, dayKey, gRank } = runs;
+  const { id, name, pistes, distanceM, dayKey, gRank } = runs;
   const twins = list === 'sameSlope' ? (await listRankedTwins(db, runId)).slice(0, limit) : null;
   return db
-    .select({ id, name, dayKey, gRank, numberInDay, resortName: resorts.name })
+    .select({ id, name, pistes, distanceM, dayKey, gRank, numberInDay, resortName: resorts.name })
     .from(runs)
     .leftJoin(resorts, eq(resorts.id, runs.resortId))
     .where(

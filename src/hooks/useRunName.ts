@@ -1,13 +1,18 @@
-import { visibleOrNull } from '@ski/contract';
+import { titlePistes } from '@ski/engine';
 import { useTranslation } from 'react-i18next';
+import type { Run } from '../db/schema';
+import { usePisteName } from './usePisteName';
 
-interface NamedRun {
-  name: string | null;
-  numberInDay: number;
-}
+type NamedRun = Pick<Run, 'name' | 'pistes' | 'distanceM'> & { numberInDay: number };
 
-/** What a run is called: the rider's name for it, or else its place in its day. */
+/** What a run is called: the rider's name for it, or else its main pistes, or else its place in its day. */
 export function useRunName(): (run: NamedRun) => string {
   const { t } = useTranslation();
-  return ({ name, numberInDay }) => visibleOrNull(name) ?? t('common.defaultRunName', { number: numberInDay });
+  const pisteName = usePisteName();
+  return ({ name, pistes, distanceM, numberInDay }) => {
+    if (name !== null) return name;
+    const [first, second] = titlePistes(pistes ?? [], distanceM).map(pisteName);
+    if (second) return t('mountain.twoPistes', { first, second });
+    return first ?? t('common.defaultRunName', { number: numberInDay });
+  };
 }

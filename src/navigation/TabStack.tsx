@@ -16,6 +16,8 @@ import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ProgressScreen } from '../screens/history/ProgressScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { HomeScreen } from '../screens/record/HomeScreen';
+import { ResortMapScreen } from '../screens/resorts/ResortMapScreen';
+import { StoredResortsScreen } from '../screens/resorts/StoredResortsScreen';
 import { CompareRunsScreen } from '../screens/run/CompareRunsScreen';
 import { RunDetailScreen } from '../screens/run/RunDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -43,6 +45,8 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackRoutes }): R
       <Stack.Screen name="TopRiders" component={TopRidersScreen} />
       <Stack.Screen name="BestTracks" component={BestTracksScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="StoredResorts" component={StoredResortsScreen} />
+      <Stack.Screen name="ResortMap" component={ResortMapScreen} />
       <Stack.Screen name="PocketTest" component={PocketTestScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,4 +1,4 @@
-import type { BoardPeriod } from '@ski/contract';
+import type { BoardPeriod, LatLon } from '@ski/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CardSubject } from '../db/cards';
@@ -22,6 +22,8 @@ export type StackRoutes = {
   TopRiders: undefined;
   BestTracks: BoardPeriod & { resortId: string; profileId?: string };
   Settings: undefined;
+  StoredResorts: undefined;
+  ResortMap: { name: string; corners: LatLon[] };
   PocketTest: undefined;
   About: undefined;
   SignIn: undefined;

@@ -31,9 +31,10 @@ export function tapGround(latitude: number, longitude: number) {
 
 /** A marker's press bubbles up to the map's, unless the marker stops it. */
 export function tapMarker(marker) {
-  const event = { nativeEvent: { action: 'marker-press', coordinate: marker.props.coordinate } };
+  const { coordinate, stopPropagation } = marker.props;
+  const event = { nativeEvent: { action: 'marker-press', coordinate } };
   fireEvent(marker, 'press', event);
-  if (!marker.props.stopPropagation) fireEvent(tiles(), 'press', event);
+  if (!stopPropagation) fireEvent(tiles(), 'press', event);
 }
 
 /** Zooms about the middle of the first view, as a pinch does. */

@@ -1,32 +1,20 @@
 import type { ResortSummary } from '@ski/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listResorts } from '../../db/resorts';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import { useFormats } from '../../hooks/useFormats';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { Sheet, Text, TextField, Touchable } from '../common';
+import { Sheet, Text } from '../common';
+import { ResortChoice, ResortSearchField } from '../resorts/ResortSearch';
 import { ServerMessage, useObstacle } from './ServerMessage';
-
-const TYPING_PAUSE_MS = 300;
-const MAX_SEARCH_LENGTH = 100;
 
 type Choose = (resort: ResortSummary | null) => void;
 
 function ResortRow({ resort, onChoose }: { resort: ResortSummary | null; onChoose: Choose }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
-  return (
-    <Touchable style={styles.row} onPress={() => onChoose(resort)} testID="resort-choice">
-      <Text variant="label">{resort?.name ?? t('boards.filters.allResorts')}</Text>
-      {resort?.country ? (
-        <Text variant="caption" tone="inkSoft">
-          {formats.country(resort.country)}
-        </Text>
-      ) : null}
-    </Touchable>
-  );
+  const shown = resort ?? { name: t('boards.filters.allResorts'), country: null };
+  return <ResortChoice {...shown} onPress={() => onChoose(resort)} />;
 }
 
 function KnownResorts({ onChoose }: { onChoose: Choose }): ReactElement[] {
@@ -46,22 +34,10 @@ function FoundResorts({ text, onChoose }: { text: string; onChoose: Choose }): R
 /** Offers the resorts that the phone knows, and searches the server's. */
 export function ResortSheet({ onChoose, onClose }: { onChoose: Choose; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
   const [text, setText] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setText(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
   return (
     <Sheet title={t('boards.filters.resort')} onClose={onClose}>
-      <TextField
-        label={t('boards.filters.search')}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={MAX_SEARCH_LENGTH}
-        inputMode="search"
-        autoCorrect={false}
-      />
+      <ResortSearchField onSearch={setText} />
       <View style={styles.results}>
         {text ? <FoundResorts text={text} onChoose={onChoose} /> : <KnownResorts onChoose={onChoose} />}
       </View>
@@ -70,7 +46,6 @@ export function ResortSheet({ onChoose, onClose }: { onChoose: Choose; onClose: 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, justifyContent: 'center' },
   // Keeps the field from jumping as results come and go.
   results: { minHeight: 224 },
 });

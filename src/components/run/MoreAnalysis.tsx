@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Rival } from '../../db/runComparisons';
+import { PisteList } from '../pistes/PisteList';
+import { PisteRecordsCard } from '../pistes/PisteRecordsCard';
 import { Disclosure } from './Disclosure';
 import { ProfileSection } from './ProfileSection';
 import { RecordingSection } from './RecordingSection';
@@ -31,6 +33,12 @@ export function MoreAnalysis({ rival, ...view }: RunViewProps & { rival: Rival |
         <Disclosure icon="trending-down-outline" title={t('run.wholeRun.title')}>
           {best && <WholeRunSection {...view} best={best} />}
           {run.points.length > 0 && <ProfileSection {...view} />}
+        </Disclosure>
+      )}
+      {Boolean(run.pistes?.length) && (
+        <Disclosure icon="trail-sign-outline" title={t('mountain.pistes')}>
+          <PisteList {...view} />
+          <PisteRecordsCard run={run} />
         </Disclosure>
       )}
       <RecordingSection {...view} />

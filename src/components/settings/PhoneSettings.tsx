@@ -11,6 +11,11 @@ export function PhoneSettings(): ReactElement {
   return (
     <Section title={t('about.section')}>
       <Card>
+        <LinkRow
+          title={t('mountain.stored.title')}
+          hint={t('mountain.stored.link')}
+          onPress={() => navigate('StoredResorts')}
+        />
         <LinkRow title={t('pocketTest.title')} hint={t('pocketTest.link')} onPress={() => navigate('PocketTest')} />
         <LinkRow
           title={t('about.title')}

@@ -3,6 +3,7 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutRectangle } from 'react-native';
 import { Button, IconButton, Screen } from '../../components/common';
+import { BestPisteLine } from '../../components/pistes/BestPisteLine';
 import { CoachCard } from '../../components/run/CoachCard';
 import { GRankHero } from '../../components/run/GRankHero';
 import { MoreAnalysis } from '../../components/run/MoreAnalysis';
@@ -55,6 +56,7 @@ function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailP
     >
       <GRankHero run={run} deltas={deltas} />
       <SlopeLine slope={slope} />
+      <BestPisteLine {...view} />
       {!best && <NoGRankCard {...view} />}
       {turnCount > 0 && (
         <TurnsCard {...view} onLayout={({ nativeEvent }) => (turnsLayout.current = nativeEvent.layout)} />

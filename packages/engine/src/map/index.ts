@@ -2,3 +2,4 @@ export { indexMountain } from './indexMountain';
 export { pisteKey } from './matchPistes';
 export * from './mountain';
 export { boundsAround, boundsOf, boundsOfPositions, boundsOverlap, nearestOnLine, widenBounds } from './plane';
+export * from './runPistes';
