@@ -46,7 +46,8 @@ export async function analyzeCommand(files: string[], options: AnalyzeOptions): 
     if (finding.kind === 'backup')
       throw new RideFileError('unknownKind', 'it is a backup, which only the app restores');
     const plot = plotPath ? createFilePlot(name) : null;
-    const found = await analyze(finding.pieces, plot?.addRun, mountains?.index).finally(progress.clear);
+    const known = { mountain: mountains?.index, corrections: finding.facts.corrections };
+    const found = await analyze(finding.pieces, plot?.addRun, known).finally(progress.clear);
     console.log(report(name, mountains ? { ...found, runs: found.runs.map(mountains.withResort) } : found));
     if (plot) plots.push(plot);
   }

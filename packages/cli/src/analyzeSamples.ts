@@ -4,7 +4,7 @@ import {
   createRideEngine,
   joinSamples,
   type DerivedDay,
-  type MountainIndex,
+  type DeriveOptions,
   type RideSamples,
   type ScoredRun,
 } from '@ski/engine';
@@ -20,9 +20,9 @@ function lastMotionT({ motion }: RideSamples): number {
 export async function analyzeAsDay(
   pieces: AsyncIterable<RideSamples>,
   onRun?: RunListener,
-  mountain?: MountainIndex,
+  options?: DeriveOptions,
 ): Promise<DerivedDay> {
-  const engine = createRideEngine({ mountain });
+  const engine = createRideEngine(options);
   const found: DerivedDay = { segments: [], runs: [] };
   let recent: RideSamples[] = [];
 
