@@ -77,7 +77,7 @@ export class SessionControl {
     if (!(await this.sampling.isAllowed())) return 'permission';
     const { database, device, newId, describeRide, reserveBytes, reportError } = this.parts;
     try {
-      await database.write((db) => holdReserve(db, reserveBytes), 'journal');
+      await holdReserve(database, reserveBytes);
     } catch {
       return 'diskFull';
     }
