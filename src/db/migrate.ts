@@ -17,7 +17,11 @@ export async function migrate(connection: SqlConnection): Promise<void> {
 
   // The browser has no WAL. Both modes keep their file between transactions, so a full disk can still commit.
   const [[journalMode]] = await connection.query('pragma journal_mode = wal');
-  if (journalMode !== 'wal') await connection.query('pragma journal_mode = persist');
+  if (journalMode !== 'wal') {
+    await connection.query('pragma journal_mode = persist');
+    // A private window takes milliseconds for each write, whatever its size. Only a new database takes this up.
+    await connection.query('pragma page_size = 65536');
+  }
   await connection.query('pragma busy_timeout = 5000');
   for (let next = version; next < migrations.length; next++) {
     await inTransaction(connection, async () => {
