@@ -1,6 +1,6 @@
 // What the rider's other phones have done, as the server passes it on.
 import { mergeRevisions, partRevisionsOf, type RunChanges, type RunUpload } from '@ski/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from './database';
 import { insertRun, putDetails, type NewRun } from './runs';
 import { accounts, purgedRuns, runs, sessions, type Run } from './schema';
@@ -35,6 +35,14 @@ export async function storeMergedRun(db: Db, stored: Run, merged: RunUpload & Pa
 async function applyServerRun(db: Db, accountId: string, { run, resort }: RunChanges['runs'][number]): Promise<void> {
   if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
   const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
+  if (stored?.accountId === null) {
+    // It came from a backup file while nobody was signed in, and the server shows whose it is.
+    await db.update(runs).set({ accountId }).where(eq(runs.id, run.id));
+    await db
+      .update(sessions)
+      .set({ accountId })
+      .where(and(eq(sessions.id, stored.sessionId), isNull(sessions.accountId)));
+  }
   const own = stored ? await getUpload(db, accountId, run.id) : null;
   // It is another account's, or its deletion has yet to be sent.
   if (stored && !own) return;

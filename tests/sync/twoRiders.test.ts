@@ -5,7 +5,7 @@ import { getRunWithDetail } from '../../src/db/runs';
 import { recordingParts, segments, sessions } from '../../src/db/schema';
 import { adoptUnownedRides, clearAccount, findUnownedRides } from '../../src/db/syncOwnership';
 import { getTotals } from '../../src/db/totals';
-import { runsOnServer, signedInPhone, type Phone } from './phone';
+import { createPhone, runsOnServer, signedInPhone, type Phone } from './phone';
 
 const BEA = 'bea@example.com';
 
@@ -85,4 +85,14 @@ test('a day of practice alone is offered to an account, and is cleared only if i
     [declined],
     1,
   ]);
+});
+
+test("a run that belongs to nobody here becomes the account's when the server has it, and is not doubled", async () => {
+  const { server, phone } = await signedInPhone();
+  const id = await phone.record();
+  await phone.settle();
+  const other = await createPhone(server.apiFor);
+  await other.record({ id, sessionId: await addSession(other) });
+  await other.signIn();
+  expect([await other.states(), await other.database.read(findUnownedRides)]).toEqual([['synced'], null]);
 });

@@ -1,16 +1,19 @@
-import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, timestamp, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import { riders } from './riders';
+
+function riderColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => riders.id, { onDelete: 'cascade' });
+}
 
 /** The riders that a viewer has chosen not to see. */
 export const hiddenRiders = pgTable(
   'hidden_riders',
   {
-    viewerId: uuid()
-      .notNull()
-      .references(() => riders.id, { onDelete: 'cascade' }),
-    riderId: uuid()
-      .notNull()
-      .references(() => riders.id, { onDelete: 'cascade' }),
+    viewerId: riderColumn(),
+    riderId: riderColumn(),
     /** As it stood on the boards then. A later name may be private. */
     displayName: text().notNull(),
   },
@@ -24,12 +27,8 @@ export const hiddenRiders = pgTable(
 export const reports = pgTable(
   'reports',
   {
-    reporterId: uuid()
-      .notNull()
-      .references(() => riders.id, { onDelete: 'cascade' }),
-    riderId: uuid()
-      .notNull()
-      .references(() => riders.id, { onDelete: 'cascade' }),
+    reporterId: riderColumn(),
+    riderId: riderColumn(),
     /** The name that was reported. */
     displayName: text().notNull(),
     reportedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),

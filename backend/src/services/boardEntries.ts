@@ -1,7 +1,6 @@
-import { setImmediate as letTimersRun } from 'node:timers/promises';
 import { ALGORITHM_VERSION } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { boardEntries, boardRules, EVERYWHERE } from '../models/boardEntries';
 import { runs } from '../models/runs';
@@ -48,14 +47,12 @@ export function applyBoardRules(db: Database, isDemoMode: boolean): Promise<void
     await lockAllRiders(tx);
     await tx.update(boardRules).set({ isDemoMode, algorithmVersion: ALGORITHM_VERSION });
     const knownToBoth = Math.min(before.algorithmVersion, ALGORITHM_VERSION);
-    const touched = await tx
-      .selectDistinct({ riderId: runs.riderId })
-      .from(runs)
-      .where(sql`${IS_DEMO_RUN} or algorithm_version > ${knownToBoth}`);
-    for (const { riderId } of touched) {
-      // The embedded database's lock is kept alive by a timer.
-      await letTimersRun();
-      await rebuildEntries(tx, riderId);
-    }
+    const isTouched = or(
+      gt(runs.algorithmVersion, knownToBoth),
+      before.isDemoMode === isDemoMode ? undefined : IS_DEMO_RUN,
+    );
+    const riderIds = tx.select({ riderId: runs.riderId }).from(runs).where(isTouched);
+    await tx.delete(boardEntries).where(inArray(boardEntries.riderId, riderIds));
+    await enterRuns(tx, inArray(runs.riderId, riderIds));
   });
 }

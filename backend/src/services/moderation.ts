@@ -9,6 +9,17 @@ import { rebuildEntries } from './boardEntries';
 
 const MASKED_NAME = '•••';
 
+/** Judging a page's names anew would cost as much as reading the page. */
+const MAX_JUDGED_NAMES = 100_000;
+const judgedNames = new Map<string, string>();
+
+function masked(name: string): string {
+  if (judgedNames.size >= MAX_JUDGED_NAMES) judgedNames.clear();
+  const shown = judgedNames.get(name) ?? (displayNameFault(name) ? MASKED_NAME : name);
+  judgedNames.set(name, shown);
+  return shown;
+}
+
 /** Select these beside a rider, and pass the rows through `showTo`. */
 export const RIDER_LABEL = {
   profileId: riders.id,
@@ -26,10 +37,6 @@ export async function showTo<Row extends HiddenRider & { isDemoRider: boolean }>
   return rows
     .filter(({ profileId }) => !hiddenIds.has(profileId))
     .map((row) => (row.isDemoRider ? row : { ...row, displayName: masked(row.displayName) }));
-}
-
-function masked(name: string): string {
-  return displayNameFault(name) ? MASKED_NAME : name;
 }
 
 export function listHiddenRiders(db: Database, viewerId: string): Promise<HiddenRider[]> {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { SPACE, themedStyles, usePalette } from '../../theme';
 import { MAP_INK } from '../../theme/mapColors';
+import { RiderActions } from '../account/RiderActions';
 import { Sheet, Text, Touchable } from '../common';
 import { MAX_ZOOM, RouteMap, type MapLine, type MapMarker } from '../map';
 import { clusterTracks, drawTrack, type DrawnTrack, type TrackGroup } from '../../services/map/trackClusters';
@@ -89,7 +90,12 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
       />
       <View style={styles.panel} aria-live="polite" testID="selected-track">
         {selected ? (
-          <TrackRow track={selected} />
+          <View style={styles.selected}>
+            <View style={styles.track}>
+              <TrackRow track={selected} />
+            </View>
+            <RiderActions rider={selected} />
+          </View>
         ) : (
           <Text tone="inkSoft">{t(selectedId ? 'boards.tracks.riderHasNone' : 'boards.tracks.hint')}</Text>
         )}
@@ -109,6 +115,8 @@ export function BestTracksMap({ tracks, profileId }: BestTracksMapProps): ReactE
 
 const useStyles = themedStyles((palette) => ({
   map: { flex: 1 },
+  selected: { flexDirection: 'row', marginRight: -SPACE.gutter },
+  track: { flex: 1 },
   panel: {
     minHeight: 76,
     justifyContent: 'center',
