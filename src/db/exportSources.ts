@@ -1,11 +1,14 @@
 import type { TimeSpan } from '@ski/engine';
 import { and, eq, inArray, max, min } from 'drizzle-orm';
 import type { Db } from './database';
-import { MOTION_MARGIN_MS } from './packing/recordingParts';
 import { listPartSpans } from './recordings';
 import { isKept, isRidersSession } from './riderScope';
 import { runDetails, runs, segments, sessions } from './schema';
+import { listAllSessionRuns } from './sessions';
 import { overlaps } from './timeSpans';
+
+/** The engine judges a height by those around it, so it needs these to give the same figures again. */
+const MARGIN_MS = 120_000;
 
 export type ExportSubject = { dayKey: string } | { runId: string };
 
@@ -18,8 +21,16 @@ export interface ExportSources {
   hasMotion: boolean;
 }
 
-function withMargin({ sessionId, startedAt, endedAt }: RecordedSpan): RecordedSpan {
-  return { sessionId, startedAt: startedAt - MOTION_MARGIN_MS, endedAt: endedAt + MOTION_MARGIN_MS };
+/** The margin reaches into no other run. */
+async function withMargin(db: Db, { sessionId, startedAt, endedAt }: RecordedSpan): Promise<RecordedSpan> {
+  const others = await listAllSessionRuns(db, sessionId);
+  const earlierEnds = others.map((run) => run.endedAt).filter((t) => t <= startedAt);
+  const laterStarts = others.map((run) => run.startedAt).filter((t) => t >= endedAt);
+  return {
+    sessionId,
+    startedAt: Math.max(startedAt - MARGIN_MS, ...earlierEnds),
+    endedAt: Math.min(endedAt + MARGIN_MS, ...laterStarts) + 1,
+  };
 }
 
 /** From the first lift or descent to the last. The way from home and back stays out of a file that may be passed on. */
@@ -53,7 +64,7 @@ export async function getExportSources(db: Db, subject: ExportSubject): Promise<
   const hasPracticeMotion = kept.length === 0 && onSnow.some(({ mostTurns }) => mostTurns !== null);
   return {
     runs: kept.map((run) => ({ id: run.id, isRecorded: withSamples.includes(run) })),
-    recorded: [...onSnow, ...outside].map(withMargin),
+    recorded: await Promise.all([...onSnow, ...outside].map((span) => withMargin(db, span))),
     hasMotion: hasPracticeMotion || withSamples.some(({ quality }) => quality.motionRateHz !== null),
   };
 }

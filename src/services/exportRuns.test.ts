@@ -1,10 +1,13 @@
 import { deriveDay } from '@ski/engine';
-import { readRideFile } from '@ski/ride-files';
+import { readRideFile, writeGpx } from '@ski/ride-files';
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, type FakePhone } from '../../tests/support/fakePhone';
+import { importAll } from '../../tests/support/importing';
+import { memoryDatabase } from '../../tests/support/memoryDatabase';
 import { laps, recorded, startedPhone } from '../../tests/support/recordedRides';
 import { getExportSources } from '../db/exportSources';
-import type { RunWithDetail } from '../db/runs';
+import { setCorrection, type RunWithDetail } from '../db/runs';
+import { runs as runsTable } from '../db/schema';
 import { exportGpx, exportRideLog } from './exportRuns';
 
 /** One run, or the day of several. */
@@ -83,4 +86,26 @@ test("a day's GPX names each run, and holds the way between them", async () => {
   expect(gpx.match(/<name>.*</g)).toEqual(['<name>Lap 1<', '<name>Lap 2<']);
   const between = readRideFile(gpx).fixes.filter(({ t }) => t > runs[0].endedAt && t < runs[1].startedAt);
   expect(between.length).toBeCloseTo((runs[1].startedAt - runs[0].endedAt) / 1000, -1);
+});
+
+test('importing a GPX gives the same runs and figures, though it has no motion and the rider corrected the day', async () => {
+  const phone = await recorded(laps(3));
+  const [, dismissed] = await phone.runs();
+  await phone.database.write((db) => setCorrection(db, dismissed.id, { standing: 'dismissed', trim: null }));
+  const runs = (await phone.runs()).filter(({ id }) => id !== dismissed.id);
+  const figures = runs.map(({ startedAt, endedAt, distanceM, verticalM, maxSpeedMs }) => ({
+    startedAt,
+    endedAt,
+    maxSpeedMs,
+    distanceM: expect.closeTo(distanceM, 0),
+    verticalM: expect.closeTo(verticalM, 0),
+  }));
+  const asRelease100 = writeGpx(runs.map(({ points }) => ({ name: 'Run', points })));
+  for (const gpx of [await exportGpx(phone.database, subjectOf(runs), () => 'Run'), asRelease100]) {
+    const database = memoryDatabase();
+    await importAll(database, [gpx]);
+    expect(await database.read((db) => db.select().from(runsTable).orderBy(runsTable.startedAt))).toMatchObject(
+      figures,
+    );
+  }
 });
