@@ -17,6 +17,8 @@ export interface Database {
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Runs `work` in a transaction. */
   write<T>(work: (db: Db) => Promise<T>, scope?: WriteScope): Promise<T>;
+  /** Runs one statement that no screen's query depends on. SQLite commits it by itself, in a third of the calls. */
+  writeOne(statement: (db: Db) => Promise<void>): Promise<void>;
   /** Calls `listener` after each committed write of rides, until the returned function is called. */
   onChange(listener: () => void): () => void;
 }
@@ -45,6 +47,7 @@ export function createDatabase(connect: () => Promise<SqlConnection>): Database 
 
   return {
     read: (work) => takeTurn((db) => work(db)),
+    writeOne: (statement) => takeTurn((db) => statement(db)),
     async write(work, scope = 'rides') {
       const result = await takeTurn((db, connection) => inTransaction(connection, () => work(db)));
       if (scope === 'rides') listeners.forEach((listener) => listener());

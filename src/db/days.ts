@@ -1,7 +1,7 @@
 import { decodePolyline, type LatLon } from '@ski/contract';
 import { unbrokenParts, type TrackPoint } from '@ski/engine';
 import { greatest } from 'd3-array';
-import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { isKept } from './riderScope';
 import { numberInDay } from './runs';
@@ -50,9 +50,10 @@ export async function listDays(db: Db, firstDayKey: string, lastDayKey: string):
 
 async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
   // A polyline has no times, so the bulky points are read, but only for the few runs that have a gap to show.
-  const pointsAroundGaps = sql<
-    string | null
-  >`case when json_extract(${runDetails.quality}, '$.fixGapMs') > 0 then ${runDetails.points} end`;
+  const pointsAroundGaps =
+    sql`case when json_extract(${runDetails.quality}, '$.fixGapMs') > 0 then ${runDetails.points} end`.mapWith(
+      runDetails.points,
+    ) as SQL<TrackPoint[] | null>;
   const hasMotion =
     sql`coalesce(json_extract(${runDetails.quality}, '$.noGRankReason'), '') not in ('noMotion', 'noGyroscope')`.mapWith(
       Boolean,
@@ -71,7 +72,7 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
     .orderBy(runs.startedAt);
   return rows.map(({ points, ...run }) => ({
     ...run,
-    routeParts: points ? unbrokenParts(JSON.parse(points) as TrackPoint[]) : [decodePolyline(run.polyline)],
+    routeParts: points ? unbrokenParts(points) : [decodePolyline(run.polyline)],
   }));
 }
 

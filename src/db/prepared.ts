@@ -1,3 +1,4 @@
+import { getTableColumns, sql, type Placeholder, type Table } from 'drizzle-orm';
 import type { Db } from './database';
 
 /** Builds a query once for each database. Drizzle takes longer to build one than SQLite takes to run it. */
@@ -8,4 +9,10 @@ export function prepared<Query>(build: (db: Db) => { prepare(): Query }): (db: D
     queries.set(db, query);
     return query;
   };
+}
+
+/** A placeholder for each column, under the column's own name. */
+export function placeholdersFor<Of extends Table>(table: Of): Record<keyof Of['$inferInsert'], Placeholder> {
+  const entries = Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]);
+  return Object.fromEntries(entries) as Record<keyof Of['$inferInsert'], Placeholder>;
 }

@@ -1,13 +1,24 @@
 import { sliceSamples, type RideSamples, type TimeSpan } from '@ski/engine';
-import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database, Db } from './database';
 import { packCompactly, unpackCompactly } from './packing/compactSamples';
 import type { RecordingPart } from './packing/recordingParts';
+import { placeholdersFor, prepared } from './prepared';
 import { recordingParts } from './schema';
 
 const ALL_TIME: TimeSpan = { startedAt: 0, endedAt: Number.MAX_SAFE_INTEGER };
 /** A part that 1.0.0 stored can hold samples this far past its end, which are not read but must be erased too. */
 const OVERHANG_MS = 60_000;
+
+const selectPart = prepared((db) =>
+  db
+    .select()
+    .from(recordingParts)
+    .where(eq(recordingParts.id, sql.placeholder('id'))),
+);
+const insertPart = prepared((db) =>
+  db.insert(recordingParts).values({ ...placeholdersFor(recordingParts), id: undefined }),
+);
 
 function isPartOf(sessionId: string, { startedAt, endedAt }: TimeSpan): SQL | undefined {
   const { firstT, lastT } = recordingParts;
@@ -15,9 +26,7 @@ function isPartOf(sessionId: string, { startedAt, endedAt }: TimeSpan): SQL | un
 }
 
 export async function insertParts(db: Db, sessionId: string, parts: readonly RecordingPart[]): Promise<void> {
-  for (const { firstT, lastT, samples } of parts) {
-    await db.insert(recordingParts).values({ sessionId, firstT, lastT, samples });
-  }
+  for (const part of parts) await insertPart(db).run({ ...part, sessionId });
 }
 
 /** Where a session has samples, in time order. Empty for a session that was restored from the server. */
@@ -31,7 +40,7 @@ export function listPartSpans(db: Db, sessionId: string, span = ALL_TIME): Promi
 
 /** Null if the part has been erased since it was listed. */
 export async function getPart(db: Db, id: number): Promise<RecordingPart | null> {
-  const [part] = await db.select().from(recordingParts).where(eq(recordingParts.id, id));
+  const [part] = await selectPart(db).all({ id });
   return part ?? null;
 }
 

@@ -1,7 +1,8 @@
 import { indexResortMaps, type LatLon, type MapDownload, type ResortMap } from '@ski/contract';
 import { boundsOfPositions, widenBounds, type Bounds, type MountainIndex } from '@ski/engine';
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Db } from './database';
+import { prepared } from './prepared';
 import { unnameDaysNear } from './runPlaces';
 import { resortMaps, resorts } from './schema';
 
@@ -67,20 +68,24 @@ export async function listMapBounds(db: Db): Promise<Bounds[]> {
   return rows.map((row) => [row.west, row.south, row.east, row.north]);
 }
 
-/** The stored maps that reach into an area. An unchanged map is the same object as last time. */
-export async function getMapsOver(db: Db, [west, south, east, north]: Bounds): Promise<ResortMap[]> {
-  const stored = await db
+const selectVersionsOver = prepared((db) =>
+  db
     .select({ resortId: resortMaps.resortId, version: resortMaps.version })
     .from(resortMaps)
     .where(
       and(
-        lte(resortMaps.west, east),
-        gte(resortMaps.east, west),
-        lte(resortMaps.south, north),
-        gte(resortMaps.north, south),
+        lte(resortMaps.west, sql.placeholder('east')),
+        gte(resortMaps.east, sql.placeholder('west')),
+        lte(resortMaps.south, sql.placeholder('north')),
+        gte(resortMaps.north, sql.placeholder('south')),
       ),
     )
-    .orderBy(resortMaps.resortId);
+    .orderBy(resortMaps.resortId),
+);
+
+/** The stored maps that reach into an area. An unchanged map is the same object as last time. */
+export async function getMapsOver(db: Db, [west, south, east, north]: Bounds): Promise<ResortMap[]> {
+  const stored = await selectVersionsOver(db).all({ west, south, east, north });
   const maps: ResortMap[] = [];
   for (const { resortId, version } of stored) {
     const map =

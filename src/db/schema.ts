@@ -24,9 +24,15 @@ import type {
 } from '@ski/engine';
 import { desc } from 'drizzle-orm';
 import { customType, index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { fromJsonColumns, toJsonColumns } from './packing/jsonColumns';
 
 // Drizzle's own blob column needs Node's Buffer.
 const bytes = customType<{ data: Uint8Array; driverData: Uint8Array }>({ dataType: () => 'blob' });
+const objectList = customType<{ data: unknown[]; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: toJsonColumns,
+  fromDriver: fromJsonColumns,
+});
 
 export const sessions = sqliteTable(
   'sessions',
@@ -175,8 +181,8 @@ export const runDetails = sqliteTable('run_details', {
   polyline: text('polyline').notNull(),
   quality: text('quality', { mode: 'json' }).$type<RunQuality>().notNull(),
   bestWindowTrace: text('best_window_trace', { mode: 'json' }).$type<LateralTrace>(),
-  turns: text('turns', { mode: 'json' }).$type<Turn[]>().notNull(),
-  points: text('points', { mode: 'json' }).$type<TrackPoint[]>().notNull(),
+  turns: objectList('turns').$type<Turn[]>().notNull(),
+  points: objectList('points').$type<TrackPoint[]>().notNull(),
 });
 
 /** What the coach, the trends and the search for twins need of a run, so that they never read its details. */

@@ -1,8 +1,9 @@
 import { dayKeyAt } from '@ski/contract';
 import type { Segment, TimeSpan } from '@ski/engine';
-import { least } from 'd3-array';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { least, sort } from 'd3-array';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { Db } from './database';
+import { placeholdersFor, prepared } from './prepared';
 import { eraseSamples } from './recordings';
 import { runs, segments, sessions, type Run, type Session, type StoredSegment } from './schema';
 import { gapOver, overlay } from './segmentOverlay';
@@ -23,22 +24,36 @@ export async function getSessionCalendar(db: Db, session: Session): Promise<(t: 
   return (t) => (least(dated, (run) => Math.abs(run.startedAt - t)) ?? session).dayKey;
 }
 
+/** Deletes and returns a session's segments in a span, with the one before and the one that begins at its end. */
+const takeTouched = prepared((db) => {
+  const sessionId = sql.placeholder('sessionId');
+  const previousStartT = sql`coalesce((
+    select max(started_at) from segments where session_id = ${sessionId} and started_at < ${sql.placeholder('startedAt')}
+  ), 0)`;
+  const isTouched = between(segments.startedAt, previousStartT, sql.placeholder('endedAt'));
+  return db
+    .delete(segments)
+    .where(and(eq(segments.sessionId, sessionId), isTouched))
+    .returning();
+});
+
+const insertSegment = prepared((db) => {
+  const values = placeholdersFor(segments);
+  // Drizzle would store a null that comes through a placeholder as JSON's null.
+  return db.insert(segments).values({ ...values, lift: sql`nullif(${sql.param(values.lift, segments.lift)}, 'null')` });
+});
+
 /** Lays an unbroken row of segments over the session's timeline. */
 export async function placeSegments(db: Db, session: Session, placed: readonly Segment[]): Promise<void> {
   if (placed.length === 0) return;
-  const { startedAt, endedAt } = spanning(placed);
-  const previousStartT = sql`coalesce(
-    (select max(started_at) from segments where session_id = ${session.id} and started_at < ${startedAt}), 0)`;
-  const isTouched = and(
-    eq(segments.sessionId, session.id),
-    gte(segments.startedAt, previousStartT),
-    lte(segments.startedAt, endedAt),
-  );
-  const touched = await db.delete(segments).where(isTouched).returning();
-  touched.sort((one, other) => one.startedAt - other.startedAt);
+  const touched = await takeTouched(db).all({ ...spanning(placed), sessionId: session.id });
   const dayKeyOf = await getSessionCalendar(db, session);
-  for (const segment of overlay(touched, placed)) {
-    await db.insert(segments).values({ ...segment, sessionId: session.id, dayKey: dayKeyOf(segment.startedAt) });
+  const rows = overlay(
+    sort(touched, (segment) => segment.startedAt),
+    placed,
+  );
+  for (const segment of rows) {
+    await insertSegment(db).run({ ...segment, sessionId: session.id, dayKey: dayKeyOf(segment.startedAt) });
   }
 }
 

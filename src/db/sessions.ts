@@ -35,6 +35,13 @@ const updateProgress = prepared((db) =>
     .where(eq(sessions.id, sql.placeholder('id'))),
 );
 
+const selectSession = prepared((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
 export function newSession(facts: SessionFacts): Session {
   const { startedAt, utcOffsetMin } = facts;
   return {
@@ -66,7 +73,7 @@ export async function saveProgress(db: Db, session: Session): Promise<void> {
 }
 
 export async function getSession(db: Db, sessionId: string): Promise<Session | null> {
-  const [session] = await db.select().from(sessions).where(eq(sessions.id, sessionId));
+  const [session] = await selectSession(db).all({ sessionId });
   return session ?? null;
 }
 

@@ -164,7 +164,7 @@ test.each([
 describe('when the disk is full', () => {
   function fill(phone: FakePhone) {
     phone.onStatement = (sql) => {
-      if (sql === 'commit') throw new Error('database or disk is full');
+      if (sql === 'commit' || sql.startsWith('insert')) throw new Error('database or disk is full');
     };
     return () => (phone.onStatement = () => undefined);
   }

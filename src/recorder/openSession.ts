@@ -160,15 +160,16 @@ export class OpenSession {
     const settled = [...this.unsaved];
     const journal = this.recording?.journalUpdate() ?? null;
     // Most checkpoints only add to the journal, and a replay may as well begin where the last one would have.
-    const isRowDue = changes !== null || settled.length > 0 || row !== this.writtenRow;
-    const session = isRowDue ? { ...row, ...this.recording?.progress(), ...changes } : null;
-    const hasRuns = settled.some(({ runs }) => runs.length > 0);
+    if (!changes && !hasNews && settled.length === 0 && row === this.writtenRow) {
+      const entry = journal?.entry;
+      if (entry) await this.parts.database.writeOne((db) => appendToJournal(db, entry));
+      return journal?.confirm();
+    }
+    const session = { ...row, ...this.recording?.progress(), ...changes };
     this.savedRuns = await this.parts.database.write(
       async (db) => {
-        if (session)
-          await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
-        else if (journal?.entry) await appendToJournal(db, journal.entry);
-        return hasRuns ? getSessionRuns(db, row) : this.savedRuns;
+        await writeCheckpoint(db, { session, isFirst: !this.isStored, settled, journal }, this.parts.newId);
+        return settled.some(({ runs }) => runs.length > 0) ? getSessionRuns(db, row) : this.savedRuns;
       },
       hasNews || settled.some(({ segments }) => segments.length > 0) ? 'rides' : 'journal',
     );

@@ -11,7 +11,7 @@ import {
 } from '@ski/engine';
 import type { JournalEntry } from '../db/journal';
 import { packExactly } from '../db/packing/exactSamples';
-import { MOTION_MARGIN_MS, packRecording, type RecordingPart } from '../db/packing/recordingParts';
+import { isNearDescent, MOTION_MARGIN_MS, packRecording, type RecordingPart } from '../db/packing/recordingParts';
 import type { Session } from '../db/schema';
 import { mergeSamples, NO_MOTION, spanOf } from './sampleOrder';
 
@@ -30,6 +30,7 @@ export interface Settled extends DerivedDay {
 
 interface Delivery {
   samples: RideSamples;
+  firstT: number;
   lastT: number;
 }
 
@@ -108,10 +109,11 @@ export class UnbrokenRecording {
   }
 
   private hold(samples: RideSamples, now: number): Delivery {
-    const delivery = { samples, lastT: spanOf(samples).lastT };
+    const { firstT, lastT } = spanOf(samples);
+    const delivery = { samples, firstT, lastT };
     this.held.push(delivery);
     // Held to the clock, since one wild timestamp would otherwise make everything else look old.
-    this.newestT = Math.max(this.newestT, Math.min(delivery.lastT, now));
+    this.newestT = Math.max(this.newestT, Math.min(lastT, now));
     return delivery;
   }
 
@@ -131,7 +133,12 @@ export class UnbrokenRecording {
 
   private packUntil(endedAt: number): RecordingPart[] {
     const span = { startedAt: this.keptUntilT, endedAt };
-    const unpacked = this.held.filter(({ lastT }) => lastT >= span.startedAt).map(({ samples }) => samples);
+    const unpacked = this.held
+      .filter(({ firstT, lastT }) => lastT >= span.startedAt && firstT < span.endedAt)
+      // The motion of lifts and rests is most of a day's samples, and not worth copying.
+      .map(({ samples, firstT, lastT }) =>
+        isNearDescent(this.descents, firstT, lastT) ? samples : { ...samples, motion: NO_MOTION },
+      );
     const parts = packRecording(mergeSamples(unpacked), span, this.descents);
     this.keptUntilT = Math.max(this.keptUntilT, endedAt);
     this.descents = this.descents.filter((descent) => descent.endedAt + MOTION_MARGIN_MS > endedAt);

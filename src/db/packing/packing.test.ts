@@ -5,6 +5,7 @@ import { deflateSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { packCompactly, unpackCompactly } from './compactSamples';
 import { packExactly, unpackExactly } from './exactSamples';
+import { fromJsonColumns, toJsonColumns } from './jsonColumns';
 
 const T = 1_736_931_600_000;
 const UNKNOWN = { altM: null, hAccM: null, vAccM: null, speedMs: null, courseDeg: null };
@@ -69,4 +70,24 @@ test.each([
   expect(change('peakLatG')).toBeLessThan(0.001);
   expect(change('startT')).toBeLessThan(2);
   expect(Math.abs(after.gRank! - before.gRank!)).toBeLessThanOrEqual(0.5);
+});
+
+test.each([
+  [[]],
+  [
+    [
+      { t: 1, side: 'left', shape: { radiusM: null }, loads: [1, 2] },
+      { t: 2, side: 'right', shape: { radiusM: 3 }, loads: [] },
+    ],
+  ],
+  [[{ t: 1, shape: { radiusM: 3 } }, { t: 2 }]],
+  [
+    [
+      { t: 1, shape: { radiusM: 3 } },
+      { t: 2, shape: null },
+    ],
+  ],
+])('a list of objects comes back from its columns, and from plain JSON: case %#', (objects) => {
+  expect(fromJsonColumns(toJsonColumns(objects))).toStrictEqual(objects);
+  expect(fromJsonColumns(JSON.stringify(objects))).toStrictEqual(objects);
 });

@@ -11,6 +11,13 @@ export const MOTION_MARGIN_MS = 15_000;
 /** A part is unpacked and derived in one go, so a longer one would hold up the screen. */
 const MAX_PART_MS = 5 * 60_000;
 
+/** Whether a descent, with its margins, reaches into the time from `firstT` to `lastT`. */
+export function isNearDescent(descents: readonly TimeSpan[], firstT: number, lastT: number): boolean {
+  return descents.some(
+    ({ startedAt, endedAt }) => lastT >= startedAt - MOTION_MARGIN_MS && firstT < endedAt + MOTION_MARGIN_MS,
+  );
+}
+
 function motionOfDescents(samples: RideSamples, descents: readonly TimeSpan[]): RideSamples['motion'] {
   const motionOnly: RideSamples = { ...samples, fixes: [], pressure: [] };
   let takenUntilT = 0;
