@@ -32,7 +32,7 @@ test('sign-up checks each field, refuses a taken email, and leaves the rider hid
   await openApp(page, { publicOnBoards: true });
   await openTab(page, 'settings');
   await button(page, 'Create account').click();
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Show me on the boards' })).not.toBeChecked();
   await field(page, 'Password').fill('short');
   await page.getByTestId('account-submit').click();
   await expect(page.getByRole('alert')).toHaveText([/an email address/, /8 to 200/, /2 to 24/]);
@@ -220,13 +220,13 @@ test('turning visibility off takes the rider off the boards, and turning it on o
   await openAndSignIn(page, ada);
   await expect(page.getByTestId('own-row')).toBeVisible();
   await openTab(page, 'settings');
-  await page.getByRole('switch').uncheck();
+  await page.getByRole('switch', { name: 'Show me on the boards' }).uncheck();
   await openTab(page, 'boards');
   await expect(page.getByTestId('own-absence')).toHaveText('You are hidden from the boards.');
 
   await button(page, 'Settings').click();
   await context.setOffline(true);
-  await page.getByRole('switch').check();
+  await page.getByRole('switch', { name: 'Show me on the boards' }).check();
   await expect(syncStatus(page)).toContainText('1 change waiting');
   await context.setOffline(false);
   await openTab(page, 'boards');

@@ -36,10 +36,13 @@ export function refreshServerQueries(): void {
   void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
-/** The one way to change the profile. Signed out there is no account to hold it, so the settings do. */
+/** The one way to change the profile. It shows at once, and is taken back if the account cannot store it. */
 export function editProfile(edits: ProfileEdits): void {
-  if (useAccount.getState().account === null) return void useSettings.setState(edits);
+  const before = useSettings.getState();
+  useSettings.setState(edits);
+  if (useAccount.getState().account === null) return;
   cloud.editProfile(edits).catch((error: unknown) => {
+    useSettings.setState(before);
     reportError(error);
     showToast(t('common.saveFailed'), 'bad');
   });

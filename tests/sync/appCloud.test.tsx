@@ -116,3 +116,11 @@ test("signing out leaves nothing of the profile for the phone's next rider, and 
   await cloud.signIn({ email, password: 'powder day' });
   await waitFor(() => expect(useSettings.getState()).toMatchObject(PROFILE));
 });
+
+test('an edit that cannot be stored is taken back, so the switch does not show a visible rider as hidden', async () => {
+  await cloud.syncNow();
+  jest.spyOn(appDatabase, 'write').mockRejectedValueOnce(new Error('The disk is full.'));
+  editProfile({ publicOnBoards: false });
+  expect(useSettings.getState().publicOnBoards).toBe(false);
+  await waitFor(() => expect(useSettings.getState().publicOnBoards).toBe(true));
+});
