@@ -25,7 +25,7 @@ test('each run is told on the lock screen, aloud and on the live screen, and the
     .toEqual([expect.stringMatching(/^G-Rank \d+\.\d\. Focus: Link your turns\.$/)]);
   await replayToEnd(page);
 
-  const figures = /Dead time between turns 1\.\d.s → 1\.\d.s/;
+  const figures = /Dead time between turns 1\.\d.s.→.1\.\d.s/;
   await expect(page.getByTestId('last-run')).toContainText(figures);
   await expect(page.getByTestId('run-notification')).toHaveText([figures]);
   const gRank = await page.getByTestId('last-run-g-rank').innerText();

@@ -54,7 +54,7 @@ test('runs that an earlier release stored are coached, matched and charted once 
   expect(await coaching('59')).toBeNull();
   await fillRunDigests(database);
   expect((await coaching('59')).held.focus).toBe('link');
-  expect(await database.read((db) => findTwins(db, '59'))).toHaveLength(59);
+  expect((await database.read((db) => findTwins(db, '59'))).runs).toHaveLength(59);
   const { focus } = await database.read((db) => getProgress(db, '2024/25'));
   expect(focus.trend.days).toEqual([{ dayKey: '2025-01-04', value: 900, runCount: 60 }]);
 });

@@ -67,8 +67,8 @@ test('choices are the other scored runs, best or newest first', async () => {
 
 test('a run is set against the earlier kept runs down the same slope, scored or not', async () => {
   const { report } = await ride([50, 99, null, 90, 54, 60, 57, 80], ['1'], ['3']);
-  expect((await report('6')).slope).toEqual({ visit: 5, againstUsual: 3 });
-  expect((await report('3')).slope).toEqual({ visit: 1, againstUsual: null });
+  expect((await report('6')).slope).toEqual({ visit: 5, isVisitExact: true, againstUsual: 3 });
+  expect((await report('3')).slope).toEqual({ visit: 1, isVisitExact: true, againstUsual: null });
 });
 
 test('runs down the same slope are compared and offered before a personal best elsewhere', async () => {

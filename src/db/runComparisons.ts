@@ -26,6 +26,8 @@ export interface Deltas {
 export interface SlopeStanding {
   /** From 1. */
   visit: number;
+  /** Otherwise there were at least that many. */
+  isVisitExact: boolean;
   /** G-Rank less the usual one there. Null without both. */
   againstUsual: number | null;
 }
@@ -78,14 +80,15 @@ async function getDeltas(db: Db, { gRank, startedAt }: Run, rival: Rival | null)
 }
 
 async function getSlopeStanding(db: Db, { id, startedAt, gRank }: Run): Promise<SlopeStanding> {
-  const earlier = (await findTwins(db, id)).filter((twin) => twin.startedAt < startedAt);
+  const twins = await findTwins(db, id);
+  const earlier = twins.runs.filter((twin) => twin.startedAt < startedAt);
   const usual = usualGRank(earlier.flatMap((twin) => twin.gRank ?? []));
-  return { visit: earlier.length + 1, againstUsual: lead(gRank, usual) };
+  return { visit: earlier.length + 1, isVisitExact: twins.isComplete, againstUsual: lead(gRank, usual) };
 }
 
 /** The scored twins of a run, best first. */
 async function listRankedTwins(db: Db, runId: string): Promise<Twin[]> {
-  const scored = (await findTwins(db, runId)).filter((twin) => twin.gRank !== null);
+  const scored = (await findTwins(db, runId)).runs.filter((twin) => twin.gRank !== null);
   return sort(scored, (twin) => -(twin.gRank ?? 0));
 }
 

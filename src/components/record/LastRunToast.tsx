@@ -32,7 +32,7 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
     <Animated.View style={{ transform: [{ scale }] }}>
       <Touchable
         testID="last-run"
-        aria-label={joinSentences(t('record.lastRun'), label)}
+        aria-label={label ?? t('record.lastRun')}
         style={styles.toast}
         onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       >

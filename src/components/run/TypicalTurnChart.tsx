@@ -8,6 +8,7 @@ import { useTurnFormats } from '../../hooks/useTurnFormats';
 import type { RunGear } from '../../i18n/turnFormats';
 import { usePalette } from '../../theme';
 import { Chart, DASHES, Legend, XAxis, YAxis, type LegendEntry, type Plot } from '../charts';
+import { Text } from '../common';
 
 const PLACES = ['start', 'middle', 'end'] as const;
 
@@ -59,6 +60,7 @@ export function TypicalTurnChart({ gear, sides, best }: TypicalTurnChartProps): 
   const peaks = [leftG, rightG, bestG].map((curveG) => max(curveG) ?? 0);
   return (
     <>
+<Text variant="caption" tone="inkSoft">{t('run.typical.caption')}</Text>
       <Chart
         testID="typical-turn"
         summary={t('run.typical.summary', {

@@ -11,13 +11,13 @@ export function WindowContext({ best: { context } }: Pick<WindowViewProps, 'best
   const { t } = useTranslation();
   const formats = useFormats();
   const { degrees, seconds, turnNumber } = useTurnFormats();
-  const { speedMps, slopeDeg, angleDeg, radiusM, isWiggle, longestBreak } = context;
+  const { speedMps, slopeDeg, angleDeg, radiusM, isWiggle, isLinked, longestBreak } = context;
   const facts = [
     speedMps !== null && formats.speed(speedMps).text,
     slopeDeg !== null && t('run.context.slope', { slope: degrees(slopeDeg) }),
     angleDeg !== null && t('run.context.angle', { angle: degrees(angleDeg) }),
     radiusM !== null && t('run.context.radius', { radius: formats.vertical(radiusM).text }),
-    t(longestBreak ? 'run.context.unlinked' : 'run.context.linked'),
+    t(isLinked ? 'run.context.linked' : 'run.context.unlinked'),
   ];
   return (
     <>

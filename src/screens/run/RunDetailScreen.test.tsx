@@ -94,6 +94,15 @@ test.each([
   expect(screen.getByTestId('no-g-rank-reason')).toHaveTextContent(words);
 });
 
+test('a handled phone and a near-straight best 8 are pointed out', async () => {
+  const run = runOf(WEAK_RIGHT);
+  const turns = run.turns.map((turn) => ({ ...turn, angleDeg: 12 }));
+  await show({ ...run, turns, quality: { ...run.quality, handledMs: 7000 } });
+  expect(screen.getByTestId('window-context')).toHaveTextContent(/36.km\/h · 11°.slope · 12°.turns · linked/);
+  expect(screen.getByText(/small wiggles along a nearly straight line/)).toBeTruthy();
+  expect(screen.getByText(/moved by hand for 7.s/)).toBeTruthy();
+});
+
 test('a rename that cannot be saved says so, and keeps the typed name', async () => {
   await show(runOf(WEAK_RIGHT));
   jest.spyOn(appDatabase, 'write').mockRejectedValue(new Error('disk full'));

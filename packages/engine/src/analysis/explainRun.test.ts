@@ -31,6 +31,7 @@ test('the best 8 have their speed, slope and angle, and a near-straight wiggle i
     slopeDeg: expect.closeTo(11.3, 1),
     angleDeg: 70,
     isWiggle: false,
+    isLinked: true,
     longestBreak: null,
   });
   const wiggles = run.turns.map((turn) => ({ ...turn, angleDeg: 15 }));

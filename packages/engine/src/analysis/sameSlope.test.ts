@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { expect, test } from 'vitest';
 import { METRES_PER_DEG } from '../track/geo';
-import { isSameSlope, sketchTrack, twinSearchBox } from './sameSlope';
+import { isSameSlope, sketchTrack, twinSearchArea } from './sameSlope';
 
 /** A fix every 10 m down a winding piste, from `fromM` to `toM` along it. `asideM` moves it east. */
 function track({ fromM = 0, toM = 2000, asideM = (_alongM: number) => 0 } = {}) {
@@ -18,11 +18,12 @@ test.each([
   ['a line down its other side', track({ asideM: () => 35 })],
   ['a start 250 m lower', track({ fromM: 250 })],
   ['a GPS gap', track().filter((_, fix) => fix < 90 || fix > 120)],
-])('a run with %s is a twin, and within the search box', (_, points) => {
+])('a run with %s is a twin, and within the search area', (_, points) => {
   const twin = sketchTrack(points);
-  const { south, north, west, east } = twinSearchBox(PISTE);
+  const { south, north, west, east, acrossPerLatM, acrossPerLonM, maxAcrossM } = twinSearchArea(PISTE);
   expect(isSameSlope(PISTE, twin)).toBe(true);
   expect(twin.lat > south && twin.lat < north && twin.lon > west && twin.lon < east).toBe(true);
+  expect(Math.abs(acrossPerLatM * (twin.lat - PISTE.lat) + acrossPerLonM * (twin.lon - PISTE.lon))).toBeLessThan(maxAcrossM);
 });
 
 test.each([

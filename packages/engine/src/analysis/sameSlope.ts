@@ -39,17 +39,31 @@ export function sketchTrack(points: readonly Position[]): TrackSketch | null {
   return { ...centre, offsetsM };
 }
 
-/** The box that holds the centre of every twin of a run, so that a store can pass over all other runs. */
-export function twinSearchBox({
-  lat,
-  lon,
-  offsetsM,
-}: TrackSketch): Record<'south' | 'north' | 'west' | 'east', number> {
+/** Where the centres of a run's twins lie, so that a store can pass over all other runs: a strip, inside a box. */
+export interface TwinSearchArea extends Record<'south' | 'north' | 'west' | 'east', number> {
+  /** Metres across the run's line for each degree north, and east, of its centre. */
+  acrossPerLatM: number;
+  acrossPerLonM: number;
+  maxAcrossM: number;
+}
+
+/** Setting off lower moves a centre far along the line from top to bottom, but across it only as far as the run winds. */
+export function twinSearchArea({ lat, lon, offsetsM }: TrackSketch): TwinSearchArea {
   const last = offsetsM.length - 2;
-  const spanM = Math.hypot(offsetsM[last] - offsetsM[0], offsetsM[last + 1] - offsetsM[1]);
+  const [eastM, northM] = [offsetsM[last] - offsetsM[0], offsetsM[last + 1] - offsetsM[1]];
+  const spanM = Math.hypot(eastM, northM) || 1;
+  const windingsM = range(SKETCH_PLACES).map((place) => Math.abs(offsetsM[2 * place] * northM - offsetsM[2 * place + 1] * eastM) / spanM);
   const latDeg = (PISTE_WIDTH_M + (1 - SHARED_SHARE) * spanM) / METRES_PER_DEG;
-  const lonDeg = latDeg / Math.cos(lat * RAD_PER_DEG);
-  return { south: lat - latDeg, north: lat + latDeg, west: lon - lonDeg, east: lon + lonDeg };
+  const lonShrink = Math.cos(lat * RAD_PER_DEG);
+  return {
+    south: lat - latDeg,
+    north: lat + latDeg,
+    west: lon - latDeg / lonShrink,
+    east: lon + latDeg / lonShrink,
+    acrossPerLatM: (-METRES_PER_DEG * eastM) / spanM,
+    acrossPerLonM: (METRES_PER_DEG * lonShrink * northM) / spanM,
+    maxAcrossM: PISTE_WIDTH_M + (1 - SHARED_SHARE) * Math.max(...windingsM),
+  };
 }
 
 /** Whether a place is near the leg from place number `leg` of a sketch to the next. */

@@ -11,7 +11,9 @@ import { steadySpeedMps } from './profile';
 import { middleT } from './turnAverages';
 
 /** Turns with more straight running than this between them are not linked. */
-const MIN_BREAK_MS = 2000;
+const MAX_LINK_MS = 1000;
+/** Longer than most turns, and enough to halt and set off again. */
+const MIN_BREAK_MS = 3000;
 /** Such a turn takes the rider at most 12° off a straight line. */
 const MAX_WIGGLE_DEG = 24;
 /** Over less ground, the error of the altitude is as large as the drop. */
@@ -33,7 +35,7 @@ export interface WindowContext {
   radiusM: number | null;
   /** The turns hardly left a straight line. */
   isWiggle: boolean;
-  /** Null when all 8 were linked. */
+  isLinked: boolean;
   longestBreak: WindowBreak | null;
 }
 
@@ -66,6 +68,7 @@ export function contextOfWindow(run: Pick<ScoredRun, 'points' | 'maxSpeedMs'>, t
     angleDeg,
     radiusM: median(turns.flatMap((turn) => turn.shape?.radiusM ?? [])),
     isWiggle: angleDeg !== null && angleDeg <= MAX_WIGGLE_DEG,
+    isLinked: pairs(turns).every(([before, after]) => after.startT - before.endT <= MAX_LINK_MS),
     longestBreak: findLongestBreak(turns, points),
   };
 }

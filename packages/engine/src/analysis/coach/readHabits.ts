@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 
 import type { ScoredRun, TurnSide } from '../../results';
+import { roundTo } from '../../track/numbers';
 import { CLEAR_EVIDENCE, estimateMean, evidenceAbove, STRONG_EVIDENCE, type Estimate } from '../noise';
 import { EVENNESS_FOCUSES, FOCUS_RULES, FOCUSES, settingOf, type Focus, type Setting } from './focusRules';
 
@@ -16,7 +17,7 @@ const BOARD_SIDE_ALLOWANCE = 2;
 /** Why a run gives no focus. */
 export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | 'fewTurns' | 'unclear' | 'sound';
 
-export interface Habit extends Estimate {
+export interface Habit extends Pick<Estimate, 'mean' | 'standardError'> {
   /** 0 when sound, and 1 at the limit from which it is worth a lesson. */
   severity: number;
   /** It is past that limit, and differs from sound riding by more than its noise. */
@@ -84,7 +85,10 @@ export function readHabits(run: CoachableRun): RunHabits {
   const measures: RunHabits['measures'] = {};
   for (const focus of FOCUSES) {
     const estimate = estimateMean(FOCUS_RULES[focus].valuesOf(run.turns));
-    if (estimate) measures[focus] = { ...estimate, ...judge(focus, estimate, setting) };
+    if (!estimate) continue;
+    const { severity, isFault } = judge(focus, estimate, setting);
+    const [mean, standardError] = [estimate.mean, estimate.standardError].map((value) => roundTo(value, 1000));
+    measures[focus] = { mean, standardError, severity: roundTo(severity, 100), isFault };
   }
   return conclude(measures);
 }
