@@ -35,7 +35,8 @@ export async function findTwins(db: Db, runId: string): Promise<Twins> {
     .from(runDigests)
     .innerJoin(runs, eq(runs.id, runDigests.runId))
     .where(and(isInBox, lte(acrossM, area.maxAcrossM), isKept, ne(runs.id, runId)))
-.orderBy(acrossM).limit(MAX_CANDIDATES);
+    .orderBy(acrossM)
+    .limit(MAX_CANDIDATES);
   const twins = nearby
     .filter((other) => hasSketch(other) && isSameSlope(sketch, other))
     .map(({ id, startedAt, gRank }) => ({ id, startedAt, gRank }))

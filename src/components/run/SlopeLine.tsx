@@ -7,11 +7,17 @@ import { SPACE } from '../../theme';
 import { Icon, Text } from '../common';
 
 /** The run against the rider's earlier ones down the same slope. */
-export function SlopeLine({ slope: { visit, isVisitExact, againstUsual } }: { slope: SlopeStanding }): ReactElement | null {
+export function SlopeLine({
+  slope: { visit, isVisitExact, againstUsual },
+}: {
+  slope: SlopeStanding;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { delta } = useFormats();
   if (visit === 1) return null;
-  const visitText = isVisitExact ? t('run.slope.visit', { count: visit, ordinal: true }) : t('run.slope.many', { count: visit - 1 });
+  const visitText = isVisitExact
+    ? t('run.slope.visit', { count: visit, ordinal: true })
+    : t('run.slope.many', { count: visit - 1 });
   return (
     <View style={styles.line}>
       <Icon name="repeat" size={18} tone="inkSoft" />

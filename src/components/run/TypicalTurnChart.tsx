@@ -60,7 +60,9 @@ export function TypicalTurnChart({ gear, sides, best }: TypicalTurnChartProps): 
   const peaks = [leftG, rightG, bestG].map((curveG) => max(curveG) ?? 0);
   return (
     <>
-<Text variant="caption" tone="inkSoft">{t('run.typical.caption')}</Text>
+      <Text variant="caption" tone="inkSoft">
+        {t('run.typical.caption')}
+      </Text>
       <Chart
         testID="typical-turn"
         summary={t('run.typical.summary', {

@@ -23,7 +23,9 @@ test.each([
   const { south, north, west, east, acrossPerLatM, acrossPerLonM, maxAcrossM } = twinSearchArea(PISTE);
   expect(isSameSlope(PISTE, twin)).toBe(true);
   expect(twin.lat > south && twin.lat < north && twin.lon > west && twin.lon < east).toBe(true);
-  expect(Math.abs(acrossPerLatM * (twin.lat - PISTE.lat) + acrossPerLonM * (twin.lon - PISTE.lon))).toBeLessThan(maxAcrossM);
+  expect(Math.abs(acrossPerLatM * (twin.lat - PISTE.lat) + acrossPerLonM * (twin.lon - PISTE.lon))).toBeLessThan(
+    maxAcrossM,
+  );
 });
 
 test.each([

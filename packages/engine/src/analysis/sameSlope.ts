@@ -52,7 +52,9 @@ export function twinSearchArea({ lat, lon, offsetsM }: TrackSketch): TwinSearchA
   const last = offsetsM.length - 2;
   const [eastM, northM] = [offsetsM[last] - offsetsM[0], offsetsM[last + 1] - offsetsM[1]];
   const spanM = Math.hypot(eastM, northM) || 1;
-  const windingsM = range(SKETCH_PLACES).map((place) => Math.abs(offsetsM[2 * place] * northM - offsetsM[2 * place + 1] * eastM) / spanM);
+  const windingsM = range(SKETCH_PLACES).map(
+    (place) => Math.abs(offsetsM[2 * place] * northM - offsetsM[2 * place + 1] * eastM) / spanM,
+  );
   const latDeg = (PISTE_WIDTH_M + (1 - SHARED_SHARE) * spanM) / METRES_PER_DEG;
   const lonShrink = Math.cos(lat * RAD_PER_DEG);
   return {
