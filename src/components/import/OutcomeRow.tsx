@@ -49,7 +49,7 @@ export function OutcomeRow({ outcome, fileName }: { outcome: Outcome; fileName: 
   const dayKey = 'dayKey' in outcome ? outcome.dayKey : null;
   const content = (
     <>
-      <Icon {...MARKS[outcome.kind]} />
+      <Icon {...MARKS[outcome.kind === 'restored' && outcome.damagedCount > 0 ? 'refused' : outcome.kind]} />
       <View style={styles.words}>
         <Text variant="heading" numberOfLines={2}>
           {dayKey ? formats.day(dayKey) : source}
