@@ -3,10 +3,11 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { ALGORITHM_VERSION } from '@ski/engine';
 import type { Database as Sqlite } from 'sql.js';
+import { unpackCompactly } from '../src/db/packing/compactSamples';
 import { openSqlJs } from '../tests/support/memoryDatabase';
-import { button, openApp, watchAlerts } from './support/app';
+import { button, openApp, openTab, watchAlerts } from './support/app';
 import { exportForBrowser, installDatabase, readDatabase } from './support/databaseFile';
-import { descentOf, finishRide, holdStop, replayToEnd, startRide } from './support/rides';
+import { descentOf, finishRide, holdStop, replayToEnd, seedRuns, startRide } from './support/rides';
 
 const rowsOf = (sqlite: Sqlite, sql: string) => sqlite.exec(sql)[0]?.values ?? [];
 
@@ -90,6 +91,22 @@ test('a double tap on Pause pauses', async ({ page }) => {
   await page.mouse.click(x + 30, y + 30);
   await expect(page.getByTestId('resume')).toBeEnabled();
   await expect(page.getByTestId('recording-state')).toHaveText('Paused');
+});
+
+test('deleting a run erases its samples, and keeps those of the next', async ({ page }) => {
+  await seedRuns(page, [{ runs: 2, seed: 3 }]);
+  const spans = rowsOf(await readDatabase(page), 'select started_at, ended_at from runs order by 1') as number[][];
+  await page.goto('/');
+  await openTab(page, 'history');
+  await page.getByTestId('day-row').click();
+  await page.getByTestId('run-row').first().click();
+  await page.getByTestId('run-delete').click();
+  await page.getByTestId('confirm-delete').click();
+  await expect(page.getByTestId('run-row')).toHaveCount(1);
+
+  const parts = rowsOf(await readDatabase(page), 'select samples from recording_parts') as Uint8Array[][];
+  const fixes = parts.flatMap(([samples]) => unpackCompactly(samples).fixes);
+  expect(spans.map(([fromT, toT]) => fixes.some(({ t }) => t >= fromT && t <= toT))).toEqual([false, true]);
 });
 
 test('what 1.0.0 stored is scored again under its ids and names, and the rider is told once', async ({ page }) => {

@@ -4,6 +4,7 @@ import { randomLcg } from 'd3-random';
 import { describe, expect, test, vi } from 'vitest';
 import { deliveriesOf, FakePhone, inBulk, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
+import { sessionIn } from '../../tests/support/storedDay';
 import { deleteRun } from '../db/runs';
 
 const day = laps(12);
@@ -37,7 +38,14 @@ async function recordedWithKills(day: SimulatedRide, killCount: number, redelive
   }
   await phone.recorder.stop();
   expect(phone.errors).toEqual([]);
-  return phone.runs();
+  const stored = sessionIn(phone.database, (await phone.sessions())[0].id);
+  const [runs, timeline, { fixes }] = [await phone.runs(), await stored.timeline(), await stored.samples()];
+  const spans = runs.map(({ startedAt, endedAt }) => ({ startedAt, endedAt }));
+  expect(timeline.filter(({ kind }) => kind === 'run')).toMatchObject(spans);
+  expect(timeline.filter(({ kind }) => kind === 'lift')).toHaveLength(runs.length - 1);
+  expect(new Set(fixes.map(({ t }) => t)).size).toBe(fixes.length);
+  if (redeliversLostSamples) expect(fixes).toHaveLength(day.samples.fixes.length);
+  return runs;
 }
 
 describe('when the process is killed', () => {
@@ -208,6 +216,17 @@ describe('when the disk is full', () => {
     await phone.launch();
     expect([(await phone.runs()).length, phone.shown(), phone.errors]).toEqual([3, [], []]);
     expect(phone.sqlite.exec('pragma integrity_check')[0].values).toEqual([['ok']]);
+  });
+
+  test('the warning of a full phone goes once there is room again', async () => {
+    const phone = await startedPhone(ride);
+    stopGrowth(phone);
+    await phone.deliver(deliveriesOf(ride.samples, startT, startT + 40_000));
+    await phone.recorder.refresh();
+    expect(phone.shown()).toEqual(['lowSpace']);
+    phone.sqlite.exec('pragma max_page_count = 100000');
+    await phone.recorder.refresh();
+    expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([[], []]);
   });
 
   test('Stop keeps the unsaved runs until a later Stop can save them', async () => {

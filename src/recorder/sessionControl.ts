@@ -65,6 +65,7 @@ export class SessionControl {
     if (this.isRecording()) await this.sampling.renew();
     else await this.silence();
     await this.saveIfDue(Infinity);
+    await this.renewReserve();
     const row = this.session?.row;
     const canResume = row?.state === 'paused' && (await this.sampling.isAllowed());
     if (canResume) await this.alerts.cancel('permission');
@@ -75,12 +76,8 @@ export class SessionControl {
   async start(): Promise<Refusal | null> {
     if (this.session) return null;
     if (!(await this.sampling.isAllowed())) return 'permission';
-    const { database, device, newId, describeRide, reserveBytes, reportError } = this.parts;
-    try {
-      await holdReserve(database, reserveBytes);
-    } catch {
-      return 'diskFull';
-    }
+    if (!(await this.holdReserve())) return 'diskFull';
+    const { database, device, newId, describeRide, reportError } = this.parts;
     await device.prepareSession();
     const startedAt = this.now();
     const row = newSession({ ...describeRide(), id: newId(), startedAt, utcOffsetMin: utcOffsetMinAt(startedAt) });
@@ -118,7 +115,8 @@ export class SessionControl {
     await this.alerts.track('saveFailed', !isSaved);
     if (!isSaved) return null;
     this.session = null;
-    await this.alerts.track('lowSpace', false);
+    await this.alerts.cancel('lowSpace');
+    await this.alerts.cancel('samplesLost');
     await this.alerts.cancelPauseNotices();
     return session.savedRuns[0]?.dayKey ?? session.row.dayKey;
   }
@@ -160,6 +158,20 @@ export class SessionControl {
   /** Not while the sensors may yet refuse, which must leave nothing stored. */
   async saveIfDue(now: number): Promise<void> {
     if (!this.isAwaitingSensors && this.session?.isSaveDue(now)) await this.save(this.session);
+  }
+
+  /** The rider may have freed some space since the disk filled, which ends the warning. */
+  private async renewReserve(): Promise<void> {
+    if (!this.session?.isOnReserve || !(await this.holdReserve())) return;
+    this.session.isOnReserve = false;
+    await this.alerts.track('lowSpace', false);
+  }
+
+  private holdReserve(): Promise<boolean> {
+    return holdReserve(this.parts.database, this.parts.reserveBytes).then(
+      () => true,
+      () => false,
+    );
   }
 
   private async save(session: OpenSession): Promise<void> {

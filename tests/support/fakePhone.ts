@@ -31,7 +31,7 @@ export function deliveriesOf(ride: RideSamples, fromT?: number, toT?: number): D
   return deliveries;
 }
 
-/** The same deliveries, ten at a time: for the stretches of a test in which the seconds do not matter. */
+/** The same deliveries, ten at a time: for the parts of a test in which the seconds do not matter. */
 export function inBulk(deliveries: readonly Delivery[]): Delivery[] {
   return range(0, deliveries.length, 10).map((first) => {
     const some = deliveries.slice(first, first + 10);

@@ -119,7 +119,11 @@ describe('the rider', () => {
     await rescore(day);
     expect((await day.allRuns()).map(({ standing }) => standing)).toEqual(['found', 'dismissed', 'found']);
     await day.editor.count(day.sessionId, second);
-    expect((await day.keptRuns())[1]).toMatchObject({ id: second.id, standing: 'found' });
+    expect((await day.keptRuns())[1]).toMatchObject({
+      id: second.id,
+      standing: 'found',
+      algorithmVersion: ALGORITHM_VERSION,
+    });
   });
 
   test('counts practice as a run, which dismissing and restoring cannot turn into a found one', async () => {

@@ -1,5 +1,5 @@
 // The rider's corrections. Each derives the day again and saves the one run and the segments around it, all or nothing.
-import type { DerivedDay, ScoredRun, TimeSpan } from '@ski/engine';
+import { ALGORITHM_VERSION, type DerivedDay, type ScoredRun, type TimeSpan } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { listPartSpans } from '../../db/recordings';
 import { getRidersRun, getScoredRun, setCorrection } from '../../db/runs';
@@ -33,7 +33,7 @@ export interface RunEditor {
 interface Wanted extends RunWord, Pick<Run, 'id' | 'sessionId'> {
   /** The engine places its ends. */
   isUnpinned?: boolean;
-  /** Saved in place of what deriving gives. */
+  /** Saved in place of what deriving gives, unless null. */
   figures?: ScoredRun | null;
 }
 
@@ -80,8 +80,7 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
 
   async function edit(run: Run, changes: Partial<Wanted>): Promise<Edit> {
     const figures = await database.read((db) => getScoredRun(db, run.id));
-    const keepsFigures = !('trim' in changes);
-    await save({ ...run, figures: keepsFigures ? figures : null, ...changes });
+    await save({ ...run, figures, ...changes });
     return { runId: run.id, undo: () => read(run.id).then(() => save({ ...run, figures })) };
   }
 
@@ -98,7 +97,10 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
     // Only the engine can say `found`, or counting, dismissing and restoring a span would put it on the boards.
     const { run: found } = await deriveWith({ ...run, standing: 'found', trim: null, isUnpinned: true });
     const isFound = found !== null && sharedMs(found, run) > (run.endedAt - run.startedAt) / 2;
-    return edit(run, { standing: isFound ? 'found' : 'counted' });
+    const standing = isFound ? 'found' : 'counted';
+    // Re-scoring passes over a run that does not count.
+    const isOutdated = run.algorithmVersion < ALGORITHM_VERSION && (await hasRecording(run));
+    return edit(run, isOutdated ? { standing, figures: null } : { standing });
   }
 
   return {
@@ -112,7 +114,7 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
       const span = { startedAt, endedAt };
       const earlier = greatest(await refuseOverlap(sessionId, span), (run) => sharedMs(run, span));
       if (earlier?.standing === 'dismissed') return restore(earlier.id);
-      if (earlier) return edit(earlier, { ...span, standing: 'counted', trim: null });
+      if (earlier) return edit(earlier, { ...span, standing: 'counted', trim: null, figures: null });
       const runId = newId();
       await save({ ...span, id: runId, sessionId, standing: 'counted', trim: null, deleted: false });
       return { runId, undo: async () => save({ ...(await read(runId)), standing: 'lapsed' }) };
@@ -124,13 +126,13 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
       }
       if (!trim) {
         const whole = await database.read((db) => getUntrimmedSpan(db, run));
-        return edit(run, { ...whole, trim: null, isUnpinned: true });
+        return edit(run, { ...whole, trim: null, isUnpinned: true, figures: null });
       }
       const span = { startedAt: Math.round(trim.startedAt), endedAt: Math.round(trim.endedAt) };
       if (span.startedAt < run.startedAt || span.endedAt > run.endedAt || span.startedAt >= span.endedAt) {
         throw new Error('A trim must lie within its run.');
       }
-      return edit(run, { ...span, trim: span });
+      return edit(run, { ...span, trim: span, figures: null });
     },
   };
 }
