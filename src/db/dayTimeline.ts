@@ -24,6 +24,8 @@ export interface TimeSpent {
 export interface DayTimeline extends Pick<Session, 'equipment' | 'stance' | 'utcOffsetMin'> {
   /** False for a day that came back from the server, which has runs only. */
   hasRecording: boolean;
+  /** Release 1.0.0 kept samples only around runs, so the lifts and rests of its days cannot be added up. */
+  isFragmentary: boolean;
   /** From the first lift or descent to the last, without the way there and back. */
   segments: StoredSegment[];
   timeSpent: TimeSpent;
@@ -96,6 +98,8 @@ export async function getDayTimeline(db: Db, dayKey: string): Promise<DayTimelin
   const { equipment = null, stance = null, utcOffsetMin = null } = dayRuns.at(0) ?? rows.at(0)?.session ?? {};
   return {
     hasRecording: all.length > 0,
+    // Every later session has an offset.
+    isFragmentary: rows.some(({ session }) => session.utcOffsetMin === null),
     segments: timeline,
     timeSpent: timeSpentIn(timeline),
     practice: practiceIn(unclaimed.filter(({ kind }) => kind === 'practice')),

@@ -9,7 +9,7 @@ import { TimelineChart } from './TimelineChart';
 export function TimelineCard({ day, onSelect }: { day: WholeDay; onSelect?: (runId: string) => void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { hasRecording, timeSpent } = day.timeline;
+  const { hasRecording, isFragmentary, timeSpent } = day.timeline;
   if (!hasRecording) {
     return (
       <Text variant="caption" tone="inkSoft" testID="runs-only">
@@ -22,13 +22,19 @@ export function TimelineCard({ day, onSelect }: { day: WholeDay; onSelect?: (run
     <Section title={t('day.timeline.title')}>
       <Card>
         <TimelineChart day={day} height={150} onSelect={onSelect} />
-        <StatGrid
-          stats={[
-            { label: t('day.timeline.riding'), value: formats.timeSpent(timeSpent.ridingMs), testID: 'time-riding' },
-            { label: lifts, value: formats.timeSpent(timeSpent.liftMs), testID: 'time-on-lifts' },
-            { label: t('day.timeline.resting'), value: formats.timeSpent(timeSpent.restMs), testID: 'time-resting' },
-          ]}
-        />
+        {isFragmentary ? (
+          <Text variant="caption" tone="inkSoft">
+            {t('day.timeline.fragmentary')}
+          </Text>
+        ) : (
+          <StatGrid
+            stats={[
+              { label: t('day.timeline.riding'), value: formats.timeSpent(timeSpent.ridingMs), testID: 'time-riding' },
+              { label: lifts, value: formats.timeSpent(timeSpent.liftMs), testID: 'time-on-lifts' },
+              { label: t('day.timeline.resting'), value: formats.timeSpent(timeSpent.restMs), testID: 'time-resting' },
+            ]}
+          />
+        )}
       </Card>
     </Section>
   );
