@@ -8,5 +8,5 @@ export type { RideFacts, Sport } from './rideFacts';
 export { RideFileError, checkFileSize, type RefusalCode } from './rideFileError';
 export { createRideFileReader, readRideFile } from './rideFileReader';
 export { writeRideLog } from './rideLog/writeRideLog';
-export { NIGHT_MS } from './tracks/trackCollector';
+export { NIGHT_MS } from './tracks/trackPieces';
 export { writeGpx, type GpxTrack } from './xml/writeGpx';

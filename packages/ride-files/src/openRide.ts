@@ -1,13 +1,10 @@
-import { sliceSamples, type RideSamples } from '@ski/engine';
+import type { RideSamples } from '@ski/engine';
 import type { Chunks } from './archives/bytes';
 import { MAX_STREAMED_BYTES } from './limits';
 import type { RideFacts } from './rideFacts';
 import { checkFileSize } from './rideFileError';
-import { createRideFileReader } from './rideFileReader';
+import { createTextReader } from './rideFileReader';
 import { hasSamples, type WholeRide } from './sampleReader';
-
-/** About an hour: few enough for a phone to work through between two frames of a progress bar. */
-const FIXES_IN_PIECE = 4000;
 
 export interface OpenRide {
   facts: RideFacts;
@@ -15,30 +12,17 @@ export interface OpenRide {
   pieces: AsyncIterable<RideSamples>;
 }
 
-function* inPieces(samples: RideSamples): Iterable<RideSamples> {
-  const { fixes } = samples;
-  if (fixes.length <= FIXES_IN_PIECE) return yield samples;
-  const others = { ...samples, fixes: [] };
-  for (let at = 0; at < fixes.length; at += FIXES_IN_PIECE) {
-    const untilT = fixes[at + FIXES_IN_PIECE]?.t ?? Infinity;
-    yield {
-      ...sliceSamples(others, at === 0 ? -Infinity : fixes[at].t, untilT),
-      fixes: fixes.slice(at, at + FIXES_IN_PIECE),
-    };
+export function openWholeRide({ pieces, facts }: WholeRide): OpenRide {
+  async function* read(): AsyncIterable<RideSamples> {
+    yield* pieces;
   }
-}
-
-export function openWholeRide({ samples, facts }: WholeRide): OpenRide {
-  async function* pieces(): AsyncIterable<RideSamples> {
-    yield* inPieces(samples);
-  }
-  return { facts, pieces: pieces() };
+  return { facts, pieces: read() };
 }
 
 /** Reads as far as the first samples, by which the kind of file and its facts are known. */
 export async function openTextRide(chunks: Chunks, sizeBytes: number): Promise<OpenRide> {
   checkFileSize(sizeBytes, MAX_STREAMED_BYTES);
-  const reader = createRideFileReader(sizeBytes);
+  const reader = createTextReader(sizeBytes);
 
   async function* read(): AsyncGenerator<RideSamples> {
     const decoder = new TextDecoder();
@@ -49,7 +33,7 @@ export async function openTextRide(chunks: Chunks, sizeBytes: number): Promise<O
       const samples = reader.push(decoder.decode(chunk, { stream: true }));
       if (hasSamples(samples)) yield samples;
     }
-    yield* inPieces(reader.finish());
+    yield* reader.finish();
   }
 
   const rest = read();

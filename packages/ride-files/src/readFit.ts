@@ -1,7 +1,7 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { commonSport, noFacts, sportNamed, type Sport } from './rideFacts';
 import { RideFileError } from './rideFileError';
-import { noSamples, type WholeRide } from './sampleReader';
+import type { WholeRide } from './sampleReader';
 import { createTrackCollector } from './tracks/trackCollector';
 
 const QUARTER_HOUR_MS = 900_000;
@@ -44,7 +44,7 @@ export async function readFit(bytes: Uint8Array<ArrayBuffer>): Promise<WholeRide
     });
   }
   return {
-    samples: { ...noSamples(), fixes: collector.finish() },
+    pieces: collector.finish(),
     facts: { ...noFacts(), sport: commonSport(files.map(sportOf)), utcOffsetMin: utcOffsetMinOf(files[0]) },
   };
 }

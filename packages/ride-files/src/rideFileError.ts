@@ -56,3 +56,10 @@ export function checkFileSize(bytes: number, maxBytes: number, kind: string = 'f
     throw new RideFileError('tooLarge', `the ${kind} is larger than the limit of ${Math.round(maxBytes / 1e6)} MB`);
   }
 }
+
+export function noHeights(format: string): RideFileError {
+  return new RideFileError(
+    'noHeights',
+    `the ${format} has no elevations, which runs need: every height is missing or 0`,
+  );
+}

@@ -30,8 +30,8 @@ function readerFor(head: string, fileBytes: number): SampleReader {
   return createRideLogReader(head);
 }
 
-/** Reads a ride log, GPX or TCX file piece by piece. A ride log of any length takes the same memory. */
-export function createRideFileReader(fileBytes: number): SampleReader {
+/** Tells a ride log, GPX or TCX by its start, and reads it. A ride log of any length takes the same memory. */
+export function createTextReader(fileBytes: number): SampleReader {
   let head = '';
   let reader: SampleReader | null = null;
 
@@ -46,10 +46,16 @@ export function createRideFileReader(fileBytes: number): SampleReader {
     finish() {
       if (reader) return reader.finish();
       reader = readerFor(head, fileBytes);
-      return joinSamples([reader.push(head), reader.finish()]);
+      return [joinSamples([reader.push(head), ...reader.finish()])];
     },
     facts: () => reader?.facts() ?? noFacts(),
   };
+}
+
+/** Reads a ride log, GPX or TCX file piece by piece. Each call returns the samples that it completed. */
+export function createRideFileReader(fileBytes: number): { push(text: string): RideSamples; finish(): RideSamples } {
+  const { push, finish } = createTextReader(fileBytes);
+  return { push, finish: () => joinSamples([...finish()]) };
 }
 
 /** Reads a whole ride log, GPX or TCX file. Throws `RideFileError`. */

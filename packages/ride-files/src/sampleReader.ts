@@ -4,14 +4,15 @@ import type { RideFacts } from './rideFacts';
 /** Reads one file whose text arrives in pieces, cut anywhere. Each call returns the samples that it completed. */
 export interface SampleReader {
   push(text: string): RideSamples;
-  finish(): RideSamples;
+  /** In pieces, which are made as they are asked for. */
+  finish(): Iterable<RideSamples>;
   /** Known once the first samples have been returned. */
   facts(): RideFacts;
 }
 
 /** A file that has been read to its end. */
 export interface WholeRide {
-  samples: RideSamples;
+  pieces: Iterable<RideSamples>;
   facts: RideFacts;
 }
 

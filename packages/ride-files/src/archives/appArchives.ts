@@ -1,11 +1,11 @@
 // Slopes' `.slopes` and Ski Tracks' `.skiz`: zips that hold a table of fixes without a header, and an XML description.
-import type { Fix, PressureSample } from '@ski/engine';
+import type { PressureSample, RideSamples } from '@ski/engine';
 import Papa from 'papaparse';
 import { parseIsoTime, parseUtcOffsetMin } from '../isoTime';
 import { PRESSURE, rangeFault } from '../quantities';
 import { noFacts, sportNamed } from '../rideFacts';
 import { quoted } from '../rideFileError';
-import { noSamples, type WholeRide } from '../sampleReader';
+import type { WholeRide } from '../sampleReader';
 import { createTrackCollector } from '../tracks/trackCollector';
 import { rootAttributes } from '../xml/xmlWalker';
 
@@ -23,7 +23,7 @@ function rowsOf(text: string): string[][] {
   return Papa.parse<string[]>(text, { skipEmptyLines: 'greedy', delimitersToGuess: [',', '|', ';', '\t'] }).data;
 }
 
-function readFixes(text: string, format: string): Fix[] {
+function readTrack(text: string, format: string, pressure?: PressureSample[]): Iterable<RideSamples> {
   const collector = createTrackCollector(format);
   for (const [time, ...cells] of rowsOf(text)) {
     const t = toTime(time);
@@ -33,14 +33,13 @@ function readFixes(text: string, format: string): Fix[] {
     if (Number.isNaN(t)) collector.addBad(`${quoted(time)} is not a time`);
     else collector.add({ t, lat, lon, altM, courseDeg, speed, hAccM, vAccM });
   }
-  return collector.finish();
+  return collector.finish(pressure);
 }
 
 function readPressure(text: string): PressureSample[] {
   return rowsOf(text)
     .map(([time, kPa]) => ({ t: toTime(time), pressureHpa: toNumber(kPa) * HPA_PER_KPA }))
-    .filter(({ t, pressureHpa }) => Number.isFinite(t) && rangeFault(pressureHpa, PRESSURE) === null)
-    .sort((a, b) => a.t - b.t);
+    .filter(({ t, pressureHpa }) => Number.isFinite(t) && rangeFault(pressureHpa, PRESSURE) === null);
 }
 
 async function readSlopes(textOf: TextOf): Promise<WholeRide> {
@@ -48,7 +47,7 @@ async function readSlopes(textOf: TextOf): Promise<WholeRide> {
   const table = (await textOf('rawgps.csv')).trim() || (await textOf('gps.csv'));
   const { sport, start = '' } = rootAttributes(await textOf('metadata.xml'));
   return {
-    samples: { ...noSamples(), fixes: readFixes(table, 'Slopes file') },
+    pieces: readTrack(table, 'Slopes file'),
     facts: {
       ...noFacts(),
       sport: sport === SLOPES_SNOWBOARD ? 'snowboard' : 'snow',
@@ -58,10 +57,10 @@ async function readSlopes(textOf: TextOf): Promise<WholeRide> {
 }
 
 async function readSkiTracks(textOf: TextOf): Promise<WholeRide> {
-  const fixes = readFixes(await textOf('nodes.csv'), 'Ski Tracks file');
+  const pressure = readPressure(await textOf('relativealtitudesensor.csv'));
   const { activity = '', tz = '' } = rootAttributes(await textOf('track.xml'));
   return {
-    samples: { ...noSamples(), fixes, pressure: readPressure(await textOf('relativealtitudesensor.csv')) },
+    pieces: readTrack(await textOf('nodes.csv'), 'Ski Tracks file', pressure),
     facts: { ...noFacts(), sport: sportNamed(activity) ?? 'snow', utcOffsetMin: parseUtcOffsetMin(tz) },
   };
 }

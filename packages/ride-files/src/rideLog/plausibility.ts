@@ -1,9 +1,8 @@
 // Faults of a ride log that no single row shows.
 import { MOTION_ACC, MOTION_STRIDE, joinSamples, type RideSamples } from '@ski/engine';
-import { RideFileError } from '../rideFileError';
+import { RideFileError, noHeights } from '../rideFileError';
 import { noSamples } from '../sampleReader';
 import { convertSpeeds, createSpeedCheck } from '../tracks/speedUnit';
-import { noHeights } from '../tracks/trackCollector';
 
 /** A phone feels gravity all the time, so its mean is 9.8 m/s² or more. In g it stays under 2, and a dead sensor gives 0. */
 const WRONG_MEAN_ACC = { min: 0.05, max: 4 };

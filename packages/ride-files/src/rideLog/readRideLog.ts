@@ -46,7 +46,7 @@ export function createRideLogReader(head: string): SampleReader {
       charsToSkip = Math.max(0, charsToSkip - text.length);
       return read(false);
     },
-    finish: () => read(true),
+    finish: () => [read(true)],
     facts: noFacts,
   };
 }

@@ -1,5 +1,6 @@
 // The app's own GPX says where its runs are, since it lacks the motion, the map and the corrections that decided them.
-import type { Correction, Fix, TimeSpan } from '@ski/engine';
+import type { Correction, TimeSpan } from '@ski/engine';
+import type { FilePoint } from '../tracks/pointTable';
 
 /** A run may coast up a counter-slope. A track that climbs more has a lift in it. */
 const MAX_CLIMB_IN_RUN_M = 25;
@@ -8,7 +9,7 @@ export interface OwnRuns {
   startTrack(): void;
   /** The times that the track's extension gives. */
   mark(run: TimeSpan): void;
-  add(fix: Fix): void;
+  add(point: FilePoint): void;
   /** For the engine: these runs, and no others. */
   corrections(): Correction[];
 }
@@ -38,7 +39,7 @@ export function createOwnRuns(): OwnRuns {
       if (run.endedAt > run.startedAt) marked.push(run);
     },
     add({ t, altM }) {
-      if (altM === null) return;
+      if (Number.isNaN(altM)) return;
       if (!track) tracks.push((track = { startedAt: t, endedAt: t, firstM: altM, lowestM: altM, climbM: 0 }));
       track.endedAt = t;
       track.lowestM = Math.min(track.lowestM, altM);

@@ -48,16 +48,16 @@ function createTrackVisitor({ format, trackElement, pointElement, fields }: Dial
     close(name, text, parent) {
       if (!point) return closeOutsidePoint(name, text, parent);
       if (name !== pointElement) return setField(point, name, text);
-      const fix = points.add(point);
-      if (fix) ownRuns?.add(fix);
+      const kept = points.add(point);
+      if (kept) ownRuns?.add(kept);
       point = null;
     },
     finish() {
-      const { samples, utcOffsetMin } = points.finish();
+      const { pieces, utcOffsetMin } = points.finish();
       facts.utcOffsetMin ??= utcOffsetMin;
       facts.sport = commonSport(sports) ?? (isOwn ? 'snow' : null);
       facts.corrections = ownRuns?.corrections() ?? [];
-      return samples;
+      return pieces;
     },
     facts: () => facts,
   };
@@ -89,7 +89,7 @@ export function createXmlReader(fileBytes: number): SampleReader {
     },
     finish() {
       walker.finish();
-      return visitor?.finish() ?? noSamples();
+      return visitor?.finish() ?? [];
     },
     facts: () => visitor?.facts() ?? noFacts(),
   };

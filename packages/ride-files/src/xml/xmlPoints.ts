@@ -1,13 +1,10 @@
-import type { Fix, PressureSample } from '@ski/engine';
+import type { PressureSample, RideSamples } from '@ski/engine';
 import { parseIsoTime } from '../isoTime';
 import { quoted } from '../rideFileError';
-import { noSamples, type WholeRide } from '../sampleReader';
+import type { FilePoint } from '../tracks/pointTable';
 import { createTrackCollector } from '../tracks/trackCollector';
 import type { PointField } from './dialects';
 import { parsePressureReadings } from './ownExtensions';
-
-/** The true geoid changes by less over a ski area. A `geoidheight` that changes more is the rider's own height. */
-const MAX_GEOID_RANGE_M = 10;
 
 export type PointTexts = Record<PointField, string>;
 
@@ -18,9 +15,10 @@ export function emptyPoint(): PointTexts {
 
 export interface XmlPoints {
   startTrack(): void;
-  add(texts: PointTexts): Fix | null;
+  /** Null where the point was left out. */
+  add(texts: PointTexts): FilePoint | null;
   /** The offset is that of the points' times, if they all have the same. */
-  finish(): { samples: WholeRide['samples']; utcOffsetMin: number | null };
+  finish(): { pieces: Iterable<RideSamples>; utcOffsetMin: number | null };
 }
 
 /** Some apps format numbers in the phone's language, with a decimal comma. */
@@ -37,56 +35,47 @@ function numberFault(texts: PointTexts, name: 'lat' | 'lon' | 'ele', value: numb
   return `${name} ${quoted(text)} is not a number`;
 }
 
+function pointFault(texts: PointTexts, { t, lat, lon, altM }: FilePoint): string | null {
+  if (Number.isNaN(t) && texts.time !== '')
+    return `time ${quoted(texts.time)} is not a time such as 2026-01-31T09:30:00Z`;
+  if (!Number.isNaN(lat + lon + altM) && !texts.ele.includes(',')) return null;
+  if ((texts.lat === '') !== (texts.lon === '')) return `${texts.lat ? 'lon' : 'lat'} is missing`;
+  return numberFault(texts, 'lat', lat) ?? numberFault(texts, 'lon', lon) ?? numberFault(texts, 'ele', altM);
+}
+
 /** Turns the texts of GPX or TCX points into samples. */
 export function createXmlPoints(format: string): XmlPoints {
   const collector = createTrackCollector(format);
   const pressure: PressureSample[] = [];
   const offsetsMin = new Set<number | null>();
-  const geoidHeights = new Map<Fix, number>();
 
-  function add(texts: PointTexts): Fix | null {
-    const time = texts.time === '' ? { t: NaN, utcOffsetMin: null } : parseIsoTime(texts.time);
-    if (!time) return collector.addBad(`time ${quoted(texts.time)} is not a time such as 2026-01-31T09:30:00Z`);
-    const [lat, lon, altM] = [toNumber(texts.lat), toNumber(texts.lon), toNumber(texts.ele)];
-    if (Number.isNaN(lat + lon + altM) || texts.ele.includes(',')) {
-      const fault = numberFault(texts, 'lat', lat) ?? numberFault(texts, 'lon', lon) ?? numberFault(texts, 'ele', altM);
-      if (fault) return collector.addBad(fault);
-      if ((texts.lat === '') !== (texts.lon === '')) return collector.addBad(`${texts.lat ? 'lon' : 'lat'} is missing`);
-    }
-    const fix = collector.add({
-      t: time.t,
-      lat,
-      lon,
-      altM,
+  function add(texts: PointTexts): FilePoint | null {
+    const time = parseIsoTime(texts.time);
+    const point: FilePoint = {
+      t: time?.t ?? NaN,
+      lat: toNumber(texts.lat),
+      lon: toNumber(texts.lon),
+      altM: toNumber(texts.ele),
       hAccM: toNumber(texts.hAcc),
       vAccM: toNumber(texts.vAcc),
       speed: toNumber(texts.speed),
       courseDeg: toNumber(texts.course),
-    });
-    if (!fix) return null;
-    offsetsMin.add(time.utcOffsetMin);
-    if (!fix.altM && toNumber(texts.geoidheight)) geoidHeights.set(fix, toNumber(texts.geoidheight));
-    if (texts.resumed) fix.resumed = true;
-    if (texts.pressure) for (const reading of parsePressureReadings(texts.pressure, fix.t)) pressure.push(reading);
-    return fix;
-  }
-
-  /** SkiApp PRO writes the height there. */
-  function takeGeoidHeights(): void {
-    const heightsM = [...geoidHeights.values()];
-    if (!heightsM.some((heightM) => Math.abs(heightM - heightsM[0]) > MAX_GEOID_RANGE_M)) return;
-    for (const [fix, heightM] of geoidHeights) fix.altM = heightM;
+      geoidM: toNumber(texts.geoidheight),
+      resumed: texts.resumed !== '',
+    };
+    const fault = pointFault(texts, point);
+    if (fault) collector.addBad(fault);
+    if (fault || !collector.add(point)) return null;
+    offsetsMin.add(time?.utcOffsetMin ?? null);
+    if (texts.pressure) for (const reading of parsePressureReadings(texts.pressure, point.t)) pressure.push(reading);
+    return point;
   }
 
   return {
     startTrack: collector.startTrack,
     add,
     finish: () => ({
-      samples: {
-        ...noSamples(),
-        fixes: collector.finish(takeGeoidHeights),
-        pressure: pressure.sort((a, b) => a.t - b.t),
-      },
+      pieces: collector.finish(pressure),
       // "+00:00" is mostly another way to write UTC, and no word on the place.
       utcOffsetMin: (offsetsMin.size === 1 && [...offsetsMin][0]) || null,
     }),
