@@ -2,8 +2,8 @@
 
 /** The damping of the two sections of a fourth-order Butterworth filter. */
 const DAMPINGS = [2 * Math.cos(Math.PI / 8), 2 * Math.cos((3 * Math.PI) / 8)];
-/** Slow means are taken over blocks of this many frames, which is several times less work. The loops are unrolled for it. */
-export const BLOCK_FRAMES = 5;
+/** Slow means are taken over blocks of a second, and hold for a whole block, which is many times less work. */
+export const BLOCK_FRAMES = 10;
 
 function section(warped: number, damping: number): [gain: number, a1: number, a2: number] {
   const squared = warped * warped;
@@ -43,58 +43,36 @@ export function lowPass(values: Float64Array, cutoff: number): Float64Array {
   return padded.subarray(0, values.length);
 }
 
-/** The mean of `a` times `b` over each block. */
-export function blockMeans(a: Float64Array, b: Float64Array): Float64Array {
-  const count = a.length;
-  const blocks = new Float64Array(Math.ceil(count / BLOCK_FRAMES));
-  let i = 0;
-  let block = 0;
-  for (; i + BLOCK_FRAMES <= count; i += BLOCK_FRAMES) {
-    const sum = a[i] * b[i] + a[i + 1] * b[i + 1] + a[i + 2] * b[i + 2] + a[i + 3] * b[i + 3] + a[i + 4] * b[i + 4];
-    blocks[block++] = sum / BLOCK_FRAMES;
-  }
-  for (; i < count; i++) blocks[block] += (a[i] * b[i]) / BLOCK_FRAMES;
-  return blocks;
-}
-
-function boxMean(values: Float64Array, reach: number): Float64Array {
-  const count = values.length;
-  const means = new Float64Array(count);
+/**
+ * Smooths blocks under a bell: three moving means in a row, each about `widthS` wide, in one pass.
+ * Blocks beyond the ends count as 0, which cancels in a ratio or a direction.
+ */
+export function bell(blocks: Float64Array, widthS: number): Float64Array {
+  const count = blocks.length;
+  const reach = Math.floor(widthS / 2);
   const width = 2 * reach + 1;
-  let sum = 0;
-  for (let i = 0; i < reach && i < count; i++) sum += values[i];
-  for (let i = 0; i < count; i++) {
-    if (i + reach < count) sum += values[i + reach];
-    means[i] = sum / width;
-    if (i >= reach) sum -= values[i - reach];
+  const twoWidths = 2 * width;
+  const threeWidths = 3 * width;
+  const lag = 3 * reach;
+  const area = width ** 3;
+  const means = new Float64Array(count);
+  let once = 0;
+  let twice = 0;
+  let thrice = 0;
+  for (let i = 0, end = count + lag; i < end; i++) {
+    if (i < count) once += blocks[i];
+    if (i >= width && i - width < count) once -= 3 * blocks[i - width];
+    if (i >= twoWidths) once += 3 * blocks[i - twoWidths];
+    if (i >= threeWidths) once -= blocks[i - threeWidths];
+    thrice += twice += once;
+    if (i >= lag) means[i - lag] = thrice / area;
   }
   return means;
 }
 
-/**
- * Smooths blocks under a bell about `widthFrames` wide.
- * Blocks beyond the ends count as 0, which cancels in a ratio or a direction.
- */
-export function bell(blocks: Float64Array, widthFrames: number): Float64Array {
-  const reach = Math.round(widthFrames / BLOCK_FRAMES / 2);
-  return boxMean(boxMean(boxMean(blocks, reach), reach), reach);
-}
-
-/** From blocks back to `count` frames, along straight lines between the blocks' middles. */
-export function perFrame(blocks: Float64Array, count: number): Float64Array {
-  const middle = (BLOCK_FRAMES - 1) / 2;
-  const last = blocks.length - 1;
-  const frames = new Float64Array(blocks.length * BLOCK_FRAMES).fill(blocks[0], 0, middle);
-  for (let block = 0, i = middle; block < last; block++, i += BLOCK_FRAMES) {
-    const value = blocks[block];
-    const step = (blocks[block + 1] - value) / BLOCK_FRAMES;
-    frames[i] = value;
-    frames[i + 1] = value + step;
-    frames[i + 2] = value + 2 * step;
-    frames[i + 3] = value + 3 * step;
-    frames[i + 4] = value + 4 * step;
-  }
-  return frames.fill(blocks[last], last * BLOCK_FRAMES + middle).subarray(0, count);
+/** How many blocks hold `frames` frames. */
+export function blockCount(frames: number): number {
+  return Math.ceil(frames / BLOCK_FRAMES);
 }
 
 /** The block that a frame lies in. */

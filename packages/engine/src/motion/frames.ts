@@ -1,92 +1,192 @@
-import { MOTION_ACC, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
-import { vectors, type Vectors } from './vectors';
-
-// Metro reads an import through a getter, which is too slow for a loop over every sample.
-const STRIDE = MOTION_STRIDE;
-const ACC = MOTION_ACC;
-const QUAT = MOTION_QUAT;
+import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+import { addBoundary, arraysOf, emptyLog, setForce, type FrameArrays } from './frameLog';
 
 /** Turns are found at 10 Hz, whatever the phone's rate. Averaging down to it removes most of the shaking. */
 export const FRAME_MS = 100;
 export const FRAME_S = FRAME_MS / 1000;
+/** A longer silence is a gap: the shortest turn could hide in it. */
+export const MAX_STEP_MS = 600;
 
-/** A stretch of motion as means over even frames, in ground axes: those that its attitude refers to. */
-export interface Frames {
+/** Far beyond the range of any phone's sensors (16 g and 35 rad/s an axis), so a larger reading is corrupt. */
+const MAX_FORCE_MPS2 = 500;
+const MAX_RATE_RAD_S = 100;
+/** An attitude has length 1. One whose squared length is this far off is corrupt. */
+const MAX_ATTITUDE_ERROR = 0.1;
+/** The phone's own attitude is used when at least this share of the samples has it. */
+const ATTITUDE_SHARE = 0.9;
+
+/** One unbroken piece of motion as means over even frames, in ground axes: those that its attitude refers to. */
+export interface Frames extends FrameArrays {
   /** The middle of the first frame. */
   startT: number;
   /** True where the attitude is the phone's own, whose z is close to up. */
   isLevel: boolean;
-  /** The mean time between the samples. */
-  sampleStepMs: number;
-  forceMs2: Vectors;
-  /** At each boundary of the frames, so one more than there are frames: w, x, y, z in turn. */
-  attitudes: Float64Array;
+  firstSampleT: number;
+  lastSampleT: number;
+  sampleCount: number;
 }
 
-/** Rotates every sample by its attitude. The quaternion product is written out, as this loop sees every sample. */
-export function toFrames(rows: MotionBatch, isLevel: boolean): Frames {
-  // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
-  const originT = Math.floor(rows[0] / FRAME_MS) * FRAME_MS;
-  const count = Math.max(1, Math.ceil((rows[rows.length - STRIDE] - originT) / FRAME_MS));
-  const forceMs2 = vectors(count);
-  const [forceX, forceY, forceZ] = forceMs2;
-  const attitudes = new Float64Array(4 * (count + 1));
-  attitudes.set(rows.subarray(QUAT, QUAT + 4));
+/** Every seventh sample is enough to tell, and falls in step with no sensor's rate. */
+function mostHaveAttitude(rows: MotionBatch): boolean {
+  let seen = 0;
+  let count = 0;
+  for (let i = MOTION_QUAT, step = 7 * MOTION_STRIDE; i < rows.length; i += step, seen++) if (rows[i] <= 2) count++;
+  return count > ATTITUDE_SHARE * seen;
+}
 
-  let [lastW, lastX, lastY, lastZ, lastFx, lastFy, lastFz] = [0, 0, 0, 0, 0, 0, 0];
-  // The frame being filled. It is summed here and stored once, since typed arrays are slow on Hermes.
-  let [sumX, sumY, sumZ] = [0, 0, 0];
-  let frame = 0;
-  let lastAt = (rows[0] - originT) / FRAME_MS;
-  for (let i = 0, last = rows.length - STRIDE; i <= last; i += STRIDE) {
-    const ax = rows[i + ACC];
-    const ay = rows[i + ACC + 1];
-    const az = rows[i + ACC + 2];
-    const w = rows[i + QUAT];
-    const x = rows[i + QUAT + 1];
-    const y = rows[i + QUAT + 2];
-    const z = rows[i + QUAT + 3];
+/**
+ * Reads from offset `from` up to the next gap, passing over repeated and corrupt samples. This loop sees every sample of
+ * a run, so it reads each number once and writes the quaternion products out.
+ *
+ * Without the phone's attitude it integrates the gyroscope, from how the phone lay at first. That drifts slowly, and
+ * `riderMotion` finds the vertical in it. The usual pull towards the accelerometer is left out on purpose: it takes a
+ * rider's lean for level, and so erases the turn.
+ */
+function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames: Frames | null; next: number } {
+  // Metro reads an import through a getter, which is too slow for a loop over every sample.
+  const stride = MOTION_STRIDE;
+  const acc = MOTION_ACC;
+  const turn = isLevel ? MOTION_QUAT + 1 : MOTION_GYRO;
+  const frameMs = FRAME_MS;
+  const maxStepMs = MAX_STEP_MS;
+  const mostForce = MAX_FORCE_MPS2 ** 2;
+  const leastTurn = isLevel ? 1 - MAX_ATTITUDE_ERROR : 0;
+  const mostTurn = isLevel ? 1 + MAX_ATTITUDE_ERROR : MAX_RATE_RAD_S ** 2;
+  const log = emptyLog();
+  let lastT = -Infinity;
+  let lastRow = 0;
+  let sampleCount = 0;
+  let frameEndT = 0;
+  let lastW = 1;
+  let lastX = 0;
+  let lastY = 0;
+  let lastZ = 0;
+  let lastRateX = 0;
+  let lastRateY = 0;
+  let lastRateZ = 0;
+  let lastForceX = 0;
+  let lastForceY = 0;
+  let lastForceZ = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let sumZ = 0;
+  let row = from - stride;
+  // Hermes copies every variable at each way out of a loop, so each loop has only one.
+  for (const end = rows.length; ;) {
+    // The attitude, or with no `w` the rotation rate.
+    let t: number, feltX: number, feltY: number, feltZ: number, w: number, x: number, y: number, z: number;
+    let isFound: boolean;
+    do {
+      row += stride;
+      const offset = row < end ? row : from;
+      t = rows[offset];
+      feltX = rows[offset + acc];
+      feltY = rows[offset + acc + 1];
+      feltZ = rows[offset + acc + 2];
+      w = isLevel ? rows[offset + turn - 1] : 0;
+      x = rows[offset + turn];
+      y = rows[offset + turn + 1];
+      z = rows[offset + turn + 2];
+      const force = feltX * feltX + feltY * feltY + feltZ * feltZ;
+      const squared = w * w + x * x + y * y + z * z;
+      // Each comparison is false for NaN.
+      isFound = row >= end || (t > lastT && force < mostForce && squared >= leastTurn && squared < mostTurn);
+    } while (!isFound);
+    const stepMs = row >= end ? Infinity : sampleCount > 0 ? t - lastT : 0;
+    if (stepMs > maxStepMs) break;
 
-    const cx = y * az - z * ay;
-    const cy = z * ax - x * az;
-    const cz = x * ay - y * ax;
-    // Half the rotated force, ready to be averaged with the sample before.
-    const fx = ax / 2 + w * cx + y * cz - z * cy;
-    const fy = ay / 2 + w * cy + z * cx - x * cz;
-    const fz = az / 2 + w * cz + x * cy - y * cx;
-
-    const at = (rows[i] - originT) / FRAME_MS;
-    for (let from = lastAt; from < at; frame++) {
-      const until = at < frame + 1 ? at : frame + 1;
-      const share = until - from;
-      sumX += share * (fx + lastFx);
-      sumY += share * (fy + lastFy);
-      sumZ += share * (fz + lastFz);
-      if (until < frame + 1 && i < last) break;
-      forceX[frame] = sumX;
-      forceY[frame] = sumY;
-      forceZ[frame] = sumZ;
-      sumX = sumY = sumZ = 0;
-      from = until;
-
-      const ofThis = (until - lastAt) / (at - lastAt);
-      // An attitude and its negative are the same, hence the sign.
-      const ofLast = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? ofThis - 1 : 1 - ofThis;
-      const boundary = 4 * frame + 4;
-      attitudes[boundary] = ofThis * w + ofLast * lastW;
-      attitudes[boundary + 1] = ofThis * x + ofLast * lastX;
-      attitudes[boundary + 2] = ofThis * y + ofLast * lastY;
-      attitudes[boundary + 3] = ofThis * z + ofLast * lastZ;
+    if (!isLevel) {
+      // Half the angle turned at the mean of the two rates.
+      const scale = stepMs / 4000;
+      const halfX = scale * (x + lastRateX);
+      const halfY = scale * (y + lastRateY);
+      const halfZ = scale * (z + lastRateZ);
+      lastRateX = x;
+      lastRateY = y;
+      lastRateZ = z;
+      // The first terms of half / tan(half).
+      const halfW = 1 - (halfX * halfX + halfY * halfY + halfZ * halfZ) / 3;
+      w = lastW * halfW - lastX * halfX - lastY * halfY - lastZ * halfZ;
+      x = lastX * halfW + lastW * halfX + lastY * halfZ - lastZ * halfY;
+      y = lastY * halfW + lastW * halfY + lastZ * halfX - lastX * halfZ;
+      z = lastZ * halfW + lastW * halfZ + lastX * halfY - lastY * halfX;
+      const squared = w * w + x * x + y * y + z * z;
+      // Near 1, a step of Newton's method is as good as the square root, and much cheaper on Hermes.
+      const toUnit = squared < 1.001 ? (3 - squared) / 2 : 1 / Math.sqrt(squared);
+      w *= toUnit;
+      x *= toUnit;
+      y *= toUnit;
+      z *= toUnit;
     }
-    lastAt = at;
+
+    const crossX = y * feltZ - z * feltY;
+    const crossY = z * feltX - x * feltZ;
+    const crossZ = x * feltY - y * feltX;
+    // Half the rotated force, ready to be averaged with the sample before.
+    const forceX = feltX / 2 + w * crossX + y * crossZ - z * crossY;
+    const forceY = feltY / 2 + w * crossY + z * crossX - x * crossZ;
+    const forceZ = feltZ / 2 + w * crossZ + x * crossY - y * crossX;
+
+    if (sampleCount++ === 0) {
+      // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
+      frameEndT = (Math.floor(t / frameMs) + 1) * frameMs;
+      addBoundary(log, row, w, x, y, z);
+    }
+    let leftMs = stepMs;
+    for (; frameEndT <= t; frameEndT += frameMs) {
+      const partMs = leftMs - (t - frameEndT);
+      leftMs -= partMs;
+      setForce(
+        log,
+        (sumX + partMs * (forceX + lastForceX)) / frameMs,
+        (sumY + partMs * (forceY + lastForceY)) / frameMs,
+        (sumZ + partMs * (forceZ + lastForceZ)) / frameMs,
+      );
+      sumX = sumY = sumZ = 0;
+      const share = 1 - leftMs / stepMs;
+      // An attitude and its negative are the same, hence the sign.
+      const rest = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? share - 1 : 1 - share;
+      addBoundary(
+        log,
+        row,
+        share * w + rest * lastW,
+        share * x + rest * lastX,
+        share * y + rest * lastY,
+        share * z + rest * lastZ,
+      );
+    }
+    sumX += leftMs * (forceX + lastForceX);
+    sumY += leftMs * (forceY + lastForceY);
+    sumZ += leftMs * (forceZ + lastForceZ);
+    lastT = t;
+    lastRow = row;
     lastW = w;
     lastX = x;
     lastY = y;
     lastZ = z;
-    lastFx = fx;
-    lastFy = fy;
-    lastFz = fz;
+    lastForceX = forceX;
+    lastForceY = forceY;
+    lastForceZ = forceZ;
   }
-  const sampleStepMs = (rows[rows.length - STRIDE] - rows[0]) / (rows.length / STRIDE - 1);
-  return { startT: originT + FRAME_MS / 2, isLevel, sampleStepMs, forceMs2, attitudes };
+  if (sampleCount === 0) return { frames: null, next: row };
+
+  if (lastT > frameEndT - frameMs) {
+    setForce(log, sumX / frameMs, sumY / frameMs, sumZ / frameMs);
+    addBoundary(log, lastRow, lastW, lastX, lastY, lastZ);
+  }
+  const firstSampleT = rows[log.boundaryRows[0]];
+  const startT = (Math.floor(firstSampleT / frameMs) + 0.5) * frameMs;
+  return { frames: { startT, isLevel, firstSampleT, lastSampleT: lastT, sampleCount, ...arraysOf(log) }, next: row };
+}
+
+/** The unbroken pieces of motion in time order. None where there is neither an attitude nor a gyroscope. */
+export function toFrames(rows: MotionBatch): Frames[] {
+  const isLevel = mostHaveAttitude(rows);
+  const pieces: Frames[] = [];
+  for (let from = 0; from < rows.length;) {
+    const { frames, next } = readPiece(rows, from, isLevel);
+    if (frames) pieces.push(frames);
+    from = next;
+  }
+  return pieces;
 }

@@ -1,67 +1,77 @@
+import type { BlockVectors } from './directions';
+import { BLOCK_FRAMES } from './filters';
 import { FRAME_S, type Frames } from './frames';
-import { vectors, type Vectors } from './vectors';
 
-/** A stretch as the phone had it, in its own axes. These are fixed to the rider's body, as ground axes are not. */
-interface PhoneView {
-  feltMs2: Vectors;
-  up: Vectors;
+/** A piece of motion in the phone's own axes. These are fixed to the rider's body, as ground axes are not. */
+export interface PhoneView {
+  /** x, y, z of each frame in turn, as is `ups`. */
+  feltMps2: Float64Array;
+  ups: Float64Array;
   /** Rotation about the vertical. */
   twistRadS: Float64Array;
 }
 
 /** The quaternion products are written out, and share one pass, for speed. */
-export function inPhoneAxes({ isLevel, forceMs2, attitudes }: Frames, [upX, upY, upZ]: Vectors): PhoneView {
-  const [forceX, forceY, forceZ] = forceMs2;
-  const count = forceX.length;
-  const [feltMs2, up] = [vectors(count), vectors(count)];
-  const [feltX, feltY, feltZ] = feltMs2;
-  const [ownUpX, ownUpY, ownUpZ] = up;
+export function inPhoneAxes({ isLevel, forcesMps2, attitudes }: Frames, groundUps: BlockVectors): PhoneView {
+  const count = forcesMps2.length / 3;
+  const feltMps2 = new Float64Array(3 * count);
+  const ups = new Float64Array(3 * count);
   const twistRadS = new Float64Array(count);
   const toRadS = 2 / FRAME_S;
+  const blockFrames = BLOCK_FRAMES;
 
-  let [w0, x0, y0, z0] = attitudes;
-  for (let i = 0, at = 4; i < count; i++, at += 4) {
-    const w1 = attitudes[at];
-    const x1 = attitudes[at + 1];
-    const y1 = attitudes[at + 2];
-    const z1 = attitudes[at + 3];
-    // An attitude and its negative are the same, hence the sign.
-    const sign = w0 * w1 + x0 * x1 + y0 * y1 + z0 * z1 < 0 ? -1 : 1;
-    const ux = upX[i];
-    const uy = upY[i];
-    const uz = upZ[i];
-    // The turn from one boundary to the next.
-    const rx = x1 * w0 - w1 * x0 - y1 * z0 + z1 * y0;
-    const ry = y1 * w0 - w1 * y0 - z1 * x0 + x1 * z0;
-    const rz = z1 * w0 - w1 * z0 - x1 * y0 + y1 * x0;
-    // A few degrees of tilt hardly change a rotation, so a phone's own vertical serves for the heading as it is.
-    twistRadS[i] = sign * toRadS * (isLevel ? rz : rx * ux + ry * uy + rz * uz);
+  let fromW = attitudes[0];
+  let fromX = attitudes[1];
+  let fromY = attitudes[2];
+  let fromZ = attitudes[3];
+  for (let block = 0, i = 0; i < count; block++) {
+    const upX = groundUps[0][block];
+    const upY = groundUps[1][block];
+    const upZ = groundUps[2][block];
+    for (const end = Math.min(count, i + blockFrames); i < end; i++) {
+      const toW = attitudes[4 * i + 4];
+      const toX = attitudes[4 * i + 5];
+      const toY = attitudes[4 * i + 6];
+      const toZ = attitudes[4 * i + 7];
+      // An attitude and its negative are the same, hence the sign.
+      const sign = fromW * toW + fromX * toX + fromY * toY + fromZ * toZ < 0 ? -1 : 1;
+      // The turn from one boundary to the next.
+      let turn = toZ * fromW - toW * fromZ - toX * fromY + toY * fromX;
+      // A few degrees of tilt hardly change a rotation, so a phone's own vertical serves for the heading as it is.
+      if (!isLevel) {
+        const turnX = toX * fromW - toW * fromX - toY * fromZ + toZ * fromY;
+        const turnY = toY * fromW - toW * fromY - toZ * fromX + toX * fromZ;
+        turn = turnX * upX + turnY * upY + turn * upZ;
+      }
+      twistRadS[i] = sign * toRadS * turn;
 
-    // The inverse of the attitude halfway between them, at whatever length.
-    const w = -w1 - sign * w0;
-    const x = x1 + sign * x0;
-    const y = y1 + sign * y0;
-    const z = z1 + sign * z0;
-    const scale = 2 / (w * w + x * x + y * y + z * z);
-    let cx = scale * (y * uz - z * uy);
-    let cy = scale * (z * ux - x * uz);
-    let cz = scale * (x * uy - y * ux);
-    ownUpX[i] = ux + w * cx + y * cz - z * cy;
-    ownUpY[i] = uy + w * cy + z * cx - x * cz;
-    ownUpZ[i] = uz + w * cz + x * cy - y * cx;
-    const fx = forceX[i];
-    const fy = forceY[i];
-    const fz = forceZ[i];
-    cx = scale * (y * fz - z * fy);
-    cy = scale * (z * fx - x * fz);
-    cz = scale * (x * fy - y * fx);
-    feltX[i] = fx + w * cx + y * cz - z * cy;
-    feltY[i] = fy + w * cy + z * cx - x * cz;
-    feltZ[i] = fz + w * cz + x * cy - y * cx;
-    w0 = w1;
-    x0 = x1;
-    y0 = y1;
-    z0 = z1;
+      // The inverse of the attitude halfway between them, at whatever length.
+      const w = -toW - sign * fromW;
+      const x = toX + sign * fromX;
+      const y = toY + sign * fromY;
+      const z = toZ + sign * fromZ;
+      const scale = 2 / (w * w + x * x + y * y + z * z);
+      const offset = 3 * i;
+      let crossX = scale * (y * upZ - z * upY);
+      let crossY = scale * (z * upX - x * upZ);
+      let crossZ = scale * (x * upY - y * upX);
+      ups[offset] = upX + w * crossX + y * crossZ - z * crossY;
+      ups[offset + 1] = upY + w * crossY + z * crossX - x * crossZ;
+      ups[offset + 2] = upZ + w * crossZ + x * crossY - y * crossX;
+      const forceX = forcesMps2[offset];
+      const forceY = forcesMps2[offset + 1];
+      const forceZ = forcesMps2[offset + 2];
+      crossX = scale * (y * forceZ - z * forceY);
+      crossY = scale * (z * forceX - x * forceZ);
+      crossZ = scale * (x * forceY - y * forceX);
+      feltMps2[offset] = forceX + w * crossX + y * crossZ - z * crossY;
+      feltMps2[offset + 1] = forceY + w * crossY + z * crossX - x * crossZ;
+      feltMps2[offset + 2] = forceZ + w * crossZ + x * crossY - y * crossX;
+      fromW = toW;
+      fromX = toX;
+      fromY = toY;
+      fromZ = toZ;
+    }
   }
-  return { feltMs2, up, twistRadS };
+  return { feltMps2, ups, twistRadS };
 }

@@ -1,47 +1,31 @@
 import { STANDARD_GRAVITY_MS2 } from '../samples';
-import { bell, blockMeans, delay, lowPass, perFrame } from './filters';
+import { bodySums, taperedSums } from './blockSums';
+import { meanDirections, type BlockVectors } from './directions';
+import { BLOCK_FRAMES, delay, lowPass } from './filters';
 import { FRAME_S, type Frames } from './frames';
-import { inPhoneAxes } from './phoneAxes';
+import { inPhoneAxes, type PhoneView } from './phoneAxes';
 import type { MotionSettings } from './settings';
-import { horizontal, normalize, type Vectors } from './vectors';
 
-/** A stretch may begin or end in mid-turn, so the frames this near its ends say less about the vertical. */
-const TAPER_FRAMES = 30;
 /** Three quarters of a circle in 2 s is a spin: no turn swings that far that fast. */
 const SPIN_RAD = 1.5 * Math.PI;
 const SPIN_FRAMES = 20;
 /** The cosine of 60°. A greater tilt is not a lean, and its tangent would swamp the rest. */
 const MIN_UPRIGHTNESS = 0.5;
 
-/** What the rider did, whichever way the phone lay. Left is positive, and all but `shakeG` are low-passed. */
+/** What the rider did, whichever way the phone lay. Left is positive, and all but the raw ones are low-passed. */
 export interface RiderMotion {
   /** Acceleration across the direction of travel, in the horizontal plane. */
   lateralG: Float64Array;
-  /** What the low-pass took out of `lateralG`. */
-  shakeG: Float64Array;
+  /** The same with its shaking. */
+  rawLateralG: Float64Array;
+  /** Acceleration along the direction of travel, with its shaking. */
+  rawForwardG: Float64Array;
   /** The tangent of the body's lean, which in a balanced turn follows the lateral g. */
   lean: Float64Array;
   /** Rotation about the vertical, delayed by the hips' lead. */
   headingRateRadS: Float64Array;
-  /** The force as the phone felt it, in its own axes. */
-  feltMs2: Vectors;
-}
-
-function taper(count: number): Float64Array {
-  const weights = new Float64Array(count).fill(1);
-  for (let i = 0; i < TAPER_FRAMES && 2 * i < count; i++) weights[i] = weights[count - 1 - i] = (i + 1) / TAPER_FRAMES;
-  return weights;
-}
-
-/** The direction of the weighted mean around each frame. Several windows add their means. */
-function meanDirections(values: Vectors, weights: Float64Array, ...windowsS: number[]): Vectors {
-  const means = values.map((axis) => {
-    const blocks = blockMeans(axis, weights);
-    const [sums, ...others] = windowsS.map((windowS) => bell(blocks, windowS / FRAME_S));
-    for (const other of others) for (let i = 0; i < sums.length; i++) sums[i] += other[i];
-    return sums;
-  }) as Vectors;
-  return normalize(means).map((axis) => perFrame(axis, weights.length)) as Vectors;
+  /** The force as the phone felt it, in its own axes: x, y, z of each frame in turn. */
+  feltMps2: Float64Array;
 }
 
 function withoutSpins(rateRadS: Float64Array): Float64Array {
@@ -55,61 +39,75 @@ function withoutSpins(rateRadS: Float64Array): Float64Array {
   return kept;
 }
 
-/** The acceleration and the body's lean along the level part of `left`. One pass, for speed. */
+/** The acceleration and the body's lean along the level part of `lefts`, and the acceleration across it. One pass, for speed. */
 function towardsLeft(
-  [accX, accY, accZ]: Vectors,
-  [bodyX, bodyY, bodyZ]: Vectors,
-  [leftX, leftY, leftZ]: Vectors,
-  [upX, upY, upZ]: Vectors,
-): { leftG: Float64Array; lean: Float64Array } {
-  const count = accX.length;
+  { feltMps2, ups }: PhoneView,
+  bodies: BlockVectors,
+  lefts: BlockVectors,
+): { leftG: Float64Array; forwardG: Float64Array; lean: Float64Array } {
+  const count = ups.length / 3;
   const leftG = new Float64Array(count);
+  const forwardG = new Float64Array(count);
   const lean = new Float64Array(count);
-  const gPerMs2 = 1 / STANDARD_GRAVITY_MS2;
-  for (let i = 0; i < count; i++) {
-    const ux = upX[i];
-    const uy = upY[i];
-    const uz = upZ[i];
-    let lx = leftX[i];
-    let ly = leftY[i];
-    let lz = leftZ[i];
-    const upward = lx * ux + ly * uy + lz * uz;
-    lx -= upward * ux;
-    ly -= upward * uy;
-    lz -= upward * uz;
-    const length = Math.sqrt(lx * lx + ly * ly + lz * lz) || 1;
-    const bx = bodyX[i];
-    const by = bodyY[i];
-    const bz = bodyZ[i];
-    const upright = bx * ux + by * uy + bz * uz;
-    leftG[i] = (gPerMs2 * (accX[i] * lx + accY[i] * ly + accZ[i] * lz)) / length;
-    lean[i] = (bx * lx + by * ly + bz * lz) / length / (upright > MIN_UPRIGHTNESS ? upright : MIN_UPRIGHTNESS);
+  const gravityMps2 = STANDARD_GRAVITY_MS2;
+  const { sqrt } = Math;
+  for (let block = 0, i = 0; i < count; block++) {
+    const bodyX = bodies[0][block];
+    const bodyY = bodies[1][block];
+    const bodyZ = bodies[2][block];
+    const leftX = lefts[0][block];
+    const leftY = lefts[1][block];
+    const leftZ = lefts[2][block];
+    for (const end = Math.min(count, i + BLOCK_FRAMES); i < end; i++) {
+      const offset = 3 * i;
+      const upX = ups[offset];
+      const upY = ups[offset + 1];
+      const upZ = ups[offset + 2];
+      const upward = leftX * upX + leftY * upY + leftZ * upZ;
+      const x = leftX - upward * upX;
+      const y = leftY - upward * upY;
+      const z = leftZ - upward * upZ;
+      const length = sqrt(x * x + y * y + z * z) || 1;
+      const upright = bodyX * upX + bodyY * upY + bodyZ * upZ;
+      const feltX = feltMps2[offset];
+      const feltY = feltMps2[offset + 1];
+      const feltZ = feltMps2[offset + 2];
+      const toG = 1 / (length * gravityMps2);
+      leftG[i] = toG * (feltX * x + feltY * y + feltZ * z);
+      forwardG[i] = toG * (feltX * (y * upZ - z * upY) + feltY * (z * upX - x * upZ) + feltZ * (x * upY - y * upX));
+      lean[i] = (bodyX * x + bodyY * y + bodyZ * z) / length / (upright > MIN_UPRIGHTNESS ? upright : MIN_UPRIGHTNESS);
+    }
   }
-  return { leftG, lean };
+  return { leftG, forwardG, lean };
 }
 
 export function riderMotion(frames: Frames, settings: MotionSettings): RiderMotion {
-  const { isLevel, sampleStepMs, forceMs2 } = frames;
-  const count = forceMs2[0].length;
+  const { isLevel, firstSampleT, lastSampleT, sampleCount, forcesMps2 } = frames;
   const cutoff = settings.cutoffHz * FRAME_S;
-  const weights = taper(count);
 
   // A rider's velocity is bounded, so over several turns the accelerations cancel and the mean force points up.
   // That corrects a phone's attitude, which tilts in hard turns, and a gyroscope's drift alike.
+  const sampleStepMs = (lastSampleT - firstSampleT) / (sampleCount - 1);
   const { verticalWindowS } =
     !isLevel && sampleStepMs > settings.slowGyroscope.stepMs ? settings.slowGyroscope : settings;
-  const { feltMs2, up, twistRadS } = inPhoneAxes(frames, meanDirections(forceMs2, weights, verticalWindowS));
-  const accelerationMs2 = horizontal(feltMs2, up);
-  const headingRateRadS = delay(lowPass(withoutSpins(twistRadS), cutoff), Math.round(settings.headingLeadS / FRAME_S));
+  const view = inPhoneAxes(frames, meanDirections(taperedSums(forcesMps2), verticalWindowS));
+  const leadFrames = Math.round(settings.headingLeadS / FRAME_S);
+  const headingRateRadS = delay(lowPass(withoutSpins(view.twistRadS), cutoff), leadFrames);
 
+  const { felt, turning } = bodySums(view, headingRateRadS);
   // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
   // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.
-  const left = meanDirections(accelerationMs2, headingRateRadS, ...settings.leftWindowsS);
+  const lefts = meanDirections(turning, ...settings.leftWindowsS);
   // A balanced rider feels the force along the body, so its mean in the phone's axes is the body's own axis.
-  const body = meanDirections(feltMs2, weights, settings.postureWindowS);
+  const bodies = meanDirections(felt, settings.postureWindowS);
 
-  const { leftG: shakeG, lean } = towardsLeft(accelerationMs2, body, left, up);
-  const lateralG = lowPass(shakeG, cutoff);
-  for (let i = 0; i < count; i++) shakeG[i] -= lateralG[i];
-  return { lateralG, shakeG, lean: lowPass(lean, cutoff), headingRateRadS, feltMs2 };
+  const { leftG, forwardG, lean } = towardsLeft(view, bodies, lefts);
+  return {
+    lateralG: lowPass(leftG, cutoff),
+    rawLateralG: leftG,
+    rawForwardG: forwardG,
+    lean: lowPass(lean, cutoff),
+    headingRateRadS,
+    feltMps2: view.feltMps2,
+  };
 }

@@ -1,4 +1,4 @@
-import { blockOf } from '../motion/filters';
+import { BLOCK_FRAMES, blockOf } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { Fused } from './fusion';
 import type { TurnSettings } from './settings';
@@ -28,8 +28,9 @@ export function peakOver(values: Float64Array, { side, from, to }: Arc): number 
   return peak;
 }
 
-/** Splits a signal at its sign changes, passing over those whose lobe is smaller than `leastAreaAt`. */
-function swings(values: Float64Array, leastAreaAt: (frame: number) => number): Arc[] {
+/** Splits a signal at its sign changes, passing over those whose lobe is smaller than its block's least area. */
+function swings(values: Float64Array, leastAreas: number[]): Arc[] {
+  const blockFrames = BLOCK_FRAMES;
   const found: Arc[] = [];
   let side = 0;
   let from = 0;
@@ -48,8 +49,9 @@ function swings(values: Float64Array, leastAreaAt: (frame: number) => number): A
       low = area;
       lowAt = i + 1;
     }
-    const goesLeft = side <= 0 && area > low && area - low >= leastAreaAt(i);
-    if (goesLeft || (side >= 0 && area < high && high - area >= leastAreaAt(i))) {
+    const leastArea = leastAreas[(i / blockFrames) | 0];
+    const goesLeft = side <= 0 && area > low && area - low >= leastArea;
+    if (goesLeft || (side >= 0 && area < high && high - area >= leastArea)) {
       const reversal = goesLeft ? lowAt : highAt;
       if (side !== 0) found.push({ side, from, to: reversal });
       side = goesLeft ? 1 : -1;
@@ -89,22 +91,42 @@ function cores(values: Float64Array, swing: Arc, settings: TurnSettings): Arc[] 
   return found;
 }
 
-/** The cores of everything that could be a turn, in order. */
-export function findArcs({ turningG, moments: { gg, ss } }: Fused, settings: TurnSettings): Arc[] {
-  const { minSwingGS, wobbleS, shakeS } = settings;
-  const leastAreas = gg.map(
-    (power, block) =>
-      (minSwingGS + wobbleS * Math.sqrt(Math.abs(power)) + shakeS * Math.sqrt(Math.abs(ss[block]))) / FRAME_S,
-  );
-  const leastAreaAt = (frame: number): number => leastAreas[blockOf(frame)];
+/** A long skidded turn often has a brief swing the other way in it, which is large for a wobble but small for the turn. */
+function withoutCounterSwings(values: Float64Array, found: Arc[], { counterSwing }: TurnSettings): Arc[] {
+  const kept: Arc[] = [];
+  for (let i = 0; i < found.length; i++) {
+    const swing = found[i];
+    const before = kept[kept.length - 1];
+    const after = found[i + 1];
+    const isCounterSwing =
+      i > 0 &&
+      i + 1 < found.length &&
+      (swing.to - swing.from) * FRAME_S < counterSwing.belowS &&
+      (after.to - before.from) * FRAME_S >= counterSwing.leastTurnS &&
+      sumOver(values, swing) <
+        Math.min(sumOver(values, after), counterSwing.areaShare * (sumOver(values, before) + sumOver(values, after)));
+    if (isCounterSwing) before.to = found[++i].to;
+    else kept.push(swing);
+  }
+  return kept;
+}
 
-  return swings(turningG, leastAreaAt).flatMap((swing) => {
+/** The cores of everything that could be a turn, in order. */
+export function findArcs({ turningG, moments, blends }: Fused, settings: TurnSettings): Arc[] {
+  const { minSwingGS, wobbleS, shakeS } = settings;
+  const leastAreas = moments.map(
+    ({ shakePower }, block) =>
+      (minSwingGS + wobbleS * Math.sqrt(Math.abs(blends[block].power)) + shakeS * Math.sqrt(Math.abs(shakePower))) /
+      FRAME_S,
+  );
+
+  return withoutCounterSwings(turningG, swings(turningG, leastAreas), settings).flatMap((swing) => {
     const parts = cores(turningG, swing, settings);
     if (parts.length < 2) return parts;
     const areas = parts.map((part) => sumOver(turningG, part));
     const largest = Math.max(...areas);
     return parts.filter(
-      (part, i) => areas[i] === largest || areas[i] >= Math.max(TAIL_SHARE * largest, leastAreaAt(part.from)),
+      (part, i) => areas[i] === largest || areas[i] >= Math.max(TAIL_SHARE * largest, leastAreas[blockOf(part.from)]),
     );
   });
 }

@@ -1,77 +1,103 @@
-import { bell, BLOCK_FRAMES, blockMeans } from '../motion/filters';
-import { FRAME_S } from '../motion/frames';
+import { BLOCK_FRAMES, blockCount } from '../motion/filters';
+import { FRAME_MS, FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
+import { blendOf, type Blend } from './blend';
+import { toBlocks, type Blocks } from './blocks';
+import { findHandling } from './handling';
+import { leanScale } from './leanScale';
+import { localMean, localMoments, type Moments } from './moments';
+import { USUAL_SPEED_MPS } from './pace';
+import { ramp } from './ramp';
 import type { TurnSettings } from './settings';
 
-/** Local means, one a block, of the products of lateral acceleration (g), heading rate (h), lean (l) and shaking (s). */
-export interface Moments {
-  gg: Float64Array;
-  gh: Float64Array;
-  gl: Float64Array;
-  hh: Float64Array;
-  ll: Float64Array;
-  ss: Float64Array;
-}
+/** A bell averages about as many frames as a plain mean this many times its width. */
+const BELL_BREADTH = 1.8;
+/** A hand spoils the lean's scale far around it: from this share of the time nearby, and wholly at that. */
+const HANDLED_NEARBY = { windowS: 30, from: 0.05, to: 0.4 };
+/** Skidding and noise in the heading make a fitted scale too small, by up to this factor. */
+const SCALE_SLACK = 1.2;
+/** Edges are timed on the mean of the heading rate this many frames before and after, which evens out its jitter. */
+const TIMING_FRAMES = 2;
 
 export interface Fused {
   /** The best estimate of the lateral acceleration. Peaks are read from it. */
   latG: Float64Array;
-  /** The same, fused with the heading rate. Turns begin and end where it changes sign. */
+  /** The same, fused with the heading rate. Its sign changes tell the turns apart. */
   turningG: Float64Array;
-  moments: Moments;
+  /** A smoother `turningG`, in which they are timed. */
+  timingG: Float64Array;
+  /** These two have an entry for each block. */
+  moments: Moments[];
+  blends: Blend[];
+  /** The time in which it is certain that a hand moved the phone. */
+  handledMs: number;
 }
 
 /**
- * The accelerometer gives the size of a turn but carries the shaking, most of all at low rates. The lean and the heading
- * are smooth but have no fixed scale: a chest hardly turns, and a snowplough hardly leans. So each is scaled to the
- * acceleration, and takes over as far as the shaking makes that worthwhile.
+ * How far the acceleration and the lean sit off zero in each block. Both rest on a mean that a slope, a shift of the
+ * posture or shaking puts off, which would lose the turns to one side. The heading rate needs no such mean.
  */
-export function fuse({ lateralG, shakeG, lean, headingRateRadS }: RiderMotion, settings: TurnSettings): Fused {
-  const width = settings.fusionWindowS / FRAME_S;
-  const ghBlocks = blockMeans(lateralG, headingRateRadS);
-  const moments: Moments = {
-    gg: bell(blockMeans(lateralG, lateralG), width),
-    gh: bell(ghBlocks, width),
-    gl: bell(blockMeans(lateralG, lean), width),
-    hh: bell(blockMeans(headingRateRadS, headingRateRadS), width),
-    ll: bell(blockMeans(lean, lean), width),
-    ss: bell(blockMeans(shakeG, shakeG), width),
-  };
-  const { gg, gh, gl, hh, ll, ss } = moments;
-  // Only what follows the heading sets the lean's scale. Neither shaking nor the false lean of a slipped phone does.
-  const scaleGh = bell(ghBlocks, settings.leanScaleWindowS / FRAME_S);
-  const scaleLh = bell(blockMeans(lean, headingRateRadS), settings.leanScaleWindowS / FRAME_S);
-  const headingDoubt = settings.headingShakeShare ** 2;
-  const { maxHeadingWeight, passedShakeShare } = settings;
+function offsets(blocks: Blocks, wide: Moments[], windowS: number): { accG: Float64Array; leanRad: Float64Array } {
+  const [accG, leanRad, heading, leanSquare] = [blocks.acc, blocks.lean, blocks.heading, blocks.leanPower].map(
+    localMean(blocks, windowS),
+  );
+  wide.forEach(({ accHeading, leanHeading, headingPower, pathPower }, i) => {
+    // A chest turns little in each turn but fully in a long bend, so the speed bounds the scale.
+    const gPerRadS = Math.min((SCALE_SLACK * accHeading) / headingPower, Math.sqrt(pathPower / headingPower));
+    const bendG = gPerRadS > 0 ? gPerRadS * heading[i] : 0;
+    accG[i] -= bendG;
+    leanRad[i] =
+      (leanRad[i] - bendG * SCALE_SLACK * ramp(leanHeading / accHeading, 0, SCALE_SLACK)) / (1 + leanSquare[i]);
+  });
+  return { accG, leanRad };
+}
+
+/**
+ * The accelerometer gives the size of a turn but carries the shaking, most of all at low rates, and whatever a hand does.
+ * The lean and the heading are smooth but have no fixed scale: a chest hardly turns, and a snowplough hardly leans. So
+ * each is scaled to the acceleration, and takes over as far as that cannot be trusted.
+ * `speedsMps` has a speed for each block, or is null where the run has no track.
+ */
+export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settings: TurnSettings): Fused {
+  const { lateralG, lean: leans, headingRateRadS } = motion;
   const count = lateralG.length;
-  const blockFrames = BLOCK_FRAMES;
+  const blocks = toBlocks(motion, speedsMps ?? new Float64Array(blockCount(count)).fill(USUAL_SPEED_MPS));
+  const nearMean = localMean(blocks, settings.fusionWindowS);
+  const moments = localMoments(blocks, nearMean);
+  const wide = localMoments(blocks, localMean(blocks, settings.leanScaleWindowS));
+  const wideFrames = Math.min(count, (BELL_BREADTH * settings.leanScaleWindowS) / FRAME_S);
+  const handling = findHandling(blocks, moments, nearMean, speedsMps);
+  const nearby = localMean(blocks, HANDLED_NEARBY.windowS)(blocks.fullness.map((share, i) => share * handling[i].any));
+  const blends = moments.map((around, i) => {
+    const handled = Math.max(handling[i].any, ramp(nearby[i], HANDLED_NEARBY.from, HANDLED_NEARBY.to));
+    return blendOf(around, leanScale(wide[i], wideFrames, speedsMps !== null, handled), handling[i], settings);
+  });
+  const { accG, leanRad } = offsets(blocks, wide, settings.offsetWindowS);
+
   const latG = new Float64Array(count);
   const turningG = new Float64Array(count);
+  const timingG = new Float64Array(count);
   // A turn is under way between the hips' turning and the edges' bite, so half of the lead is given back.
   const ahead = Math.round(settings.headingLeadS / FRAME_S / 2);
-
+  const last = count - 1;
+  let handledFrames = 0;
   for (let block = 0, i = 0; i < count; block++) {
-    const power = gg[block];
-    const shake = ss[block];
-    let gPerLean = 0;
-    let leanWeight = 0;
-    if (gl[block] > 0 && scaleGh[block] > 0 && scaleLh[block] > 0 && ll[block] > 0 && power > 0) {
-      gPerLean = scaleGh[block] / scaleLh[block];
-      const agreement = (gl[block] * gl[block]) / (ll[block] * power);
-      // What the lean leaves unexplained is shaking, or force that it misses. It takes over as far as that is shaking.
-      const shakenShare = (passedShakeShare * shake) / (power - gPerLean * (2 * gl[block] - gPerLean * ll[block]));
-      leanWeight = shakenShare >= 0 && shakenShare < agreement ? shakenShare : agreement;
-    }
-    const gPerRadS = gh[block] > 0 && hh[block] > 0 ? gh[block] / hh[block] : 0;
-    const headingWeight = shake > 0 ? (maxHeadingWeight * shake) / (shake + headingDoubt * power) : 0;
-
-    for (const end = i + blockFrames < count ? i + blockFrames : count; i < end; i++) {
-      const measuredG = lateralG[i];
-      const estimateG = measuredG + leanWeight * (gPerLean * lean[i] - measuredG);
-      const headingG = gPerRadS * headingRateRadS[i + ahead < count ? i + ahead : i];
-      latG[i] = estimateG;
-      turningG[i] = estimateG + headingWeight * (headingG - estimateG);
+    const { accWeight, leanWeight, gPerRadS, headingWeight, peakHeadingWeight } = blends[block];
+    const accOffsetG = accG[block];
+    const leanOffsetRad = leanRad[block];
+    const end = Math.min(count, i + BLOCK_FRAMES);
+    if (handling[block].any === 1) handledFrames += end - i;
+    for (; i < end; i++) {
+      const lean = leans[i];
+      const estimateG =
+        accWeight * (lateralG[i] - accOffsetG) + leanWeight * (lean - leanOffsetRad * (1 + lean * lean));
+      const now = i + ahead < last ? i + ahead : last;
+      const before = headingRateRadS[now > TIMING_FRAMES ? now - TIMING_FRAMES : 0];
+      const after = headingRateRadS[now + TIMING_FRAMES < last ? now + TIMING_FRAMES : last];
+      latG[i] = estimateG + peakHeadingWeight * (gPerRadS * headingRateRadS[i] - estimateG);
+      turningG[i] = estimateG + headingWeight * (gPerRadS * headingRateRadS[now] - estimateG);
+      timingG[i] = estimateG + headingWeight * ((gPerRadS * (before + after)) / 2 - estimateG);
     }
   }
-  return { latG, turningG, moments };
+  return { latG, turningG, timingG, moments, blends, handledMs: handledFrames * FRAME_MS };
 }

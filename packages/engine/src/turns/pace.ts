@@ -1,4 +1,5 @@
 import type { TrackPoint } from '../results';
+import { paceBetweenMps } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
 import { FIX_GAP_MS, speedAtMps } from '../track/trackPoints';
 
@@ -6,10 +7,13 @@ import { FIX_GAP_MS, speedAtMps } from '../track/trackPoints';
 const BEFORE_MS = 2000;
 const AFTER_MS = 5000;
 
+/** Stands in where the track has no speed to give. */
+export const USUAL_SPEED_MPS = 8;
+
 export interface Pace {
-  lowestMs: number;
-  middleMs: number;
-  highestMs: number;
+  lowestMps: number;
+  middleMps: number;
+  highestMps: number;
 }
 
 /** The rider's speed around a turn, or null where the track has a gap there. */
@@ -19,13 +23,31 @@ export function paceAround(points: readonly TrackPoint[], startT: number, endT: 
   const last = Math.min(points.length - 1, indexAfter(points, endT + AFTER_MS));
   if (points[first].t - startT > AFTER_MS || endT - points[last].t > AFTER_MS) return null;
 
-  const pace = { lowestMs: Infinity, middleMs: speedAtMps(points, (startT + endT) / 2), highestMs: 0 };
+  const pace = { lowestMps: Infinity, middleMps: speedAtMps(points, (startT + endT) / 2), highestMps: 0 };
   for (let i = first; i <= last; i++) {
     const { t, speedMs } = points[i];
     if (i > first && t - points[i - 1].t > FIX_GAP_MS) return null;
     const speed = speedMs ?? speedAtMps(points, t);
-    if (speed < pace.lowestMs) pace.lowestMs = speed;
-    if (speed > pace.highestMs) pace.highestMs = speed;
+    if (speed < pace.lowestMps) pace.lowestMps = speed;
+    if (speed > pace.highestMps) pace.highestMps = speed;
   }
   return pace;
+}
+
+/** The rider's speed at `count` even steps from `firstT`, or null with no track. A gap has the pace across it. */
+export function speedsMpsFrom(
+  points: readonly TrackPoint[],
+  firstT: number,
+  stepMs: number,
+  count: number,
+): Float64Array | null {
+  if (points.length < 2) return null;
+  const speedsMps = new Float64Array(count);
+  for (let i = 0, next = 1; i < count; i++) {
+    while (next < points.length - 1 && points[next].t < firstT + i * stepMs) next++;
+    const before = points[next - 1];
+    const after = points[next];
+    speedsMps[i] = (after.t - before.t > FIX_GAP_MS ? null : after.speedMs) ?? paceBetweenMps(before, after);
+  }
+  return speedsMps;
 }

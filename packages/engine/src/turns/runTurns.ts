@@ -1,8 +1,7 @@
-import { FRAME_MS, toFrames } from '../motion/frames';
-import { integrateGyroscope } from '../motion/integrateGyroscope';
-import { MAX_STEP_MS, usableMotion } from '../motion/stretches';
+import { sum } from 'd3-array';
+import { FRAME_MS, MAX_STEP_MS, toFrames, type Frames } from '../motion/frames';
 import type { LateralTrace, MotionQuality, NoGRankReason, SkippedTurns, Turn } from '../results';
-import { MOTION_STRIDE, type MotionBatch } from '../samples';
+import { type MotionBatch } from '../samples';
 import {
   bestWindow,
   bestWindowTurns,
@@ -15,7 +14,7 @@ import {
 import { roundTo } from '../track/numbers';
 import { TURN_SETTINGS, type TurnSettings } from './settings';
 import { withShapes } from './shape';
-import { findStretchTurns, type RunSpan, type StretchSignals } from './stretchTurns';
+import { findPieceTurns, type RunSpan, type PieceSignals } from './pieceTurns';
 
 /** With gaps over this share of a run, they and not the riding are why it has too few turns. */
 const GAPPY_SHARE = 0.25;
@@ -26,7 +25,7 @@ interface RunTurns {
   bestWindowStartTurn: number | null;
   bestWindowTrace: LateralTrace | null;
   quality: MotionQuality;
-  signals: StretchSignals[];
+  signals: PieceSignals[];
 }
 
 function brokenRule({ durationMs, peakLatG }: TurnMeasure): keyof SkippedTurns | null {
@@ -35,66 +34,57 @@ function brokenRule({ durationMs, peakLatG }: TurnMeasure): keyof SkippedTurns |
   return durationMs < MIN_TURN_MS ? 'tooShort' : null;
 }
 
-function lastTimeOf(stretch: MotionBatch): number {
-  return stretch[stretch.length - MOTION_STRIDE];
-}
-
 function coverage(
-  stretches: MotionBatch[],
+  pieces: Frames[],
   run: RunSpan,
 ): Pick<MotionQuality, 'motionRateHz' | 'motionGapCount' | 'motionGapMs'> {
-  const gapsMs = [...stretches.map((stretch) => stretch[0]), run.endT]
-    .map((resumedT, i) => resumedT - (i === 0 ? run.startT : lastTimeOf(stretches[i - 1])))
+  const gapsMs = [...pieces.map((piece) => piece.firstSampleT), run.endT]
+    .map((resumedT, i) => resumedT - (i === 0 ? run.startT : pieces[i - 1].lastSampleT))
     .filter((gapMs) => gapMs > MAX_STEP_MS);
-  let steps = 0;
-  let coveredMs = 0;
-  for (const stretch of stretches) {
-    steps += stretch.length / MOTION_STRIDE - 1;
-    coveredMs += lastTimeOf(stretch) - stretch[0];
-  }
+  const steps = sum(pieces, (piece) => piece.sampleCount - 1);
+  const coveredMs = sum(pieces, (piece) => piece.lastSampleT - piece.firstSampleT);
   return {
     motionRateHz: steps > 0 ? roundTo((1000 * steps) / coveredMs, 10) : null,
     motionGapCount: gapsMs.length,
-    motionGapMs: Math.round(gapsMs.reduce((sumMs, gapMs) => sumMs + gapMs, 0)),
+    motionGapMs: Math.round(sum(gapsMs)),
   };
 }
 
 /** The lateral acceleration over some turns. It reads 0 through a gap. */
-function traceOver(turns: Turn[], signals: StretchSignals[]): LateralTrace {
+function traceOver(turns: Turn[], signals: PieceSignals[]): LateralTrace {
   const frameOf = (t: number): number => Math.floor(t / FRAME_MS);
   const first = frameOf(turns[0].startT);
   const latG = new Array<number>(frameOf(turns[turns.length - 1].endT) - first + 1).fill(0);
-  for (const stretch of signals) {
-    const offset = first - frameOf(stretch.startT);
-    for (let i = Math.max(0, -offset); i < latG.length && i + offset < stretch.latG.length; i++) {
-      latG[i] = roundTo(stretch.latG[i + offset], 100);
+  for (const piece of signals) {
+    const offset = first - frameOf(piece.startT);
+    for (let i = Math.max(0, -offset); i < latG.length && i + offset < piece.latG.length; i++) {
+      latG[i] = roundTo(piece.latG[i + offset], 100);
     }
   }
   return { startT: (first + 0.5) * FRAME_MS, stepMs: FRAME_MS, latG };
 }
 
-/** Finds and scores the turns of one run. `rows` holds its motion in time order, and is overwritten. */
+/** Finds and scores the turns of one run. `rows` holds its motion in time order. */
 export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSettings = TURN_SETTINGS): RunTurns {
-  const usable = usableMotion(rows);
-  const stretches = usable.stretches.filter((stretch) => lastTimeOf(stretch) - stretch[0] >= MIN_TURN_MS);
-  if (!usable.hasAttitude) stretches.forEach(integrateGyroscope);
-  const found = stretches.map((stretch) => findStretchTurns(toFrames(stretch, usable.hasAttitude), run, settings));
-  const signals = found.map((stretch) => stretch.signals);
+  const usable = toFrames(rows);
+  const pieces = usable.filter((piece) => piece.lastSampleT - piece.firstSampleT >= MIN_TURN_MS);
+  const found = pieces.map((piece) => findPieceTurns(piece, run, settings));
+  const signals = found.map((piece) => piece.signals);
 
   const skippedTurns: SkippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };
-  for (const turn of found.flatMap((stretch) => stretch.turns)) {
+  for (const turn of found.flatMap((piece) => piece.turns)) {
     const rule = brokenRule(turn);
     if (rule) skippedTurns[rule]++;
   }
-  const valid = found.flatMap((stretch) => withShapes(stretch.turns).filter((turn) => !brokenRule(turn)));
+  const valid = found.flatMap((piece) => withShapes(piece.turns).filter((turn) => !brokenRule(turn)));
   const scores = turnScores(valid);
   const turns = valid.map((turn, index): Turn => ({ index, ...turn, score: scores[index] }));
   const best = bestWindow(scores);
 
-  const covered = coverage(stretches, run);
+  const covered = coverage(pieces, run);
   const whyNoGRank = (): NoGRankReason => {
     if (rows.length === 0) return 'noMotion';
-    if (usable.stretches.length === 0) return 'noGyroscope';
+    if (usable.length === 0) return 'noGyroscope';
     return covered.motionGapMs > GAPPY_SHARE * (run.endT - run.startT) ? 'motionGaps' : 'tooFewTurns';
   };
   return {
@@ -102,7 +92,12 @@ export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSett
     gRank: best?.gRank ?? null,
     bestWindowStartTurn: best?.startTurn ?? null,
     bestWindowTrace: best && traceOver(bestWindowTurns(turns, best.startTurn), signals),
-    quality: { ...covered, skippedTurns, noGRankReason: best ? null : whyNoGRank() },
+    quality: {
+      ...covered,
+      skippedTurns,
+      handledMs: sum(found, (piece) => piece.handledMs),
+      noGRankReason: best ? null : whyNoGRank(),
+    },
     signals,
   };
 }

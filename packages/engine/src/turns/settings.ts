@@ -5,8 +5,8 @@ export interface TurnSettings extends MotionSettings {
   fusionWindowS: number;
   /** How far a rider leans for each g changes slowly, and a long mean of it holds little of the shaking. */
   leanScaleWindowS: number;
-  /** The power of the shaking that passes the low-pass, as a share of what it stops. */
-  passedShakeShare: number;
+  /** Over this long, a rider's mean lean and acceleration must be those that the heading shows. */
+  offsetWindowS: number;
   /** The heading gets half its full weight where the shaking is this share of the lateral acceleration. */
   headingShakeShare: number;
   /** The acceleration always keeps a say, so that twisting alone never makes a turn. */
@@ -18,6 +18,8 @@ export interface TurnSettings extends MotionSettings {
   wobbleS: number;
   /** And this many seconds of the shaking, some of which passes the filter. */
   shakeS: number;
+  /** A swing this brief, within a turn this long, and with under this share of that turn's area, is part of it. */
+  counterSwing: { belowS: number; leastTurnS: number; areaShare: number };
   /** Under this share of its peak, a turn has become a traverse. */
   traverseShare: number;
   /** A traverse this long separates two turns to the same side. */
@@ -29,15 +31,16 @@ export interface TurnSettings extends MotionSettings {
 
 export const TURN_SETTINGS: TurnSettings = {
   ...MOTION_SETTINGS,
-  fusionWindowS: 15,
-  leanScaleWindowS: 60,
-  passedShakeShare: 0.75,
-  headingShakeShare: 0.12,
+  fusionWindowS: 13,
+  leanScaleWindowS: 100,
+  offsetWindowS: 6,
+  headingShakeShare: 0.045,
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,
   wobbleS: 0.15,
   shakeS: 0.2,
-  traverseShare: 0.1,
+  counterSwing: { belowS: 2, leastTurnS: 4.5, areaShare: 0.14 },
+  traverseShare: 0.12,
   traverseS: 3,
   minRadiusM: 2,
 };

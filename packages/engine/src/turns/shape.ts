@@ -7,6 +7,7 @@ import type { Pace } from './pace';
 
 /** A turn's load is read at this many even steps. */
 const STEPS = 16;
+const DRAWN_STEPS = [2, 4, 6, 8, 10, 12, 14];
 /** Under this share of its peak, a turn is not yet, or no longer, loaded. */
 const LOADED_SHARE = 0.25;
 const BUILT_SHARE = 0.5;
@@ -37,8 +38,11 @@ export interface MeasuredTurn extends Pick<Turn, 'startT' | 'endT' | 'direction'
   pace: Pace | null;
 }
 
+/** The load at each step of the turn being timed. It is filled again for each turn, for speed. */
+const curve = new Float64Array(STEPS + 1);
+
 /** The share of the turn, from its start (`step` 1) or its end (-1), that passes before the load reaches `level`. */
-function shareBelow(curve: number[], level: number, step: 1 | -1): number {
+function shareBelow(level: number, step: 1 | -1): number {
   const first = step === 1 ? 0 : STEPS;
   let i = first;
   while (curve[i] < level) i += step;
@@ -52,7 +56,6 @@ export function loadTiming(signal: LoadSignal, side: number, startT: number, end
   const last = loads.length - 1;
   const first = (startT - signal.startT) / stepMs;
   const stride = durationMs / stepMs / STEPS;
-  const curve: number[] = [];
   let peak = LEAST_LOAD;
   let sum = 0;
   let moment = 0;
@@ -63,27 +66,25 @@ export function loadTiming(signal: LoadSignal, side: number, startT: number, end
     const signed = side * (i < last ? loads[i] + (at - i) * (loads[i + 1] - loads[i]) : loads[last]);
     const load = signed > LEAST_LOAD ? signed : LEAST_LOAD;
     const area = step === 0 || step === STEPS ? load / 2 : load;
-    curve.push(load);
+    curve[step] = load;
     if (load > peak) peak = load;
     sum += area;
     moment += area * step;
   }
-  const loadPercents: number[] = [];
-  for (let step = 2; step < STEPS; step += 2) loadPercents.push(((100 * curve[step]) / peak + 0.5) | 0);
   return {
     loadCentre: moment / sum / STEPS,
-    buildMs: durationMs * shareBelow(curve, BUILT_SHARE * peak, 1),
+    buildMs: durationMs * shareBelow(BUILT_SHARE * peak, 1),
     hold: sum / peak / STEPS,
     spanMs: durationMs,
-    loadedFromT: startT + durationMs * shareBelow(curve, LOADED_SHARE * peak, 1),
-    loadedUntilT: endT - durationMs * shareBelow(curve, LOADED_SHARE * peak, -1),
-    loadPercents,
+    loadedFromT: startT + durationMs * shareBelow(LOADED_SHARE * peak, 1),
+    loadedUntilT: endT - durationMs * shareBelow(LOADED_SHARE * peak, -1),
+    loadPercents: DRAWN_STEPS.map((step) => Math.round((100 * curve[step]) / peak)),
   };
 }
 
 function deadMsBetween(turn: MeasuredTurn, next: MeasuredTurn): number | null {
   const deadMs = next.timing.loadedFromT - turn.timing.loadedUntilT;
-  const hasStopped = [turn, next].every(({ pace }) => pace !== null && pace.lowestMs < REST_SPEED_MPS);
+  const hasStopped = Math.max(turn.pace?.lowestMps ?? Infinity, next.pace?.lowestMps ?? Infinity) < REST_SPEED_MPS;
   return deadMs > MAX_DEAD_MS || hasStopped ? null : roundTo(deadMs, 0.1);
 }
 
@@ -91,14 +92,14 @@ function deadMsBetween(turn: MeasuredTurn, next: MeasuredTurn): number | null {
 export function withShapes(turns: MeasuredTurn[]): Omit<Turn, 'index' | 'score'>[] {
   return turns.map((turn, i) => {
     const { startT, endT, direction, peakLatG, durationMs, timing, pace } = turn;
-    const speedMps = pace?.middleMs ?? 0;
+    const speedMps = pace?.middleMps ?? 0;
     const hasCurve = speedMps >= MIN_CURVE_SPEED_MPS;
-    const peakMs2 = peakLatG * STANDARD_GRAVITY_MS2;
+    const peakMps2 = peakLatG * STANDARD_GRAVITY_MS2;
     // From the acceleration, since a chest pocket turns far less than the path does.
-    const angleRad = (timing.hold * peakMs2 * timing.spanMs) / 1000 / speedMps;
+    const angleRad = (timing.hold * peakMps2 * timing.spanMs) / 1000 / speedMps;
     const angleDeg = hasCurve ? Math.round((angleRad * 180) / Math.PI) : null;
     const shape: TurnShape = {
-      radiusM: hasCurve ? roundTo(speedMps ** 2 / peakMs2, 10) : null,
+      radiusM: hasCurve ? roundTo((speedMps * speedMps) / peakMps2, 10) : null,
       angleDeg,
       speedMps: pace && roundTo(speedMps, 10),
       loadCentre: roundTo(timing.loadCentre, 1000),

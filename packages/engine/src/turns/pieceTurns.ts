@@ -1,3 +1,4 @@
+import { BLOCK_FRAMES, blockCount } from '../motion/filters';
 import { FRAME_MS, type Frames } from '../motion/frames';
 import { riderMotion } from '../motion/riderMotion';
 import type { TrackPoint } from '../results';
@@ -7,7 +8,7 @@ import { roundTo } from '../track/numbers';
 import { coreIn, edgeOf, findArcs, peakOver, type Arc } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody, withoutBraking } from './lookalikes';
-import { paceAround } from './pace';
+import { paceAround, speedsMpsFrom } from './pace';
 import type { TurnSettings } from './settings';
 import { loadTiming, type MeasuredTurn } from './shape';
 
@@ -15,8 +16,8 @@ import { loadTiming, type MeasuredTurn } from './shape';
 const FAINTEST_G = MIN_PEAK_LAT_G / 2;
 /** A turn this gentle needs no lean, so it stands where both the accelerometer and the heading show it. */
 const NO_LEAN_G = 0.2;
-/** A turn's edges follow the heading, whose lead depends on the pocket. The load's own edges lie within this of them. */
-const LOAD_LAG_FRAMES = 5;
+/** The heading's lead depends on the pocket, so one turn's edges in the different signals lie up to this far apart. */
+const LAG_FRAMES = 5;
 
 export interface RunSpan {
   startT: number;
@@ -25,33 +26,36 @@ export interface RunSpan {
   points: readonly TrackPoint[];
 }
 
-/** A stretch's filtered signals at even steps. Left is positive. */
-export interface StretchSignals {
+/** The filtered signals of one unbroken piece of motion, at even steps. Left is positive. */
+export interface PieceSignals {
   startT: number;
   latG: Float64Array;
   headingRateRadS: Float64Array;
 }
 
-export function findStretchTurns(
+export function findPieceTurns(
   frames: Frames,
   run: RunSpan,
   settings: TurnSettings,
-): { turns: MeasuredTurn[]; signals: StretchSignals } {
+): { turns: MeasuredTurn[]; signals: PieceSignals; handledMs: number } {
   const motion = riderMotion(frames, settings);
-  const fused = fuse(motion, settings);
-  const { latG, turningG } = fused;
+  const blockMs = BLOCK_FRAMES * FRAME_MS;
+  const speedsMps = speedsMpsFrom(run.points, frames.startT + blockMs / 2, blockMs, blockCount(motion.lean.length));
+  const fused = fuse(motion, speedsMps, settings);
+  const { latG, turningG, timingG } = fused;
   const turns: MeasuredTurn[] = [];
   let lastEndT = run.startT;
 
-  const edgeT = (arc: Arc, step: 1 | -1, values = turningG): number =>
+  const edgeT = (arc: Arc, step: 1 | -1, values = timingG): number =>
     Math.round(frames.startT + FRAME_MS * edgeOf(values, arc, step));
 
-  for (const whole of findArcs(fused, settings)) {
+  for (const found of findArcs(fused, settings)) {
+    const whole = coreIn(timingG, found, settings.traverseShare, LAG_FRAMES);
     const startT = Math.max(lastEndT, edgeT(whole, -1));
     const pace = paceAround(run.points, startT, Math.min(run.endT, edgeT(whole, 1)));
     const arc = withoutBraking(latG, whole, pace, settings.traverseShare);
     const endT = Math.min(run.endT, edgeT(arc, 1));
-    const allowedG = pace ? pace.highestMs ** 2 / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
+    const allowedG = pace ? (pace.highestMps * pace.highestMps) / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
     const seenG = Math.max(
       peakOver(latG, arc),
       Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)),
@@ -61,11 +65,11 @@ export function findStretchTurns(
       peakLatG < FAINTEST_G ||
       lacksBody(motion, fused, arc, pace) ||
       isSkating(run.points, { startT, endT }, seenG, pace) ||
-      isFall(motion.feltMs2, arc, pace)
+      isFall(motion.feltMps2, arc, pace)
     ) {
       continue;
     }
-    const loaded = coreIn(latG, arc, settings.traverseShare, LOAD_LAG_FRAMES);
+    const loaded = coreIn(latG, arc, settings.traverseShare, LAG_FRAMES);
     const timing = loadTiming(
       { startT: frames.startT, stepMs: FRAME_MS, loads: latG },
       arc.side,
@@ -83,5 +87,9 @@ export function findStretchTurns(
     });
     lastEndT = endT;
   }
-  return { turns, signals: { startT: frames.startT, latG, headingRateRadS: motion.headingRateRadS } };
+  return {
+    turns,
+    signals: { startT: frames.startT, latG, headingRateRadS: motion.headingRateRadS },
+    handledMs: fused.handledMs,
+  };
 }

@@ -1,0 +1,98 @@
+// In a turn the acceleration, the lean and the heading move together. A hand moves one or two of them alone.
+import { REST_SPEED_MPS } from '../track/smoother';
+import type { Blocks } from './blocks';
+import type { LocalMean, Moments } from './moments';
+import { ramp } from './ramp';
+
+/**
+ * A sway is power, in g², that the rider and the snow do not explain. Riding leaves some of that too: a floor, a share of
+ * the turns' power and a share of the snow's. Suspicion begins at `from` times their sum, and is certain at `to` times.
+ * No recorded rider passes 1.3 sideways, or 1.2 forwards, where braking allows more.
+ */
+const SIDEWAYS = { floor: 0.015, turnShare: 0.06, snowShare: 0.15, from: 0.6, to: 1.7 };
+const FORWARDS = { floor: 0.02, turnShare: 0.5, snowShare: 0.3, from: 0.8, to: 1.8 };
+/** Snow shakes at every rate, so about this much of its power passes the low-pass for each part that is stopped. */
+export const PASSED_SNOW_SHARE = 0.55;
+/** A mean size, squared, falls short of the power by about this factor. */
+const POWER_PER_SQUARED_SIZE = 1.25;
+/** The share of the shaking that its neighbours in time do not foretell: a third or more on snow, and 0 for one tone. */
+const SURPRISE = { snow: 0.3, tone: 0.15 };
+/** A rider's lean is never brisker than their heading, whose pace it shares. The floor is in 1/s². */
+const TILT = { floor: 0.03, from: 0.85, to: 1.1, fromApart: 0.2, toApart: 0.4 };
+/** Heading that the lean does not follow, against what it does. Skidding reaches 0.9. The floor is in g². */
+const TWIST = { floor: 0.05, from: 1.1, to: 1.9 };
+
+/** How sure it is that a hand moved the phone around one block, in each way and in any, from 0 to 1. */
+export interface Handling {
+  sway: number;
+  tilt: number;
+  twist: number;
+  any: number;
+}
+
+/** The power in one block of the acceleration that the lean and the heading around it do not explain. */
+function unexplainedPower(blocks: Blocks, around: Moments, i: number): number {
+  const { leanPower, headingPower, accLean, accHeading, leanHeading } = around;
+  const determinant = leanPower * headingPower - leanHeading * leanHeading;
+  const perLean = (accLean * headingPower - accHeading * leanHeading) / determinant || 0;
+  const perHeading = (accHeading * leanPower - accLean * leanHeading) / determinant || 0;
+  return (
+    blocks.accPower[i] +
+    perLean * (perLean * blocks.leanPower[i] - 2 * blocks.accLean[i]) +
+    perHeading * (perHeading * blocks.headingPower[i] - 2 * blocks.accHeading[i]) +
+    2 * perLean * perHeading * blocks.leanHeading[i]
+  );
+}
+
+function swayOf(power: number, turnPower: number, snowPower: number, allowed: typeof SIDEWAYS): number {
+  const usualPower = allowed.floor + allowed.turnShare * turnPower + allowed.snowShare * snowPower;
+  return ramp((power - PASSED_SNOW_SHARE * snowPower) / usualPower, allowed.from, allowed.to);
+}
+
+/** `speedsMps` is null where the run has no track. */
+export function findHandling(
+  blocks: Blocks,
+  moments: Moments[],
+  mean: LocalMean,
+  speedsMps: Float64Array | null,
+): Handling[] {
+  const count = moments.length;
+  // Sizes are averaged, not powers, so that one bump does not pass for a hand. At rest a hand can earn nothing.
+  const steadyPower = (powers: Float64Array): Float64Array => {
+    const sizes = new Float64Array(count);
+    const { sqrt } = Math;
+    const restMps = REST_SPEED_MPS;
+    for (let i = 0; i < count; i++) if (!speedsMps || speedsMps[i] >= restMps) sizes[i] = sqrt(powers[i]) || 0;
+    const means = mean(sizes);
+    for (let i = 0; i < count; i++) means[i] *= POWER_PER_SQUARED_SIZE * means[i];
+    return means;
+  };
+  const sideways = steadyPower(blocks.accPower.map((_, i) => unexplainedPower(blocks, moments[i], i)));
+  const forwards = steadyPower(blocks.forwardPower);
+  const shaking = steadyPower(blocks.shakePower);
+  const leanChange = steadyPower(blocks.leanChangePower);
+  const headingChange = steadyPower(blocks.headingChangePower);
+  const lagOne = mean(blocks.shakeLagOne);
+  const lagTwo = mean(blocks.shakeLagTwo);
+
+  return moments.map(({ accPower, leanPower, headingPower, pathPower, leanHeading, shakePower }, i) => {
+    // A hand that is quicker than the low-pass shows in the shaking, as one tone.
+    const likeness = lagOne[i] / shakePower;
+    const toneShare = ramp(1 + lagTwo[i] / shakePower - 2 * likeness * likeness, SURPRISE.snow, SURPRISE.tone);
+    // Shaking changes many times within a block, so the square of its size is its power as it is.
+    const tonePower = (toneShare * shaking[i]) / POWER_PER_SQUARED_SIZE;
+    const snowPower = shaking[i] / POWER_PER_SQUARED_SIZE - tonePower;
+    const sway = Math.max(
+      swayOf(sideways[i] + tonePower, Math.max(0, accPower - sideways[i]), snowPower, SIDEWAYS),
+      swayOf(forwards[i], accPower, snowPower, FORWARDS),
+    );
+
+    const agreement = (leanHeading * leanHeading) / (leanPower * headingPower);
+    const briskness =
+      leanChange[i] / (POWER_PER_SQUARED_SIZE * TILT.floor + (leanPower * headingChange[i]) / headingPower);
+    const tilt = ramp(briskness, TILT.from, TILT.to) * ramp(1 - agreement, TILT.fromApart, TILT.toApart);
+    const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);
+    const twist = speedsMps ? ramp(strayShare, TWIST.from, TWIST.to) : 0;
+    return { sway, tilt, twist, any: Math.max(sway, tilt, twist) };
+  });
+}
