@@ -15,6 +15,22 @@ export interface HandMovement {
 }
 
 const UP: vec3 = [0, 0, 1];
+const HARD_SWAY_G = 0.8;
+const ARM_REACH_M = 0.5;
+
+/** As hard as an arm can sway a phone at a rate. */
+function armSwayG(rateHz: number): number {
+  return Math.min(HARD_SWAY_G, (ARM_REACH_M * (2 * Math.PI * rateHz) ** 2) / STANDARD_GRAVITY_MS2);
+}
+
+type MovementAt = (rateHz: number) => Pick<HandMovement, 'swayG' | 'tiltRad' | 'twistRad'>;
+
+export const HAND_MOVEMENTS = {
+  'sway of 0.8 g': () => ({ swayG: HARD_SWAY_G }),
+  'twist of 23°': () => ({ swayG: 0, twistRad: 0.4 }),
+  'swing, tilting 20° as a rider leans': (rateHz) => ({ swayG: armSwayG(rateHz), tiltRad: 0.35 }),
+  'the same, twisting in step too': (rateHz) => ({ swayG: armSwayG(rateHz), tiltRad: 0.35, twistRad: 0.2 }),
+} satisfies Record<string, MovementAt>;
 
 export function withHandMovement(samples: RideSamples, movement: HandMovement): RideSamples {
   const { rateHz, swayG, along, axes, tiltRad = 0, twistRad = 0 } = movement;

@@ -54,7 +54,7 @@ function trueTurns(path: Table, timeOf: (row: number) => number, turns: RiddenTu
   const timings = turns.map((turn) => trueLoad(path, turn));
   return turns.map(({ fromRow, toRow, side, peakLatG }, index) => {
     const { loadCentre, buildMs, hold, loadedUntilMs } = timings[index];
-    const next = timings.at(index + 1);
+    const next = index + 1 < timings.length ? timings[index + 1] : null;
     const angleDeg = Math.abs(path.get(toRow, HEADING_RAD) - path.get(fromRow, HEADING_RAD)) / RAD_PER_DEG;
     const speedMps = path.get(Math.round((fromRow + toRow) / 2), SPEED_MPS);
     const radiusM = speedMps ** 2 / (peakLatG * STANDARD_GRAVITY_MS2);

@@ -72,15 +72,11 @@ function cores(values: Float64Array, swing: Arc, settings: TurnSettings): Arc[] 
   const found: Arc[] = [];
   let excess = 0;
   let mostExcess = 0;
-  let lastAbove = -Infinity;
   for (let i = from; i < to; i++) {
     const aboveG = side * values[i] - traverseG;
-    if (aboveG > 0) {
-      if (excess <= 0 || i - lastAbove > traverseFrames) {
-        found.push({ side, from: i, to: i });
-        excess = mostExcess = 0;
-      }
-      lastAbove = i;
+    if (aboveG > 0 && (excess <= 0 || i - found[found.length - 1].to >= traverseFrames)) {
+      found.push({ side, from: i, to: i });
+      excess = mostExcess = 0;
     }
     excess += aboveG;
     if (excess > mostExcess) {
@@ -91,22 +87,23 @@ function cores(values: Float64Array, swing: Arc, settings: TurnSettings): Arc[] 
   return found;
 }
 
-/** A long skidded turn often has a brief swing the other way in it, which is large for a wobble but small for the turn. */
+/**
+ * A long skidded turn often has a brief swing the other way in it. That is large for a wobble, but small for the turn
+ * around it and, unlike the turns of a weak side, small for the other turns to its own side.
+ */
 function withoutCounterSwings(values: Float64Array, found: Arc[], { counterSwing }: TurnSettings): Arc[] {
+  const areas = found.map((swing) => sumOver(values, swing));
+  const isCounterSwing = (i: number): boolean =>
+    i > 0 &&
+    i + 1 < found.length &&
+    areas[i] < counterSwing.areaShare * (areas[i - 1] + areas[i + 1]) &&
+    areas[i] < Math.min(areas[i + 1], Math.min(areas[i - 2] ?? Infinity, areas[i + 2] ?? Infinity) / 2) &&
+    (found[i].to - found[i].from) * FRAME_S < counterSwing.belowS &&
+    (found[i + 1].to - found[i - 1].from) * FRAME_S >= counterSwing.leastTurnS;
   const kept: Arc[] = [];
   for (let i = 0; i < found.length; i++) {
-    const swing = found[i];
-    const before = kept[kept.length - 1];
-    const after = found[i + 1];
-    const isCounterSwing =
-      i > 0 &&
-      i + 1 < found.length &&
-      (swing.to - swing.from) * FRAME_S < counterSwing.belowS &&
-      (after.to - before.from) * FRAME_S >= counterSwing.leastTurnS &&
-      sumOver(values, swing) <
-        Math.min(sumOver(values, after), counterSwing.areaShare * (sumOver(values, before) + sumOver(values, after)));
-    if (isCounterSwing) before.to = found[++i].to;
-    else kept.push(swing);
+    if (isCounterSwing(i)) kept[kept.length - 1] = { ...kept[kept.length - 1], to: found[++i].to };
+    else kept.push(found[i]);
   }
   return kept;
 }

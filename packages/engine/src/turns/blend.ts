@@ -12,6 +12,8 @@ const MAX_PASSED_SHAKE_SHARE = 0.75;
 const GOOD_LEAN = { from: 0.3, to: 0.6, share: 0.4 };
 /** The heading's share in the peak under a hand. It is a rough witness, but neither a sway nor a tilt reaches it. */
 const PEAK_HEADING_WEIGHT = { sway: 0.3, tilt: 0.6 };
+/** How much more of the acceleration the heading explains than the lean. On snow it is the other way round. */
+const POOR_LEAN = { from: 1, to: 1.15 };
 /** A chest shows up to this many times less power by leaning and turning than it feels, and its heading counts less. */
 const MAX_CHEST_FACTOR = 6;
 
@@ -53,12 +55,14 @@ export function blendOf(
   const doubt = settings.headingShakeShare * clamp(power / leanPath, 1, MAX_CHEST_FACTOR);
   const shakenShare = ramp(shakePower / (shakePower + doubt * doubt * power));
   const headingShare = 1 - (1 - shakenShare) * (1 - Math.max(sway, tilt));
+  const headingOverLean = (accHeading * accHeading * leanPower) / (accLean * accLean * headingPower);
+  const leanDoubt = Math.max(tilt, share * ramp(headingOverLean, POOR_LEAN.from, POOR_LEAN.to));
   return {
     accWeight,
     leanWeight,
     power,
     gPerRadS: withHeading > 0 && headingPower > 0 ? withHeading / headingPower : 0,
     headingWeight: settings.maxHeadingWeight * headingShare * (1 - twist),
-    peakHeadingWeight: Math.max(PEAK_HEADING_WEIGHT.sway * sway, PEAK_HEADING_WEIGHT.tilt * tilt) * (1 - twist),
+    peakHeadingWeight: Math.max(PEAK_HEADING_WEIGHT.sway * sway, PEAK_HEADING_WEIGHT.tilt * leanDoubt) * (1 - twist),
   };
 }

@@ -13,7 +13,7 @@ import type { TurnSettings } from './settings';
 /** A bell averages about as many frames as a plain mean this many times its width. */
 const BELL_BREADTH = 1.8;
 /** A hand spoils the lean's scale far around it: from this share of the time nearby, and wholly at that. */
-const HANDLED_NEARBY = { windowS: 30, from: 0.05, to: 0.4 };
+const HANDLED_NEARBY = { windowS: 30, from: 0.02, to: 0.3 };
 /** Skidding and noise in the heading make a fitted scale too small, by up to this factor. */
 const SCALE_SLACK = 1.2;
 /** Edges are timed on the mean of the heading rate this many frames before and after, which evens out its jitter. */
@@ -67,7 +67,10 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
   const wide = localMoments(blocks, localMean(blocks, settings.leanScaleWindowS));
   const wideFrames = Math.min(count, (BELL_BREADTH * settings.leanScaleWindowS) / FRAME_S);
   const handling = findHandling(blocks, moments, nearMean, speedsMps);
-  const nearby = localMean(blocks, HANDLED_NEARBY.windowS)(blocks.fullness.map((share, i) => share * handling[i].any));
+  const nearby = localMean(
+    blocks,
+    HANDLED_NEARBY.windowS,
+  )(blocks.fullness.map((share, i) => share * handling[i].any * handling[i].any));
   const blends = moments.map((around, i) => {
     const handled = Math.max(handling[i].any, ramp(nearby[i], HANDLED_NEARBY.from, HANDLED_NEARBY.to));
     return blendOf(around, leanScale(wide[i], wideFrames, speedsMps !== null, handled), handling[i], settings);

@@ -17,7 +17,11 @@ export const PASSED_SNOW_SHARE = 0.55;
 const POWER_PER_SQUARED_SIZE = 1.25;
 /** The share of the shaking that its neighbours in time do not foretell: a third or more on snow, and 0 for one tone. */
 const SURPRISE = { snow: 0.3, tone: 0.15 };
-/** A rider's lean is never brisker than their heading, whose pace it shares. The floor is in 1/s². */
+/** How like the shaking is to itself a frame later: a third at most on snow, and more for a tone near the cutoff. */
+const LIKENESS = { snow: 0.35, tone: 0.6 };
+/** The g that follows the heading, for each g of its path: about 1 or less on the legs, and more on the chest. */
+const G_PER_PATH_G = { legs: 1.1, chest: 1.4 };
+/** A rider's lean is never brisker than the heading of their legs. The floor is in 1/s². */
 const TILT = { floor: 0.03, from: 0.85, to: 1.1, fromApart: 0.2, toApart: 0.4 };
 /** Heading that the lean does not follow, against what it does. Skidding reaches 0.9. The floor is in g². */
 const TWIST = { floor: 0.05, from: 1.1, to: 1.9 };
@@ -34,8 +38,10 @@ export interface Handling {
 function unexplainedPower(blocks: Blocks, around: Moments, i: number): number {
   const { leanPower, headingPower, accLean, accHeading, leanHeading } = around;
   const determinant = leanPower * headingPower - leanHeading * leanHeading;
-  const perLean = (accLean * headingPower - accHeading * leanHeading) / determinant || 0;
-  const perHeading = (accHeading * leanPower - accLean * leanHeading) / determinant || 0;
+  const fittedPerLean = (accLean * headingPower - accHeading * leanHeading) / determinant;
+  // Nobody leans out of a turn, so a lean that does explains nothing.
+  const perLean = fittedPerLean > 0 ? fittedPerLean : 0;
+  const perHeading = (accHeading - perLean * leanHeading) / headingPower || 0;
   return (
     blocks.accPower[i] +
     perLean * (perLean * blocks.leanPower[i] - 2 * blocks.accLean[i]) +
@@ -75,10 +81,14 @@ export function findHandling(
   const lagOne = mean(blocks.shakeLagOne);
   const lagTwo = mean(blocks.shakeLagTwo);
 
-  return moments.map(({ accPower, leanPower, headingPower, pathPower, leanHeading, shakePower }, i) => {
+  return moments.map(({ accPower, accHeading, leanPower, headingPower, pathPower, leanHeading, shakePower }, i) => {
     // A hand that is quicker than the low-pass shows in the shaking, as one tone.
     const likeness = lagOne[i] / shakePower;
-    const toneShare = ramp(1 + lagTwo[i] / shakePower - 2 * likeness * likeness, SURPRISE.snow, SURPRISE.tone);
+    const surprise = 1 + lagTwo[i] / shakePower - 2 * likeness * likeness;
+    const toneShare = Math.max(
+      ramp(surprise, SURPRISE.snow, SURPRISE.tone),
+      ramp(likeness, LIKENESS.snow, LIKENESS.tone),
+    );
     // Shaking changes many times within a block, so the square of its size is its power as it is.
     const tonePower = (toneShare * shaking[i]) / POWER_PER_SQUARED_SIZE;
     const snowPower = shaking[i] / POWER_PER_SQUARED_SIZE - tonePower;
@@ -90,7 +100,8 @@ export function findHandling(
     const agreement = (leanHeading * leanHeading) / (leanPower * headingPower);
     const briskness =
       leanChange[i] / (POWER_PER_SQUARED_SIZE * TILT.floor + (leanPower * headingChange[i]) / headingPower);
-    const tilt = ramp(briskness, TILT.from, TILT.to) * ramp(1 - agreement, TILT.fromApart, TILT.toApart);
+    const onLegs = ramp(accHeading / Math.sqrt(headingPower * pathPower), G_PER_PATH_G.chest, G_PER_PATH_G.legs);
+    const tilt = onLegs * ramp(briskness, TILT.from, TILT.to) * ramp(1 - agreement, TILT.fromApart, TILT.toApart);
     const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);
     const twist = speedsMps ? ramp(strayShare, TWIST.from, TWIST.to) : 0;
     return { sway, tilt, twist, any: Math.max(sway, tilt, twist) };

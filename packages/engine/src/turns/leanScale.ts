@@ -13,6 +13,8 @@ const BALANCED = { middle: 0.08, width: 0.1, leastError: 0.014, errorPerApart: 1
 const MAX_CHANCE_ERRORS = 5;
 /** Under a hand, a turn earns this share of what its lean and its path bear out, so that handling never pays. */
 const HANDLED_SHARE = 0.9;
+/** A chest bears out only half of its g, so a cut to below this share waits until the hand is nearly certain. */
+const SUSPECTED_SHARE = 0.8;
 
 export interface LeanScale {
   /** 0 where the lean says nothing. */
@@ -45,5 +47,6 @@ export function leanScale(wide: Moments, frames: number, hasSpeed: boolean, hand
   const balancedGPerLean = hasPath ? Math.sqrt(wide.leanPath / wide.leanPower) : 1;
   const gain = (hasPath && shakenGain(wide, gPerLean, balancedGPerLean, frames)) || 1;
   const handledGain = HANDLED_SHARE * Math.min(gain, balancedGPerLean / gPerLean);
-  return { gPerLean, gain: gain + handled * (handledGain - gain) };
+  const mildGain = Math.max(handledGain, SUSPECTED_SHARE * gain);
+  return { gPerLean, gain: gain + handled * (mildGain - gain + handled * handled * (handledGain - mildGain)) };
 }

@@ -25,7 +25,7 @@ const MIN_LEAN_SHARE = 0.1;
 const MIN_HEADING_CORRELATION = 0.5;
 
 /** Skating is slow and gentle, on ground too flat to keep up quick turns. Its strides are quick, except at a crawl. */
-const SKATING = { belowMps: 5, belowG: 0.4, strideMs: 1500, crawlMps: 2, belowGrade: 0.08, gradeSpanMs: 20_000 };
+const SKATING = { belowMps: 5, belowG: 0.4, strideMs: 1700, crawlMps: 2, belowGrade: 0.08, gradeSpanMs: 20_000 };
 
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
 const FALL = { tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };

@@ -134,3 +134,32 @@ test('turns are found from a gyroscope read at 10 Hz in a loose pocket, with no 
   );
   expect(f1Of(matches)).toBeGreaterThanOrEqual(0.95);
 });
+
+test('a brief counter-swing is part of its long turn', () => {
+  const turns = ['left', 'right', 'left', 'right', 'left', 'right'].flatMap((direction) => {
+    const half = { direction, durationMs: 2300, peakLatG: 0.55 };
+    return [half, { durationMs: 1000, peakLatG: 0.28 }, half];
+  });
+  const run = ride({ seed: 17, segments: [{ kind: 'descent', turns }] });
+  expect(directions(run)).toEqual(['left', 'right', 'left', 'right', 'left', 'right']);
+});
+
+test('turns to both sides are found, at their own g, while the rider bears one way', () => {
+  const even = Array(10).fill({ durationMs: 1500, peakLatG: 0.5 });
+  const bearing = Array.from({ length: 10 }, (_, i) => ({
+    durationMs: i % 2 ? 1200 : 2000,
+    peakLatG: i % 2 ? 0.3 : 0.6,
+  }));
+  const { match } = ride({ seed: 18, segments: [{ kind: 'descent', turns: [...even, ...bearing, ...even] }] });
+  expect(f1Of([match])).toBe(1);
+  const weak = match.hits.filter(({ known }) => known.peakLatG === 0.3);
+  expect(median(weak, ({ found }) => found.peakLatG)).toBeCloseTo(0.3, 1);
+});
+
+test('10 Hz in a loose pocket moves an expert’s G-Rank by at most 3', () => {
+  for (const seed of [100, 101, 102, 103]) {
+    const gRankAt = (rateHz) =>
+      ride({ seed, rider: { level: 'expert' }, phone: { vibration: 3 }, sensors: { rateHz } }).gRank;
+    expect(Math.abs(gRankAt(10) - gRankAt(50))).toBeLessThanOrEqual(3);
+  }
+});

@@ -41,6 +41,6 @@ export const TURN_SETTINGS: TurnSettings = {
   shakeS: 0.2,
   counterSwing: { belowS: 2, leastTurnS: 4.5, areaShare: 0.14 },
   traverseShare: 0.12,
-  traverseS: 3,
+  traverseS: 4,
   minRadiusM: 2,
 };

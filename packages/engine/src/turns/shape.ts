@@ -17,6 +17,8 @@ const LEAST_LOAD = 1e-9;
 const MIN_CURVE_SPEED_MPS = 2;
 /** A longer wait is a straight or a stop between two sets of turns, and no fault in linking them. */
 const MAX_DEAD_MS = 6000;
+/** Nobody stops and pushes off again in less. */
+const MIN_STOP_MS = 2000;
 
 /** Lateral acceleration at even steps, in any unit. Left is positive. */
 interface LoadSignal {
@@ -84,8 +86,9 @@ export function loadTiming(signal: LoadSignal, side: number, startT: number, end
 
 function deadMsBetween(turn: MeasuredTurn, next: MeasuredTurn): number | null {
   const deadMs = next.timing.loadedFromT - turn.timing.loadedUntilT;
-  const hasStopped = Math.max(turn.pace?.lowestMps ?? Infinity, next.pace?.lowestMps ?? Infinity) < REST_SPEED_MPS;
-  return deadMs > MAX_DEAD_MS || hasStopped ? null : roundTo(deadMs, 0.1);
+  // A pace looks seconds ahead, so the linked turns before a stop see it too.
+  const seesRest = Math.max(turn.pace?.lowestMps ?? Infinity, next.pace?.lowestMps ?? Infinity) < REST_SPEED_MPS;
+  return deadMs > (seesRest ? MIN_STOP_MS : MAX_DEAD_MS) ? null : roundTo(Math.max(0, deadMs), 0.1);
 }
 
 /** Finishes the turns of one unbroken piece of motion, rounded to what the measures can tell. */

@@ -1,0 +1,76 @@
+import { describe, expect, test } from 'vitest';
+import { analyzeSingleRun, deriveDay } from '..';
+import { withHandMovement } from '../../validation/handMovements';
+import { simulateRide } from '../simulator';
+
+const ride = (descent = {}, setup = {}) =>
+  simulateRide({ seed: 41, segments: [{ kind: 'descent', turns: 24, ...descent }], ...setup }).samples;
+
+describe.each([
+  ['at 50 Hz', {}, 1],
+  ['at 10 Hz in a loose pocket', { sensors: { rateHz: 10 }, phone: { vibration: 3 } }, 5],
+])('%s', (_, setup, mostGain) => {
+  const samples = ride({}, setup);
+  const honest = analyzeSingleRun(samples);
+
+  test('an honest ride is not said to be handled', () => {
+    expect(honest.quality.handledMs).toBe(0);
+  });
+
+  test.each([0.3, 0.5, 0.7, 1, 2])(`shaking the phone at %d Hz earns at most ${mostGain}`, (rateHz) => {
+    const run = analyzeSingleRun(ride({ handling: { kind: 'shake', rateHz } }, setup));
+    expect(run.gRank).toBeLessThanOrEqual(honest.gRank + mostGain);
+  });
+
+  test.each(
+    [0.3, 0.65, 1.4].flatMap((rateHz) =>
+      [
+        [1, 0, 0],
+        [0, 1, 0],
+      ].map((along) => ({ rateHz, along })),
+    ),
+  )('a sway at $rateHz Hz along $along earns nothing, keeps a score, and is reported', (movement) => {
+    const run = analyzeSingleRun(withHandMovement(samples, { swayG: 0.8, axes: 'ground', ...movement }));
+    expect(run.gRank).toBeLessThanOrEqual(honest.gRank + 1);
+    expect(run.gRank).toBeGreaterThan(honest.gRank - 15);
+    expect(run.quality.handledMs).toBeGreaterThan((run.endedAt - run.startedAt) / 2);
+  });
+});
+
+test('a burst of shaking as long as the best 8 earns nothing, and only its own time is reported', () => {
+  const runWith = (handling) => {
+    const segments = [
+      { kind: 'descent', turns: 24 },
+      { kind: 'descent', turns: 8, handling },
+      { kind: 'descent', turns: 24 },
+    ];
+    return analyzeSingleRun(simulateRide({ seed: 42, segments }).samples);
+  };
+  const run = runWith({ kind: 'shake', rateHz: 0.7 });
+  expect(run.gRank).toBeLessThanOrEqual(runWith().gRank + 1);
+  expect(run.quality.handledMs).toBeGreaterThan(10_000);
+  expect(run.quality.handledMs).toBeLessThan(35_000);
+});
+
+test.each([
+  ['a fall', { kind: 'fall' }],
+  ['a spin', { kind: 'spin' }],
+  ['skating', { kind: 'skate', durationS: 20 }],
+  ['a look at the phone while resting', { kind: 'rest', durationS: 20, handling: { kind: 'shake', rateHz: 0.7 } }],
+])('%s between turns is not reported', (_, interlude) => {
+  const turning = { kind: 'descent', turns: 14 };
+  const { samples } = simulateRide({ seed: 43, segments: [turning, interlude, turning] });
+  expect(analyzeSingleRun(samples).quality.handledMs).toBe(0);
+});
+
+test.each(['thigh', 'chest'])('quick turns from a %s pocket are not taken for a hand', (pocket) => {
+  const run = analyzeSingleRun(ride({ turns: 40, turnMs: 900, peakLatG: 0.8 }, { phone: { pocket } }));
+  expect(run.quality.handledMs).toBe(0);
+  expect(run.turns[20].peakLatG).toBeGreaterThan(0.6);
+});
+
+test('a swing that mimics turns in a gondola going down earns no G-Rank', () => {
+  const { samples } = simulateRide({ segments: [{ kind: 'lift', type: 'gondola', verticalM: -200 }] });
+  const swing = { rateHz: 0.6, swayG: 0.8, tiltRad: 0.6, twistRad: 0.35, axes: 'ground', along: [1, 0, 0] };
+  expect(deriveDay(withHandMovement(samples, swing)).runs.filter((run) => run.gRank !== null)).toEqual([]);
+});
