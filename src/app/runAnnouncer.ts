@@ -2,7 +2,7 @@ import type { RunNotices } from '../device/runNoticeTypes';
 import { joinSentences, type LiftLine } from '../i18n/liftLine';
 import type { Recorder, SessionStatus } from '../recorder/types';
 
-/** A descent is taken for a rest until it is known to be one, so a rest also needs the rider to be this slow. */
+/** The kind of segment lags behind the rider, so a rest also needs the rider to be this slow. */
 const WALKING_SPEED_MPS = 2;
 
 export interface AnnouncerParts {
@@ -29,14 +29,16 @@ export function announceRuns(parts: AnnouncerParts): void {
 
   function speakIfSafe(): void {
     const { session } = recorder.status();
-    if (session && session.segmentKind !== 'run') {
-      if (unspoken === null || !canListen(session)) return;
-      hasSpoken = parts.wantsSpeech();
-      if (hasSpoken) parts.speak(unspoken);
-    } else if (hasSpoken) {
+    const kind = session?.segmentKind;
+    if (hasSpoken && (kind === 'run' || kind === 'practice')) {
       hasSpoken = false;
       parts.stopSpeaking().catch(reportError);
     }
+    // A line that is still waiting when the next run starts is out of date.
+    if (kind === 'run') unspoken = null;
+    if (unspoken === null || !session || !canListen(session)) return;
+    hasSpoken = parts.wantsSpeech();
+    if (hasSpoken) parts.speak(unspoken);
     unspoken = null;
   }
 

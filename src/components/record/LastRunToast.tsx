@@ -40,15 +40,13 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
           <Text variant="hero" tone="brandInk" testID="last-run-g-rank">
             {formats.gRank(run.gRank)}
           </Text>
-          <View style={styles.words}>
-            <Text variant="caption" tone="inkSoft">
-              {t('record.lastRun')}
-            </Text>
-            <Text variant="label">{line?.change || size}</Text>
-          </View>
+          <Text variant="caption" tone="inkSoft" style={styles.words}>
+            {t('record.lastRun')}
+          </Text>
           <Icon name="chevron-forward" size={20} tone="inkSoft" />
         </View>
-        {line?.focus ? <Text variant="heading">{line.focus}</Text> : null}
+        <Text variant="label">{line?.change || size}</Text>
+        {line?.focus ? <Text variant="label">{line.focus}</Text> : null}
         {line?.figures ? (
           <Text variant="caption" tone="inkSoft">
             {line.figures}

@@ -77,7 +77,7 @@ test.each([
     press('The best 8, turn by turn');
     expect(screen.getAllByTestId('turn-side')[0]).toHaveTextContent(left);
     expect(await screen.findByTestId('coach')).toHaveTextContent(advice);
-    expect(screen.getByTestId('coach')).toHaveTextContent(/Worth about \+11\.4/);
+    expect(screen.getByTestId('coach')).toHaveTextContent(/Worth up to \+11\.4/);
   },
 );
 

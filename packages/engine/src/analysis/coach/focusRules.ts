@@ -35,7 +35,7 @@ export interface FocusRule {
 /** A load that swings evenly from side to side is under a quarter of its peak for this share of the time. */
 const SOUND_DEAD_SHARE = 0.17;
 /** On flatter ground, open turns are the right way to keep gliding. */
-const LEAST_FINISHING_GRADE = 0.1;
+const LEAST_FINISHING_GRADE = 0.14;
 /** Turns that are further apart belong to different sets, and are not compared. */
 const MAX_PAIR_GAP_MS = 6000;
 
