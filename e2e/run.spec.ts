@@ -126,6 +126,7 @@ test('a name stays text, too long a one is refused, and an empty one restores th
     await page.getByLabel('Name', { exact: true }).fill(name);
     await button(page, 'Save').click();
   }
+  const defaultName = await page.getByRole('heading').first().innerText();
   const name = '<b>Powder</b> {{day}} $t(common.save)';
 
   await button(page, 'Rename run').click();
@@ -139,7 +140,7 @@ test('a name stays text, too long a one is refused, and an empty one restores th
 
   await button(page, 'Rename run').click();
   await saveName('  ');
-  await expect(page.getByRole('heading', { name: 'Run 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: defaultName, exact: true })).toBeVisible();
 });
 
 test('a run is deleted once that is confirmed', async ({ page }) => {

@@ -13,7 +13,7 @@ export type Caveat =
 /** What about a recording makes its figures less certain. */
 export function caveatsOf({ motionRateHz, motionGapMs, fixGapMs, mocked, handledMs = 0 }: RunQuality): Caveat[] {
   const caveats: Caveat[] = [];
-  if (handledMs >= NOTABLE_GAP_MS) caveats.push({ kind: 'handled', durationMs: handledMs });
+  if (handledMs > 0) caveats.push({ kind: 'handled', durationMs: Math.max(handledMs, NOTABLE_GAP_MS) });
   if (motionRateHz !== null) {
     if (motionRateHz < LOW_RATE_HZ) caveats.push({ kind: 'lowRate', motionRateHz });
     if (motionGapMs >= NOTABLE_GAP_MS) caveats.push({ kind: 'motionGaps', durationMs: motionGapMs });
