@@ -23,7 +23,7 @@ export const MAP_GROUND = {
     grid: '#1C2228',
     ink: '#9AA5B1',
     lift: '#A48CC7',
-    pistes: { green: '#3FB565', blue: '#4C8FE8', red: '#E85A5A', black: '#D5DAE0', amber: '#D4A72C', grey: '#6B7683' },
+    pistes: { green: '#2F9250', blue: '#3D76C4', red: '#C24A4A', black: '#A3ABB5', amber: '#A38026', grey: '#6B7683' },
   },
 } as const;
 

@@ -40,8 +40,8 @@ export function boundaryBounds(boundary: Boundary): Bounds {
 /** Boundaries are drawn tightly, and a top station often stands just outside. */
 export const RESORT_MARGIN_M = 100;
 
-function isAtEdge(boundary: Boundary, position: LatLon): boolean {
-  return boundary.some((rings) => rings.some((ring) => nearestOnLine(ring, position).offM <= RESORT_MARGIN_M));
+export function isNearEdge(boundary: Boundary, position: LatLon, reachM: number): boolean {
+  return boundary.some((rings) => rings.some((ring) => nearestOnLine(ring, position).offM <= reachM));
 }
 
 /**
@@ -61,7 +61,7 @@ export function resortAt<T extends Pick<Resort, 'boundary' | 'areaM2' | 'centerL
     !holder || boundaryContains(holder.boundary, { lat: centerLat, lon: centerLon });
   return (
     smallestFirst.find(
-      (resort) => resort === holder || (isPartOfHolder(resort) && isAtEdge(resort.boundary, position)),
+      (resort) => resort === holder || (isPartOfHolder(resort) && isNearEdge(resort.boundary, position, RESORT_MARGIN_M)),
     ) ?? null
   );
 }

@@ -191,7 +191,7 @@ describe('with a stored map', () => {
     readNative();
     await screen.findByText('© OpenStreetMap contributors');
     expectAsWanted(readNative());
-    expect(features('polyline').map(({ strokeWidth }) => strokeWidth)).toEqual([1.5, 1.25, 7, 4]);
+    expect(features('polyline').map(({ strokeWidth }) => strokeWidth)).toEqual([1.25, 1, 7, 4]);
     expect(screen.getByText('<b>0</b>', { hidden: true })).toBeTruthy();
     tapMarker(screen.getAllByTestId('marker').at(-1));
     expect(onLinePress).toHaveBeenCalledWith('run');

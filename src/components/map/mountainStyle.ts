@@ -4,8 +4,8 @@ import type { GroundColors } from './useMapGround';
 /** Thinner and paler than any route. `alpha` is two hexadecimal digits. */
 const STYLES = {
   area: { width: 0, alpha: '22' },
-  piste: { width: 1.5, alpha: 'A6' },
-  lift: { width: 1.25, alpha: 'CC', dashes: [7, 3] },
+  piste: { width: 1.25, alpha: '99' },
+  lift: { width: 1, alpha: 'CC', dashes: [7, 3] },
 };
 
 /** From the bottom up. */

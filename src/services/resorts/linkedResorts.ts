@@ -1,12 +1,25 @@
-import { boundaryBounds, boundaryContains, type Resort } from '@ski/contract';
+import { boundaryBounds, boundaryContains, isNearEdge, type Boundary, type Resort } from '@ski/contract';
 import { boundsOverlap, widenBounds } from '@ski/engine';
+import { range } from 'd3-array';
 
 /** Resorts this close usually share a lift or a piste. */
 const LINK_M = 500;
+/** A drawn boundary can have thousands of corners, and so many of them tell its shape well enough. */
+const CORNERS_TRIED = 40;
 
-function areLinked(a: Resort, b: Resort): boolean {
-  const reaches = a.boundary.map((part) => widenBounds(boundaryBounds([part]), LINK_M));
-  return b.boundary.some((part) => reaches.some((reach) => boundsOverlap(reach, boundaryBounds([part]))));
+/** Whether some corner of one boundary lies in or near the other. */
+function reaches(from: Boundary, to: Boundary): boolean {
+  return from.some(([ring]) =>
+    range(0, ring.length, Math.ceil(ring.length / CORNERS_TRIED)).some((i) => {
+      const corner = { lon: ring[i][0], lat: ring[i][1] };
+      return boundaryContains(to, corner) || isNearEdge(to, corner, LINK_M);
+    }),
+  );
+}
+
+function areLinked({ boundary: one }: Resort, { boundary: other }: Resort): boolean {
+  if (!boundsOverlap(widenBounds(boundaryBounds(one), LINK_M), boundaryBounds(other))) return false;
+  return reaches(one, other) || reaches(other, one);
 }
 
 /**

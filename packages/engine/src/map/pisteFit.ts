@@ -3,6 +3,7 @@ import { polygonContains } from 'd3-polygon';
 import type { Position } from '../track/geo';
 import { createBoxSearch } from './boxSearch';
 import type { LonLat, Piste } from './mountain';
+import { pisteKey } from './pisteKey';
 import { boundsAround, boundsOf, nearestOnLine } from './plane';
 
 export const OFF_PISTE_COST = 1;
@@ -25,24 +26,27 @@ export interface Heading extends Position {
 
 export interface PisteFit {
   piste: Piste;
+  key: string;
   cost: number;
 }
 
 interface Piece {
   piste: Piste;
+  key: string;
   line: LonLat[];
 }
 
 function toPieces(pistes: readonly Piste[]): Piece[] {
   const pieces: Piece[] = [];
   for (const piste of pistes) {
+    const key = pisteKey(piste);
     if (piste.isArea) {
-      pieces.push({ piste, line: piste.lines.flat() });
+      pieces.push({ piste, key, line: piste.lines.flat() });
       continue;
     }
     for (const line of piste.lines) {
       for (let i = 0; i < line.length - 1; i += STEPS_PER_PIECE) {
-        pieces.push({ piste, line: line.slice(i, i + STEPS_PER_PIECE + 1) });
+        pieces.push({ piste, key, line: line.slice(i, i + STEPS_PER_PIECE + 1) });
       }
     }
   }
@@ -67,9 +71,9 @@ export function createPisteFitter(pistes: readonly Piste[]): (heading: Heading) 
   const search = createBoxSearch(toPieces(pistes), ({ line }) => boundsOf(line));
   return (heading) => {
     const fits: PisteFit[] = [];
-    for (const { piste, line } of search(boundsAround(heading, REACH_M))) {
+    for (const { piste, key, line } of search(boundsAround(heading, REACH_M))) {
       const cost = piste.isArea ? areaCost(piste.lines, heading) : lineCost(line, heading);
-      if (cost < Infinity) fits.push({ piste, cost: piste.name ? cost : UNNAMED_COST + (1 - UNNAMED_COST) * cost });
+      if (cost < Infinity) fits.push({ piste, key, cost: piste.name ? cost : UNNAMED_COST + (1 - UNNAMED_COST) * cost });
     }
     return fits;
   };

@@ -1,7 +1,8 @@
 // What a run's pistes say of it.
-import { greatest, group, max, rollups, sort, sum } from 'd3-array';
+import { greatest, group, groups, max, sort, sum } from 'd3-array';
 import { usualGRank } from '../analysis/trends';
 import type { RunPiste } from './mountain';
+import { foldPisteName } from './pisteKey';
 
 const MAX_TITLE_PISTES = 2;
 /** A run that was mostly elsewhere is not named after the little of it that was on a named piste. */
@@ -12,11 +13,10 @@ const MIN_TITLE_SHARE = 0.15;
 /** The pistes that a run is called after: the two longest that have a name, in riding order. Empty if there are none. */
 export function titlePistes(pistes: readonly RunPiste[], runDistanceM: number): string[] {
   const named = pistes.flatMap(({ name, distanceM }) => (name ? { name, distanceM } : []));
-  const lengths = rollups(
-    named,
-    (parts) => sum(parts, (part) => part.distanceM),
-    ({ name }) => name,
-  );
+  const lengths = groups(named, ({ name }) => foldPisteName(name)).map(([, parts]): [string, number] => [
+    parts[0].name,
+    sum(parts, (part) => part.distanceM),
+  ]);
   const namedM = sum(lengths, ([, lengthM]) => lengthM);
   if (namedM < MIN_NAMED_SHARE * runDistanceM) return [];
   const longest = sort(lengths, ([, lengthM]) => -lengthM)
