@@ -46,12 +46,12 @@ test('a Day Summary adds up its runs, and opens them from the list, the map and 
   await expect(page.getByTestId('day-timeline')).toHaveAccessibleName(/3 runs and 3 lifts/);
 
   await page.getByTestId('run-row').nth(2).click();
-  await expect(heading(page, 'Run 3')).toBeVisible();
+  await expect(page.getByTestId('run-g-rank')).toHaveText(runs[2].gRank!.toFixed(1));
   await button(page, 'Back').click();
 
   await page.getByTestId(`map-marker-${runs[1].id}`).click({ force: true });
   await page.getByTestId('selected-run').click();
-  await expect(heading(page, 'Run 2')).toBeVisible();
+  await expect(page.getByTestId('run-g-rank')).toHaveText(runs[1].gRank!.toFixed(1));
   await button(page, 'Back').click();
   await button(page, 'Back').click();
 

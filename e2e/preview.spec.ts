@@ -47,7 +47,7 @@ test('the same ride replayed twice makes two runs at different times', async ({ 
   await openApp(page);
   await recordRide(page, descentOf(12));
   await recordRide(page, descentOf(12));
-  await expect(page.getByTestId('run-row')).toHaveText([/Run 1.*9:00/, /Run 2.*9:03/]);
+  await expect(page.getByTestId('run-row')).toHaveText([/^1Ibex.*9:00/, /^2Ibex.*9:03/]);
 });
 
 test('a pause holds the replay, and a reload takes it up where it was', async ({ page }) => {

@@ -36,7 +36,7 @@ test('the tabs, the last run and the day stay within reach while recording', asy
   await startRide(page, { runs: 2, seed: 3 });
   await replayToEnd(page);
   await page.getByTestId('last-run').click();
-  await expect(page.getByRole('heading', { name: 'Run 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /Ibex|Glacier Run/ })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByTestId('open-today').click();
   await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
@@ -59,7 +59,7 @@ test('a tap on Stop only shows a hint, and a keyboard or screen reader needs no 
 test('a day is exported as GPX and as a ride log', async ({ page }) => {
   await recordRide(page, descentOf(10));
   for (const [format, extension, content] of [
-    ['gpx', 'gpx', /<name>Run 1<\/name>[\s\S]*<trkpt /],
+    ['gpx', 'gpx', /<name>Ibex<\/name>[\s\S]*<trkpt /],
     ['rideLog', 'csv', /^time_ms,acc_x,/],
   ] as const) {
     await page.getByRole('button', { name: /^Export/ }).click();

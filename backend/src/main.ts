@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { openDatabase, type Database } from './core/database';
 import { OperatorError } from './core/errors';
 import { readSettings } from './core/settings';
-import { readImportFiles } from './importFiles';
+import { keepMemorySmall, readImportFiles } from './importFiles';
 import { fromCallersFolder } from './paths';
 import { addModerationCommands } from './moderationCommands';
 import { startServer } from './server';
@@ -22,6 +22,7 @@ async function serve(): Promise<void> {
 }
 
 async function importResortFiles(paths: string[], { replace = false }: { replace?: boolean }): Promise<void> {
+  keepMemorySmall();
   const { resorts, unoutlinedIds, skippedCount } = await readImportFiles(paths);
   const counts = await withDatabase((db) => importResorts(db, resorts, replace, unoutlinedIds));
   console.log(

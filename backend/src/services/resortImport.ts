@@ -1,6 +1,7 @@
 import { setImmediate as letTimersRun } from 'node:timers/promises';
 import { boundaryBounds, packMap, type Resort } from '@ski/contract';
 import { SIMULATED_MAP, SIMULATED_RESORT } from '@ski/engine/simulator';
+import { area } from '@turf/area';
 import { and, exists, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { resorts } from '../models/resorts';
@@ -116,5 +117,7 @@ export function importResorts(
 
 /** The browser preview rides there, so every server knows it. */
 export async function addSimulatedResort(db: Database): Promise<void> {
-  await importResorts(db, [{ ...SIMULATED_RESORT, map: packMap(SIMULATED_MAP) }], false);
+  // Measured as every imported resort is.
+  const areaM2 = area({ type: 'MultiPolygon', coordinates: SIMULATED_RESORT.boundary });
+  await importResorts(db, [{ ...SIMULATED_RESORT, areaM2, map: packMap(SIMULATED_MAP) }], false);
 }

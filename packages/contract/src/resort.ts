@@ -61,7 +61,8 @@ export function resortAt<T extends Pick<Resort, 'boundary' | 'areaM2' | 'centerL
     !holder || boundaryContains(holder.boundary, { lat: centerLat, lon: centerLon });
   return (
     smallestFirst.find(
-      (resort) => resort === holder || (isPartOfHolder(resort) && isNearEdge(resort.boundary, position, RESORT_MARGIN_M)),
+      (resort) =>
+        resort === holder || (isPartOfHolder(resort) && isNearEdge(resort.boundary, position, RESORT_MARGIN_M)),
     ) ?? null
   );
 }

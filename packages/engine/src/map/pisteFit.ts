@@ -73,7 +73,8 @@ export function createPisteFitter(pistes: readonly Piste[]): (heading: Heading) 
     const fits: PisteFit[] = [];
     for (const { piste, key, line } of search(boundsAround(heading, REACH_M))) {
       const cost = piste.isArea ? areaCost(piste.lines, heading) : lineCost(line, heading);
-      if (cost < Infinity) fits.push({ piste, key, cost: piste.name ? cost : UNNAMED_COST + (1 - UNNAMED_COST) * cost });
+      if (cost < Infinity)
+        fits.push({ piste, key, cost: piste.name ? cost : UNNAMED_COST + (1 - UNNAMED_COST) * cost });
     }
     return fits;
   };
