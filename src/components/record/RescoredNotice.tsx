@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useRescoring } from '../../stores/rescoring';
 import { Button, Card, Text } from '../common';
 
-/** Says that earlier runs have new figures. It stays until the rider has acknowledged it, and does not come back. */
-export function RescoredNotice(): ReactElement | null {
+/** Says once that earlier runs have new figures. It takes another card's place until acknowledged, so Start stays in view. */
+export function RescoredNotice({ inPlaceOf }: { inPlaceOf: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { untoldCount, isCaughtUp } = useRescoring();
-  if (untoldCount === 0 || !isCaughtUp) return null;
+  if (untoldCount === 0 || !isCaughtUp) return inPlaceOf;
   return (
     <Card testID="rescored" aria-live="polite">
       <Text variant="label">{t('record.rescored.title', { count: untoldCount })}</Text>

@@ -27,7 +27,7 @@ export function ReadyView({ today, fix, commands }: HomeViewProps): ReactElement
   const { t } = useTranslation();
   // Large text makes the totals tall enough to push Start out of view, so they then come after it.
   const isStartFirst = useHasLargeText();
-  const totals = <Loaded query={today}>{(day) => <TodayCard day={day} />}</Loaded>;
+  const totals = <RescoredNotice inPlaceOf={<Loaded query={today}>{(day) => <TodayCard day={day} />}</Loaded>} />;
   // Nothing can be recorded until the app is updated, which the message says.
   if (today.error instanceof NewerDatabaseError) return totals;
   return (
@@ -36,7 +36,6 @@ export function ReadyView({ today, fix, commands }: HomeViewProps): ReactElement
         <PillRow>
           <GpsPill fix={fix} />
         </PillRow>
-        <RescoredNotice />
         {!isStartFirst && totals}
         <View style={styles.stage}>
           <View style={styles.ridge}>
