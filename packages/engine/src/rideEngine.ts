@@ -10,6 +10,8 @@ import { DEFAULT_TUNING, type Tuning } from './track/tuning';
 
 /** A run may begin a step before the open labels, and the track's medians look a little further back. */
 const LEAD_IN_MS = 15_000;
+/** Old motion is let go once in this many batches. */
+const SWEEP_BATCHES = 16;
 
 export interface DeriveOptions {
   /** Where two overlap, the later in the list holds. */
@@ -43,6 +45,7 @@ export function createRideEngine(options: DeriveOptions = {}): RideEngine {
     onSample: (sample) => timeline.add(sample),
     onBreak: () => timeline.breakTrack(),
   });
+  let batchCount = 0;
   const replayFromT = (): number =>
     Math.max(0, Math.floor(Math.min(timeline.descentsFromT(), track.settledT()) - LEAD_IN_MS));
 
@@ -53,9 +56,10 @@ export function createRideEngine(options: DeriveOptions = {}): RideEngine {
         shakeMeter.add(samples.motion);
       }
       track.add(samples);
-      const neededT = replayFromT();
-      motion.forgetBefore(neededT);
-      shakeMeter.forgetBefore(neededT);
+      if (++batchCount % SWEEP_BATCHES === 0) {
+        motion.forgetBefore(replayFromT());
+        shakeMeter.forgetBefore(replayFromT());
+      }
       return timeline.take();
     },
     finish() {

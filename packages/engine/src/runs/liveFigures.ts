@@ -39,7 +39,9 @@ export class LiveFigures {
       this.legFromT = this.readT = legFromT;
       this.run = null;
     }
-    for (let i = Math.max(1, indexAfter(samples, this.readT)); i < samples.length; i++) {
+    let first = samples.length;
+    while (first > 1 && samples[first - 1].t > this.readT) first--;
+    for (let i = first; i < samples.length; i++) {
       const sample = samples[i];
       this.readT = sample.t;
       if (this.run) extend(this.run, samples[i - 1], sample);

@@ -49,7 +49,7 @@ export class SegmentWriter {
   }
 
   addSample(sample: TrackSample): void {
-    this.samples.push(sample);
+    this.samples[this.samples.length] = sample;
   }
 
   addSpan(span: Span): void {

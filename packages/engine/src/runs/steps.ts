@@ -68,7 +68,7 @@ function stepOf(samples: TrackSample[]): Step {
 /** The samples of steps in a row, each once. */
 export function samplesOf(steps: readonly Step[]): TrackSample[] {
   const samples = steps.length > 0 ? [steps[0].from] : [];
-  for (const step of steps) for (let i = 1; i < step.samples.length; i++) samples.push(step.samples[i]);
+  for (const step of steps) for (let i = 1; i < step.samples.length; i++) samples[samples.length] = step.samples[i];
   return samples;
 }
 
@@ -93,9 +93,9 @@ export class StepCutter {
       if (last.isMoving !== isMoving || t - last.t > STEP_MS) this.cut();
     }
     if (isMoving || count === 0) this.movedT = t;
-    this.open.push(sample);
+    this.open[this.open.length] = sample;
     // A run is due the moment that its rest is complete.
-    const completesRest = t - this.movedT >= REST_MS && this.open[0].t - this.movedT < REST_MS;
+    const completesRest = !isMoving && t - this.movedT >= REST_MS && this.open[0].t - this.movedT < REST_MS;
     if (t < this.endT && !completesRest) return;
     this.endT = (Math.floor(t / STEP_MS) + 1) * STEP_MS;
     this.cut();

@@ -1,7 +1,7 @@
 // What each piece of evidence is worth. A weight is for each second, and is for a lift or a vehicle against snow.
 import { coastingM, ownSpeedMps } from '../track/trackSample';
 import { FASTEST_CABLE_MPS, OFF_LINE } from './evidence/line';
-import { DRIVING_MPS } from './evidence/power';
+import { DRIVING_MPS, STEEPEST_ROAD_GRADE } from './evidence/power';
 import type { Step } from './steps';
 
 /** What carries the rider. `snow` is their own skis, board or feet. */
@@ -31,7 +31,6 @@ const WEIGHTS = {
 
 /** Once for the step, against a lift. */
 const SUDDEN_COST = 40;
-const STEEPEST_ROAD_GRADE = 0.2;
 /** No piste stays this steep. Such a fall is a fault of the altitude, and says nothing for snow. */
 const STEEPEST_PISTE_GRADE = 0.8;
 /** An ascent counts in full from this grade. */

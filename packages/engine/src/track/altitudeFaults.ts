@@ -1,5 +1,5 @@
 // An altitude that leaps and comes back: a receiver that changes its datum or loses its lock, or a phone that is pressed.
-import type { Reading } from './reading';
+import type { TrackSample } from './trackSample';
 import { FIX_GAP_MS } from './trackPoints';
 import { BAROMETER_NOISE_M } from './tuning';
 
@@ -12,49 +12,55 @@ const RETURN_SHARE = 2 / 3;
 /** The trend is the mean climb over about this long. */
 const TREND_S = 6;
 
-const altOf = (reading: Reading): number => reading.barometerAltM ?? reading.altM ?? NaN;
-const secondsBetween = (from: Reading, to: Reading): number => (to.t - from.t) / 1000;
+// Metro reads an import through a getter, which is too slow for every fix.
+const GAP_MS = FIX_GAP_MS;
+const PRESSURE_NOISE_M = BAROMETER_NOISE_M;
 
-function setAlt(reading: Reading, altM: number): void {
-  if (reading.barometerAltM === null) reading.altM = altM;
-  else reading.barometerAltM = altM;
+const altOf = (sample: TrackSample): number => sample.barometerAltM ?? sample.altM ?? NaN;
+const secondsBetween = (from: TrackSample, to: TrackSample): number => (to.t - from.t) / 1000;
+
+function setAlt(sample: TrackSample, altM: number): void {
+  if (sample.barometerAltM === null) sample.altM = altM;
+  else sample.barometerAltM = altM;
 }
 
-function isComparable(from: Reading, to: Reading): boolean {
-  const isOneSource = (from.barometerAltM === null) === (to.barometerAltM === null);
-  return isOneSource && to.t - from.t <= FIX_GAP_MS && !Number.isNaN(altOf(from) + altOf(to));
+function isComparable(from: TrackSample, to: TrackSample): boolean {
+  if (to.t - from.t > GAP_MS) return false;
+  if (from.barometerAltM !== null || to.barometerAltM !== null)
+    return from.barometerAltM !== null && to.barometerAltM !== null;
+  return from.altM !== null && to.altM !== null;
 }
 
 /** Holds the fixes after a leap until it shows what it was, and mends them. */
 export class AltitudeFaults {
-  private last: Reading | null = null;
+  private last: TrackSample | null = null;
   private trendMps = 0;
   /** From the leap on. */
-  private held: Reading[] = [];
+  private held: TrackSample[] = [];
 
   constructor(
     private readonly gpsNoiseM: number,
-    private readonly pass: (reading: Reading) => void,
+    private readonly pass: (sample: TrackSample) => void,
   ) {}
 
   waitingFromT(): number {
     return this.held.length > 0 ? this.held[0].t : Infinity;
   }
 
-  add(reading: Reading): void {
+  add(sample: TrackSample): void {
     const { last, held } = this;
-    if (last && held.length > 0) this.follow(last, reading);
-    else if (last && isComparable(last, reading)) {
-      const seconds = secondsBetween(last, reading);
-      const offM = this.offTrendM(last, reading);
-      if (Math.abs(offM) > LEAP.noises * this.noiseM(reading) + LEAP.perSecondM * seconds) held.push(reading);
+    if (last && held.length > 0) this.follow(last, sample);
+    else {
+      const canCompare = last !== null && isComparable(last, sample);
+      const offM = canCompare ? this.offTrendM(last, sample) : 0;
+      const seconds = last ? (sample.t - last.t) / 1000 : 0;
+      const leapM = LEAP.noises * this.noiseM(sample) + LEAP.perSecondM * seconds;
+      if (offM > leapM || offM < -leapM) held.push(sample);
       else {
-        this.trendMps += offM / (seconds + TREND_S);
-        this.release(reading);
+        this.trendMps = canCompare ? this.trendMps + offM / (seconds + TREND_S) : 0;
+        this.last = sample;
+        this.pass(sample);
       }
-    } else {
-      this.trendMps = 0;
-      this.release(reading);
     }
   }
 
@@ -63,47 +69,47 @@ export class AltitudeFaults {
     for (let { last, held } = this; last && held.length > 0; { last, held } = this) {
       const [level, side] = [altOf(last), Math.sign(this.offTrendM(last, held[0]))];
       const noiseM = this.noiseM(last);
-      const end = held.findIndex((reading) => side * (altOf(reading) - level) < noiseM / 2);
+      const end = held.findIndex((sample) => side * (altOf(sample) - level) < noiseM / 2);
       if (end > 0) this.bridge(last, held.slice(0, end), held[end]);
       this.held = [];
       this.release(held[0]);
-      for (const reading of held.slice(1)) this.add(reading);
+      for (const sample of held.slice(1)) this.add(sample);
     }
   }
 
-  private follow(last: Reading, reading: Reading): void {
+  private follow(last: TrackSample, sample: TrackSample): void {
     const { held } = this;
     const before = held[held.length - 1];
-    if (!isComparable(before, reading) || reading.t - last.t > MAX_FAULT_MS) {
+    if (!isComparable(before, sample) || sample.t - last.t > MAX_FAULT_MS) {
       this.flush();
-      return this.add(reading);
+      return this.add(sample);
     }
-    const [awayM, backM] = [this.offTrendM(last, held[0]), -this.offTrendM(before, reading)];
-    if (reading.t - last.t <= FIX_GAP_MS && Math.abs(this.offTrendM(last, reading)) <= this.noiseM(reading)) {
-      this.bridge(last, held, reading);
+    const [awayM, backM] = [this.offTrendM(last, held[0]), -this.offTrendM(before, sample)];
+    if (sample.t - last.t <= GAP_MS && Math.abs(this.offTrendM(last, sample)) <= this.noiseM(sample)) {
+      this.bridge(last, held, sample);
     } else if (backM / awayM >= RETURN_SHARE) {
       // The readings between the two leaps are true but for their offset.
       held.forEach((each, i) => setAlt(each, altOf(each) - awayM - ((backM - awayM) * (i + 1)) / (held.length + 1)));
-    } else return void held.push(reading);
+    } else return void held.push(sample);
     this.held = [];
-    for (const each of [...held, reading]) this.release(each);
+    for (const each of [...held, sample]) this.release(each);
   }
 
-  private bridge(from: Reading, between: readonly Reading[], to: Reading): void {
+  private bridge(from: TrackSample, between: readonly TrackSample[], to: TrackSample): void {
     const climbMps = (altOf(to) - altOf(from)) / secondsBetween(from, to);
-    for (const reading of between) setAlt(reading, altOf(from) + climbMps * secondsBetween(from, reading));
+    for (const sample of between) setAlt(sample, altOf(from) + climbMps * secondsBetween(from, sample));
   }
 
-  private offTrendM(from: Reading, to: Reading): number {
-    return altOf(to) - altOf(from) - this.trendMps * secondsBetween(from, to);
+  private offTrendM(from: TrackSample, to: TrackSample): number {
+    return altOf(to) - altOf(from) - (this.trendMps * (to.t - from.t)) / 1000;
   }
 
-  private noiseM({ barometerAltM }: Reading): number {
-    return barometerAltM === null ? this.gpsNoiseM : BAROMETER_NOISE_M;
+  private noiseM({ barometerAltM }: TrackSample): number {
+    return barometerAltM === null ? this.gpsNoiseM : PRESSURE_NOISE_M;
   }
 
-  private release(reading: Reading): void {
-    this.last = reading;
-    this.pass(reading);
+  private release(sample: TrackSample): void {
+    this.last = sample;
+    this.pass(sample);
   }
 }

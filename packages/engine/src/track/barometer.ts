@@ -1,5 +1,5 @@
 import type { PressureSample } from '../samples';
-import { dropUntil, indexAfter, insertByTime, isTime } from './timeOrder';
+import { dropUntil, insertByTime, isTime } from './timeOrder';
 
 /** A reading further than this from a fix says nothing about it. Phones give about one a second. */
 const REACH_MS = 3000;
@@ -20,6 +20,8 @@ function standardAltM(pressureHpa: number): number {
 /** Holds recent pressure until the fixes of the same time have come. */
 export class Barometer {
   private readonly readings: PressureSample[] = [];
+  /** No reading before this index is later than the last fix that was asked about. */
+  private next = 0;
 
   add(reading: PressureSample): void {
     if (isTime(reading.t) && reading.pressureHpa >= LOWEST_HPA && reading.pressureHpa <= HIGHEST_HPA) {
@@ -27,12 +29,15 @@ export class Barometer {
     }
   }
 
+  /** Asked in time order. */
   altAtM(t: number): number | null {
     const { readings } = this;
-    const next = indexAfter(readings, t);
+    let { next } = this;
+    while (next < readings.length && readings[next].t <= t) next++;
+    this.next = next;
     const before = next > 0 && t - readings[next - 1].t < REACH_MS ? readings[next - 1] : null;
     const after = next < readings.length && readings[next].t - t < REACH_MS ? readings[next] : null;
-    if (before && after) {
+    if (before && after && before.t < t) {
       const share = (t - before.t) / (after.t - before.t);
       return standardAltM(before.pressureHpa + share * (after.pressureHpa - before.pressureHpa));
     }
@@ -40,9 +45,14 @@ export class Barometer {
     return nearest && standardAltM(nearest.pressureHpa);
   }
 
+  /** Readings are let go in bulk, since dropping the first item of an array moves all the others. */
+  isCrowded(): boolean {
+    return this.readings.length > SPARE_READINGS;
+  }
+
   /** No fix before `t` will be asked about. */
   forgetBefore(t: number): void {
-    // In bulk, since dropping the first item of an array moves all the others.
-    if (this.readings.length > SPARE_READINGS) dropUntil(this.readings, t - REACH_MS);
+    dropUntil(this.readings, t - REACH_MS);
+    this.next = 0;
   }
 }

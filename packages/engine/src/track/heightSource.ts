@@ -31,6 +31,7 @@ export class HeightSource {
   private measured: Placed | null = null;
   /** One from over a minute ago, and the one that will take its place. */
   private earlier: Measured[] = [];
+  private nextEarlierT = -Infinity;
 
   next(place: Placed, gpsAltM: number | null, barometerAltM: number | null): number {
     if (gpsAltM !== null) {
@@ -41,8 +42,8 @@ export class HeightSource {
     if (barometerAltM !== null) this.heightM = barometerAltM + (this.barometerOffsetM ??= this.heightM - barometerAltM);
     if (gpsAltM !== null) this.gpsOffsetM = this.heightM - gpsAltM;
     if (gpsAltM !== null || barometerAltM !== null) this.measured = place;
-    const later = this.earlier[this.earlier.length - 1];
-    if (!later || place.t - later.place.t >= CATCHING_UP.sinceMs) {
+    if (place.t >= this.nextEarlierT) {
+      this.nextEarlierT = place.t + CATCHING_UP.sinceMs;
       this.earlier = [...this.earlier.slice(-1), { place, heightM: this.heightM }];
     }
     return this.heightM;

@@ -1,6 +1,6 @@
 // Some phones repeat their last GPS altitude for tens of seconds and then jump. The repeats are not measurements.
 import { haversineM } from './geo';
-import type { Reading } from './reading';
+import type { TrackSample } from './trackSample';
 
 /** Within this of where the altitude last changed, a repeat may well be true. */
 const NEARBY_M = 15;
@@ -12,29 +12,29 @@ const STEEPEST_GRADE = 0.8;
 /** Holds the fixes that repeat an altitude, and spreads the next change over the way that they cover. */
 export class HeldAltitude {
   /** Where the altitude last changed. */
-  private anchor: Reading | null = null;
-  private held: Reading[] = [];
+  private anchor: TrackSample | null = null;
+  private held: TrackSample[] = [];
   /** Where the rider was when they last got anywhere. */
-  private moved: Reading | null = null;
+  private moved: TrackSample | null = null;
 
-  constructor(private readonly pass: (reading: Reading) => void) {}
+  constructor(private readonly pass: (sample: TrackSample) => void) {}
 
   waitingFromT(): number {
     return this.held.length > 0 ? this.held[0].t : Infinity;
   }
 
-  add(reading: Reading): void {
+  add(sample: TrackSample): void {
     const { anchor, held } = this;
-    if (anchor === null || reading.altM === null || reading.altM !== anchor.altM || reading.barometerAltM !== null) {
-      if (anchor && held.length > 0) this.spread(anchor, reading);
-      this.anchor = reading;
-    } else if (held.length > 0 || haversineM(anchor, reading) > NEARBY_M) {
-      if (held.push(reading) === 1 || haversineM(this.moved ?? anchor, reading) > NEARBY_M) this.moved = reading;
-      const isStill = reading.t - (this.moved ?? anchor).t > MAX_WAIT_MS.still;
-      if (isStill || reading.t - held[0].t > MAX_WAIT_MS.moving) this.flush();
+    if (anchor === null || sample.altM === null || sample.altM !== anchor.altM || sample.barometerAltM !== null) {
+      if (anchor && held.length > 0) this.spread(anchor, sample);
+      this.anchor = sample;
+    } else if (held.length > 0 || haversineM(anchor, sample) > NEARBY_M) {
+      if (held.push(sample) === 1 || haversineM(this.moved ?? anchor, sample) > NEARBY_M) this.moved = sample;
+      const isStill = sample.t - (this.moved ?? anchor).t > MAX_WAIT_MS.still;
+      if (isStill || sample.t - held[0].t > MAX_WAIT_MS.moving) this.flush();
       return;
     }
-    this.pass(reading);
+    this.pass(sample);
   }
 
   /** Passes on the held fixes as they are. */
@@ -43,13 +43,13 @@ export class HeldAltitude {
     if (held.length === 0) return;
     this.held = [];
     this.anchor = { ...held[held.length - 1] };
-    for (const reading of held) this.pass(reading);
+    for (const sample of held) this.pass(sample);
   }
 
-  private spread(from: Reading, to: Reading): void {
+  private spread(from: TrackSample, to: TrackSample): void {
     const { held } = this;
     let wayM = 0;
-    const waysM = [...held, to].map((reading, i) => (wayM += haversineM(i === 0 ? from : held[i - 1], reading)));
+    const waysM = [...held, to].map((sample, i) => (wayM += haversineM(i === 0 ? from : held[i - 1], sample)));
     if (from.altM !== null && to.altM !== null && Math.abs(to.altM - from.altM) <= STEEPEST_GRADE * wayM) {
       for (let i = 0; i < held.length; i++) held[i].altM = from.altM + ((to.altM - from.altM) * waysM[i]) / wayM;
     }

@@ -1,7 +1,6 @@
 import { haversineM, paceBetweenMps } from './geo';
 import { HeightSource } from './heightSource';
 import { medianInPlace } from './numbers';
-import type { Reading } from './reading';
 import { FIX_GAP_MS } from './trackPoints';
 import type { TrackSample } from './trackSample';
 import { BAROMETER_NOISE_M, type Tuning } from './tuning';
@@ -14,6 +13,13 @@ const FAULT_NOISES = 2;
 const MAX_WINDOW_MS = 30_000;
 /** Two fixes of the worst accuracy that is kept may lie this far apart with the rider standing still. */
 const STAYED_PUT_M = 50;
+
+/** Samples that have been passed on are dropped in bulk, since each drop moves all the others. */
+const SPARE_SAMPLES = 64;
+
+// Metro reads an import through a getter, which is too slow for every fix.
+const GAP_MS = FIX_GAP_MS;
+const middleOf = medianInPlace;
 
 /** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
 export class Smoother {
@@ -28,25 +34,8 @@ export class Smoother {
     private readonly pass: (sample: TrackSample) => void,
   ) {}
 
-  add({ t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked, resumed, barometerAltM }: Reading): void {
-    this.window.push({
-      t,
-      lat,
-      lon,
-      altM,
-      hAccM,
-      vAccM,
-      speedMs,
-      courseDeg,
-      mocked,
-      resumed,
-      barometerAltM,
-      heightM: 0,
-      ownHeightM: 0,
-      noiseM: 0,
-      paceMps: 0,
-      isMoving: false,
-    });
+  add(sample: TrackSample): void {
+    this.window[this.window.length] = sample;
     if (this.window.length - this.next > this.tuning.smoothingFixes) this.passNext();
   }
 
@@ -65,7 +54,10 @@ export class Smoother {
   private passNext(): void {
     const { window, next } = this;
     const sample = window[next];
-    let reach = 2 * next < window.length ? next : window.length - 1 - next;
+    const { smoothingFixes } = this.tuning;
+    const ahead = window.length - 1 - next;
+    const behind = next < smoothingFixes ? next : smoothingFixes;
+    let reach = behind < ahead ? behind : ahead;
     while (reach > 1 && window[next + reach].t - window[next - reach].t > MAX_WINDOW_MS) reach--;
     // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
     const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
@@ -85,8 +77,7 @@ export class Smoother {
     sample.ownHeightM = sample.heightM + (Math.abs(offM) > FAULT_NOISES * sample.noiseM ? 0 : offM);
     sample.paceMps = this.paceMps(reach);
     sample.isMoving = next > 0 && hasMoved(window[next - 1], sample);
-    if (next < this.tuning.smoothingFixes) this.next++;
-    else window.shift();
+    if (++this.next > SPARE_SAMPLES) this.next -= window.splice(0, SPARE_SAMPLES - smoothingFixes).length;
     this.pass(sample);
   }
 
@@ -107,29 +98,26 @@ export class Smoother {
     if (own !== null) scratch[count++] = own;
     if (high === count) count = 2 * reach + 1;
     else while (high <= 2 * reach) scratch[count++] = scratch[high++];
-    return medianInPlace(scratch, count);
+    return middleOf(scratch, count);
   }
 
   /** Speed is not smoothed across a gap, in which the rider may have stopped. */
   private paceMps(reach: number): number {
     const { window, next, scratch } = this;
-    const gapMs = FIX_GAP_MS;
     let from = next;
     let to = next;
-    if (next >= reach && next + reach < window.length && window[next + reach].t - window[next - reach].t <= gapMs) {
+    if (next >= reach && next + reach < window.length && window[next + reach].t - window[next - reach].t <= GAP_MS) {
       from -= reach;
       to += reach;
     }
-    while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= gapMs) from--;
-    while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= gapMs) to++;
+    while (from > 0 && next - from < reach && window[from].t - window[from - 1].t <= GAP_MS) from--;
+    while (to < window.length - 1 && to - next < reach && window[to + 1].t - window[to].t <= GAP_MS) to++;
     let count = 0;
     for (let i = from; i <= to; i++) {
       const { speedMs } = window[i];
       if (speedMs !== null) scratch[count++] = speedMs;
     }
-    return (
-      medianInPlace(scratch, count) ?? paceBetweenMps(window[from === to ? Math.max(0, from - 1) : from], window[to])
-    );
+    return middleOf(scratch, count) ?? paceBetweenMps(window[from === to ? Math.max(0, from - 1) : from], window[to]);
   }
 }
 
@@ -138,7 +126,7 @@ function offByM(ownM: number | null, medianM: number | null): number {
 }
 
 function hasMoved(before: TrackSample, sample: TrackSample): boolean {
-  if (sample.t - before.t <= FIX_GAP_MS) return sample.paceMps >= REST_SPEED_MPS;
+  if (sample.t - before.t <= GAP_MS) return sample.paceMps >= REST_SPEED_MPS;
   // The first fix after a blackout often repeats the old position, so speed at either end also shows a descent.
   const hasTravelled =
     haversineM(before, sample) > STAYED_PUT_M || Math.max(before.paceMps, sample.paceMps) >= REST_SPEED_MPS;

@@ -1,9 +1,10 @@
-import { STANDARD_GRAVITY_MS2 } from '../samples';
-import type { Reading } from './reading';
+import { STANDARD_GRAVITY_MS2, type Fix } from '../samples';
 import { indexAfter } from './timeOrder';
 
 /** A kept fix, with what its neighbours and the barometer add to it. */
-export interface TrackSample extends Reading {
+export interface TrackSample extends Fix {
+  /** Unsmoothed, in the standard atmosphere. Faults in it, and in `altM`, are mended in place. */
+  barometerAltM: number | null;
   /** Smoothed, and continuous when the source changes. Only its changes mean anything. */
   heightM: number;
   /** This fix's own reading on the scale of `heightM`, unless that is a fault. Medians cut the top off a hill. */
@@ -14,6 +15,29 @@ export interface TrackSample extends Reading {
   paceMps: number;
   /** Whether the rider moved, rather than waited, between the sample before and this one. */
   isMoving: boolean;
+}
+
+/** The smoother fills in the rest. */
+export function newSample(fix: Fix, barometerAltM: number | null, resumed: boolean): TrackSample {
+  const { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked } = fix;
+  return {
+    t,
+    lat,
+    lon,
+    altM,
+    hAccM,
+    vAccM,
+    speedMs,
+    courseDeg,
+    mocked,
+    resumed,
+    barometerAltM,
+    heightM: 0,
+    ownHeightM: 0,
+    noiseM: 0,
+    paceMps: 0,
+    isMoving: false,
+  };
 }
 
 /** Unsmoothed, where the receiver gives it. */

@@ -5,7 +5,7 @@ import { HeldAltitude } from './heldAltitude';
 import { createJumpGate } from './jumps';
 import { Smoother } from './smoother';
 import { dropUntil, insertByTime, isTime, StreamClock } from './timeOrder';
-import type { TrackSample } from './trackSample';
+import { newSample, type TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 import { rankFixes, usableFix } from './usableFix';
 
@@ -45,8 +45,8 @@ function passedT({ nowT }: StreamClock): number {
 export function createTrackStream(tuning: Tuning, listener: TrackListener): TrackStream {
   const barometer = new Barometer();
   const smoother = new Smoother(tuning, listener.onSample);
-  const faults = new AltitudeFaults(tuning.gpsNoiseM, (reading) => smoother.add(reading));
-  const repeats = new HeldAltitude((reading) => faults.add(reading));
+  const faults = new AltitudeFaults(tuning.gpsNoiseM, (sample) => smoother.add(sample));
+  const repeats = new HeldAltitude((sample) => faults.add(sample));
   const held: Fix[] = [];
   const fixClock = new StreamClock();
   const motionClock = new StreamClock();
@@ -56,7 +56,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   let releasedT = -Infinity;
   let keptT = Infinity;
   let newest: Fix | null = null;
-  let settledT = -Infinity;
+  let completedT = -Infinity;
   let resumedT = -Infinity;
   /** Until the first fix after a pause is kept. */
   let isPaused = false;
@@ -64,22 +64,8 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   const gate = createJumpGate<Fix>((fix) => {
     breakIfSilentUntil(fix.t);
     keptT = fix.t;
-    const { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked } = fix;
-    const resumed = isPaused;
+    repeats.add(newSample(fix, barometer.altAtM(fix.t), isPaused));
     isPaused = false;
-    repeats.add({
-      t,
-      lat,
-      lon,
-      altM,
-      hAccM,
-      vAccM,
-      speedMs,
-      courseDeg,
-      mocked,
-      resumed,
-      barometerAltM: barometer.altAtM(t),
-    });
   });
 
   function breakIfSilentUntil(t: number): void {
@@ -135,6 +121,11 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
     return fixClock.nowT + Math.max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
   }
 
+  function settledT(): number {
+    const waitingT = Math.min(smoother.waitingFromT(), faults.waitingFromT(), repeats.waitingFromT());
+    return Math.min(waitingT, held[0]?.t ?? Infinity, Math.max(completedT, releasedT));
+  }
+
   return {
     add({ fixes = [], motion, pressure = [] }) {
       for (let i = 0; i < pressure.length; i++) {
@@ -156,12 +147,11 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
       releaseUntil(untilT);
       releaseUnbroken();
       breakIfSilentUntil(untilT);
-      const waitingT = Math.min(smoother.waitingFromT(), faults.waitingFromT(), repeats.waitingFromT());
-      settledT = Math.min(waitingT, held[0]?.t ?? Infinity, Math.max(untilT, releasedT));
-      barometer.forgetBefore(settledT);
+      completedT = untilT;
+      if (barometer.isCrowded()) barometer.forgetBefore(settledT());
     },
     finish,
-    settledT: () => settledT,
+    settledT,
     newest: () => newest,
   };
 }

@@ -8,25 +8,24 @@ export const MAX_H_ACC_M = 25;
 const LOWEST_ALT_M = -500;
 const HIGHEST_ALT_M = 9000;
 
-function within(value: number | null, lowest: number, highest: number): number | null {
-  return value !== null && value >= lowest && value <= highest ? value : null;
-}
+// Metro reads an import through a getter, which is too slow for every fix.
+const round = roundTo;
+const FASTEST_MPS = MAX_IMPLIED_SPEED_MPS;
 
 /** The fix rounded as it will be stored, with nonsense made unknown. Null when it cannot place the rider. */
 export function usableFix(fix: Fix): Fix | null {
   if (!(Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180) || (fix.hAccM ?? 0) > MAX_H_ACC_M) return null;
-  const hAccM = within(fix.hAccM, Number.MIN_VALUE, MAX_H_ACC_M);
-  const speedMs = within(fix.speedMs, 0, MAX_IMPLIED_SPEED_MPS);
+  const { altM, hAccM, speedMs, courseDeg } = fix;
   return {
     t: Math.round(fix.t),
-    lat: roundTo(fix.lat, 1e6),
-    lon: roundTo(fix.lon, 1e6),
+    lat: round(fix.lat, 1e6),
+    lon: round(fix.lon, 1e6),
     // Receivers and GPX writers put exactly 0 for an altitude that they do not know.
-    altM: fix.altM === 0 ? null : within(fix.altM, LOWEST_ALT_M, HIGHEST_ALT_M),
-    hAccM: hAccM === null ? null : roundTo(hAccM, 10),
+    altM: altM !== null && altM !== 0 && altM >= LOWEST_ALT_M && altM <= HIGHEST_ALT_M ? altM : null,
+    hAccM: hAccM !== null && hAccM > 0 ? round(hAccM, 10) : null,
     vAccM: null,
-    speedMs: speedMs === null ? null : roundTo(speedMs, 100),
-    courseDeg: within(fix.courseDeg, 0, 360),
+    speedMs: speedMs !== null && speedMs >= 0 && speedMs <= FASTEST_MPS ? round(speedMs, 100) : null,
+    courseDeg: courseDeg !== null && courseDeg >= 0 && courseDeg <= 360 ? courseDeg : null,
     mocked: fix.mocked === true,
   };
 }

@@ -4,6 +4,7 @@ import type { Trail } from './trail';
 
 /** Mountain roads are rarely steeper over their length. Pistes nearly always are. */
 const USUAL_ROAD_GRADE = 0.1;
+export const STEEPEST_ROAD_GRADE = 0.2;
 /** Slower than this a rider can skate. */
 export const DRIVING_MPS = 7;
 /** Over less, errors in altitude could hide the drop that gave the speed. */

@@ -34,18 +34,22 @@ function rhythmShare(jolts: readonly number[]): number {
   return 1 - leftOver / (2 * own);
 }
 
+const lastTimeOf = (batch: MotionBatch): number => batch[batch.length - STRIDE];
+
 /** Holds the motion until the steps of the same time have come. Steps must be asked about in order. */
 export class ShakeMeter {
-  private batches: MotionBatch[] = [];
+  private readonly batches: MotionBatch[] = [];
 
   add(batch: MotionBatch): void {
-    if (batch.length >= STRIDE) this.batches.push(batch);
+    if (batch.length >= STRIDE) this.batches[this.batches.length] = batch;
   }
 
   forgetBefore(t: number): void {
     const { batches } = this;
+    let count = 0;
     // By the next batch too, so that one wild timestamp cannot keep a batch for ever.
-    while (batches.length > 1 && (batches[0][batches[0].length - STRIDE] < t || batches[1][0] < t)) batches.shift();
+    while (count + 1 < batches.length && (lastTimeOf(batches[count]) < t || batches[count + 1][0] < t)) count++;
+    batches.splice(0, count);
   }
 
   feelOf({ from, to }: Step): Step['feel'] {

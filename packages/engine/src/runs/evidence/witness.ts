@@ -5,7 +5,7 @@ import type { Step } from '../steps';
 import { isSteady } from './course';
 import { LiftMap } from './liftMap';
 import { markLines } from './line';
-import { markPower } from './power';
+import { markPower, STEEPEST_ROAD_GRADE } from './power';
 import type { ShakeMeter } from './shaking';
 import { markSudden } from './sudden';
 import { Trail } from './trail';
@@ -16,6 +16,11 @@ export const DESCENT_M = 25;
 const CREEPING_MPS = 0.5;
 /** Slower than this, a receiver's course is mostly noise. */
 const SURE_COURSE_MPS = 3;
+
+/** No cable turns, and no road is steep, so a step that does both is on snow whatever the phone felt. */
+function needsMotion({ isMoving, riseM, lengthM, course }: Step): boolean {
+  return isMoving && riseM < 0 && !(course === 'turning' && -riseM > STEEPEST_ROAD_GRADE * lengthM);
+}
 
 /** Gathers the evidence about each step of one unbroken track. A step can show something about earlier ones too. */
 export class Witness {
@@ -85,7 +90,10 @@ export class Witness {
     while (top >= 0 && recent[top].from.heightM < to.heightM + DESCENT_M) top--;
     if (top < 0) return Infinity;
     const fromT = Math.max(this.feltT, decidedT);
-    const unread = recent.slice(top).filter(({ from, isMoving, riseM }) => from.t >= fromT && isMoving && riseM < 0);
+    const unread: Step[] = [];
+    for (let i = recent.length - 1; i >= top && recent[i].from.t >= fromT; i--) {
+      if (needsMotion(recent[i])) unread.unshift(recent[i]);
+    }
     for (const step of unread) step.feel = this.shakeMeter.feelOf(step);
     this.feltT = to.t;
     return unread[0]?.from.t ?? Infinity;
