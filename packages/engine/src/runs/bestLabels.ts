@@ -1,6 +1,6 @@
 // The row of carriers that best explains the steps not yet decided: the Viterbi algorithm, kept up step by step.
 import type { Step } from './steps';
-import { CARRIERS, changeCosts, weigh, type Carrier, type Weight } from './weights';
+import { changeCosts, weigh, type Carrier, type Weight } from './weights';
 
 /** The best labelling that ends with one carrier at one step. */
 interface Path {
@@ -11,11 +11,12 @@ interface Path {
   fromT: number;
 }
 
+type Paths = Record<Carrier, Path>;
+
 interface Column {
   step: Step;
   costs: Weight;
-  /** In the order of `CARRIERS`. */
-  paths: Path[];
+  paths: Paths;
 }
 
 export type OpenLeg = Pick<Path, 'carrier' | 'fromT'>;
@@ -26,39 +27,51 @@ export interface Leg {
   steps: Step[];
 }
 
-function startingWith(carrier: Carrier): Path[] {
-  return CARRIERS.map((each) => ({
-    carrier: each,
-    score: each === carrier ? 0 : -Infinity,
+function startingWith(start: Carrier): Paths {
+  const pathOf = (carrier: Carrier): Path => ({
+    carrier,
+    score: carrier === start ? 0 : -Infinity,
     before: null,
     fromT: Infinity,
-  }));
+  });
+  return { snow: pathOf('snow'), lift: pathOf('lift'), vehicle: pathOf('vehicle') };
 }
 
-function better(first: Path, firstCost: number, second: Path, secondCost: number): Path {
-  return second.score - secondCost > first.score - firstCost ? second : first;
+/** The best way to be on `own`'s carrier in a step: to stay on it, or to change from one of the two others at a cost. */
+function arrive(
+  own: Path,
+  first: Path,
+  firstCost: number,
+  second: Path,
+  secondCost: number,
+  gain: number,
+  t: number,
+): Path {
+  const { carrier, score, fromT } = own;
+  const firstScore = first.score - firstCost;
+  const secondScore = second.score - secondCost;
+  if (score >= firstScore && score >= secondScore)
+    return { carrier, score: score + gain, before: own, fromT: fromT < t ? fromT : t };
+  return firstScore >= secondScore
+    ? { carrier, score: firstScore + gain, before: first, fromT: t }
+    : { carrier, score: secondScore + gain, before: second, fromT: t };
 }
 
-function extend([snow, lift, vehicle]: Path[], { step, costs }: Column): Path[] {
+function extend({ snow, lift, vehicle }: Paths, { step, costs }: Column): Paths {
   const weight = weigh(step);
   const both = costs.lift + costs.vehicle;
-  const arrive = (carrier: Carrier, fromSnow: number, fromLift: number, fromVehicle: number, gain: number): Path => {
-    const carried = better(lift, fromLift, vehicle, fromVehicle);
-    const carriedCost = carried === lift ? fromLift : fromVehicle;
-    const before = better(snow, fromSnow, carried, carriedCost);
-    const fromT = before.carrier === carrier ? Math.min(before.fromT, step.from.t) : step.from.t;
-    return { carrier, score: before.score - (before === snow ? fromSnow : carriedCost) + gain, before, fromT };
+  const { t } = step.from;
+  return {
+    snow: arrive(snow, lift, costs.lift, vehicle, costs.vehicle, 0, t),
+    lift: arrive(lift, snow, costs.lift, vehicle, both, weight.lift, t),
+    vehicle: arrive(vehicle, snow, costs.vehicle, lift, both, weight.vehicle, t),
   };
-  return [
-    arrive('snow', 0, costs.lift, costs.vehicle, 0),
-    arrive('lift', costs.lift, 0, both, weight.lift),
-    arrive('vehicle', costs.vehicle, both, 0, weight.vehicle),
-  ];
 }
 
 export class BestLabels {
   private columns: Column[] = [];
   private start = startingWith('snow');
+  private best = this.start.snow;
   private lastStep: Step | null = null;
 
   /** The steps that are not yet decided. */
@@ -73,7 +86,7 @@ export class BestLabels {
   /** Adds a step, whose coming changed the evidence of those from `changedT` on. */
   add(step: Step, changedT: number): void {
     const { columns } = this;
-    columns.push({ step, costs: changeCosts(this.lastStep, step), paths: [] });
+    columns.push({ step, costs: changeCosts(this.lastStep, step), paths: this.start });
     this.lastStep = step;
     let first = columns.length - 1;
     while (first > 0 && columns[first - 1].step.from.t >= changedT) first--;
@@ -82,12 +95,12 @@ export class BestLabels {
 
   /** The leg of the newest step, as the evidence stands. */
   openLeg(): OpenLeg {
-    return this.best();
+    return this.best;
   }
 
   private legs(count: number): Leg[] {
     const legs: Leg[] = [];
-    let path: Path | null = this.best();
+    let path: Path | null = this.best;
     for (let i = this.columns.length - 1; i >= 0 && path; i--, path = path.before) {
       if (i >= count) continue;
       if (legs[legs.length - 1]?.carrier !== path.carrier) legs.push({ carrier: path.carrier, steps: [] });
@@ -107,14 +120,11 @@ export class BestLabels {
     return legs;
   }
 
-  private best(): Path {
-    const [snow, lift, vehicle] = this.columns[this.columns.length - 1]?.paths ?? this.start;
-    return better(better(snow, 0, lift, 0), 0, vehicle, 0);
-  }
-
   private solveFrom(first: number): void {
     const { columns } = this;
-    for (let i = first; i < columns.length; i++)
-      columns[i].paths = extend(i > 0 ? columns[i - 1].paths : this.start, columns[i]);
+    let paths = first > 0 ? columns[first - 1].paths : this.start;
+    for (let i = first; i < columns.length; i++) paths = columns[i].paths = extend(paths, columns[i]);
+    const carried = paths.vehicle.score > paths.lift.score ? paths.vehicle : paths.lift;
+    this.best = carried.score > paths.snow.score ? carried : paths.snow;
   }
 }

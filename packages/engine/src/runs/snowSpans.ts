@@ -57,7 +57,8 @@ function descentsIn(samples: readonly TrackSample[], airScale: number): Span[] {
 }
 
 function isLeap(samples: readonly TrackSample[], index: number): boolean {
-  const [from, to] = [samples[index - 1], samples[index]];
+  const from = samples[index - 1];
+  const to = samples[index];
   if ((MAX_IMPLIED_SPEED_MPS * (to.t - from.t)) / 1000 < LEAP.lengthM) return false;
   const lengthM = haversineM(from, to);
   if (lengthM < LEAP.lengthM || paceBetweenMps(from, to) < LEAP.speedMps) return false;

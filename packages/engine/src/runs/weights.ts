@@ -5,8 +5,7 @@ import { DRIVING_MPS, STEEPEST_ROAD_GRADE } from './evidence/power';
 import type { Step } from './steps';
 
 /** What carries the rider. `snow` is their own skis, board or feet. */
-export const CARRIERS = ['snow', 'lift', 'vehicle'] as const;
-export type Carrier = (typeof CARRIERS)[number];
+export type Carrier = 'snow' | 'lift' | 'vehicle';
 
 export interface Weight {
   lift: number;
@@ -85,8 +84,8 @@ export function changeCosts(before: Step | null, step: Step): Weight {
     before.isMoving && step.isMoving ? Math.min(before.lengthM / before.durationS, step.lengthM / step.durationS) : 0;
   if (slowestMps > CHANGE.freeMps) {
     // The halt at a station may be shorter than a step, so the fixes on either side are looked at.
-    const near = [...before.samples.slice(-3), ...step.samples.slice(1, 3)];
-    for (const sample of near) slowestMps = Math.min(slowestMps, ownSpeedMps(sample));
+    const near = before.samples.slice(-3).concat(step.samples.slice(1, 3));
+    for (let i = 0; i < near.length; i++) slowestMps = Math.min(slowestMps, ownSpeedMps(near[i]));
   }
   const atSpeed = CHANGE.perMps * Math.max(0, slowestMps - CHANGE.freeMps);
   const midLine = before.isMoving && step.isMoving && before.isMidLine ? CHANGE.midLine : 0;

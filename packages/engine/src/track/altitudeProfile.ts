@@ -3,20 +3,20 @@ import { coastingM, type TrackSample } from './trackSample';
 
 /** The least-squares fit that only falls (`sign` 1) or only rises (-1), by pooling neighbours that disagree. */
 function fitOneWay(heightsM: readonly number[], sign: number): number[] {
-  const pools: { meanM: number; count: number }[] = [];
-  for (const heightM of heightsM) {
-    const pool = { meanM: heightM, count: 1 };
-    while (pools.length > 0 && sign * (pool.meanM - pools[pools.length - 1].meanM) > 0) {
-      const { meanM, count } = pools[pools.length - 1];
-      pools.pop();
-      pool.count += count;
-      pool.meanM += ((meanM - pool.meanM) * count) / pool.count;
+  // Each pool is a mean and the index after its last height.
+  const meansM: number[] = [];
+  const ends = [0];
+  let pools = 0;
+  for (let i = 0; i < heightsM.length; i++) {
+    let meanM = heightsM[i];
+    for (; pools > 0 && sign * (meanM - meansM[pools - 1]) > 0; pools--) {
+      meanM += ((meansM[pools - 1] - meanM) * (ends[pools] - ends[pools - 1])) / (i + 1 - ends[pools - 1]);
     }
-    pools.push(pool);
+    meansM[pools++] = meanM;
+    ends[pools] = i + 1;
   }
-  const fitted: number[] = [];
-  for (const { meanM, count } of pools) for (let i = 0; i < count; i++) fitted.push(meanM);
-  return fitted;
+  let pool = 0;
+  return heightsM.map((_, i) => meansM[i < ends[pool + 1] ? pool : ++pool]);
 }
 
 /** A rider who sidesteps or skates uphill gains no more than this. */

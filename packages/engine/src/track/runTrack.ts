@@ -1,4 +1,3 @@
-import { pairs, sum } from 'd3-array';
 import type { MotionQuality, RunQuality, TrackPoint } from '../results';
 import { altitudeProfileM, isBarometric } from './altitudeProfile';
 import { reportedSpeeds } from './maxSpeed';
@@ -19,22 +18,27 @@ export interface RunTrack {
 export function toRunTrack(samples: readonly TrackSample[], startT: number, endT: number, airScale = 1): RunTrack {
   const hasBarometer = isBarometric(samples);
   const altsM = altitudeProfileM(samples, hasBarometer ? airScale : 1);
-  const believed = new Set<TrackSample>(withoutBursts(reportedSpeeds(samples)));
+  const believed = withoutBursts(reportedSpeeds(samples));
+  let nextBelieved = 0;
   const points = samples.map((sample, i) => ({
     t: sample.t,
     lat: sample.lat,
     lon: sample.lon,
     altM: roundTo(altsM[i], 10),
     hAccM: sample.hAccM,
-    speedMs: believed.has(sample) ? sample.speedMs : null,
+    speedMs: believed[nextBelieved] === sample ? believed[nextBelieved++].speedMs : null,
   }));
-  const stepsMs = pairs([startT, ...points.map(({ t }) => t), endT], (fromT, toT) => toT - fromT);
+  let fixGapMs = 0;
+  for (let i = 0; i <= points.length; i++) {
+    const stepMs = (points[i]?.t ?? endT) - (i > 0 ? points[i - 1].t : startT);
+    if (stepMs > FIX_GAP_MS) fixGapMs += stepMs;
+  }
   return {
     points,
     figures: measureTrack(points),
     quality: {
       altitudeSource: hasBarometer ? 'barometer' : 'gps',
-      fixGapMs: sum(stepsMs.filter((stepMs) => stepMs > FIX_GAP_MS)),
+      fixGapMs,
       mocked: samples.some(({ mocked }) => mocked),
     },
   };

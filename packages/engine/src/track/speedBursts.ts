@@ -30,7 +30,9 @@ function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: num
 /** A reading that stands alone between two silences comes from a receiver that is finding its place again. */
 function isLonePeak(readings: readonly SpeedReading[], index: number): boolean {
   if (index === 0 || index === readings.length - 1) return false;
-  const [before, { t, speedMs }, after] = [readings[index - 1], readings[index], readings[index + 1]];
+  const before = readings[index - 1];
+  const { t, speedMs } = readings[index];
+  const after = readings[index + 1];
   const isAlone = t - before.t > MAX_CREDIT_MS && after.t - t > MAX_CREDIT_MS;
   return isAlone && speedMs > LONE_GAIN * Math.max(before.speedMs, after.speedMs);
 }

@@ -16,7 +16,8 @@ const LONG_ROAD = { durationS: 600, speedMps: 8 };
 function roadLikeAfter(trail: Trail, durationS: number, speedMps: number): number {
   const index = trail.indexBefore(durationS);
   if (index < 0) return -1;
-  const [first, last] = [trail.marks[index], trail.marks[trail.marks.length - 1]];
+  const first = trail.marks[index];
+  const last = trail.marks[trail.marks.length - 1];
   const wayM = last.wayM - first.wayM;
   const isGentle = last.upAndDownM - first.upAndDownM < USUAL_ROAD_GRADE * wayM;
   return isGentle && wayM > speedMps * (last.timeS - first.timeS) ? index : -1;
@@ -27,7 +28,8 @@ function poweredAfter(trail: Trail): number {
   if (longIndex >= 0) return longIndex;
   const index = roadLikeAfter(trail, SPELL_S, DRIVING_MPS);
   if (index < 0) return -1;
-  const [first, last] = [trail.marks[index], trail.marks[trail.marks.length - 1]];
+  const first = trail.marks[index];
+  const last = trail.marks[trail.marks.length - 1];
   const speedGainM = coastingM(last.step.to) - coastingM(first.step.to);
   const unpaidM = last.spentM - first.spentM + speedGainM + last.heightM - first.heightM;
   return unpaidM > last.step.to.noiseM ? index : -1;

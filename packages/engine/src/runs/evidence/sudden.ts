@@ -7,9 +7,9 @@ const SUDDEN = { slowMps: 3, fastMps: 7, withinMs: 3000 };
 /** Marks the faster of two steps in a row if the speed changes suddenly by the end of them. Returns its start if so. */
 export function markSudden(before: Step, step: Step): number {
   const { slowMps, fastMps, withinMs } = SUDDEN;
-  const paces = [before.from.paceMps, step.from.paceMps, step.to.paceMps];
-  if (Math.max(paces[0], paces[1], paces[2]) < fastMps || Math.min(paces[0], paces[1], paces[2]) >= slowMps)
-    return Infinity;
+  const startMps = before.from.paceMps;
+  if (Math.max(startMps, step.from.paceMps, step.to.paceMps) < fastMps) return Infinity;
+  if (Math.min(startMps, step.from.paceMps, step.to.paceMps) >= slowMps) return Infinity;
   const samples = samplesOf(before === step ? [step] : [before, step]);
   const slow = samples.filter(({ paceMps }) => paceMps < slowMps);
   const fast = samples.find(

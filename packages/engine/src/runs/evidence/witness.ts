@@ -5,7 +5,7 @@ import type { Step } from '../steps';
 import { isSteady } from './course';
 import { LiftMap } from './liftMap';
 import { markLines } from './line';
-import { markPower, STEEPEST_ROAD_GRADE } from './power';
+import { DRIVING_MPS, markPower, STEEPEST_ROAD_GRADE } from './power';
 import type { ShakeMeter } from './shaking';
 import { markSudden } from './sudden';
 import { Trail } from './trail';
@@ -26,6 +26,7 @@ function needsMotion({ isMoving, riseM, lengthM, course }: Step): boolean {
 export class Witness {
   /** Whether the newest step is in a sustained ascent. */
   isAscending = false;
+  private ascentFromT = Infinity;
   private readonly trail = new Trail();
   private readonly recent: Step[] = [];
   private readonly ends: TrackSample[] = [];
@@ -59,11 +60,14 @@ export class Witness {
     trail.add(step);
     if (step.riseM < 0) step.course = this.courseOf(step);
     const feltT = step.riseM < 0 ? this.readMotion(step, decidedT) : Infinity;
-    return Math.min(changedT, feltT, markLines(trail, decidedT, map), markPower(trail));
+    // Well into an ascent, a line has nothing to add.
+    const isKnown = this.isAscending && step.to.paceMps <= DRIVING_MPS && this.ascentFromT < decidedT;
+    return Math.min(changedT, feltT, isKnown ? Infinity : markLines(trail, decidedT, map), markPower(trail));
   }
 
   private markAscent(foot: TrackSample | null): number {
     this.isAscending = foot !== null;
+    this.ascentFromT = foot?.t ?? Infinity;
     let changedT = Infinity;
     for (let i = this.recent.length - 1; foot && i >= 0 && this.recent[i].from.t >= foot.t; i--) {
       const step = this.recent[i];
@@ -78,7 +82,8 @@ export class Witness {
     if (step.to.courseDeg === null || step.to.paceMps < SURE_COURSE_MPS) return null;
     if (isSteady(step)) return 'steady';
     const { marks } = this.trail;
-    const [before, last] = [marks[marks.length - 2], marks[marks.length - 1]];
+    const before = marks[marks.length - 2];
+    const last = marks[marks.length - 1];
     const swings = last.swings - before.swings;
     return swings > 1 && 2 * swings > last.courses - before.courses ? 'turning' : null;
   }
