@@ -1,5 +1,5 @@
 import { max, median, sum } from 'd3-array';
-import type { RunFigures } from '../src';
+import type { RunFigures, TimeSpan } from '../src';
 import type { Reference, Span } from './recordedDays';
 
 /** A lesser descent is close enough to the 30 m minimum to go either way. */
@@ -18,7 +18,7 @@ interface DayErrors {
   highestSpeedMps: number;
 }
 
-function sharedMs(run: RunFigures, { start, end }: Span): number {
+export function sharedMs(run: TimeSpan, { start, end }: Span): number {
   return Math.max(0, Math.min(run.endedAt, end) - Math.max(run.startedAt, start));
 }
 

@@ -33,6 +33,17 @@ function noisier(positionM: number, altM: number): Degrade {
   };
 }
 
+function heldAltitude(heldMs: number): Degrade {
+  return (samples) => {
+    let held = samples.fixes[0];
+    const fixes = samples.fixes.map((fix) => {
+      if (fix.t - held.t > heldMs) held = fix;
+      return { ...fix, altM: held.altM };
+    });
+    return { ...samples, fixes, pressure: [] };
+  };
+}
+
 function bare(fix: Fix): Fix {
   return { ...fix, hAccM: null, vAccM: null, speedMs: null, courseDeg: null };
 }
@@ -45,6 +56,7 @@ export const DEGRADED: Record<string, Degrade> = {
   'a fix per 10 s at most': thinned(10_000),
   '30 s of every 3 min lost': blackedOut(30_000, 180_000),
   '100 s of every 7 min lost': blackedOut(100_000, 420_000),
+  'altitude held for 30 s': heldAltitude(30_000),
   'noise of 2 m, 5 m in altitude': noisier(2, 5),
 };
 

@@ -4,7 +4,7 @@ import { cross, least, sum } from 'd3-array';
 import { deriveDay, analyzeSingleRun, type RideSamples } from '../src';
 import { MIN_RUN_MS, MIN_VERTICAL_M } from '../src/runs/runRules';
 import type { Tuning } from '../src/track/tuning';
-import { cost, dayErrors, holdsRide, percent, summary } from './dayErrors';
+import { cost, dayErrors, holdsRide, percent, sharedMs, summary } from './dayErrors';
 import { backwards, DEGRADED } from './degrade';
 import { readIndexed, type Reference } from './recordedDays';
 
@@ -39,6 +39,14 @@ function liftsTakenForRuns(degrade: (samples: RideSamples) => RideSamples): stri
   return `${taken}/${sum(days, ({ rides }) => rides.length)}`;
 }
 
+/** How many of the labelled lifts are lifts in the timeline for half of their time. */
+function liftsFound(degrade: (samples: RideSamples) => RideSamples): number {
+  return sum(days, ({ samples, rides }) => {
+    const lifts = deriveDay(degrade(samples)).segments.filter(({ kind }) => kind === 'lift');
+    return rides.filter((ride) => 2 * sum(lifts, (lift) => sharedMs(lift, ride)) >= ride.end - ride.start).length;
+  });
+}
+
 const errorsByTuning = GRID.map((tuning) => days.map((day) => dayErrors(day, deriveDay(day.samples, { tuning }).runs)));
 const leftOut = days.map((day, out) => {
   const best = least(errorsByTuning, (errors) => cost(errors.filter((_, i) => i !== out))) ?? [];
@@ -68,6 +76,7 @@ show('All days', [
     name,
     {
       ...summary(days.map((day) => dayErrors(day, deriveDay(degrade(day.samples)).runs))),
+      'lifts found': liftsFound(degrade),
       'lifts reversed': liftsTakenForRuns(degrade),
     },
   ]),
@@ -88,6 +97,9 @@ show(
       hasMotion ? 'with motion' : 'without motion',
       {
         'one run': `${outputs.filter(({ runs }) => runs.length === 1).length}/${clips.length}`,
+        'with a ride': outputs.filter(({ segments }) =>
+          segments.some(({ kind }) => kind === 'lift' || kind === 'vehicle'),
+        ).length,
       },
     ];
   }),

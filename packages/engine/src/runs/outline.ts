@@ -4,6 +4,7 @@ import { roundTo } from '../track/numbers';
 import type { TrackSample } from '../track/trackSample';
 
 const MAX_POINTS = { moving: 24, waiting: 2 };
+/** At most one point in this many is taken. */
 const LEAST_STEP_POINTS = 5;
 
 /** Evenly chosen items, with the first and the last. */

@@ -14,6 +14,7 @@ export const MAX_STOP_MS = 600_000;
 const MAX_DRIFT_M = 60;
 /** After a stop a cable goes on within 25° of its direction, judged over this many steps on either side. */
 const SAME_WAY = { cosine: 0.9, steps: 8 };
+/** Slower than this share of the cable's speed, the rider is still getting on, or already off. */
 const CARRIED_SHARE = 0.6;
 /** Anything shorter is a stray fix or two beside a real ride. */
 const MIN_RIDE_S = 15;

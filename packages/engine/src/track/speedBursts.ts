@@ -11,6 +11,7 @@ const MAX_GAIN_MS2 = 4.5;
 const SPEED_NOISE_MPS = 1;
 /** A receiver that comes back from a gap overshoots while it catches up, so a gap earns no more time than this. */
 const MAX_CREDIT_MS = 3000;
+/** A lone reading may be this many times its faster neighbour. */
 const LONE_GAIN = 1.4;
 const OPENING_READINGS = 5;
 

@@ -32,10 +32,11 @@ export function countSwings(
   return count;
 }
 
+/** How far course and speed may change within a steady step. */
 const STEADY = { courseDeg: 6, speedShare: 0.1 };
 
 /** A receiver's course and speed stay true when poor reception makes its positions wander. */
-export function isSteady({ from, samples }: Step): boolean {
+function isSteady({ from, samples }: Step): boolean {
   const { courseDeg, speedMs } = from;
   if (courseDeg === null || speedMs === null || samples.length < 3) return false;
   return samples.every(
@@ -43,4 +44,13 @@ export function isSteady({ from, samples }: Step): boolean {
       degreesApart(sample.courseDeg ?? NaN, courseDeg) <= STEADY.courseDeg &&
       Math.abs((sample.speedMs ?? NaN) - speedMs) <= STEADY.speedShare * speedMs,
   );
+}
+
+/** Slower than this, a receiver's course is mostly noise. */
+const SURE_COURSE_MPS = 3;
+
+export function courseOf(step: Step, courses: number, swings: number): Step['course'] {
+  if (courses === 0 || step.to.courseDeg === null) return null;
+  if (isSteady(step)) return 'steady';
+  return step.to.paceMps >= SURE_COURSE_MPS && swings > 1 && 2 * swings > courses ? 'turning' : null;
 }

@@ -14,6 +14,7 @@ const PARALLEL_SHARE = 0.85;
 const COVERED_M = 1000;
 /** Even a cabin's poorest fixes lie within this of its line. */
 const NEAR_M = 150;
+/** Mapped lines stop short of their stations, and fixes are poor there. */
 const STATION_M = 100;
 /** Pistes often run beside a lift, so a ride down must be right on its line. */
 const UNDER_CABLE_M = 10;

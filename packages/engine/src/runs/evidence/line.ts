@@ -2,7 +2,7 @@
 import { STANDARD_GRAVITY_MS2 } from '../../samples';
 import type { Step } from '../steps';
 import type { LiftMap } from './liftMap';
-import type { Mark, Trail } from './trail';
+import type { LineFit, Mark, Trail } from './trail';
 
 /**
  * Recorded lifts mostly keep within `sureM` of their line, and recorded riders mostly stray by more than `noneM`. The
@@ -16,6 +16,8 @@ const WINDOWS = [
   { durationS: 320, sureM: 12, noneM: 28, weight: 1.2, levelWeight: 0, leastGrade: 0 },
   { durationS: 480, sureM: 20, noneM: 48, weight: 1.2, levelWeight: 0, leastGrade: 0 },
 ];
+type LineWindow = (typeof WINDOWS)[number];
+
 /** The strays hold from this speed. A slower rider covers less ground in a window, and strays less. */
 const USUAL_CABLE_MPS = 3.5;
 /** A line whose end is this far out, against its usual stray, has gone on past the station. */
@@ -24,7 +26,9 @@ const END = { strays: 2.5, noiseM: 3 };
 const S_PER_HALT = 160;
 /** For each second on no line, which speaks for snow. A doubtful line lies between this and its weight. */
 export const OFF_LINE = { downhill: -0.5, elsewhere: -0.25 };
+/** Fewer fixes lie on a line by chance. */
 const MIN_STEPS = 4;
+/** A step is on its window's line when this share of it goes that way, at a speed within this factor. */
 const STEP = { alongShare: 0.8, speedSpread: 1.75 };
 /** Cables slow down, and fixes are stamped late, so straying along the line counts for less than straying across it. */
 const ALONG_SHARE = 1 / 3;
@@ -37,7 +41,9 @@ const LEAST_GLIDING_GRADE = 0.03;
 const MOST_RESISTANCE = { grade: 0.1, friction: 0.08, dragPerM: 0.007 };
 /** The middle of a window lies this share of its length off an even slope when its halves differ by 6 % of grade. */
 const BEND = { share: 0.015, noiseShare: 0.7 };
-/** With this share of a window along a mapped lift, the line is that lift's. */
+/** Where the receiver's course and speed are steady for this share of a window, more stray is put down to the fixes. */
+const STEADY = { share: 0.6, doubt: 1.75 };
+/** With this share of a window along a mapped lift, the line is that lift's, and weighs double up to `weight`. */
 const MAPPED = { share: 0.75, weight: 1.5, doubt: 1.5 };
 
 function steepestGlide(speedMps: number): number {
@@ -53,21 +59,25 @@ function changesGrade(marks: readonly Mark[], index: number, speedMps: number): 
   return bendM > Math.max(last.step.to.noiseM * BEND.noiseShare, BEND.share * speedMps * (last.timeS - first.timeS));
 }
 
+/** 1 for a sure line, and 0 or less for none. `leeway` is how many times the usual stray to allow. */
+function surenessOf({ acrossM, alongM, endM }: LineFit, window: LineWindow, leeway: number): number {
+  if (endM > END.strays * Math.hypot(acrossM, alongM) + END.noiseM) return 0;
+  // A lift that is slowed down for a passenger keeps to its line as no rider does.
+  const isDeadStraight = window !== WINDOWS[0] && acrossM < WINDOWS[1].sureM;
+  const strayM = (isDeadStraight ? acrossM : Math.hypot(acrossM, ALONG_SHARE * alongM)) / leeway;
+  return Math.min(1, (window.noneM - strayM) / (window.noneM - window.sureM));
+}
+
 /** What the window after `index` says for a cable, for each second. Null when it is no line, 0 when it may be a cat track. */
-function weighWindow(
-  trail: Trail,
-  index: number,
-  window: (typeof WINDOWS)[number],
-  map: LiftMap | null,
-): number | null {
+function weighWindow(trail: Trail, index: number, window: LineWindow, map: LiftMap | null): number | null {
   const first = trail.marks[index];
   const last = trail.marks[trail.marks.length - 1];
   const durationS = last.timeS - first.timeS;
   if (last.halts - trail.marks[index + 1].halts > 1 + durationS / S_PER_HALT) return null;
   if (2 * (last.swings - first.swings) > last.courses - first.courses + 1) return null;
-  const { speedMps, acrossM, alongM, endM } = trail.fitAfter(index);
+  const fit = trail.fitAfter(index);
+  const { speedMps } = fit;
   if (!(speedMps >= SLOWEST_CABLE_MPS && speedMps <= FASTEST_CABLE_MPS)) return null;
-  if (endM > END.strays * Math.hypot(acrossM, alongM) + END.noiseM) return null;
   const fallGrade = (first.heightM - last.heightM) / (speedMps * durationS);
   const isFalling = fallGrade >= LEAST_GLIDING_GRADE;
 
@@ -75,11 +85,9 @@ function weighWindow(
   const lift = isAlongLift ? map?.carrierOf(last.step, speedMps, isFalling) : null;
   // A cabin's roof spoils the fixes. Under a chair there is often a piste, so there the line must be as sure as ever.
   const hasDoubt = lift === 'cabin' ? window !== WINDOWS[0] : lift === 'open' && !isFalling;
-  // A lift that is slowed down for a passenger keeps to its line as no rider does.
-  const isDeadStraight = window !== WINDOWS[0] && acrossM < WINDOWS[1].sureM;
-  const leeway = (hasDoubt ? MAPPED.doubt : 1) * (isFalling ? Math.min(1, speedMps / USUAL_CABLE_MPS) : 1);
-  const strayM = (isDeadStraight ? acrossM : Math.hypot(acrossM, ALONG_SHARE * alongM)) / leeway;
-  const sureness = Math.min(1, (window.noneM - strayM) / (window.noneM - window.sureM));
+  const isSteady = last.steadyS - first.steadyS >= STEADY.share * durationS;
+  const doubt = Math.max(hasDoubt ? MAPPED.doubt : 1, isSteady ? STEADY.doubt : 1);
+  const sureness = surenessOf(fit, window, doubt * (isFalling ? Math.min(1, speedMps / USUAL_CABLE_MPS) : 1));
   if (!(sureness > 0)) return null;
 
   const offLine = isFalling ? OFF_LINE.downhill : OFF_LINE.elsewhere;
@@ -116,11 +124,8 @@ export function markLines(trail: Trail, decidedT: number, map: LiftMap | null): 
     if (weight === null) continue;
     for (let i = marks.length - 1; i > index && marks[i].step.from.t >= decidedT; i--) {
       const { step } = marks[i];
-      if (
-        (step.lineWeight !== null && step.lineWeight >= weight) ||
-        !keepsTo(step, marks[index], marks[marks.length - 1])
-      )
-        continue;
+      if (step.lineWeight !== null && step.lineWeight >= weight) continue;
+      if (!keepsTo(step, marks[index], marks[marks.length - 1])) continue;
       step.lineWeight = weight;
       changedT = Math.min(changedT, step.from.t);
     }

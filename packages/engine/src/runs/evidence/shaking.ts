@@ -10,6 +10,7 @@ const ACC = MOTION_ACC;
 
 /** The force is read on the clock's fifths, so that any sampling rate, and thinned motion, give the same jolts. */
 const BEAT_MS = 200;
+/** Two seconds of motion. */
 const MIN_JOLTS = 10;
 /** For each m/s. Recorded riders have over twice the calm figure on the chest, and over four times in a pocket. */
 const JOLT_MS2 = { calm: 0.1, snow: 0.13 };

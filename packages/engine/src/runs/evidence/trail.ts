@@ -2,12 +2,13 @@
 import { STANDARD_GRAVITY_MS2 } from '../../samples';
 import { REST_MS } from '../runRules';
 import type { Step } from '../steps';
-import { countSwings } from './course';
+import { countSwings, courseOf } from './course';
 
 /** A waxed ski on hard snow, and a rider in a crouch: the least that friction and air take. */
 const LEAST_RESISTANCE = { friction: 0.03, dragPerM: 0.0025 };
 /** The course is held against the direction of this many steps. */
 const DIRECTION_STEPS = 4;
+/** How much faster than the step before a step is believed to be. A position that leaps would seem to be speed. */
 const MAX_GAIN_MPS = 3;
 /** Enough for the longest window that is asked about. */
 const KEPT_MARKS = 400;
@@ -28,6 +29,8 @@ export interface Mark {
   swings: number;
   /** Time spent along a mapped lift. */
   mappedS: number;
+  /** Time in which the receiver's course and speed were steady. */
+  steadyS: number;
   /** Sums over all marks, for least squares: time, east, north, and their products. */
   sums: Sums;
 }
@@ -60,6 +63,7 @@ const ORIGIN = {
   courses: 0,
   swings: 0,
   mappedS: 0,
+  steadyS: 0,
 };
 
 /** How far marks lie from one straight line at one speed, as root mean squares. */
@@ -88,7 +92,7 @@ export class Trail {
     const northM = last.northM + step.northM;
     const behind = marks[Math.max(0, marks.length - DIRECTION_STEPS)];
     const { courses, swings } = countSwings(step, eastM - behind.eastM, northM - behind.northM);
-    // A position that leaps would seem to be speed, so a step is believed only a little above the one before.
+    step.course = courseOf(step, courses, swings);
     const paceMps = Math.min(
       step.to.paceMps,
       step.lengthM / step.durationS,
@@ -109,6 +113,7 @@ export class Trail {
       courses: last.courses + courses,
       swings: last.swings + swings,
       mappedS: last.mappedS + (step.lifts.length > 0 ? step.durationS : 0),
+      steadyS: last.steadyS + (step.course === 'steady' ? step.durationS : 0),
       sums: {
         time: sums.time + timeS,
         east: sums.east + eastM,

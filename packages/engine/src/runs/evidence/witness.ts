@@ -2,7 +2,6 @@ import type { MountainIndex } from '../../map/mountain';
 import type { TrackSample } from '../../track/trackSample';
 import { ascentFoot, LIFT_MEMORY_MS } from '../runRules';
 import type { Step } from '../steps';
-import { isSteady } from './course';
 import { LiftMap } from './liftMap';
 import { markLines } from './line';
 import { DRIVING_MPS, markPower, STEEPEST_ROAD_GRADE } from './power';
@@ -14,8 +13,6 @@ import { Trail } from './trail';
 export const DESCENT_M = 25;
 /** A carpet moves faster than this, and the fixes of a rider who stands drift slower. */
 const CREEPING_MPS = 0.5;
-/** Slower than this, a receiver's course is mostly noise. */
-const SURE_COURSE_MPS = 3;
 
 /** No cable turns, and no road is steep, so a step that does both is on snow whatever the phone felt. */
 function needsMotion({ isMoving, riseM, lengthM, course }: Step): boolean {
@@ -58,7 +55,6 @@ export class Witness {
     if (!step.isMoving) return changedT;
 
     trail.add(step);
-    if (step.riseM < 0) step.course = this.courseOf(step);
     const feltT = step.riseM < 0 ? this.readMotion(step, decidedT) : Infinity;
     // Well into an ascent, a line has nothing to add.
     const isKnown = this.isAscending && step.to.paceMps <= DRIVING_MPS && this.ascentFromT < decidedT;
@@ -76,16 +72,6 @@ export class Witness {
       changedT = step.from.t;
     }
     return changedT;
-  }
-
-  private courseOf(step: Step): Step['course'] {
-    if (step.to.courseDeg === null || step.to.paceMps < SURE_COURSE_MPS) return null;
-    if (isSteady(step)) return 'steady';
-    const { marks } = this.trail;
-    const before = marks[marks.length - 2];
-    const last = marks[marks.length - 1];
-    const swings = last.swings - before.swings;
-    return swings > 1 && 2 * swings > last.courses - before.courses ? 'turning' : null;
   }
 
   /** Once a descent is deep enough, reads the motion of all its steps. Returns the start of the first that it read. */
