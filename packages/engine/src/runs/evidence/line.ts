@@ -41,8 +41,8 @@ const LEAST_GLIDING_GRADE = 0.03;
 const MOST_RESISTANCE = { grade: 0.1, friction: 0.08, dragPerM: 0.007 };
 /** The middle of a window lies this share of its length off an even slope when its halves differ by 6 % of grade. */
 const BEND = { share: 0.015, noiseShare: 0.7 };
-/** Where the receiver's course and speed are steady for this share of a window, more stray is put down to the fixes. */
-const STEADY = { share: 0.6, doubt: 1.75 };
+/** Where the receiver's course and speed are steady for this share of a short window, more stray is put down to the fixes. */
+const STEADY = { share: 0.6, doubt: 1.75, longestS: 80 };
 /** With this share of a window along a mapped lift, the line is that lift's, and weighs double up to `weight`. */
 const MAPPED = { share: 0.75, weight: 1.5, doubt: 1.5 };
 
@@ -85,7 +85,7 @@ function weighWindow(trail: Trail, index: number, window: LineWindow, map: LiftM
   const lift = isAlongLift ? map?.carrierOf(last.step, speedMps, isFalling) : null;
   // A cabin's roof spoils the fixes. Under a chair there is often a piste, so there the line must be as sure as ever.
   const hasDoubt = lift === 'cabin' ? window !== WINDOWS[0] : lift === 'open' && !isFalling;
-  const isSteady = last.steadyS - first.steadyS >= STEADY.share * durationS;
+  const isSteady = window.durationS <= STEADY.longestS && last.steadyS - first.steadyS >= STEADY.share * durationS;
   const doubt = Math.max(hasDoubt ? MAPPED.doubt : 1, isSteady ? STEADY.doubt : 1);
   const sureness = surenessOf(fit, window, doubt * (isFalling ? Math.min(1, speedMps / USUAL_CABLE_MPS) : 1));
   if (!(sureness > 0)) return null;
