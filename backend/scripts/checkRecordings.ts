@@ -2,8 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { runUploadSchema } from '@ski/contract';
-import { deriveDay } from '@ski/engine';
-import { readRideFile } from '@ski/ride-files';
+import { deriveDay, type ScoredRun } from '@ski/engine';
+import { readRideFile, RideFileError } from '@ski/ride-files';
 import { fromCallersFolder } from '../src/paths';
 import { newUpload } from '../src/services/newUpload';
 import { checkRun, OVERLAP } from '../src/services/runChecks/checkRun';
@@ -14,10 +14,20 @@ const files: string[] = process.argv
   .flatMap((folder) => readdirSync(folder).map((name) => join(folder, name)))
   .filter((file) => /\.(csv|gpx)$/i.test(file));
 
+function runsIn(file: string): ScoredRun[] {
+  try {
+    return deriveDay(readRideFile(readFileSync(file, 'utf8'))).runs;
+  } catch (error) {
+    if (!(error instanceof RideFileError)) throw error;
+    console.log(`${file} is skipped: ${error.message}`);
+    return [];
+  }
+}
+
 let runCount = 0;
 let rejectedCount = 0;
 for (const file of files) {
-  const { runs } = deriveDay(readRideFile(readFileSync(file, 'utf8')));
+  const runs = runsIn(file);
   for (const [i, run] of runs.entries()) {
     const asReceived = runUploadSchema.parse(JSON.parse(JSON.stringify(newUpload(run))));
     const overlaps = i > 0 && run.startedAt < runs[i - 1].endedAt;

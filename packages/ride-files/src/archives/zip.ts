@@ -1,6 +1,6 @@
 // Lists a zip by the directory at its end. fflate's own readers would hold the whole archive in memory, or else look for
 // entries by their signature, which goes astray in a zip of zips such as a season of `.slopes` files.
-import { buf as crc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { strFromU8 } from 'fflate';
 import { MAX_ENTRIES } from '../limits';
 import { RideFileError, checkFileSize } from '../rideFileError';
@@ -80,7 +80,7 @@ function readEntry(file: SeekableFile, directory: DataView, at: number): ZipEntr
     const packed = chunksOf(file, start, start + packedBytes);
     let found = 0;
     for await (const chunk of method === METHODS.stored ? packed : unpack(packed, 'zip')) {
-      found = crc32(chunk, found);
+      found = crc32.buf(chunk, found);
       yield chunk;
     }
     if (found !== checksum) throw damaged();
