@@ -2,13 +2,14 @@
 import { decodePolyline, type LatLon } from '@ski/contract';
 import { boundsAround, boundsOverlap, type Bounds, type RunPiste, type TrackPoint } from '@ski/engine';
 import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
-import type { Db } from './database';
+import type { Database, Db } from './database';
 import { runDetails, runs, sessions } from './schema';
 
 /** Enough of a polyline to hold its first position. */
 const START_CHARACTERS = 12;
 /** A run that starts further than this from a map is not on it. */
 const MAP_REACH_M = 1000;
+const RUNS_PER_READ = 200;
 
 export interface RunPlace {
   id: string;
@@ -40,12 +41,20 @@ async function listPlaces(db: Db, where?: SQL): Promise<RunPlace[]> {
   );
 }
 
-/** The runs with no resort or no pistes, newest first. */
-export function listUnnamedRuns(db: Db): Promise<RunPlace[]> {
-  return listPlaces(db, lacksName);
+/** The runs with no resort or no pistes, newest first. It may be all of ten seasons, so screens get turns in between. */
+export async function readUnnamedRuns(database: Database): Promise<RunPlace[]> {
+  const unnamed = await database.read((db) =>
+    db.select({ id: runs.id }).from(runs).where(lacksName).orderBy(desc(runs.startedAt)),
+  );
+  const places: RunPlace[] = [];
+  for (let i = 0; i < unnamed.length; i += RUNS_PER_READ) {
+    const runIds = unnamed.slice(i, i + RUNS_PER_READ).map(({ id }) => id);
+    places.push(...(await database.read((db) => listPlaces(db, isAnyOf(runIds)))));
+  }
+  return places;
 }
 
-/** Changes whenever a run joins or leaves `listUnnamedRuns`, and is far quicker to read. */
+/** Changes whenever a run joins or leaves `readUnnamedRuns`, and is far quicker to read. */
 export async function getUnnamedRunsStamp(db: Db): Promise<string> {
   const stamp = sql<string>`count(*) || ' ' || total(${runs.startedAt}) || ' ' || count(${runs.resortId}) || ' ' || total(${lacksPistes})`;
   const [row] = await db.select({ stamp }).from(runs).where(lacksName);

@@ -33,8 +33,13 @@ export function boundaryContains(boundary: Boundary, { lat, lon }: LatLon): bool
   return booleanPointInPolygon([lon, lat], { type: 'MultiPolygon', coordinates: boundary });
 }
 
+/** Each fix and each run is held against every boundary of a cell. */
+const knownBounds = new WeakMap<Boundary, Bounds>();
+
 export function boundaryBounds(boundary: Boundary): Bounds {
-  return boundsOf(boundary.flatMap(([outerRing]) => outerRing));
+  const bounds = knownBounds.get(boundary) ?? boundsOf(boundary.flatMap(([outerRing]) => outerRing));
+  knownBounds.set(boundary, bounds);
+  return bounds;
 }
 
 /** Boundaries are drawn tightly, and a top station often stands just outside. */

@@ -3,10 +3,10 @@ import { boundsOverlap } from '@ski/engine';
 import { group } from 'd3-array';
 import type { Database } from '../../db/database';
 import { listMapBounds, mountainOver } from '../../db/resortMaps';
-import { listResortsInCell } from '../../db/resorts';
+import { countBoundaries, listResortsInCell } from '../../db/resorts';
 import {
   getRunTracks,
-  listUnnamedRuns,
+  readUnnamedRuns,
   setResortOfRuns,
   setRunPistes,
   surroundingsOf,
@@ -52,8 +52,9 @@ async function namePistes(database: Database, runs: RunPlace[]): Promise<void> {
 
 /** Gives earlier runs their resort and pistes, from what the phone has stored. */
 export async function nameRuns(database: Database): Promise<void> {
-  const unnamed = await database.read(listUnnamedRuns);
   const mapBounds = await database.read(listMapBounds);
+  if (mapBounds.length === 0 && (await database.read(countBoundaries)) === 0) return;
+  const unnamed = await readUnnamedRuns(database);
   const isOnMap = ({ start }: RunPlace): boolean =>
     mapBounds.some((bounds) => boundsOverlap(bounds, surroundingsOf(start)));
   for (const [cell, runs] of group(unnamed, ({ start }) => cellAt(start))) {

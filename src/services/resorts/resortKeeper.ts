@@ -3,7 +3,7 @@ import { group } from 'd3-array';
 import type { Database } from '../../db/database';
 import { saveResortMap } from '../../db/resortMaps';
 import { getCellFetchedAt, listResortsInCell, rememberCell, type KnownResort } from '../../db/resorts';
-import { getUnnamedRunsStamp, listUnnamedRuns } from '../../db/runPlaces';
+import { getUnnamedRunsStamp, readUnnamedRuns } from '../../db/runPlaces';
 import { createSerialQueue } from '../../db/serialQueue';
 import { ApiError } from '../ridersApiError';
 import { withLinkedResorts } from './linkedResorts';
@@ -82,9 +82,11 @@ export function createResortKeeper({ database, api, isOnline }: KeeperParts): Re
   async function fetchForRuns(): Promise<void> {
     const stamp = `${await database.read(getUnnamedRunsStamp)} ${Math.floor(Date.now() / CELL_FRESH_MS)}`;
     if (stamp === fetchedStamp) return;
-    for (const [cell, runs] of group(await database.read(listUnnamedRuns), ({ start }) => cellAt(start))) {
+    for (const [cell, runs] of group(await readUnnamedRuns(database), ({ start }) => cellAt(start))) {
       const known = await fetchCell(cell);
-      const ridden = new Set(runs.flatMap(({ start }) => resortAt(known, start) ?? []));
+      const ridden = new Set(
+        runs.flatMap(({ resortId, start }) => known.find(({ id }) => id === resortId) ?? resortAt(known, start) ?? []),
+      );
       const needed = [...ridden].flatMap((resort) => (resort.isMapRemoved ? [] : withLinkedResorts(resort, known)));
       await fetchMaps(new Set(needed.filter((resort) => !resort.isMapRemoved)));
     }
