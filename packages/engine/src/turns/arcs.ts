@@ -24,7 +24,10 @@ export function sumOver(values: Float64Array, { side, from, to }: Arc): number {
 
 export function peakOver(values: Float64Array, { side, from, to }: Arc): number {
   let peak = 0;
-  for (let i = from; i < to; i++) if (side * values[i] > peak) peak = side * values[i];
+  for (let i = from; i < to; i++) {
+    const value = side * values[i];
+    if (value > peak) peak = value;
+  }
   return peak;
 }
 

@@ -5,7 +5,7 @@ import { blendOf, type Blend } from './blend';
 import { toBlocks, type Blocks } from './blocks';
 import { findHandling } from './handling';
 import { leanScale } from './leanScale';
-import { localMean, localMoments, type Moments } from './moments';
+import { localMean, localMoments, sharedByBlocks, type Moments } from './moments';
 import { USUAL_SPEED_MPS } from './pace';
 import { ramp } from './ramp';
 import type { TurnSettings } from './settings';
@@ -71,9 +71,9 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
     blocks,
     HANDLED_NEARBY.windowS,
   )(blocks.fullness.map((share, i) => share * handling[i].any * handling[i].any));
-  const blends = moments.map((around, i) => {
+  const blends = sharedByBlocks(moments.length, (i) => {
     const handled = Math.max(handling[i].any, ramp(nearby[i], HANDLED_NEARBY.from, HANDLED_NEARBY.to));
-    return blendOf(around, leanScale(wide[i], wideFrames, speedsMps !== null, handled), handling[i], settings);
+    return blendOf(moments[i], leanScale(wide[i], wideFrames, speedsMps !== null, handled), handling[i], settings);
   });
   const { accG, leanRad } = offsets(blocks, wide, settings.offsetWindowS);
 
@@ -83,6 +83,7 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
   // A turn is under way between the hips' turning and the edges' bite, so half of the lead is given back.
   const ahead = Math.round(settings.headingLeadS / FRAME_S / 2);
   const last = count - 1;
+  const reach = TIMING_FRAMES;
   let handledFrames = 0;
   for (let block = 0, i = 0; i < count; block++) {
     const { accWeight, leanWeight, gPerRadS, headingWeight, peakHeadingWeight } = blends[block];
@@ -95,8 +96,8 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
       const estimateG =
         accWeight * (lateralG[i] - accOffsetG) + leanWeight * (lean - leanOffsetRad * (1 + lean * lean));
       const now = i + ahead < last ? i + ahead : last;
-      const before = headingRateRadS[now > TIMING_FRAMES ? now - TIMING_FRAMES : 0];
-      const after = headingRateRadS[now + TIMING_FRAMES < last ? now + TIMING_FRAMES : last];
+      const before = headingRateRadS[now > reach ? now - reach : 0];
+      const after = headingRateRadS[now + reach < last ? now + reach : last];
       latG[i] = estimateG + peakHeadingWeight * (gPerRadS * headingRateRadS[i] - estimateG);
       turningG[i] = estimateG + headingWeight * (gPerRadS * headingRateRadS[now] - estimateG);
       timingG[i] = estimateG + headingWeight * ((gPerRadS * (before + after)) / 2 - estimateG);

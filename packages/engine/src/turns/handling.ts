@@ -1,7 +1,7 @@
 // In a turn the acceleration, the lean and the heading move together. A hand moves one or two of them alone.
 import { REST_SPEED_MPS } from '../track/smoother';
 import type { Blocks } from './blocks';
-import type { LocalMean, Moments } from './moments';
+import { sharedByBlocks, type LocalMean, type Moments } from './moments';
 import { ramp } from './ramp';
 
 /**
@@ -81,7 +81,8 @@ export function findHandling(
   const lagOne = mean(blocks.shakeLagOne);
   const lagTwo = mean(blocks.shakeLagTwo);
 
-  return moments.map(({ accPower, accHeading, leanPower, headingPower, pathPower, leanHeading, shakePower }, i) => {
+  return sharedByBlocks(count, (i) => {
+    const { accPower, accHeading, leanPower, headingPower, pathPower, leanHeading, shakePower } = moments[i];
     // A hand that is quicker than the low-pass shows in the shaking, as one tone.
     const likeness = lagOne[i] / shakePower;
     const surprise = 1 + lagTwo[i] / shakePower - 2 * likeness * likeness;

@@ -46,6 +46,7 @@ export function lacksBody(
   { headingRateRadS, lean }: RiderMotion,
   { latG, moments }: Fused,
   arc: Arc,
+  peakG: number,
   pace: Pace | null,
 ): boolean {
   const { accPower, accHeading, accLean, headingPower } = moments[blockOf((arc.from + arc.to) / 2)];
@@ -62,7 +63,6 @@ export function lacksBody(
 
   const around = bodyShare(isTwisting ? 0 : accHeading / accPower, accLean / accPower, speedMps);
   const within = bodyShare(headingRadSPerG, sumOver(lean, arc) / area, speedMps);
-  const peakG = peakOver(latG, arc);
   const isUpright = accLean / accPower < MIN_LEAN_SHARE && peakG > LEANING_G;
   // One turn is a noisy witness, so little is asked of it. A faint one may be a trace of braking, and must show more.
   const isFaint = peakG < Math.sqrt(accPower) / 2;

@@ -23,13 +23,20 @@ export function paceAround(points: readonly TrackPoint[], startT: number, endT: 
   const last = Math.min(points.length - 1, indexAfter(points, endT + AFTER_MS));
   if (points[first].t - startT > AFTER_MS || endT - points[last].t > AFTER_MS) return null;
 
-  const pace = { lowestMps: Infinity, middleMps: speedAtMps(points, (startT + endT) / 2), highestMps: 0 };
+  const middleT = (startT + endT) / 2;
+  const pace = { lowestMps: Infinity, middleMps: 0, highestMps: 0 };
+  let lastT = points[first].t;
+  let lastMps = 0;
   for (let i = first; i <= last; i++) {
     const { t, speedMs } = points[i];
-    if (i > first && t - points[i - 1].t > FIX_GAP_MS) return null;
-    const speed = speedMs ?? speedAtMps(points, t);
-    if (speed < pace.lowestMps) pace.lowestMps = speed;
-    if (speed > pace.highestMps) pace.highestMps = speed;
+    if (t - lastT > FIX_GAP_MS) return null;
+    const speedMps = speedMs ?? speedAtMps(points, t);
+    if (speedMps < pace.lowestMps) pace.lowestMps = speedMps;
+    if (speedMps > pace.highestMps) pace.highestMps = speedMps;
+    if (t <= middleT || i === first) pace.middleMps = speedMps;
+    else if (lastT < middleT) pace.middleMps += ((speedMps - lastMps) * (middleT - lastT)) / (t - lastT);
+    lastT = t;
+    lastMps = speedMps;
   }
   return pace;
 }

@@ -56,14 +56,12 @@ export function findPieceTurns(
     const arc = withoutBraking(latG, whole, pace, settings.traverseShare);
     const endT = Math.min(run.endT, edgeT(arc, 1));
     const allowedG = pace ? (pace.highestMps * pace.highestMps) / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
-    const seenG = Math.max(
-      peakOver(latG, arc),
-      Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)),
-    );
+    const loadG = peakOver(latG, arc);
+    const seenG = loadG >= NO_LEAN_G ? loadG : Math.max(loadG, Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)));
     const peakLatG = roundTo(Math.min(allowedG, seenG), 1000);
     if (
       peakLatG < FAINTEST_G ||
-      lacksBody(motion, fused, arc, pace) ||
+      lacksBody(motion, fused, arc, loadG, pace) ||
       isSkating(run.points, { startT, endT }, seenG, pace) ||
       isFall(motion.feltMps2, arc, pace)
     ) {

@@ -72,13 +72,16 @@ export function findRunTurns(rows: MotionBatch, run: RunSpan, settings: TurnSett
   const signals = found.map((piece) => piece.signals);
 
   const skippedTurns: SkippedTurns = { tooLong: 0, tooShort: 0, tooGentle: 0 };
-  for (const turn of found.flatMap((piece) => piece.turns)) {
-    const rule = brokenRule(turn);
-    if (rule) skippedTurns[rule]++;
+  const turns: Turn[] = [];
+  for (const piece of found) {
+    for (const turn of withShapes(piece.turns)) {
+      const rule = brokenRule(turn);
+      if (rule) skippedTurns[rule]++;
+      else turn.index = turns.push(turn) - 1;
+    }
   }
-  const valid = found.flatMap((piece) => withShapes(piece.turns).filter((turn) => !brokenRule(turn)));
-  const scores = turnScores(valid);
-  const turns = valid.map((turn, index): Turn => ({ index, ...turn, score: scores[index] }));
+  const scores = turnScores(turns);
+  scores.forEach((score, index) => (turns[index].score = score));
   const best = bestWindow(scores);
 
   const covered = coverage(pieces, run);

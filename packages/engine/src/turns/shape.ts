@@ -91,8 +91,8 @@ function deadMsBetween(turn: MeasuredTurn, next: MeasuredTurn): number | null {
   return deadMs > (seesRest ? MIN_STOP_MS : MAX_DEAD_MS) ? null : roundTo(Math.max(0, deadMs), 0.1);
 }
 
-/** Finishes the turns of one unbroken piece of motion, rounded to what the measures can tell. */
-export function withShapes(turns: MeasuredTurn[]): Omit<Turn, 'index' | 'score'>[] {
+/** Finishes the turns of one unbroken piece of motion, rounded to what the measures can tell. The run numbers and scores them. */
+export function withShapes(turns: MeasuredTurn[]): Turn[] {
   return turns.map((turn, i) => {
     const { startT, endT, direction, peakLatG, durationMs, timing, pace } = turn;
     const speedMps = pace?.middleMps ?? 0;
@@ -110,6 +110,7 @@ export function withShapes(turns: MeasuredTurn[]): Omit<Turn, 'index' | 'score'>
       hold: roundTo(timing.hold, 1000),
       deadMs: i + 1 < turns.length ? deadMsBetween(turn, turns[i + 1]) : null,
     };
-    return { startT, endT, direction, peakLatG, durationMs, angleDeg, shape, loadPercents: timing.loadPercents };
+    const { loadPercents } = timing;
+    return { index: 0, startT, endT, direction, peakLatG, durationMs, angleDeg, score: 0, shape, loadPercents };
   });
 }
