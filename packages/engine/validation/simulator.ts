@@ -1,9 +1,11 @@
-// Measures how turns and G-Rank hold when one simulated ride is changed: npm run validate:simulator
-import { max, range } from 'd3-array';
+// Measures how turns and G-Rank hold when one simulated ride is changed: npm run validate:simulator -- [FIRST_SEED]
+import { max, median, range } from 'd3-array';
 import { f1Of } from './matchTurns';
+import { SHAPE_MEASURES } from './reliability';
 import { LEVELS, matchedRun, RIDE_CHANGES, type RideChange } from './rideChanges';
 
-const SEEDS = range(100, 120);
+const firstSeed = Number(process.argv[2] ?? 100);
+const SEEDS = range(firstSeed, firstSeed + 20);
 /** The simulator's usual shaking, and that of the recorded thigh pockets. */
 const VIBRATIONS = [1, 3];
 const STANCES = ['regular', 'goofy'] as const;
@@ -29,4 +31,10 @@ for (const vibration of VIBRATIONS) {
   ]);
   console.log(`\nVibration ${vibration}, ${usual.length} rides a row`);
   console.table(Object.fromEntries([['unchanged', { F1: f1(usual) }], ...changed, ...boards]));
+  const hits = usual.flatMap(({ match }) => match.hits);
+  const shapeErrors = SHAPE_MEASURES.map((measure) => {
+    const errors = hits.map(({ known, found }) => (found.shape?.[measure] ?? NaN) / (known.shape[measure] ?? NaN) - 1);
+    return [measure, { 'median error of a turn, %': median(errors, (error) => 100 * Math.abs(error))?.toFixed(0) }];
+  });
+  console.table(Object.fromEntries(shapeErrors));
 }

@@ -1,12 +1,13 @@
 // Measures turn detection on labelled clips: npm run validate:turns -- DATA_FOLDER
 import { join } from 'node:path';
-import { greatest, median, rollup, sum } from 'd3-array';
-import { analyzeSingleRun, type RideSamples, type TurnSide } from '../src';
+import { greatest, median, min, rollup, sum } from 'd3-array';
+import { analyzeSingleRun, type RideSamples, type ScoredRun, type TurnSide } from '../src';
 import { findRunTurns } from '../src/turns/runTurns';
 import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
 import { withoutAttitude } from './degrade';
 import { f1Of, matchTurns, type KnownTurn, type TurnMatch } from './matchTurns';
 import { readIndexed, type Span } from './recordedDays';
+import { reliability, SHAPE_MEASURES } from './reliability';
 
 interface LabelledClip {
   file: string;
@@ -19,7 +20,7 @@ type Match = TurnMatch<KnownTurn>;
 /** The settings that were chosen by looking at these clips, each with a step to either side. */
 const CHOICES: { [Name in keyof TurnSettings]?: TurnSettings[Name][] } = {
   verticalWindowS: [8, 12, 20],
-  fusionWindowS: [6, 15, 30],
+  fusionWindowS: [7, 13, 25],
   maxHeadingWeight: [0.6, 0.8, 1],
   wobbleS: [0, 0.15, 0.3],
   shakeS: [0.1, 0.2, 0.3],
@@ -44,7 +45,7 @@ function matchAll(settings: TurnSettings): Match[] {
   return clips.map(({ samples, run: { startedAt, endedAt, points }, labels }) =>
     matchTurns(
       labels,
-      findRunTurns(samples.motion.slice(), { startT: startedAt, endT: endedAt, points }, settings).turns,
+      findRunTurns(samples.motion, { startT: startedAt, endT: endedAt, points }, settings).turns,
     ),
   );
 }
@@ -104,4 +105,13 @@ const byStyle = rollup(
   ({ style }) => style.split('_')[0],
 );
 console.table(Object.fromEntries(byStyle));
+const runsWithout = (leftOut?: string): ScoredRun[] => clips.filter(({ day }) => day !== leftOut).map(({ run }) => run);
+const reliabilities = SHAPE_MEASURES.map((measure) => [
+  measure,
+  {
+    reliability: reliability(runsWithout(), measure).toFixed(2),
+    'least, leaving a day out': min(days, ({ day }) => reliability(runsWithout(day), measure))?.toFixed(2),
+  },
+]);
+console.table(Object.fromEntries(reliabilities));
 console.log(`Median F1 over all ${grid.length} settings tried: ${median(matchesBySettings, f1Of)?.toFixed(3)}`);

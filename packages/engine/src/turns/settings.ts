@@ -34,7 +34,7 @@ export const TURN_SETTINGS: TurnSettings = {
   fusionWindowS: 13,
   leanScaleWindowS: 100,
   offsetWindowS: 6,
-  headingShakeShare: 0.045,
+  headingShakeShare: 0.05,
   maxHeadingWeight: 0.8,
   minSwingGS: 0.04,
   wobbleS: 0.15,
