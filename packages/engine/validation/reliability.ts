@@ -15,7 +15,9 @@ function centredRanks(values: number[]): number[] {
 export function reliability(runs: { turns: Turn[] }[], measure: keyof TurnShape): number {
   const halves = runs
     .filter(({ turns }) => turns.length >= MIN_TURNS)
-    .map(({ turns }) => [0, 1].map((half) => mean(turns, (turn, i) => ((i >> 1) % 2 === half ? turn.shape?.[measure] : null)) ?? NaN))
+    .map(({ turns }) =>
+      [0, 1].map((half) => mean(turns, (turn, i) => ((i >> 1) % 2 === half ? turn.shape?.[measure] : null)) ?? NaN),
+    )
     .filter((pair) => pair.every(Number.isFinite));
   const [first, second] = [0, 1].map((half) => centredRanks(halves.map((pair) => pair[half])));
   const product = (left: number[], right: number[]): number => sum(left, (value, i) => value * right[i]);

@@ -43,10 +43,7 @@ const clips = allClips.filter(({ style }) => !style.startsWith('chest'));
 
 function matchAll(settings: TurnSettings): Match[] {
   return clips.map(({ samples, run: { startedAt, endedAt, points }, labels }) =>
-    matchTurns(
-      labels,
-      findRunTurns(samples.motion, { startT: startedAt, endT: endedAt, points }, settings).turns,
-    ),
+    matchTurns(labels, findRunTurns(samples.motion, { startT: startedAt, endT: endedAt, points }, settings).turns),
   );
 }
 

@@ -20,7 +20,7 @@ import type { Phone, Rider } from './script';
 import { STEP_MS, STEP_S, Table } from './table';
 
 /** Columns of the phone's table: specific force and rotation rate in its own axes, then its attitude as x, y, z, w. */
-export const FORCE_MS2 = 0;
+export const FORCE_MPS2 = 0;
 export const RATE_RAD_S = 3;
 export const ATTITUDE = 6;
 const COLUMNS = 10;
@@ -35,7 +35,7 @@ const STANCE_RAD = { ski: 0, regular: -75 * RAD_PER_DEG, goofy: 75 * RAD_PER_DEG
 const LEAST_BOARD_YAW_SHARE = 0.6;
 const FLEXION_RAD_PER_G = 0.25;
 /** Shaking, for each m/s of gliding. */
-const CHATTER_MS2 = 0.2;
+const CHATTER_MPS2 = 0.2;
 const RATTLE_RAD = 0.0018;
 const RATTLE_STEPS = 5;
 /** The slow play of the legs and hips while gliding. */
@@ -118,7 +118,7 @@ export function carryPhone(path: Table, rider: Rider, phone: Phone, seed: number
     force[2] = path.get(row, UP_MS2) + STANDARD_GRAVITY_MS2;
     for (let i = 0; i < 3; i++) {
       // The difference of two jolts shakes the phone without carrying it off the path.
-      const jolt = CHATTER_MS2 * Math.SQRT1_2 * shake * random.normal();
+      const jolt = CHATTER_MPS2 * Math.SQRT1_2 * shake * random.normal();
       force[i] += jolt - lastJolt[i];
       lastJolt[i] = jolt;
     }
@@ -131,7 +131,7 @@ export function carryPhone(path: Table, rider: Rider, phone: Phone, seed: number
     quat.copy(previous, attitude);
 
     table.addRow();
-    for (let i = 0; i < 3; i++) table.set(row, FORCE_MS2 + i, force[i]);
+    for (let i = 0; i < 3; i++) table.set(row, FORCE_MPS2 + i, force[i]);
     for (let i = 0; i < 4; i++) table.set(row, ATTITUDE + i, attitude[i]);
   }
   addRates(table);

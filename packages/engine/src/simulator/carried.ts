@@ -35,8 +35,8 @@ const SWING_DECAY_S = 40;
 /** A lift slows down this many seconds of travel before its station. */
 const BRAKING_S = 4;
 /** Large cabins, whose passengers stand, start and stop far more gently than a chair. */
-const LARGE_CABIN_MS2 = 0.7;
-const CREEP_MS = 0.3;
+const LARGE_CABIN_MPS2 = 0.7;
+const CREEP_MPS = 0.3;
 const STOPPING_M = 0.5;
 
 function swing(path: Path, amplitudeRad: number): void {
@@ -67,14 +67,14 @@ export function rideLift(path: Path, lift: Lift): void {
   path.face(to ? headingBetweenRad(path, to) : grade < 0 ? SOUTH_RAD : NORTH_RAD);
   path.posture = usual.posture;
   const station = { eastM: path.eastM, northM: path.northM, upM: path.upM };
-  const gentlyMs = (clearM: number): number =>
-    type === 'tram' || crossesValley ? Math.sqrt(2 * LARGE_CABIN_MS2 * clearM) + CREEP_MS : Infinity;
+  const gentlyMps = (clearM: number): number =>
+    type === 'tram' || crossesValley ? Math.sqrt(2 * LARGE_CABIN_MPS2 * clearM) + CREEP_MPS : Infinity;
   const travelTo = (endM: number): void => {
     const startM = distanceBetweenM(station, path);
     for (let doneM = startM; doneM < endM - STOPPING_M; doneM = distanceBetweenM(station, path)) {
-      const brakingMs = (endM - doneM) / BRAKING_S + CREEP_MS;
+      const brakingMps = (endM - doneM) / BRAKING_S + CREEP_MPS;
       path.step(
-        Math.min(speedMs, brakingMs, gentlyMs(Math.min(doneM - startM, endM - doneM))),
+        Math.min(speedMs, brakingMps, gentlyMps(Math.min(doneM - startM, endM - doneM))),
         gradeAt(doneM / lengthM),
       );
       swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - STOPPING_M)) / speedMs);
@@ -93,7 +93,7 @@ export function rideLift(path: Path, lift: Lift): void {
   travelTo(lengthM);
 }
 
-const ROAD = { speedMs: 15, legS: 28, bendS: 7, bendMs2: 1.2 };
+const ROAD = { speedMs: 15, legS: 28, bendS: 7, bendMps2: 1.2 };
 const HAIRPIN = { speedMs: 7, approachS: 4, durationS: 8, sweepRad: 2.9 };
 
 export function drive(path: Path, distanceM: number, verticalM: number): void {
@@ -109,7 +109,7 @@ export function drive(path: Path, distanceM: number, verticalM: number): void {
 
   for (let side = 1; leftM > 0; side = -side) {
     const hairpinRadS = (side * HAIRPIN.sweepRad * Math.PI) / (2 * HAIRPIN.durationS);
-    go(ROAD.legS, ROAD.speedMs, (s) => (ROAD.bendMs2 / ROAD.speedMs) * Math.sin((Math.PI * s) / ROAD.bendS));
+    go(ROAD.legS, ROAD.speedMs, (s) => (ROAD.bendMps2 / ROAD.speedMs) * Math.sin((Math.PI * s) / ROAD.bendS));
     go(HAIRPIN.approachS, HAIRPIN.speedMs, () => 0);
     go(HAIRPIN.durationS, HAIRPIN.speedMs, (s) => hairpinRadS * Math.sin((Math.PI * s) / HAIRPIN.durationS));
   }

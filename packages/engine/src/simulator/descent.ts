@@ -60,8 +60,8 @@ function rideTurn(path: Path, turn: ScriptedTurn, side: number, { speedMs, grade
   path.fallLineRad = fallLineRad;
   path.during(durationS, (elapsedS) => {
     const share = elapsedS / durationS;
-    const leftMs2 = side * turn.peakLatG * STANDARD_GRAVITY_MS2 * loadAt(turn, share);
-    path.step(speedMs * (1 - SPEED_RIPPLE * Math.cos(TAU * share)), gradeAhead(), leftMs2 / path.speedMs);
+    const leftMps2 = side * turn.peakLatG * STANDARD_GRAVITY_MS2 * loadAt(turn, share);
+    path.step(speedMs * (1 - SPEED_RIPPLE * Math.cos(TAU * share)), gradeAhead(), leftMps2 / path.speedMs);
   });
   const ridden = { fromRow, toRow: path.row, side, peakLatG: turn.peakLatG };
   path.during((turn.traverseMs ?? 0) / 1000, () => path.step(speedMs, gradeAhead()));

@@ -1,12 +1,12 @@
 import { quat } from 'gl-matrix';
 import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
-import { ATTITUDE, FORCE_MS2, RATE_RAD_S } from './body';
+import { ATTITUDE, FORCE_MPS2, RATE_RAD_S } from './body';
 import { RAD_PER_DEG, TAU } from './maths';
 import { randomStream } from './random';
 import type { Sensors, Span } from './script';
 import type { Table } from './table';
 
-const ACC_NOISE_MS2 = 0.03;
+const ACC_NOISE_MPS2 = 0.03;
 const GYRO_NOISE_RAD_S = 0.003;
 const USUAL_GYRO_BIAS_DEG_S = 0.1;
 /** The phone's own attitude is tilted by a slowly changing error, and its heading drifts. */
@@ -47,7 +47,7 @@ export function senseMotion(phone: Table, startT: number, sensors: Sensors, seed
     const offset = index * MOTION_STRIDE;
     motion[offset] = startT + elapsedMs;
     for (let i = 0; i < 3; i++) {
-      motion[offset + MOTION_ACC + i] = phone.at(elapsedMs, FORCE_MS2 + i) + ACC_NOISE_MS2 * random.normal();
+      motion[offset + MOTION_ACC + i] = phone.at(elapsedMs, FORCE_MPS2 + i) + ACC_NOISE_MPS2 * random.normal();
       const rateRadS = phone.at(elapsedMs, RATE_RAD_S + i) + biasRadS[i] + GYRO_NOISE_RAD_S * random.normal();
       if (hasGyroscope) motion[offset + MOTION_GYRO + i] = rateRadS;
     }

@@ -36,7 +36,14 @@ export function localMoments(blocks: Blocks, mean: LocalMean): Moments[] {
   const [leanHeading, leanPath] = [blocks.leanHeading, blocks.leanPath].map(mean);
   const accPower = mean(blocks.accPower);
   return sharedByBlocks(accPower.length, (i) => ({
-      accPower: accPower[i], leanPower: leanPower[i], headingPower: headingPower[i], pathPower: pathPower[i],
-      accLean: accLean[i], accHeading: accHeading[i], leanHeading: leanHeading[i], leanPath: leanPath[i], shakePower: shakePower[i],
+    accPower: accPower[i],
+    leanPower: leanPower[i],
+    headingPower: headingPower[i],
+    pathPower: pathPower[i],
+    accLean: accLean[i],
+    accHeading: accHeading[i],
+    leanHeading: leanHeading[i],
+    leanPath: leanPath[i],
+    shakePower: shakePower[i],
   }));
 }

@@ -57,7 +57,10 @@ export function findPieceTurns(
     const endT = Math.min(run.endT, edgeT(arc, 1));
     const allowedG = pace ? (pace.highestMps * pace.highestMps) / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
     const loadG = peakOver(latG, arc);
-    const seenG = loadG >= NO_LEAN_G ? loadG : Math.max(loadG, Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)));
+    const seenG =
+      loadG >= NO_LEAN_G
+        ? loadG
+        : Math.max(loadG, Math.min(NO_LEAN_G, peakOver(motion.lateralG, arc), peakOver(turningG, arc)));
     const peakLatG = roundTo(Math.min(allowedG, seenG), 1000);
     if (
       peakLatG < FAINTEST_G ||
