@@ -2,6 +2,7 @@ import { joinSamples, usableFix, type Fix, type RideSamples } from '@ski/engine'
 import { writeGpx, writeRideLog, type GpxTrack } from '@ski/ride-files';
 import type { Database } from '../db/database';
 import { getExportSources, type ExportSubject } from '../db/exportSources';
+import { takeBefore } from '../db/packing/takeBefore';
 import { readRecording } from '../db/recordings';
 import { getRunWithDetail, type RunWithDetail } from '../db/runs';
 import { mergeSamples } from '../recorder/sampleOrder';
@@ -57,13 +58,9 @@ export async function exportGpx(
 ): Promise<string> {
   const { runs, samples } = await readSubject(database, subject);
   const fixes = withoutPoorFixes(samples.fixes);
-  const takeBefore = (t: number): Fix[] => {
-    const count = fixes.findIndex((fix) => fix.t >= t);
-    return fixes.splice(0, count < 0 ? fixes.length : count);
-  };
   const tracks = runs.flatMap((run): GpxTrack[] => [
-    { name: null, points: takeBefore(run.startedAt) },
-    { name: nameOf(run), points: takeBefore(run.endedAt + 1), run },
+    { name: null, points: takeBefore(fixes, run.startedAt) },
+    { name: nameOf(run), points: takeBefore(fixes, run.endedAt + 1), run },
   ]);
   return writeGpx([...tracks, { name: null, points: fixes }], samples.pressure);
 }

@@ -2,6 +2,7 @@
 import { joinSamples, sliceSamples, thinMotion, type RideSamples, type TimeSpan } from '@ski/engine';
 import type { recordingParts } from '../schema';
 import { packCompactly } from './compactSamples';
+import { takeBefore } from './takeBefore';
 
 /** The samples with `firstT <= t < lastT`. Where a part does not begin at the end of the last, recording broke off. */
 export type RecordingPart = Omit<typeof recordingParts.$inferSelect, 'id' | 'sessionId'>;
@@ -33,13 +34,15 @@ function motionOfDescents(samples: RideSamples, descents: readonly TimeSpan[]): 
 export function packRecording(samples: RideSamples, span: TimeSpan, descents: readonly TimeSpan[]): RecordingPart[] {
   const within = sliceSamples(samples, span.startedAt, span.endedAt);
   // Thinned before it is cut, so that a cut in mid-descent changes no turn.
-  let unpacked: RideSamples = { ...within, motion: motionOfDescents(within, descents) };
+  const thinned = { fixes: [], pressure: [], motion: motionOfDescents(within, descents) };
+  const { fixes, pressure } = within;
   const parts: RecordingPart[] = [];
   for (let firstT = span.startedAt; firstT < span.endedAt; firstT = parts[parts.length - 1].lastT) {
     // Counted from its first fix, so that days without one do not become hundreds of empty parts.
-    const lastT = Math.min(Math.floor(unpacked.fixes[0]?.t ?? Infinity) + MAX_PART_MS, span.endedAt);
-    parts.push({ firstT, lastT, samples: packCompactly(sliceSamples(unpacked, firstT, lastT)) });
-    unpacked = sliceSamples(unpacked, lastT, Infinity);
+    const lastT = Math.min(Math.floor(fixes[0]?.t ?? Infinity) + MAX_PART_MS, span.endedAt);
+    const { motion } = sliceSamples(thinned, firstT, lastT);
+    const taken = { fixes: takeBefore(fixes, lastT), pressure: takeBefore(pressure, lastT), motion };
+    parts.push({ firstT, lastT, samples: packCompactly(taken) });
   }
   return parts;
 }
