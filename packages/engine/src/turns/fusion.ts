@@ -1,6 +1,7 @@
 import { BLOCK_FRAMES, blockCount } from '../motion/filters';
 import { FRAME_MS, FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
+import { STANDARD_GRAVITY_MS2 } from '../samples';
 import { blendOf, type Blend } from './blend';
 import { toBlocks, type Blocks } from './blocks';
 import { findHandling } from './handling';
@@ -37,13 +38,18 @@ export interface Fused {
  * How far the acceleration and the lean sit off zero in each block. Both rest on a mean that a slope, a shift of the
  * posture or shaking puts off, which would lose the turns to one side. The heading rate needs no such mean.
  */
-function offsets(blocks: Blocks, wide: Moments[], windowS: number): { accG: Float64Array; leanRad: Float64Array } {
+function offsets(
+  blocks: Blocks,
+  wide: Moments[],
+  speedsMps: Float64Array,
+  windowS: number,
+): { accG: Float64Array; leanRad: Float64Array } {
   const [accG, leanRad, heading, leanSquare] = [blocks.acc, blocks.lean, blocks.heading, blocks.leanPower].map(
     localMean(blocks, windowS),
   );
-  wide.forEach(({ accHeading, leanHeading, headingPower, pathPower }, i) => {
-    // A chest turns little in each turn but fully in a long bend, so the speed bounds the scale.
-    const gPerRadS = Math.min((SCALE_SLACK * accHeading) / headingPower, Math.sqrt(pathPower / headingPower));
+  wide.forEach(({ accHeading, leanHeading, headingPower }, i) => {
+    // A chest turns little in each turn but fully in a long bend, and a pivot on the spot has no g, so the speed bounds the scale.
+    const gPerRadS = Math.min((SCALE_SLACK * accHeading) / headingPower, speedsMps[i] / STANDARD_GRAVITY_MS2);
     const bendG = gPerRadS > 0 ? gPerRadS * heading[i] : 0;
     accG[i] -= bendG;
     leanRad[i] =
@@ -61,7 +67,8 @@ function offsets(blocks: Blocks, wide: Moments[], windowS: number): { accG: Floa
 export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settings: TurnSettings): Fused {
   const { lateralG, lean: leans, headingRateRadS } = motion;
   const count = lateralG.length;
-  const blocks = toBlocks(motion, speedsMps ?? new Float64Array(blockCount(count)).fill(USUAL_SPEED_MPS));
+  const takenSpeedsMps = speedsMps ?? new Float64Array(blockCount(count)).fill(USUAL_SPEED_MPS);
+  const blocks = toBlocks(motion, takenSpeedsMps);
   const nearMean = localMean(blocks, settings.fusionWindowS);
   const moments = localMoments(blocks, nearMean);
   const wide = localMoments(blocks, localMean(blocks, settings.leanScaleWindowS));
@@ -75,7 +82,7 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
     const handled = Math.max(handling[i].any, ramp(nearby[i], HANDLED_NEARBY.from, HANDLED_NEARBY.to));
     return blendOf(moments[i], leanScale(wide[i], wideFrames, speedsMps !== null, handled), handling[i], settings);
   });
-  const { accG, leanRad } = offsets(blocks, wide, settings.offsetWindowS);
+  const { accG, leanRad } = offsets(blocks, wide, takenSpeedsMps, settings.offsetWindowS);
 
   const latG = new Float64Array(count);
   const turningG = new Float64Array(count);
