@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { descending } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,9 @@ const GROUPS = ['refused', 'added', 'skipped'] as const;
 
 const groupOf = ({ kind }: Outcome): (typeof GROUPS)[number] => (kind === 'restored' ? 'added' : kind);
 
+const dayKeyOf = (outcome: Outcome): string => ('dayKey' in outcome && outcome.dayKey) || '';
+const newestFirst = (a: Outcome, b: Outcome): number => descending(dayKeyOf(a), dayKeyOf(b));
+
 export function OutcomeList(): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -26,7 +30,7 @@ export function OutcomeList(): ReactElement {
   }));
   return (
     <FlashList
-      data={GROUPS.flatMap(inGroup)}
+      data={GROUPS.flatMap((group) => inGroup(group).sort(newestFirst))}
       renderItem={({ item }) => <OutcomeRow outcome={item} fileName={files[item.fileIndex].name} />}
       contentContainerStyle={listStyles.content}
       ListHeaderComponent={

@@ -1,6 +1,5 @@
-import type { DeriveOptions, Fix, RideSamples } from '@ski/engine';
+import type { RideSamples } from '@ski/engine';
 import { RideFileError, findRides, type Finding, type OpenRide, type SeekableFile } from '@ski/ride-files';
-import { mountainOver } from '../../db/resortMaps';
 import { restoreBackup, type RestoreParts } from '../backup/restoreBackup';
 import { Cancelled, createPacer, type Pacer } from '../pacer';
 import { importOuting, localTimeOf } from './importOuting';
@@ -36,11 +35,7 @@ async function* importRide(job: Job, { pieces, facts: told }: OpenRide): AsyncIt
   const facts = insistOn ? { ...told, sport: 'snow' as const } : told;
   if (facts.sport === 'other') return yield { kind: 'skipped', cause: 'otherSport', dayKey: null };
   let outingCount = 0;
-  const optionsAt = async (start: Fix): Promise<DeriveOptions> => ({
-    corrections: facts.corrections,
-    mountain: await job.database.read((db) => mountainOver(db, [start])),
-  });
-  for await (const outing of outingsOf(paced(pieces, pace), optionsAt)) {
+  for await (const outing of outingsOf(paced(pieces, pace), job.database, facts.corrections)) {
     outingCount++;
     await pace();
     if (insistOn?.dayKey && insistOn.dayKey !== localTimeOf(outing, facts).dayKey) continue;

@@ -4,15 +4,15 @@ import {
   createRideEngine,
   joinSamples,
   sliceSamples,
-  type DeriveOptions,
+  type Correction,
   type DerivedDay,
-  type Fix,
-  type RideEngine,
   type RideSamples,
 } from '@ski/engine';
 import { NIGHT_MS } from '@ski/ride-files';
+import type { Database } from '../../db/database';
 import { MOTION_MARGIN_MS } from '../../db/packing/recordingParts';
 import { overlaps } from '../../db/timeSpans';
+import { FollowedMountain } from '../../recorder/followedMountain';
 
 export interface Outing {
   /** All its fixes and pressure, and the motion around its descents. */
@@ -21,11 +21,13 @@ export interface Outing {
 }
 
 interface OutingBuilder {
-  add(piece: RideSamples): void;
+  add(piece: RideSamples): Promise<void>;
   finish(): Outing;
 }
 
-function createOutingBuilder(engine: RideEngine): OutingBuilder {
+function createOutingBuilder(database: Database, corrections: Correction[]): OutingBuilder {
+  const mountain = new FollowedMountain(database);
+  const engine = createRideEngine({ corrections, mountain });
   const derived: DerivedDay = { segments: [], runs: [] };
   const settled: Partial<RideSamples>[] = [];
   const unsettled: RideSamples[] = [];
@@ -52,7 +54,8 @@ function createOutingBuilder(engine: RideEngine): OutingBuilder {
   }
 
   return {
-    add(piece) {
+    async add(piece) {
+      await mountain.follow(piece.fixes);
       unsettled.push(piece);
       collect(engine.add(piece));
       settle();
@@ -64,10 +67,11 @@ function createOutingBuilder(engine: RideEngine): OutingBuilder {
   };
 }
 
-/** Derives each outing as its samples arrive. `optionsAt` gets its first fix. */
+/** Derives each outing as its samples arrive. */
 export async function* outingsOf(
   pieces: AsyncIterable<RideSamples>,
-  optionsAt: (start: Fix) => Promise<DeriveOptions>,
+  database: Database,
+  corrections: Correction[],
 ): AsyncIterable<Outing> {
   let builder = null as OutingBuilder | null;
   let lastFixT = -Infinity;
@@ -77,15 +81,15 @@ export async function* outingsOf(
       const isNewOuting = fix.t - lastFixT >= NIGHT_MS;
       if (isNewOuting) {
         if (builder) {
-          builder.add(sliceSamples(piece, -Infinity, lastFixT + MOTION_MARGIN_MS));
+          await builder.add(sliceSamples(piece, -Infinity, lastFixT + MOTION_MARGIN_MS));
           yield builder.finish();
         }
-        builder = createOutingBuilder(createRideEngine(await optionsAt(fix)));
+        builder = createOutingBuilder(database, corrections);
         piece = sliceSamples(piece, fix.t - MOTION_MARGIN_MS, Infinity);
       }
       lastFixT = fix.t;
     }
-    builder?.add(piece);
+    await builder?.add(piece);
   }
   if (builder) yield builder.finish();
 }
