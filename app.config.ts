@@ -10,6 +10,9 @@ const NEAR_BLACK = '#050505';
 const OFF_WHITE = '#FAFAFA';
 const SMALL_ICON = './assets/status-icon.png';
 
+/** The texts of the system's permission dialogs, by language. */
+const PERMISSION_TEXTS = { en: './locales/en.json', de: './locales/de.json', fr: './locales/fr.json' };
+
 /** expo-location starts no foreground service before Android 8, so a locked phone would stop recording. */
 const ANDROID_8 = 26;
 
@@ -37,8 +40,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  // The texts of the system's permission dialogs, by language.
-  locales: { en: './locales/en.json' },
+  locales: PERMISSION_TEXTS,
   ios: {
     bundleIdentifier: appId,
     googleServicesFile: firebase?.ios,
@@ -82,6 +84,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: usageTexts.NSMotionUsageDescription }],
+    // Lets the phone's own settings offer a language for this app alone.
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     'expo-background-fetch',
     ['expo-notifications', { icon: SMALL_ICON, color: ORANGE }],
     [

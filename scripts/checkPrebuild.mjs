@@ -41,7 +41,14 @@ for (const hasFirebase of [false, true]) {
     ]);
     assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
     assert.match(read('ios/SkiRunTracker/Info.plist'), /EXExpoAppSceneDelegate/);
-    assert.match(read('ios/SkiRunTracker/Supporting/en.lproj/InfoPlist.strings'), /NSMotionUsageDescription/);
+    for (const language of ['en', 'de', 'fr']) {
+      const permissionTexts = read(`ios/SkiRunTracker/Supporting/${language}.lproj/InfoPlist.strings`);
+      for (const text of Object.values(JSON.parse(read(`locales/${language}.json`)).ios)) {
+        assert.ok(permissionTexts.includes(text), text);
+      }
+      assert.ok(read('ios/SkiRunTracker/Info.plist').includes(`<string>${language}</string>`));
+      assert.ok(read('android/app/src/main/res/xml/locales_config.xml').includes(`"${language}"`));
+    }
     assert.match(read('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
     console.log(`Both native projects prebuild ${hasFirebase ? 'with' : 'without'} Firebase.`);
   } finally {

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { setLanguage } from '../i18n/riderFormats';
-import { useSettings } from '../stores/settings';
+import { loadSettings, useSettings } from '../stores/settings';
 
 function follow(): void {
   setLanguage(useSettings.getState().language);
@@ -10,5 +10,7 @@ function follow(): void {
 export function followLanguage(): void {
   follow();
   useSettings.subscribe(follow);
+  // A start with no screen needs the rider's choice too, for its notifications.
+  void loadSettings();
   AppState.addEventListener('change', (state) => state === 'active' && follow());
 }

@@ -2,8 +2,11 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { countFormatter } from './counts';
+import { de } from './de';
 import { en } from './en';
 import type preview from './en/preview.json';
+import { fr } from './fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,11 +16,17 @@ declare module 'i18next' {
 }
 
 // eslint-disable-next-line import/no-named-as-default-member -- `use` is a method of the instance, not React's hook
-void i18next.use(initReactI18next).init({
-  lng: 'en',
-  fallbackLng: 'en',
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React shows text as text, so escaping would only show entities.
-  interpolation: { escapeValue: false },
-});
+void i18next
+  .use(initReactI18next)
+  .use(countFormatter)
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, de: { translation: de }, fr: { translation: fr } },
+    initAsync: false,
+    interpolation: {
+      // React shows text as text, so escaping would only show entities.
+      escapeValue: false,
+      alwaysFormat: true,
+    },
+  });

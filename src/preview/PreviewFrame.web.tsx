@@ -3,7 +3,9 @@ import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import preview from '../i18n/en/preview.json';
+import de from '../i18n/de/preview.json';
+import en from '../i18n/en/preview.json';
+import fr from '../i18n/fr/preview.json';
 import { themedStyles } from '../theme';
 import { PreviewBar } from './PreviewBar';
 import { PreviewSheet } from './PreviewSheet';
@@ -13,7 +15,11 @@ import { usePreview } from './store';
 /** The widest phone that the app is laid out for. */
 const PHONE_WIDTH = 430;
 
-i18next.addResourceBundle('en', 'translation', { preview });
+for (const [language, preview] of Object.entries({ en, de, fr })) {
+  i18next.addResourceBundle(language, 'translation', { preview });
+}
+// Screen readers take their voice from it, and the browser its hyphenation.
+i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
 
 /** Holds the app in a phone-width column, under the preview's bar. It is the bar that keeps clear of a notch. */
 export function PreviewFrame({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
 import { joinSamples, type RideSamples } from '@ski/engine';
 import { checkFileSize, findRides, MAX_RIDE_FILE_BYTES, RideFileError } from '@ski/ride-files';
 import { t } from 'i18next';
+import { refusalText } from '../i18n/refusalText';
 import { pickFiles, type PickedFile } from '../services/pickFiles';
 import { lengthMs } from './movedSamples';
 import { usePreview } from './store';
@@ -32,6 +33,8 @@ export async function pickRideFile(): Promise<string | null> {
     usePreview.setState({ source: { kind: 'file', name: file.name, samples } });
     return null;
   } catch (error) {
-    return problem(error instanceof RideFileError ? error.message : t('preview.file.unreadable'));
+    return problem(
+      error instanceof RideFileError ? refusalText(t, error.code, error.line) : t('preview.file.unreadable'),
+    );
   }
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addAnyway, canBeAddedAnyway } from '../../app/importStore';
 import { useFormats } from '../../hooks/useFormats';
+import { refusalText } from '../../i18n/refusalText';
 import { reportError } from '../../services/crashReports';
 import type { Outcome } from '../../services/import/outcomes';
 import { SPACE, themedStyles } from '../../theme';
@@ -32,10 +33,8 @@ function describe(outcome: Outcome, t: TFunction): string {
         .join(' ');
     case 'skipped':
       return t(`files.skipped.${outcome.cause}`);
-    case 'refused': {
-      const cause = t(`files.refused.${outcome.cause}`);
-      return outcome.line === null ? cause : t('files.atLine', { line: outcome.line, cause });
-    }
+    case 'refused':
+      return refusalText(t, outcome.cause, outcome.line);
   }
 }
 
