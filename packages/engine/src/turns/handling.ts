@@ -21,8 +21,10 @@ const SURPRISE = { snow: 0.3, tone: 0.15 };
 const LIKENESS = { snow: 0.35, tone: 0.6 };
 /** The g that follows the heading, for each g of its path: about 1 or less on the legs, and more on the chest. */
 const G_PER_PATH_G = { legs: 1.1, chest: 1.4 };
-/** A rider's lean is never brisker than the heading of their legs. The floor is in 1/s². */
-const TILT = { floor: 0.03, from: 0.85, to: 1.1, fromApart: 0.2, toApart: 0.4 };
+/** A rider's lean is never brisker than the heading of their legs, and little more than their chest's. The floor is in 1/s². */
+const TILT = { floor: 0.03, from: 0.85, to: 1.1, chestSlack: 0.5, quickSlack: 0.25 };
+/** In turns this quick the heading has no room to be brisker than the lean. */
+const QUICK_HZ = { from: 0.38, to: 0.52 };
 /** Heading that the lean does not follow, against what it does. Skidding reaches 0.9. The floor is in g². */
 const TWIST = { floor: 0.05, from: 1.1, to: 1.9 };
 
@@ -101,8 +103,10 @@ export function findHandling(
     const agreement = (leanHeading * leanHeading) / (leanPower * headingPower);
     const briskness =
       leanChange[i] / (POWER_PER_SQUARED_SIZE * TILT.floor + (leanPower * headingChange[i]) / headingPower);
-    const onLegs = ramp(accHeading / Math.sqrt(headingPower * pathPower), G_PER_PATH_G.chest, G_PER_PATH_G.legs);
-    const tilt = onLegs * ramp(briskness, TILT.from, TILT.to) * ramp(1 - agreement, TILT.fromApart, TILT.toApart);
+    const onChest = ramp(accHeading / Math.sqrt(headingPower * pathPower), G_PER_PATH_G.legs, G_PER_PATH_G.chest);
+    const headingHz = Math.sqrt(headingChange[i] / POWER_PER_SQUARED_SIZE / headingPower) / (2 * Math.PI);
+    const slack = onChest * TILT.chestSlack + ramp(headingHz, QUICK_HZ.from, QUICK_HZ.to) * TILT.quickSlack;
+    const tilt = ramp(briskness - slack, TILT.from, TILT.to);
     const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);
     const twist = speedsMps ? ramp(strayShare, TWIST.from, TWIST.to) : 0;
     return { sway, tilt, twist, any: Math.max(sway, tilt, twist) };
