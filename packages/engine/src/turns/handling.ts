@@ -80,6 +80,8 @@ export function findHandling(
   const shaking = steadyPower(blocks.shakePower);
   const leanChange = steadyPower(blocks.leanChangePower);
   const headingChange = steadyPower(blocks.headingChangePower);
+  const lean = steadyPower(blocks.leanPower);
+  const heading = steadyPower(blocks.headingPower);
   const lagOne = mean(blocks.shakeLagOne);
   const lagTwo = mean(blocks.shakeLagTwo);
 
@@ -101,10 +103,9 @@ export function findHandling(
     );
 
     const agreement = (leanHeading * leanHeading) / (leanPower * headingPower);
-    const briskness =
-      leanChange[i] / (POWER_PER_SQUARED_SIZE * TILT.floor + (leanPower * headingChange[i]) / headingPower);
+    const briskness = leanChange[i] / (POWER_PER_SQUARED_SIZE * TILT.floor + (lean[i] * headingChange[i]) / heading[i]);
     const onChest = ramp(accHeading / Math.sqrt(headingPower * pathPower), G_PER_PATH_G.legs, G_PER_PATH_G.chest);
-    const headingHz = Math.sqrt(headingChange[i] / POWER_PER_SQUARED_SIZE / headingPower) / (2 * Math.PI);
+    const headingHz = Math.sqrt(headingChange[i] / heading[i]) / (2 * Math.PI);
     const slack = onChest * TILT.chestSlack + ramp(headingHz, QUICK_HZ.from, QUICK_HZ.to) * TILT.quickSlack;
     const tilt = ramp(briskness - slack, TILT.from, TILT.to);
     const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);

@@ -16,26 +16,36 @@ const MIN_JOLTS = 10;
 const JOLT_MS2 = { calm: 0.1, snow: 0.13 };
 /** A phone held quietly in the hand has less than this. */
 const LEAST_SNOW_JOLT_MS2 = 0.5;
-/** One rhythm explains half of random shaking, and nearly all of a swing. */
-const RHYTHM_SHARE = 0.85;
+/** Rhythms explain half of a recorded rider's shaking and at most 0.82, and nearly all of a swing. */
+const RHYTHM_SHARE = 0.9;
 
-/** The share of the jolts that one steady rhythm explains. In any sine, a value's neighbours sum to a multiple of it. */
+/**
+ * The share of the jolts that two steady rhythms explain: a hand that tilts the phone as it swings adds one at twice the
+ * rate. In any two sines, the values two beats away sum to a fixed mix of a value and its neighbours.
+ */
 function rhythmShare(jolts: readonly number[]): number {
   let own = 0;
-  let around = 0;
-  let both = 0;
-  for (let i = 3, end = jolts.length - 3; i < end; i++) {
+  let near = 0;
+  let far = 0;
+  let ownNear = 0;
+  let ownFar = 0;
+  let nearFar = 0;
+  for (let i = 6, end = jolts.length - 6; i < end; i++) {
     const jolt = jolts[i];
     const neighbours = jolts[i - 3] + jolts[i + 3];
+    const outer = jolts[i - 6] + jolts[i + 6];
     own += jolt * jolt;
-    around += neighbours * neighbours;
-    both += jolt * neighbours;
+    near += neighbours * neighbours;
+    far += outer * outer;
+    ownNear += jolt * neighbours;
+    ownFar += jolt * outer;
+    nearFar += neighbours * outer;
   }
-  const leftOver = around - (both * both) / own;
-  return 1 - leftOver / (2 * own);
+  const explained =
+    (ownFar * ownFar * near - 2 * ownFar * nearFar * ownNear + nearFar * nearFar * own) /
+    (own * near - ownNear * ownNear);
+  return 1 - (far - explained) / (2 * own);
 }
-
-const lastTimeOf = (batch: MotionBatch): number => batch[batch.length - STRIDE];
 
 /** Holds the motion until the steps of the same time have come. Steps must be asked about in order. */
 export class ShakeMeter {
