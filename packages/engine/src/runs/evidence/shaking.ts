@@ -47,6 +47,8 @@ function rhythmShare(jolts: readonly number[]): number {
   return 1 - (far - explained) / (2 * own);
 }
 
+const lastTimeOf = (batch: MotionBatch): number => batch[batch.length - STRIDE];
+
 /** Holds the motion until the steps of the same time have come. Steps must be asked about in order. */
 export class ShakeMeter {
   private readonly batches: MotionBatch[] = [];
