@@ -95,7 +95,8 @@ export function focusTrend(subject: FocusSubject, runs: readonly { dayKey: strin
   });
   const { worse, runSpread } = FOCUS_RULES[subject.focus];
   const spread = runSpread(mean(values, (run) => run.value) ?? 0);
-  return trendOver(values, worse, spread, spread);
+  // Days are taken to differ less than runs do, by as much as for G-Rank.
+  return trendOver(values, worse, (spread * DAY_SPREAD_POINTS) / RUN_SPREAD_POINTS, spread);
 }
 
 /** `gap` is how much the loads of the sides differ, as a share. */
