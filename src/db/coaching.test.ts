@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { paperRun, paperTurns, withShape } from '../../tests/support/paperRuns';
 import { databaseWith } from '../../tests/support/storedRuns';
 import { chooseFocus, getCoaching } from './coaching';
-import { getProgress } from './progress';
+import { getFocusProgress } from './progress';
 import { fillRunDigests } from './runDigests';
 import { deleteRun, getRidersRun, replaceFigures } from './runs';
 import { runDigests } from './schema';
@@ -55,6 +55,6 @@ test('runs that an earlier release stored are coached, matched and charted once 
   await fillRunDigests(database);
   expect((await coaching('59')).held.focus).toBe('link');
   expect((await database.read((db) => findTwins(db, '59'))).runs).toHaveLength(59);
-  const { focus } = await database.read((db) => getProgress(db, '2024/25'));
+  const focus = await database.read((db) => getFocusProgress(db, '2024/25'));
   expect(focus.trend.days).toEqual([{ dayKey: '2025-01-04', value: 900, runCount: 60 }]);
 });

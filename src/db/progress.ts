@@ -1,7 +1,7 @@
 import { seasonDays } from '@ski/contract';
 import { focusTrend, followFocus, pointsTrend, type DatedValue, type FocusSubject, type Trend } from '@ski/engine';
 import { greatest, groups } from 'd3-array';
-import { and, between, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { listCoachedRuns } from './coaching';
 import type { Db } from './database';
 import { isKept } from './riderScope';
@@ -27,14 +27,19 @@ export interface Progress {
   runs: ProgressRun[];
   sinceLastSeason: SeasonComparison;
   trends: Record<'typical' | 'gForce' | 'rhythm', Trend>;
-  /** Null when the season ended with no focus held. */
-  focus: FocusProgress | null;
 }
 
-async function getFocusProgress(
-  db: Db,
-  last: Pick<Run, 'dayKey' | 'equipment' | 'stance'>,
-): Promise<FocusProgress | null> {
+/** Of the focus held after the season's last scored run, if any. It reads every run's habits, so it is a query of its own. */
+export async function getFocusProgress(db: Db, seasonKey: string): Promise<FocusProgress | null> {
+  const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
+  const { dayKey, startedAt, gRank, equipment, stance } = runs;
+  const [last] = await db
+    .select({ dayKey, equipment, stance })
+    .from(runs)
+    .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
+    .orderBy(desc(dayKey), desc(startedAt))
+    .limit(1);
+  if (!last) return null;
   const season = await listCoachedRuns(db, last);
   const { held } = followFocus(season);
   return held && { subject: held, trend: focusTrend(held, season), equipment: last.equipment, stance: last.stance };
@@ -42,18 +47,15 @@ async function getFocusProgress(
 
 export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
-  const { id, name, pistes, distanceM, dayKey, startedAt, gRank, equipment, stance } = runs;
+  const { id, name, pistes, distanceM, dayKey, startedAt, gRank } = runs;
   const parts = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
   const scored = await db
-    .select({
-      id,
+    .select({ id,
       name,
       pistes,
       distanceM,
       dayKey,
       numberInDay,
-      equipment,
-      stance,
       gRank: sql<number>`${gRank}`,
       ...parts,
     })
@@ -80,6 +82,5 @@ export async function getProgress(db: Db, seasonKey: string): Promise<Progress> 
     }),
     sinceLastSeason: await compareSeasons(db, seasonKey),
     trends: { typical: trendOf('gRank'), gForce: trendOf('gForce'), rhythm: trendOf('rhythm') },
-    focus: scored.length === 0 ? null : await getFocusProgress(db, scored[scored.length - 1]),
   };
 }

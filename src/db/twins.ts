@@ -7,7 +7,7 @@ import { runDigests, runs, type Run } from './schema';
 export type Twin = Pick<Run, 'id' | 'startedAt' | 'gRank'>;
 
 /** Keeps the search quick for a rider with years of laps on one hill. The runs that lie nearest are tried. */
-const MAX_CANDIDATES = 800;
+const MAX_CANDIDATES = 600;
 
 const sketchColumns = { lat: runDigests.lat, lon: runDigests.lon, offsetsM: runDigests.offsetsM };
 

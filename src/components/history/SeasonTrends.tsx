@@ -2,8 +2,9 @@ import type { Trend } from '@ski/engine';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { FocusProgress, Progress } from '../../db/progress';
+import { getFocusProgress, type FocusProgress, type Progress } from '../../db/progress';
 import { useCoachWords } from '../../hooks/useCoachWords';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
 import { Card, Segmented, Text } from '../common';
 import { TrendChart } from './TrendChart';
@@ -47,9 +48,10 @@ function FocusTrendView({ focus }: { focus: FocusProgress }): ReactElement {
 }
 
 /** The typical score, its two parts and the current focus through a season. */
-export function SeasonTrends({ progress: { trends, focus } }: { progress: Progress }): ReactElement {
+export function SeasonTrends({ seasonKey, trends }: Pick<Progress, 'trends'> & { seasonKey: string }): ReactElement {
   const { t } = useTranslation();
   const { gRank } = useFormats();
+  const focus = useDbQuery(['focusProgress', seasonKey], (db) => getFocusProgress(db, seasonKey)).data;
   const [chosen, setChosen] = useState<TrendName>('typical');
   const names: readonly TrendName[] = focus ? [...POINT_TRENDS, 'focus'] : POINT_TRENDS;
   const pointTrend = chosen === 'focus' ? 'typical' : chosen;

@@ -26,7 +26,7 @@ export function ProgressScreen({ route, navigation }: ScreenProps<'Progress'>): 
           ) : (
             <>
               <SeasonChange comparison={progress.sinceLastSeason} />
-              <SeasonTrends progress={progress} />
+              <SeasonTrends seasonKey={seasonKey} trends={progress.trends} />
               <SeasonProgress progress={progress} onOpenRun={(runId) => navigation.navigate('RunDetail', { runId })} />
             </>
           )
