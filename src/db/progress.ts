@@ -50,15 +50,7 @@ export async function getProgress(db: Db, seasonKey: string): Promise<Progress> 
   const { id, name, pistes, distanceM, dayKey, startedAt, gRank } = runs;
   const parts = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
   const scored = await db
-    .select({ id,
-      name,
-      pistes,
-      distanceM,
-      dayKey,
-      numberInDay,
-      gRank: sql<number>`${gRank}`,
-      ...parts,
-    })
+    .select({ id, name, pistes, distanceM, dayKey, numberInDay, gRank: sql<number>`${gRank}`, ...parts })
     .from(runs)
     .leftJoin(runDigests, eq(runDigests.runId, id))
     .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
