@@ -32,12 +32,10 @@ export function SvgSurface(props: SurfaceProps): ReactElement {
         <SvgGround camera={camera} size={size} gridOrigin={gridOrigin} />
         <G transform={reframing(view, camera, size)}>
           <SvgMountain view={view} mountain={mountain} />
+          <SvgNames view={view} mountain={mountain} />
         </G>
         <G transform={reframing({ camera: routeCamera, size }, camera, size)}>
           <SvgLines camera={routeCamera} size={size} lines={lines} />
-        </G>
-        <G transform={reframing(view, camera, size)}>
-          <SvgNames view={view} mountain={mountain} />
         </G>
         <SvgScale camera={camera} size={size} />
       </Svg>

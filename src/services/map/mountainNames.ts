@@ -9,7 +9,7 @@ export const NAME_FONT_SIZE = 11;
 const MAX_METRES_PER_POINT = 8;
 const MAX_NAME_LENGTH = 26;
 const CHARACTER_WIDTH = 0.58 * NAME_FONT_SIZE;
-/** From the line to the middle of its name, which a rider's track on that line then leaves readable. */
+/** From the line's furthest bend to the middle of its name, which a rider's track on that line then leaves readable. */
 const ASIDE = 12;
 const NAME_GAP = 18;
 const SAME_NAME_GAP = 260;
@@ -57,7 +57,12 @@ function spotsAlong(line: Point[], width: number): Spot[] {
       if (distance(from, to) < MIN_STRAIGHTNESS * 2 * reach * STEP) return [];
       // The arctangent keeps the text from standing on its head.
       const angleRad = Math.atan((to.y - from.y) / (to.x - from.x));
-      return { x: points[i].x + ASIDE * Math.sin(angleRad), y: points[i].y - ASIDE * Math.cos(angleRad), angleRad };
+      const up = { x: Math.sin(angleRad), y: -Math.cos(angleRad) };
+      const bulges = points
+        .slice(i - reach, i + reach + 1)
+        .map(({ x, y }) => (x - points[i].x) * up.x + (y - points[i].y) * up.y);
+      const aside = ASIDE + Math.max(...bulges);
+      return { x: points[i].x + aside * up.x, y: points[i].y + aside * up.y, angleRad };
     });
 }
 
