@@ -99,12 +99,16 @@ export async function getMapsOver(db: Db, [west, south, east, north]: Bounds): P
   return maps;
 }
 
+export function areSameMaps(some: readonly ResortMap[], others: readonly ResortMap[]): boolean {
+  return some.length === others.length && some.every((map, i) => map === others[i]);
+}
+
 /** The stored maps of a day that passes these positions, or null if there are none. */
 export async function mountainOver(db: Db, positions: readonly LatLon[]): Promise<MountainIndex | null> {
   if (positions.length === 0) return null;
   const maps = await getMapsOver(db, widenBounds(boundsOfPositions(positions), DAY_REACH_M));
   if (maps.length === 0) return null;
-  if (lastIndexed?.maps.length !== maps.length || lastIndexed.maps.some((map, i) => map !== maps[i])) {
+  if (!lastIndexed || !areSameMaps(maps, lastIndexed.maps)) {
     lastIndexed = { maps, mountain: indexResortMaps(maps) };
   }
   return lastIndexed.mountain;

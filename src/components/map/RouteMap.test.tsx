@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import {
   animateToRegion,
   features,
@@ -36,7 +37,13 @@ const LINES: MapLine[] = [{ id: 'run', coordinates: [TOP, BOTTOM], color: 'yello
 /** Unless it `readsMaps`, the map stays bare and nothing happens after the test's own steps. */
 function showElement(element: ReactElement, readsMaps = false) {
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, enabled: readsMaps } } });
-  render(element, { wrapper: ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider> });
+  render(element, {
+    wrapper: ({ children }) => (
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      </SafeAreaInsetsContext>
+    ),
+  });
   fireEvent(screen.getByTestId('route-map'), 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } });
 }
 

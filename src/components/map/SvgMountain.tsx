@@ -1,22 +1,28 @@
 import { group } from 'd3-array';
 import { memo, type ReactElement } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+import { offsetFrom } from '../../services/map/camera';
 import { svgPath } from '../../services/map/lines';
 import { NAME_FONT_SIZE, placeNames } from '../../services/map/mountainNames';
 import { shapesInView, type MapView, type MountainShape } from '../../services/map/mountainShapes';
 import { FONT } from '../../theme';
 import { nameColorOf, SHAPE_LAYERS, styleOf } from './mountainStyle';
+import type { SurfaceProps } from './types';
 import { useMapGround } from './useMapGround';
+import { useMountainView } from './useMountainView';
 
 const MAX_NAMES = 40;
+/** A browser then keeps the picture, and does not paint it again for each step of a drag. */
+const KEPT_AS_PICTURE = Platform.select({ web: { willChange: 'transform' } as ViewStyle });
 
-interface SvgMountainProps {
+interface DrawingProps {
   view: MapView;
   mountain: readonly MountainShape[];
 }
 
 /** All the shapes of one kind and colour are one path, so the largest resort is a dozen elements. */
-export const SvgMountain = memo(function SvgMountain({ view, mountain }: SvgMountainProps): ReactElement[] {
+const Shapes = memo(function Shapes({ view, mountain }: DrawingProps): ReactElement[] {
   const ground = useMapGround();
   const layers = group(
     shapesInView(mountain, view),
@@ -36,7 +42,7 @@ export const SvgMountain = memo(function SvgMountain({ view, mountain }: SvgMoun
   );
 });
 
-export const SvgNames = memo(function SvgNames({ view, mountain }: SvgMountainProps): ReactElement[] {
+const Names = memo(function Names({ view, mountain }: DrawingProps): ReactElement[] {
   const ground = useMapGround();
   const font = {
     fontFamily: FONT.bold,
@@ -55,3 +61,28 @@ export const SvgNames = memo(function SvgNames({ view, mountain }: SvgMountainPr
     </G>
   ));
 });
+
+/** The pistes and lifts with their names: one picture, which is moved as the map is. */
+export function SvgMountain(
+  props: Pick<SurfaceProps, 'camera' | 'size' | 'mountain' | 'isInteractive'>,
+): ReactElement | null {
+  const { camera, size, mountain, isInteractive } = props;
+  const view = useMountainView(camera, size, isInteractive);
+  if (mountain.length === 0) return null;
+  const { x, y } = offsetFrom(camera, view.camera);
+  const transform = [
+    { translateX: x - (view.size.width - size.width) / 2 },
+    { translateY: y - (view.size.height - size.height) / 2 },
+    { scale: 2 ** (camera.zoom - view.camera.zoom) },
+  ];
+  return (
+    <View style={[styles.picture, view.size, { transform }, isInteractive && KEPT_AS_PICTURE]} aria-hidden>
+      <Svg {...view.size}>
+        <Shapes view={view} mountain={mountain} />
+        <Names view={view} mountain={mountain} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' } });

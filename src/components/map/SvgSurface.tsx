@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Touchable } from '../common';
-import { fromScreen, reframing, snapped, toScreen } from '../../services/map/camera';
+import { fromScreen, offsetFrom, snapped, toScreen } from '../../services/map/camera';
 import { MarkerFace } from './MarkerFace';
 import { SvgGround, SvgScale } from './SvgGround';
 import { SvgLines } from './SvgLines';
-import { SvgMountain, SvgNames } from './SvgMountain';
+import { SvgMountain } from './SvgMountain';
 import type { SurfaceProps } from './types';
 import { useMapGestures } from './useMapGestures';
-import { useMountainView, useSameCamera } from './useMountainView';
+import { useSameCamera } from './useMountainView';
 
 /** Keeps a browser from scrolling the page under a dragged map. */
 const OWNS_TOUCHES = Platform.select({ web: { touchAction: 'none' } as ViewStyle });
@@ -25,16 +25,15 @@ export function SvgSurface(props: SurfaceProps): ReactElement {
   const gestures = useMapGestures(props);
   const [gridOrigin] = useState(() => fromScreen(camera, size, { x: 0, y: 0 }));
   const routeCamera = useSameCamera(snapped(camera, ROUTE_STEP));
-  const view = useMountainView(camera, size, isInteractive);
+  const routeOffset = offsetFrom(camera, routeCamera);
   return (
     <>
       <Svg {...size} style={StyleSheet.absoluteFill} aria-hidden>
         <SvgGround camera={camera} size={size} gridOrigin={gridOrigin} />
-        <G transform={reframing(view, camera, size)}>
-          <SvgMountain view={view} mountain={mountain} />
-          <SvgNames view={view} mountain={mountain} />
-        </G>
-        <G transform={reframing({ camera: routeCamera, size }, camera, size)}>
+      </Svg>
+      <SvgMountain camera={camera} size={size} mountain={mountain} isInteractive={isInteractive} />
+      <Svg {...size} style={StyleSheet.absoluteFill} aria-hidden>
+        <G transform={`translate(${routeOffset.x} ${routeOffset.y})`}>
           <SvgLines camera={routeCamera} size={size} lines={lines} />
         </G>
         <SvgScale camera={camera} size={size} />

@@ -87,12 +87,8 @@ export function snapped(camera: Camera, step: number, zoom: number = camera.zoom
   return { x: Math.round(camera.x * cells) / cells, y: Math.round(camera.y * cells) / cells, zoom };
 }
 
-/** The SVG transform that puts what was drawn for one view where it belongs in another. */
-export function reframing(drawn: { camera: Camera; size: Size }, camera: Camera, size: Size): string {
-  const growth = 2 ** (camera.zoom - drawn.camera.zoom);
-  const shift = (from: number, to: number, drawnLength: number, length: number): number =>
-    (from - to) * scaleAt(camera.zoom) + (length - growth * drawnLength) / 2;
-  const right = shift(drawn.camera.x, camera.x, drawn.size.width, size.width);
-  const down = shift(drawn.camera.y, camera.y, drawn.size.height, size.height);
-  return `translate(${right} ${down}) scale(${growth})`;
+/** How far the middle of one view lies from that of another, in the other's points. */
+export function offsetFrom(camera: Camera, other: Camera): Point {
+  const scale = scaleAt(camera.zoom);
+  return { x: (other.x - camera.x) * scale, y: (other.y - camera.y) * scale };
 }
