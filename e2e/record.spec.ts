@@ -58,6 +58,8 @@ test('a tap on Stop only shows a hint, and a keyboard or screen reader needs no 
 
 test('a day is exported as GPX and as a ride log', async ({ page }) => {
   await recordRide(page, descentOf(10));
+  // The map may arrive only after the run.
+  await expect(page.getByTestId('run-row')).toContainText('Ibex');
   for (const [format, extension, content] of [
     ['gpx', 'gpx', /<name>Ibex<\/name>[\s\S]*<trkpt /],
     ['rideLog', 'csv', /^time_ms,acc_x,/],
