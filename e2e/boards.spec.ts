@@ -4,6 +4,7 @@ import { format, parseISO, subYears } from 'date-fns';
 import { newUpload } from '../backend/src/services/newUpload';
 import { DAY_MS } from '../tests/support/units';
 import {
+  apiOf,
   chooseFilter,
   chooseResort,
   openAndSignIn,
@@ -145,4 +146,47 @@ test('a rider who may be under 18 is told why they are on no day board', async (
   await chooseFilter(page, 'Period', dayKey);
   await expect(page.getByTestId('own-absence')).toContainText('ranked by season only');
   await expect(page.getByText('Choose a season to see this age group.')).toBeVisible();
+});
+
+test('a short board tells close distances apart, shows the own row once, and offers Retry when the server hangs', async ({
+  page,
+  newRider,
+}) => {
+  const country = 'LI';
+  const [ada, bob] = ['Ada', 'Bob'].map((name) => newRider(name, { country }));
+  const runs = [await registerWithRun(ada, { durationS: 62 }), await registerWithRun(bob, { durationS: 60 })];
+  await page.clock.install();
+  await openAndSignIn(page, ada);
+  await openBoard(page, country);
+  await page.getByRole('tab', { name: 'Distance' }).click();
+  await expect(values(page)).toHaveText(runs.map((run) => `${Math.round(run.distanceM)} m`));
+  await expect(page.getByText(ada.profile.displayName)).toHaveCount(1);
+
+  await chooseFilter(page, 'Period', 'Today');
+  await expect(rowOf(page, bob)).toBeVisible();
+  await page.clock.fastForward(DAY_MS);
+  await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
+
+  const unanswered = new Promise((onAsked) => void page.route(/leaderboard/, onAsked));
+  await page.getByRole('tab', { name: 'Vertical' }).click();
+  await unanswered;
+  await page.clock.runFor(10_000);
+  await expect(button(page, 'Retry')).toBeVisible({ timeout: 2000 });
+});
+
+test('Best Tracks drops a rider who has hidden when its tab is opened again', async ({ page, newRider }) => {
+  const country = 'SM';
+  const endT = subYears(Date.now(), 4).getTime();
+  const [ada, bob] = ['Ada', 'Bob'].map((name) => newRider(name, { country }));
+  const { dayKey } = await registerWithRun(ada, {}, endT);
+  await registerWithRun(bob, { traverseMs: 1500 }, endT);
+  await openAndSignIn(page, ada);
+  await openBoard(page, country);
+  await chooseFilter(page, 'Period', seasonKeyOf(dayKey));
+  await rowOf(page, bob).click();
+  await expect(page.getByTestId('selected-track')).toContainText(bob.profile.displayName);
+
+  await (await apiOf(bob)).putProfile({ publicOnBoards: false });
+  await returnToBoard(page);
+  await expect(page.getByText('That rider has no track to show')).toBeVisible();
 });

@@ -1,22 +1,15 @@
 // The promises about stored data, on the SQLite driver that ships.
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { ALGORITHM_VERSION } from '@ski/engine';
 import type { Database as Sqlite } from 'sql.js';
 import { unpackCompactly } from '../src/db/packing/compactSamples';
 import { openSqlJs } from '../tests/support/memoryDatabase';
 import { button, openApp, openTab, watchAlerts } from './support/app';
-import { exportForBrowser, installDatabase, readDatabase } from './support/databaseFile';
+import { readDatabase, reopenWith } from './support/databaseFile';
 import { descentOf, finishRide, holdStop, replayToEnd, seedRuns, startRide } from './support/rides';
 
 const rowsOf = (sqlite: Sqlite, sql: string) => sqlite.exec(sql)[0]?.values ?? [];
-
-async function reopenWith(page: Page, sqlite: Sqlite) {
-  const path = test.info().outputPath('rides.db');
-  await writeFile(path, exportForBrowser(sqlite));
-  await installDatabase(page, path);
-  await page.goto('/');
-}
 
 /** Lets the origin store only so much more than it has. */
 async function leaveFree(page: Page, bytes: number) {

@@ -1,5 +1,6 @@
 // The browser's own database file, which can be reached only while the app is closed.
-import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { test, type Page } from '@playwright/test';
 import type { Database as Sqlite } from 'sql.js';
 import { openSqlJs } from '../../tests/support/memoryDatabase';
 
@@ -49,4 +50,12 @@ export async function installDatabase(page: Page, path: string): Promise<void> {
 export function exportForBrowser(sqlite: Sqlite): Uint8Array {
   sqlite.exec('pragma journal_mode = delete');
   return sqlite.export();
+}
+
+/** Opens the app on this database. */
+export async function reopenWith(page: Page, sqlite: Sqlite) {
+  const path = test.info().outputPath('rides.db');
+  await writeFile(path, exportForBrowser(sqlite));
+  await installDatabase(page, path);
+  await page.goto('/');
 }
