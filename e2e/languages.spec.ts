@@ -12,7 +12,7 @@ test('a German phone is spoken to in German, and a switch to French reaches open
   await expect(page.locator('html')).toHaveAttribute('lang', 'de');
   await expect(page.getByTestId('preview-status')).toHaveText('Browser-Vorschau');
   await openTab(page, 'history');
-  await expect(page.getByTestId('day-row')).toContainText(/So\. 3\. März 2024.*2 Abfahrten/);
+  await expect(page.getByTestId('day-row')).toContainText(/So\. 3\. März 2024.*2\sAbfahrten/);
   await page.getByTestId('day-row').click();
   await expect(page.getByTestId('day-best-g-rank')).toHaveText(/^\d+,\d$/);
 
@@ -24,6 +24,6 @@ test('a German phone is spoken to in German, and a switch to French reaches open
   await expect(page.getByRole('heading', { name: 'Descentes', exact: true })).toBeVisible();
 
   await page.reload();
-  await expect(page.getByTestId('tab-history')).toContainText('Historique');
+  await expect(page.getByTestId('tab-history')).toContainText('Carnet');
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
 });

@@ -68,14 +68,14 @@ describe('after a switch', () => {
   const plain = (text: string) => text.replace(/\s/g, ' ');
 
   test.each([
-    ['system', ['0 Abfahrten', '1.204 Abfahrten', 'Zum 1. Mal hier', 'Zum 22. Mal hier', 'So. 3. März 2024']],
-    ['fr', ['0 descente', '1 204 descentes', '1er passage ici', '22e passage ici', 'dim. 3 mars 2024']],
+    ['system', ['0 Abfahrten', '1.204 Abfahrten', 'Zum 1. Mal hier', 'Zum 22. Mal hier', 'Fr. 1. März 2024']],
+    ['fr', ['0 descente', '1 204 descentes', '1er passage ici', '22e passage ici', 'ven. 1er mars 2024']],
   ] as const)('to %s, plurals, counts, ordinals and dates follow', (choice, texts) => {
     setLanguage(choice);
     const shown = [
       ...[0, 1204].map((count) => t('common.runCount', { count })),
       ...[1, 22].map((count) => t('run.slope.visit', { count, ordinal: true })),
-      formatsFor('metric').day('2024-03-03'),
+      formatsFor('metric').day('2024-03-01'),
     ];
     expect(shown.map(plain)).toEqual(texts);
   });

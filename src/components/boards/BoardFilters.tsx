@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { shortResortName } from '../../i18n/shortResortName';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
 import { offeredPeriods, RECENT_PERIODS } from './boardRules';
@@ -54,7 +55,7 @@ export function BoardFilters({ choice, now, onChange }: BoardFiltersProps): Reac
   const { t } = useTranslation();
   const formats = useFormats();
   const [isChoosingResort, setIsChoosingResort] = useState(false);
-  const shownResort = resortName ?? t('boards.filters.allResorts');
+  const shownResort = resortName ? shortResortName(resortName) : t('boards.filters.allResorts');
   return (
     <View style={styles.frame}>
       <Segmented

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles, useHasLargeText } from '../../theme';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +19,6 @@ export interface ChoiceProps<T extends string> {
 /** A choice among a few, all in view. `label` is spoken, not shown. */
 export function Segmented<T extends string>({ label, choices, value, onChange }: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.track} role="tablist" aria-label={label}>
       {choices.map((choice) => {
@@ -29,7 +28,7 @@ export function Segmented<T extends string>({ label, choices, value, onChange }:
             key={choice.value}
             role="tab"
             aria-selected={isChosen}
-            style={[styles.segment, hasLargeText ? styles.fitted : styles.equal, isChosen && styles.chosen]}
+            style={[styles.segment, isChosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >
             <Text variant="label" tone={isChosen ? 'page' : 'inkSoft'} centered isTight>
@@ -44,8 +43,13 @@ export function Segmented<T extends string>({ label, choices, value, onChange }:
 
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.md, backgroundColor: palette.inset },
-  equal: { flex: 1 },
-  fitted: { flexGrow: 1, flexShrink: 1 },
-  segment: { justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md },
+  // A long label borrows room from the short ones.
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
   chosen: { backgroundColor: palette.ink },
 }));

@@ -28,7 +28,7 @@ export function BestRun({ run, onOpenRun }: BestRunProps): ReactElement {
           <Text variant="caption" tone="brandInk">
             {t('day.bestRun')}
           </Text>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {runName(run)}
           </Text>
           <Text variant="caption" tone="inkSoft">

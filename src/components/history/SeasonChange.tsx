@@ -22,7 +22,7 @@ export function SeasonChange({ comparison }: { comparison: SeasonComparison }): 
     const unscored = later.bestGRank === null ? later : earlier;
     return (
       <View testID="season-change">
-        <BestGRank gRank={later.bestGRank} testID="season-change-figure" />
+        {later.bestGRank !== null && <BestGRank gRank={later.bestGRank} testID="season-change-figure" />}
         <Text tone="inkSoft">{t('history.change.unscored', { season: unscored.seasonKey })}</Text>
       </View>
     );

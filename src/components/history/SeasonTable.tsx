@@ -11,10 +11,14 @@ import { SeasonPicker } from './SeasonPicker';
 function useSeasonStats(totals: SeasonTotals, scope: string): Stat[] {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { days, runs, ...measures } = useTotalsStats(totals, scope);
   return [
     { label: t('common.bestGRank'), value: formats.gRank(totals.bestGRank), testID: `${scope}-best` },
     { label: t('history.compare.averageGRank'), value: formats.gRank(totals.averageGRank), testID: `${scope}-average` },
-    ...Object.values(useTotalsStats(totals, scope)),
+    // One label stands over both seasons, so it is never singular.
+    { ...days, label: t('common.days') },
+    { ...runs, label: t('common.runs') },
+    ...Object.values(measures),
   ];
 }
 

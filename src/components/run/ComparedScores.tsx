@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RunWithDetail } from '../../db/runs';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
+import { shortResortName } from '../../i18n/shortResortName';
 import { SPACE } from '../../theme';
 import { Card, Text } from '../common';
 
@@ -35,7 +36,7 @@ function Score({ run, role, isSecond }: ComparedRun & { isSecond?: boolean }): R
       </Text>
       {run.resortName ? (
         <Text variant="caption" tone="inkSoft" numberOfLines={2} style={align}>
-          {run.resortName}
+          {shortResortName(run.resortName)}
         </Text>
       ) : null}
     </View>

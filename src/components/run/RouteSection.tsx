@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { NO_VALUE } from '../../i18n/formats';
 import { Card, Section, StatGrid } from '../common';
 import { RunMap } from './RunMap';
 import type { RunViewProps } from './types';
@@ -14,6 +15,7 @@ export function RouteSection(view: RunViewProps): ReactElement {
   const formats = useFormats();
   const { width } = useWindowDimensions();
   const { run } = view;
+  const turnCount = run.quality.noGRankReason === 'noMotion' ? NO_VALUE : formats.number(run.turnCount);
   return (
     <Section title={t('run.map.title', { resort: run.resortName ?? t('common.unknownArea') })}>
       {run.points.length > 0 && <RunMap {...view} />}
@@ -24,9 +26,9 @@ export function RouteSection(view: RunViewProps): ReactElement {
             { label: t('common.distance'), ...formats.distance(run.distanceM), testID: 'run-distance' },
             { label: t('common.vertical'), ...formats.vertical(run.verticalM), testID: 'run-vertical' },
             { label: t('common.maxSpeed'), ...formats.speed(run.maxSpeedMs) },
-            { label: t('common.turns'), value: formats.number(run.turnCount), testID: 'run-turn-count' },
-            { label: t('run.map.start'), value: formats.timeOfDay(run.startedAt) },
-            { label: t('run.map.end'), value: formats.timeOfDay(run.endedAt) },
+            { label: t('common.turns'), value: turnCount, testID: 'run-turn-count' },
+            { label: t('run.map.start'), value: formats.timeOfDay(run.startedAt, run.utcOffsetMin) },
+            { label: t('run.map.end'), value: formats.timeOfDay(run.endedAt, run.utcOffsetMin) },
           ]}
         />
       </Card>

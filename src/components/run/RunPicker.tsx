@@ -6,6 +6,7 @@ import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
 import { useRunName } from '../../hooks/useRunName';
+import { shortResortName } from '../../i18n/shortResortName';
 import { Button, Loaded, Segmented, Sheet } from '../common';
 import { ScoreRow } from '../day/ScoreRow';
 
@@ -47,7 +48,7 @@ export function RunPicker({ runId, hasTwins, onPick, onClose }: RunPickerProps):
                 title={runName(choice)}
                 subtitle={t('run.compare.where', {
                   day: formats.day(choice.dayKey),
-                  resort: choice.resortName ?? t('common.unknownArea'),
+                  resort: choice.resortName ? shortResortName(choice.resortName) : t('common.unknownArea'),
                 })}
                 gRank={choice.gRank}
                 gRankLabel={t('common.gRank')}

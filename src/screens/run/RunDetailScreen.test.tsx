@@ -94,6 +94,14 @@ test.each([
   expect(screen.getByTestId('no-g-rank-reason')).toHaveTextContent(words);
 });
 
+test('a run ridden abroad keeps its own time of day, and one without motion shows no count of turns', async () => {
+  const run = runOf(Array(6).fill(30));
+  const quality = { ...run.quality, noGRankReason: 'noMotion' };
+  await show({ ...run, quality, startedAt: Date.UTC(2025, 0, 15, 16, 5), utcOffsetMin: -420 });
+  expect(screen.getAllByText(/\b0?9:05/)).toHaveLength(2);
+  expect(screen.getByTestId('run-turn-count')).toHaveTextContent('—');
+});
+
 test('a handled phone and a near-straight best 8 are pointed out', async () => {
   const run = runOf(WEAK_RIGHT);
   const turns = run.turns.map((turn) => ({ ...turn, angleDeg: 12 }));

@@ -44,7 +44,10 @@ function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailP
   return (
     <Screen
       title={runName(run)}
-      subtitle={t('run.when', { day: formats.day(run.dayKey), time: formats.timeOfDay(run.startedAt) })}
+      subtitle={t('run.when', {
+        day: formats.day(run.dayKey),
+        time: formats.timeOfDay(run.startedAt, run.utcOffsetMin),
+      })}
       actions={
         <>
           <RenameRun run={run} />
