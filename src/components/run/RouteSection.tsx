@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import { NO_VALUE } from '../../i18n/formats';
+import { shortResortName } from '../../i18n/shortResortName';
 import { Card, Section, StatGrid } from '../common';
 import { RunMap } from './RunMap';
 import type { RunViewProps } from './types';
@@ -15,9 +16,10 @@ export function RouteSection(view: RunViewProps): ReactElement {
   const formats = useFormats();
   const { width } = useWindowDimensions();
   const { run } = view;
+  const resort = run.resortName ? shortResortName(run.resortName) : t('common.unknownArea');
   const turnCount = run.quality.noGRankReason === 'noMotion' ? NO_VALUE : formats.number(run.turnCount);
   return (
-    <Section title={t('run.map.title', { resort: run.resortName ?? t('common.unknownArea') })}>
+    <Section title={t('run.map.title', { resort })}>
       {run.points.length > 0 && <RunMap {...view} />}
       <Card>
         <StatGrid
