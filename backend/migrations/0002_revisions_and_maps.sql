@@ -38,3 +38,11 @@ UPDATE "runs" SET "algorithm_version" = substring("upload"::text from '"algorith
 UPDATE "riders" SET "stored_bytes" = (SELECT coalesce(sum("upload_bytes"), 0) FROM "runs" WHERE "rider_id" = "riders"."id");--> statement-breakpoint
 -- Until now every run was ranked.
 INSERT INTO "board_rules" VALUES (true, 2147483647);
+--> statement-breakpoint
+CREATE TABLE "resort_maps" (
+	"resort_id" text PRIMARY KEY NOT NULL,
+	"version" text NOT NULL,
+	"gzipped" "bytea" NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "resort_maps" ADD CONSTRAINT "resort_maps_resort_id_resorts_id_fk" FOREIGN KEY ("resort_id") REFERENCES "public"."resorts"("id") ON DELETE cascade ON UPDATE no action;

@@ -1,1 +1,0 @@
-ALTER TABLE `runs` ADD `revised_in` text DEFAULT '{"name":0,"gear":0,"correction":0,"figures":0}' NOT NULL;
