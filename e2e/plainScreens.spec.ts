@@ -1,5 +1,6 @@
 // History, Home and the cards with long names, large figures and single things, on the narrowest phone.
 import { expect, test, type Locator, type Page } from '@playwright/test';
+import { API_URL } from '../src/config/api';
 import type { Settings } from '../src/stores/settings';
 import { button, openApp, openTab } from './support/app';
 import { onCard } from './support/cards';
@@ -12,6 +13,8 @@ test.use({ viewport: { width: 320, height: 640 } });
 
 /** Opens the app with one run of today, after `sql` has changed it. */
 async function openWithRun(page: Page, units: Settings['units'], sql: string) {
+  // The server would give the resort its own name back.
+  await page.route(`${API_URL}/**`, (route) => route.abort());
   await openApp(page, { units });
   await seedRuns(page, [descentOf(12)]);
   const sqlite = await readDatabase(page);

@@ -126,6 +126,8 @@ test('a name stays text, too long a one is refused, and an empty one restores th
     await page.getByLabel('Name', { exact: true }).fill(name);
     await button(page, 'Save').click();
   }
+  // The run takes its piste's name a moment after it is stored.
+  await expect(page.getByTestId('best-piste')).toBeVisible();
   const defaultName = await page.getByRole('heading').first().innerText();
   const name = '<b>Powder</b> {{day}} $t(common.save)';
 
