@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { queryClient } from './src/app/queryClient';
 import { Root } from './src/navigation/Root';
-import { PreviewFrame } from './src/preview/PreviewFrame';
+import { PreviewFrame } from './src/components/preview/PreviewFrame';
 import { loadSettings } from './src/stores/settings';
 import { FONT_FILES, useIsDark } from './src/theme';
 

@@ -2,9 +2,27 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'tests/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/tests/**', 'e2e/**'];
 const UI = ['react', 'react-native', 'react-native-*', '@react-navigation/*', '**/screens/**', '**/components/**'];
 const SIMULATOR = ['@ski/engine/simulator', '**/simulator', '**/simulator/**'];
+
+/** The folders of src, lowest first. Each imports only from those before it. */
+const LAYERS = [
+  'config',
+  'db',
+  'i18n',
+  'device',
+  'recorder',
+  'services',
+  'stores',
+  'theme',
+  'preview',
+  'app',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
 
 /** @type {(files: string[], group: string[], message: string, ignores?: string[]) => import('eslint').Linter.Config} */
 const forbidImports = (files, group, message, ignores = []) => ({
@@ -49,7 +67,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: [...TESTS, 'src/theme/**'],
+    ignores: [...TESTS, 'src/theme/**', 'src/config/brand.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -59,10 +77,32 @@ module.exports = defineConfig([
     },
   },
 
-  // Data goes one way: device, recorder, engine, db, stores, screens.
-  forbidImports(['src/**'], SIMULATOR, 'Only the browser preview may hold the simulator.', ['src/preview/**']),
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: `${__dirname}/src`,
+          zones: LAYERS.slice(0, -1).map((layer, place) => ({
+            target: layer,
+            from: LAYERS.slice(place + 1),
+            message: `Imports go one way: ${LAYERS.join(' < ')}.`,
+          })),
+        },
+      ],
+    },
+  },
+  forbidImports(['src/**'], SIMULATOR, 'Only the browser preview may hold the simulator.', [
+    'src/preview/**',
+    'src/components/preview/**',
+  ]),
   forbidImports(['src/{db,recorder}/**'], [...UI, ...SIMULATOR], 'The database and the recorder live outside React.'),
-  forbidImports(['src/{screens,components}/**'], ['drizzle-orm', ...SIMULATOR], 'Queries belong in src/db.'),
+  forbidImports(['src/{screens,components}/**'], ['drizzle-orm', ...SIMULATOR], 'Queries belong in src/db.', [
+    'src/components/preview/**',
+  ]),
+  forbidImports(['src/components/preview/**'], ['drizzle-orm'], 'Queries belong in src/db.'),
   forbidImports(
     ['packages/{engine,contract,ride-files}/**'],
     [...UI, 'expo', 'expo-*', 'node:*', ...SIMULATOR],

@@ -9,10 +9,11 @@ import { startCoach } from './src/app/coach';
 import { followLanguage } from './src/app/language';
 import { startRescoring } from './src/app/rescoring';
 import { startKeepingResorts } from './src/app/resorts';
+import { openRun } from './src/navigation/openRun';
 
 followLanguage();
 void startSync();
 void startRescoring();
 startKeepingResorts();
-startCoach();
+startCoach(openRun);
 registerRootComponent(App);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { simulateDay } from '@ski/engine/simulator';
-import { gpxFile, slopesFiles, tcxFile, zipFile } from '../packages/ride-files/test/madeUpFiles';
+import { gpxFile, slopesFiles, tcxFile, zipFile } from '../packages/ride-files/tests/madeUpFiles';
 import { button, openApp, openTab } from './support/app';
 import { descentOf, seedRuns } from './support/rides';
 

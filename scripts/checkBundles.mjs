@@ -7,7 +7,8 @@ import { exitWith } from './npm.mjs';
 const OUTPUT = 'dist/phone-bundles';
 const PLATFORMS = ['ios', 'android'];
 /** The phone's PreviewFrame only returns its children. */
-const PREVIEW_ONLY = /\/packages\/engine\/src\/simulator\/|\/src\/preview\/(?!PreviewFrame\.tsx$)|\/en\/preview\.json$/;
+const PREVIEW_ONLY =
+  /\/packages\/engine\/src\/simulator\/|\/src\/(components\/)?preview\/(?!PreviewFrame\.tsx$)|\/en\/preview\.json$/;
 /** Finding these shows that the source map names files as `PREVIEW_ONLY` expects. */
 const REQUIRED = ['/src/device/location.ts', '/packages/engine/src/rideEngine.ts'];
 

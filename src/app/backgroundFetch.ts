@@ -3,7 +3,7 @@ import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
 import { createSerialQueue } from '../db/serialQueue';
 import { useAccount } from '../stores/account';
 import { useSync } from '../stores/sync';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { syncInBackground } from './cloud';
 
 const TASK = 'sync';

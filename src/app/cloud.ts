@@ -9,7 +9,7 @@ import { refreshNetwork, useNetwork } from '../stores/network';
 import { loadSettings, useSettings } from '../stores/settings';
 import { useSync } from '../stores/sync';
 import { showToast } from '../stores/toasts';
-import { reportError, setCrashAccount } from '../services/crashReports';
+import { reportError, setCrashAccount } from '../device/crashReports';
 import { ridersApiFor } from '../services/ridersApi';
 import { tokenStore } from '../services/tokenStore';
 import { createCloud, type Cloud } from '../services/sync/cloud';

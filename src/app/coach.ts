@@ -2,28 +2,17 @@ import { t } from 'i18next';
 import { appDatabase } from '../db/appDatabase';
 import { getRunBrief } from '../db/runBrief';
 import { fillRunDigests } from '../db/runDigests';
-import { runNotices } from '../device/runNotice';
 import { speak, stopSpeaking } from '../device/speech';
 import { liftLineOf } from '../i18n/liftLine';
 import { formatsFor } from '../i18n/riderFormats';
-import { navigationRef } from '../navigation/navigationRef';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { loadSettings, useSettings } from '../stores/settings';
 import { recorder } from './recorder';
 import { announceRuns } from './runAnnouncer';
-
-function openRun(runId: string): void {
-  const open = (): void =>
-    navigationRef.navigate('HomeTab', { screen: 'RunDetail', params: { runId }, initial: false });
-  if (navigationRef.isReady()) return open();
-  const stopWaiting = navigationRef.addListener('ready', () => {
-    stopWaiting();
-    open();
-  });
-}
+import { runNotices } from './runNotices';
 
 /** Called once, as the bundle loads, so that a start with no screen tells of its runs too. */
-export function startCoach(): void {
+export function startCoach(openRun: (runId: string) => void): void {
   announceRuns({
     recorder,
     notices: runNotices,

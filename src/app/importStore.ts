@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { appDatabase } from '../db/appDatabase';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { importFiles, type Importer, type ImportOptions } from '../services/import/importFiles';
 import type { Outcome } from '../services/import/outcomes';
 import { pickFiles, type PickedFile } from '../services/pickFiles';

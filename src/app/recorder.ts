@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
-import { device } from '../device';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { useSettings } from '../stores/settings';
 import { createRecorder } from '../recorder/recorder';
 import { createRunEditor, type RunEditor } from '../recorder/rederive/runEditor';
 import type { Recorder } from '../recorder/types';
+import { device } from './device';
 
 /** The app's one recorder. It is made as the bundle loads, so that a start with no screen has it too. */
 export const recorder: Recorder = createRecorder({

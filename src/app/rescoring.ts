@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
 import { createRescorer } from '../recorder/rederive/rescorer';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { useRescoring } from '../stores/rescoring';
 import { recorder } from './recorder';
 

@@ -1,7 +1,7 @@
 import type { RidersApi } from '@ski/contract';
 import { AppState } from 'react-native';
 import { appDatabase } from '../db/appDatabase';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { createResortKeeper, type ResortKeeper } from '../services/resorts/resortKeeper';
 import { ridersApiFor } from '../services/ridersApi';
 import { useNetwork } from '../stores/network';

@@ -3,7 +3,7 @@ import { openSettings } from 'expo-linking';
 import { Storage } from 'expo-sqlite/kv-store';
 import { AppState, Platform } from 'react-native';
 import { requireRideMotion } from '../../modules/ride-motion';
-import { reportError } from '../services/crashReports';
+import { reportError } from './crashReports';
 import { defineLocationTask, forgetFixClock, startLocation, stopLocation, watchPosition } from './location';
 import { createAndroidMotion } from './motion/androidMotion';
 import { createIosMotion } from './motion/iosMotion';

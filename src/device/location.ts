@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
-import { LIGHT } from '../theme/palette';
+import { BRAND_COLOR } from '../config/brand';
 import { createFixClock } from './fixClock';
 import { androidFix, iosFix } from './fixes';
 import { createRuntimeHold } from './runtimeHold';
@@ -55,7 +55,7 @@ function androidOptions(): Location.LocationTaskOptions {
     foregroundService: {
       notificationTitle: t('onboarding.system.recordingTitle'),
       notificationBody: t('onboarding.system.recordingBody'),
-      notificationColor: LIGHT.brand,
+      notificationColor: BRAND_COLOR,
       killServiceOnDestroy: false,
     },
   };

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { ApiError } from '../services/ridersApiError';
 
 interface Action<Input> {

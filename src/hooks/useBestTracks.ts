@@ -1,6 +1,6 @@
 import type { BestTracks } from '@ski/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { StackRoutes } from '../navigation/routes';
+import type { StackRoutes } from '../app/routes';
 import { useServerQuery } from './useServerQuery';
 
 /** A resort's best tracks, including that of the rider who was asked for, however far down they rank. */

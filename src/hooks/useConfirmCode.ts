@@ -1,6 +1,6 @@
 import { appDatabase } from '../db/appDatabase';
 import { confirmCode } from '../db/syncAccounts';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { useAccount } from '../stores/account';
 
 /** Notes that the rider has saved the recovery code. If that cannot be stored, they are only asked again. */

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { device } from '../device';
+import { device } from '../app/device';
 import type { Permissions } from '../device/types';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 
 export interface PermissionsControl {
   /** Undefined until the system has answered, or if it cannot. */

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { device } from '../device';
+import { device } from '../app/device';
 import { speak } from '../device/speech';
 import { LocationOffError } from '../device/types';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { createPocketTest, type PocketStage, type PocketTest } from '../services/pocketTest/pocketTest';
 import { showToast } from '../stores/toasts';
 

@@ -2,7 +2,7 @@ import { cellAt, resortAt, type LatLon, type ResortSummary } from '@ski/contract
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { resortKeeper } from '../app/resorts';
 import { listResortsInCell } from '../db/resorts';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { useNetwork } from '../stores/network';
 import { useDbQuery } from './useDbQuery';
 

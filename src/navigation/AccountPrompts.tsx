@@ -6,7 +6,7 @@ import { KeepOrClearSheet } from '../components/account/KeepOrClearSheet';
 import { MissingCodeSheet } from '../components/account/MissingCodeSheet';
 import { appDatabase } from '../db/appDatabase';
 import { getOpenSession } from '../db/sessions';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../device/crashReports';
 import { useAccount, type CurrentAccount } from '../stores/account';
 import { showToast } from '../stores/toasts';
 import { navigationRef } from './navigationRef';

@@ -23,7 +23,7 @@ import { RunDetailScreen } from '../screens/run/RunDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { PocketTestScreen } from '../screens/settings/PocketTestScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '../app/routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

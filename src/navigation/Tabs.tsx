@@ -7,7 +7,7 @@ import { Icon } from '../components/common';
 import { haptics } from '../device/haptics';
 import { useRecording } from '../app/recordingStore';
 import { FONT, usePalette } from '../theme';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../app/routes';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

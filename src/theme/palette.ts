@@ -1,3 +1,5 @@
+import { BRAND_COLOR } from '../config/brand';
+
 export interface Palette {
   page: string;
   card: string;
@@ -33,7 +35,7 @@ export const LIGHT: Palette = {
   rule: '#F1F1F1',
   ink: '#111111',
   inkSoft: '#636363',
-  brand: '#FF7A33',
+  brand: BRAND_COLOR,
   brandInk: '#B93C0A',
   brandTint: '#FFF1E8',
   onBrand: '#111111',
@@ -54,8 +56,8 @@ export const DARK: Palette = {
   rule: '#1E1E1E',
   ink: '#F5F5F5',
   inkSoft: '#9A9A9A',
-  brand: '#FF7A33',
-  brandInk: '#FF7A33',
+  brand: BRAND_COLOR,
+  brandInk: BRAND_COLOR,
   brandTint: '#2A160B',
   onBrand: '#111111',
   award: '#FFD98A',

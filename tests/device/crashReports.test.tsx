@@ -22,9 +22,7 @@ function start(hasCrashReports: boolean, overrides = {}) {
   jest.resetModules();
   jest.doMock('expo-constants', () => ({ expoConfig: { extra: { hasCrashReports } } }));
   jest.doMock('@react-native-firebase/crashlytics', () => firebase);
-  const reports: typeof import('../../src/services/crashReports') = jest.requireActual(
-    '../../src/services/crashReports',
-  );
+  const reports: typeof import('../../src/device/crashReports') = jest.requireActual('../../src/device/crashReports');
   const recorded = (): Error => firebase.recordError.mock.lastCall[1];
   return { ...reports, firebase, recorded, onFatal, trackRejections, crash: (error: unknown) => handler(error, true) };
 }

@@ -9,7 +9,7 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { appDatabase } from '../../src/db/appDatabase';
 import { getRunWithDetail, insertRun } from '../../src/db/runs';
-import { setCrashAccount } from '../../src/services/crashReports';
+import { setCrashAccount } from '../../src/device/crashReports';
 import { cloud, editProfile, startSync } from '../../src/app/cloud';
 import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
@@ -17,7 +17,7 @@ import { madeUpRun } from '../support/madeUpRun';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.mock('../../src/services/crashReports', () => ({ reportError: jest.fn(), setCrashAccount: jest.fn() }));
+jest.mock('../../src/device/crashReports', () => ({ reportError: jest.fn(), setCrashAccount: jest.fn() }));
 jest.mock('../../src/services/ridersApi', () => {
   const server = jest.requireActual('../../src/services/ridersApiMemory').createMemoryRidersApi();
   return { server, ridersApiFor: server.apiFor };

@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { shortResortName } from '../../i18n/shortResortName';
 import { SPACE } from '../../theme';
 import { PickerFace, PickerField, Segmented, Text, Touchable } from '../common';
-import { offeredPeriods, RECENT_PERIODS } from './boardRules';
+import { offeredPeriods, RECENT_PERIODS } from '../../services/boardRules';
 import { ResortSheet } from './ResortSheet';
 
 const METRIC_LABELS = { grank: 'common.gRank', distance: 'common.distance', vertical: 'common.vertical' } as const;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { BoardResult } from '../../hooks/useServerQuery';
 import { Button, Spinner, StateMessage } from '../common';
 import { SHOWS_NEW_ROWS } from '../day/listStyles';
-import { joinPages } from './boardRules';
+import { joinPages } from '../../services/boardRules';
 import { OwnStanding } from './OwnStanding';
 import { RiderRow } from './RiderRow';
 import { ServerMessage, type Obstacle } from './ServerMessage';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSettings } from '../../stores/settings';
 import { SPACE, themedStyles } from '../../theme';
 import { Button, Text } from '../common';
-import { whyAbsent, type Absence } from './boardRules';
+import { whyAbsent, type Absence } from '../../services/boardRules';
 import { RiderRow } from './RiderRow';
 
 const MENDED_IN_SETTINGS: Absence[] = ['hidden', 'noBirthYear', 'noCountry'];

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { reportError } from '../../services/crashReports';
+import { reportError } from '../../device/crashReports';
 import { usePalette } from '../../theme';
 import { Button } from './Button';
 import { StateMessage } from './StateMessage';

@@ -14,7 +14,7 @@ import { Chart } from '../charts';
 import { roundDomain, type Plot } from '../charts/plot';
 import { Button, IconButton, Text } from '../common';
 import { routeLines, RouteMap } from '../map';
-import { nearerEnd, withEndAt } from './trimSpan';
+import { nearerEnd, withEndAt } from '../../services/trimSpan';
 import { useCorrection } from './useCorrection';
 
 const STEP_MS = 5000;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useFormats';
 import type { WholeDay } from '../../hooks/useWholeDay';
-import type { StackRoutes } from '../../navigation/routes';
+import type { StackRoutes } from '../../app/routes';
 import { Button } from '../common';
 
 /** The way to the other side of midnight, for a session that crossed it. */

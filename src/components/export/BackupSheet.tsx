@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareBackup } from '../../app/backup';
-import { reportError } from '../../services/crashReports';
+import { reportError } from '../../device/crashReports';
 import { Cancelled } from '../../services/pacer';
 import { Button, Failure, Sheet, Text } from '../common';
 import { WorkProgress } from '../import/WorkProgress';

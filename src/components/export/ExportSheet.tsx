@@ -6,7 +6,7 @@ import { appDatabase } from '../../db/appDatabase';
 import { getExportSources, type ExportSubject } from '../../db/exportSources';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useRunName } from '../../hooks/useRunName';
-import { reportError } from '../../services/crashReports';
+import { reportError } from '../../device/crashReports';
 import { EXPORT_FORMATS, exportGpx, exportRideLog, type ExportFormat } from '../../services/exportRuns';
 import { shareText } from '../../services/shareFile';
 import { RADIUS, SPACE, themedStyles, usePalette } from '../../theme';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { addAnyway, canBeAddedAnyway } from '../../app/importStore';
 import { useFormats } from '../../hooks/useFormats';
 import { refusalText } from '../../i18n/refusalText';
-import { reportError } from '../../services/crashReports';
+import { reportError } from '../../device/crashReports';
 import type { Outcome } from '../../services/import/outcomes';
 import { SPACE, themedStyles } from '../../theme';
 import { Button, Icon, Text, Touchable } from '../common';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePermissions, type PermissionsControl } from '../../hooks/usePermissions';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button, Card, Icon, Text } from '../common';
-import { obstacleIn, type Obstacle } from './obstacle';
+import { obstacleIn, type Obstacle } from '../../services/permissionObstacle';
 import { SYSTEM } from './system';
 
 const ICONS = { location: 'navigate', motion: 'pulse' } as const;

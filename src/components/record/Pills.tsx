@@ -1,12 +1,12 @@
-import { LOW_RATE_HZ, usableFix, type Fix } from '@ski/engine';
+import { LOW_RATE_HZ, type Fix } from '@ski/engine';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { gpsGrade } from '../../services/gpsGrade';
 import { RADIUS, SPACE, themedStyles, type Palette } from '../../theme';
 import { Icon, Text, type IconName } from '../common';
 
-const GOOD_H_ACC_M = 10;
 const GPS_TONES = { searching: 'inkSoft', unknown: 'good', good: 'good', fair: 'caution', poor: 'bad' } as const;
 
 interface PillProps {
@@ -30,12 +30,6 @@ function Pill({ icon, tone, label, testID }: PillProps): ReactElement {
 
 export function PillRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().row}>{children}</View>;
-}
-
-function gpsGrade(fix: Fix | null): keyof typeof GPS_TONES {
-  if (!fix) return 'searching';
-  if (fix.hAccM === null) return 'unknown';
-  return fix.hAccM < GOOD_H_ACC_M ? 'good' : usableFix(fix) ? 'fair' : 'poor';
 }
 
 export function GpsPill({ fix }: { fix: Fix | null }): ReactElement {

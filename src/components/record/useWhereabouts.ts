@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { Fix } from '@ski/engine';
 import { useCallback, useState } from 'react';
-import { device } from '../../device';
+import { device } from '../../app/device';
 import { useResortAt } from '../../hooks/useResortAt';
 import { useRecording } from '../../app/recordingStore';
 

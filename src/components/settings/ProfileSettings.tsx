@@ -6,7 +6,7 @@ import { editProfile } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 import { useSettings } from '../../stores/settings';
 import { Card, Section, SwitchField } from '../common';
-import { birthYearTextSchema } from './birthYearText';
+import { birthYearTextSchema } from '../../services/birthYearText';
 import { CountryField } from './CountryField';
 import { SavedField } from './SavedField';
 

@@ -8,7 +8,7 @@ import { PasswordField } from '../../components/account/CredentialFields';
 import { RecoveryCode } from '../../components/account/RecoveryCode';
 import { Button, Failure, Screen, Text } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { isApiError } from '../../services/ridersApiError';
 import { cloud } from '../../app/cloud';
 import { showToast } from '../../stores/toasts';

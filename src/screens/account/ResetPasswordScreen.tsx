@@ -7,7 +7,7 @@ import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { FormField } from '../../components/common';
 import { cloud } from '../../app/cloud';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation();

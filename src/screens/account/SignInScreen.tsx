@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { Button } from '../../components/common';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { cloud } from '../../app/cloud';
 import { useAccount } from '../../stores/account';
 

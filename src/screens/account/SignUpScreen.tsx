@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { AccountForm } from '../../components/account/AccountForm';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { FormField, SwitchField } from '../../components/common';
-import { birthYearTextSchema } from '../../components/settings/birthYearText';
+import { birthYearTextSchema } from '../../services/birthYearText';
 import { CountryField } from '../../components/settings/CountryField';
 import { cloud } from '../../app/cloud';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { useSettings } from '../../stores/settings';
 
 const formSchema = signUpSchema.extend({ profile: profileFieldsSchema.extend({ birthYear: birthYearTextSchema }) });

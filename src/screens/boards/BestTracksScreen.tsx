@@ -7,7 +7,7 @@ import { useBestTracks } from '../../hooks/useBestTracks';
 import { useFormats } from '../../hooks/useFormats';
 import { useFreshBoards } from '../../hooks/useFreshBoards';
 import { shortResortName } from '../../i18n/shortResortName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function BestTracksScreen({ route: { params } }: ScreenProps<'BestTracks'>): ReactElement {
   const { t } = useTranslation();

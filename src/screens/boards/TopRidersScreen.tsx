@@ -3,12 +3,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardFilters, type BoardChoice } from '../../components/boards/BoardFilters';
 import { BoardList } from '../../components/boards/BoardList';
-import { offeredPeriods, periodAsOf } from '../../components/boards/boardRules';
+import { offeredPeriods, periodAsOf } from '../../services/boardRules';
 import { ServerMessage, useObstacle } from '../../components/boards/ServerMessage';
 import { IconButton, Screen } from '../../components/common';
 import { useFreshBoards } from '../../hooks/useFreshBoards';
 import { useBoard } from '../../hooks/useServerQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { showToast } from '../../stores/toasts';
 
 export function TopRidersScreen({ navigation }: ScreenProps<'TopRiders'>): ReactElement {

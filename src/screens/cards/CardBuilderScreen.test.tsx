@@ -12,7 +12,7 @@ configure({ asyncUtilTimeout: 30_000 });
 const mockCopy = jest.fn();
 
 jest.mock('../../components/map/Surface', () => ({}));
-jest.mock('../../services/crashReports', () => ({ reportError: jest.fn() }));
+jest.mock('../../device/crashReports', () => ({ reportError: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 jest.mock('expo-file-system', () => ({

@@ -8,7 +8,7 @@ import { CARD_KINDS, getCard } from '../../db/cards';
 import { useAction } from '../../hooks/useAction';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { useSettings } from '../../stores/settings';
 import { SPACE } from '../../theme';
 import type { CardThemeName } from '../../theme/cardThemes';

@@ -7,7 +7,7 @@ import { DeleteDay } from '../../components/corrections/DeleteDay';
 import { DescentRow } from '../../components/corrections/DescentRow';
 import { useFormats } from '../../hooks/useFormats';
 import { useWholeDay, type WholeDay } from '../../hooks/useWholeDay';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function CorrectDayScreen({ route }: ScreenProps<'CorrectDay'>): ReactElement {
   const { dayKey } = route.params;

@@ -8,7 +8,7 @@ import { listPartSpans } from '../../db/recordings';
 import { getRunWithDetail, type RunWithDetail } from '../../db/runs';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useRunName } from '../../hooks/useRunName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function CorrectRunScreen({ route, navigation }: ScreenProps<'CorrectRun'>): ReactElement {
   const { runId } = route.params;

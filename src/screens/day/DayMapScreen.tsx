@@ -4,7 +4,7 @@ import { Loaded, Screen } from '../../components/common';
 import { DayExplorer } from '../../components/day/DayExplorer';
 import { useFormats } from '../../hooks/useFormats';
 import { useWholeDay } from '../../hooks/useWholeDay';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function DayMapScreen({ route, navigation }: ScreenProps<'DayMap'>): ReactElement {
   const { dayKey, ...at } = route.params;

@@ -8,7 +8,7 @@ import { PracticeCard } from '../../components/day/PracticeCard';
 import { TimelineCard } from '../../components/day/TimelineCard';
 import { useFormats } from '../../hooks/useFormats';
 import { useWholeDay, type WholeDay } from '../../hooks/useWholeDay';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'>): ReactElement {
   const { dayKey } = route.params;

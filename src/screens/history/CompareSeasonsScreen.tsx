@@ -6,7 +6,7 @@ import { SeasonTable } from '../../components/history/SeasonTable';
 import { compareWithNearest } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function CompareSeasonsScreen({ route }: ScreenProps<'CompareSeasons'>): ReactElement {
   const { t } = useTranslation();

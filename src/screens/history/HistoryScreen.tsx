@@ -9,7 +9,7 @@ import { SeasonPicker } from '../../components/history/SeasonPicker';
 import { getHistory } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();

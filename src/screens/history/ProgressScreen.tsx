@@ -7,7 +7,7 @@ import { SeasonProgress } from '../../components/history/SeasonProgress';
 import { SeasonTrends } from '../../components/history/SeasonTrends';
 import { getProgress } from '../../db/progress';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function ProgressScreen({ route, navigation }: ScreenProps<'Progress'>): ReactElement {
   const { seasonKey } = route.params;

@@ -6,7 +6,7 @@ import { cancelImport, pickAndImport, useImport } from '../../app/importStore';
 import { Button, Failure, Screen, StateMessage, Text } from '../../components/common';
 import { OutcomeList } from '../../components/import/OutcomeList';
 import { WorkProgress } from '../../components/import/WorkProgress';
-import { reportError } from '../../services/crashReports';
+import { reportError } from '../../device/crashReports';
 import { SPACE } from '../../theme';
 
 export function ImportScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrivacySheet } from '../../components/about/PrivacySheet';
 import { Button } from '../../components/common';
-import { obstacleIn } from '../../components/onboarding/obstacle';
+import { obstacleIn } from '../../services/permissionObstacle';
 import { PermissionCard } from '../../components/onboarding/PermissionCard';
 import { StepFrame } from '../../components/onboarding/StepFrame';
 import { usePermissions } from '../../hooks/usePermissions';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/common';
 import { RouteMap, type MapLine } from '../../components/map';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 const NO_ROUTES: MapLine[] = [];
 

@@ -6,7 +6,7 @@ import { ForgetResorts } from '../../components/resorts/ForgetResorts';
 import { StoredMapRow } from '../../components/resorts/StoredMapRow';
 import { listStoredMaps } from '../../db/resortMaps';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 export function StoredResortsScreen({ navigation }: ScreenProps<'StoredResorts'>): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { RunPlaceholder } from '../../components/run/RunPlaceholder';
 import { getRunPair, type RunPair } from '../../db/runComparisons';
 import type { RunWithDetail } from '../../db/runs';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 
 type ComparisonProps = RunPair & { other: RunWithDetail; onChange: () => void };
 

@@ -22,7 +22,7 @@ import { getRunReport, type RunReport } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../app/routes';
 import { useChartTextScale } from '../../theme';
 
 type RunDetailProps = RunReport & { onShare: () => void; onCompare: () => void };

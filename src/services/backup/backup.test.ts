@@ -4,7 +4,7 @@ import { SIMULATED_RESORT, simulateRide } from '@ski/engine/simulator';
 import { eq } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
-import { gpxFile, zipFile } from '../../../packages/ride-files/test/madeUpFiles';
+import { gpxFile, zipFile } from '../../../packages/ride-files/tests/madeUpFiles';
 import { backUp, importAll } from '../../../tests/support/importing';
 import { connectionTo, memoryDatabase, openSqlJs } from '../../../tests/support/memoryDatabase';
 import { getWholeSession, listRidersSessionIds } from '../../db/backupReads';

@@ -3,7 +3,7 @@ import { deriveDay, type Fix } from '@ski/engine';
 import { simulateDay, simulateRide } from '@ski/engine/simulator';
 import { writeRideLog } from '@ski/ride-files';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { FIT_SPORTS, fitFile, gpxFile, slopesFiles, zipFile } from '../../../packages/ride-files/test/madeUpFiles';
+import { FIT_SPORTS, fitFile, gpxFile, slopesFiles, zipFile } from '../../../packages/ride-files/tests/madeUpFiles';
 import { importAll } from '../../../tests/support/importing';
 import { memoryDatabase } from '../../../tests/support/memoryDatabase';
 import type { Database } from '../../db/database';

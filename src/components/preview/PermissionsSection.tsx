@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerField, Section } from '../components/common';
-import type { Permissions } from '../device/types';
-import { usePreview } from './store';
-import { changeSystemSetting, currentPermissions } from './systemSettings';
+import { PickerField, Section } from '../common';
+import type { Permissions } from '../../device/types';
+import { usePreview } from '../../preview/store';
+import { changeSystemSetting, currentPermissions } from '../../preview/systemSettings';
 
 const KINDS = ['location', 'motion', 'notifications'] as const;
 const STATES = ['granted', 'denied', 'undetermined'] as const;

@@ -1,16 +1,16 @@
-import './testHook';
+import '../../preview/testHook';
 import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import de from '../i18n/de/preview.json';
-import en from '../i18n/en/preview.json';
-import fr from '../i18n/fr/preview.json';
-import { themedStyles } from '../theme';
+import de from '../../i18n/de/preview.json';
+import en from '../../i18n/en/preview.json';
+import fr from '../../i18n/fr/preview.json';
+import { themedStyles } from '../../theme';
 import { PreviewBar } from './PreviewBar';
 import { PreviewSheet } from './PreviewSheet';
 import { ShownNotifications } from './ShownNotifications';
-import { usePreview } from './store';
+import { usePreview } from '../../preview/store';
 
 /** The widest phone that the app is laid out for. */
 const PHONE_WIDTH = 430;

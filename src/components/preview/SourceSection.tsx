@@ -1,10 +1,10 @@
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, Segmented, Text } from '../components/common';
-import { pickRideFile } from './pickRideFile';
-import { PRESET_RUNS } from './scripts';
-import { usePreview, type Source } from './store';
+import { Section, Segmented, Text } from '../common';
+import { pickRideFile } from '../../preview/pickRideFile';
+import { PRESET_RUNS } from '../../preview/scripts';
+import { usePreview, type Source } from '../../preview/store';
 
 const KINDS = ['day', 'short', 'file'] as const;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Text, Touchable } from '../components/common';
-import { RUN_NOTICE_ID } from '../device/runNoticeTypes';
-import { SPACE, themedStyles } from '../theme';
-import { withdrawNotification } from './notifications';
-import { tapNotification } from './runNotices';
-import { usePreview } from './store';
+import { Icon, IconButton, Text, Touchable } from '../common';
+import { RUN_NOTICE_ID } from '../../device/runNoticeTypes';
+import { SPACE, themedStyles } from '../../theme';
+import { withdrawNotification } from '../../preview/notifications';
+import { tapNotification } from '../../preview/runNotices';
+import { usePreview } from '../../preview/store';
 
 /** What a phone would show on its lock screen. */
 export function ShownNotifications(): ReactElement[] {

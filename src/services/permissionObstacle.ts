@@ -1,4 +1,4 @@
-import type { Permissions } from '../../device/types';
+import type { Permissions } from '../device/types';
 
 export interface Obstacle {
   kind: 'location' | 'motion';

@@ -9,7 +9,7 @@ import {
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { readAsExports, squareResort } from '../../../packages/openskimap/test/features';
+import { readAsExports, squareResort } from '../../../packages/openskimap/tests/features';
 import { METRES_PER_DEG } from '../../../tests/support/units';
 import { riders } from '../../src/models/riders';
 import { BOARD_PAGE_ROWS } from '../../src/services/boards';

@@ -3,11 +3,11 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../components/common';
-import { useFormats } from '../hooks/useFormats';
-import type { Formats } from '../i18n/formats';
-import { FONT, SPACE, themedStyles } from '../theme';
-import { usePreview, type PreviewState } from './store';
+import { Icon, Text, Touchable, type IconName } from '../common';
+import { useFormats } from '../../hooks/useFormats';
+import type { Formats } from '../../i18n/formats';
+import { FONT, SPACE, themedStyles } from '../../theme';
+import { usePreview, type PreviewState } from '../../preview/store';
 
 interface Status {
   icon: IconName;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerField, Section, Segmented, Sheet, Text } from '../components/common';
+import { PickerField, Section, Segmented, Sheet, Text } from '../common';
 import { PermissionsSection } from './PermissionsSection';
 import { SeasonSection } from './SeasonSection';
 import { SourceSection } from './SourceSection';
-import { BATTERY_LEVELS, SPEEDS, usePreview, type PreviewState } from './store';
-import { changeSystemSetting } from './systemSettings';
+import { BATTERY_LEVELS, SPEEDS, usePreview, type PreviewState } from '../../preview/store';
+import { changeSystemSetting } from '../../preview/systemSettings';
 
 const BATTERIES = Object.keys(BATTERY_LEVELS) as PreviewState['battery'][];
 

@@ -7,7 +7,7 @@ import {
   readAsExports,
   runFeature,
   squareResort,
-} from '../../../packages/openskimap/test/features';
+} from '../../../packages/openskimap/tests/features';
 import { METRES_PER_DEG } from '../../../tests/support/units';
 import { importResorts } from '../../src/services/resortImport';
 import { call, signUpRider } from '../client';

@@ -1,11 +1,11 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, Text } from '../components/common';
-import { reportError } from '../services/crashReports';
-import { showToast } from '../stores/toasts';
-import { seedRuns, simulatedSeason } from './seedRuns';
-import { usePreview } from './store';
+import { Button, Section, Text } from '../common';
+import { reportError } from '../../device/crashReports';
+import { showToast } from '../../stores/toasts';
+import { seedRuns, simulatedSeason } from '../../preview/seedRuns';
+import { usePreview } from '../../preview/store';
 
 const mutationKey = ['simulatedSeason'];
 
