@@ -31,14 +31,16 @@ export async function setDayGear(db: Db, dayKey: string, { equipment, stance }: 
     .where(and(isRunOfDay(dayKey), isChanged));
 }
 
-/** A session that is still open, or has some of another day, loses only this day's share. */
+/** A session that is still open, or has descents on another day, loses only this day's share. */
 async function deleteDayOfSession(db: Db, session: Session, dayKey: string): Promise<void> {
   const liveRuns = (await listAllSessionRuns(db, session.id)).filter((run) => !run.deleted);
-  const remaining = [...(await listSessionSegments(db, session.id)), ...liveRuns];
-  if (session.state === 'finished' && remaining.every((each) => each.dayKey === dayKey)) {
+  const timeline = await listSessionSegments(db, session.id);
+  const descents = [...timeline.filter(({ isDescent }) => isDescent), ...liveRuns];
+  if (session.state === 'finished' && descents.every((each) => each.dayKey === dayKey)) {
     await db.delete(sessions).where(eq(sessions.id, session.id));
     return;
   }
+  const remaining = [...timeline, ...liveRuns];
   const earlierEnds = remaining.filter((each) => each.dayKey < dayKey).map((each) => each.endedAt + 1);
   const laterStarts = remaining.filter((each) => each.dayKey > dayKey).map((each) => each.startedAt - 1);
   const span = { startedAt: Math.max(0, ...earlierEnds), endedAt: Math.min(session.keptUntilT, ...laterStarts) };

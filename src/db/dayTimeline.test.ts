@@ -55,7 +55,7 @@ test('each day of a session across midnight points to the other', async () => {
   expect([await linksOf('2025-01-15'), await linksOf('2025-01-16')]).toEqual([['2025-01-16'], ['2025-01-15']]);
 });
 
-test('History lists a day of practice without counting it, and no day of lifts alone', async () => {
+test('History lists a day of practice and one of lifts alone, and counts neither', async () => {
   const database = await databaseWith([runOn('2025-01-14', 9)]);
   await addSession(database, '2025-01-15T09:00Z', [
     ['lift', 2],
@@ -66,6 +66,7 @@ test('History lists a day of practice without counting it, and no day of lifts a
   await addSession(database, '2025-01-16T09:00Z', [['lift', 9]]);
   const { days, totals } = await database.read((db) => getHistory(db, null, '2025/26'));
   expect(days).toMatchObject([
+    { dayKey: '2025-01-16', practiceCount: 0 },
     { dayKey: '2025-01-15', practiceCount: 2 },
     { dayKey: '2025-01-14', runCount: 1 },
   ]);

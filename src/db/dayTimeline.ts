@@ -1,8 +1,8 @@
 import type { TimeSpan } from '@ski/engine';
 import { sum } from 'd3-array';
-import { and, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 import type { Db } from './database';
-import { isKept, isRidersRun, isRidersSession } from './riderScope';
+import { isRidersRun, isRidersSession } from './riderScope';
 import { runs, segments, sessions, type Run, type Session, type StoredSegment } from './schema';
 import { overlaps, spanning } from './timeSpans';
 
@@ -108,24 +108,4 @@ export async function getDayTimeline(db: Db, dayKey: string): Promise<DayTimelin
     linkedDayKeys: await listLinkedDayKeys(db, dayKey, [...new Set(all.map(({ sessionId }) => sessionId))]),
     ...{ equipment, stance, utcOffsetMin },
   };
-}
-
-export interface UncountedDay {
-  dayKey: string;
-  practiceCount: number;
-}
-
-/** The days with descents but no run. They do not count, but History lists them, so that they can be seen and corrected. */
-export function listUncountedDays(db: Db): Promise<UncountedDay[]> {
-  const withoutRuns = db
-    .selectDistinct({ dayKey: segments.dayKey })
-    .from(segments)
-    .except(db.select({ dayKey: runs.dayKey }).from(runs).where(isKept));
-  // Only those few days' segments are read.
-  return db
-    .select({ dayKey: segments.dayKey, practiceCount: sql<number>`sum(${eq(segments.kind, 'practice')})` })
-    .from(segments)
-    .innerJoin(sessions, eq(sessions.id, segments.sessionId))
-    .where(and(isRidersSession, inArray(segments.dayKey, withoutRuns), eq(segments.isDescent, true)))
-    .groupBy(segments.dayKey);
 }

@@ -4,10 +4,10 @@ import { sort } from 'd3-array';
 import { and, between, desc, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { listDays, type DayTotals } from './days';
-import { listUncountedDays, type UncountedDay } from './dayTimeline';
 import { isKept } from './riderScope';
 import { runs } from './schema';
 import { getTotals, type Totals } from './totals';
+import { listUncountedDays, type UncountedDay } from './uncountedDays';
 
 export interface SeasonTotals extends Totals {
   seasonKey: string;
@@ -15,7 +15,7 @@ export interface SeasonTotals extends Totals {
 
 export interface Season {
   totals: SeasonTotals;
-  /** Newest first, with those that have descents but no run. */
+  /** Newest first, with those that have no run. */
   days: (DayTotals | UncountedDay)[];
   /** The seasons to choose from. */
   seasonKeys: string[];
@@ -53,9 +53,11 @@ async function listTypicalDays(db: Db, seasonKey: string): Promise<TypicalDay[]>
 /** The chosen season, or else the newest that was ridden, so that History does not go blank on 1 July. */
 export async function getHistory(db: Db, chosenKey: string | null, currentKey: string): Promise<Season> {
   const uncountedDays = await listUncountedDays(db);
-  const uncountedKeys = uncountedDays.map(({ dayKey }) => seasonKeyOf(dayKey));
-  const riddenKeys = [...(await listSeasonKeys(db)), ...uncountedKeys].sort().reverse();
-  const seasonKey = chosenKey ?? riddenKeys[0] ?? currentKey;
+  const seasonsOf = (days: UncountedDay[]): string[] => days.map(({ dayKey }) => seasonKeyOf(dayKey));
+  const practisedKeys = seasonsOf(uncountedDays.filter(({ practiceCount }) => practiceCount > 0));
+  const riddenKeys = [...(await listSeasonKeys(db)), ...practisedKeys].sort().reverse();
+  const listedKeys = [...riddenKeys, ...seasonsOf(uncountedDays)].sort().reverse();
+  const seasonKey = chosenKey ?? riddenKeys[0] ?? listedKeys[0] ?? currentKey;
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   const days = [
     ...(await listDays(db, firstDayKey, lastDayKey)),
@@ -64,7 +66,7 @@ export async function getHistory(db: Db, chosenKey: string | null, currentKey: s
   return {
     totals: await getSeasonTotals(db, seasonKey),
     days: sort(days, ({ dayKey }) => dayKey).reverse(),
-    seasonKeys: [...new Set([currentKey, ...riddenKeys])],
+    seasonKeys: [...new Set([currentKey, ...listedKeys])],
   };
 }
 

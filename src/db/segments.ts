@@ -1,7 +1,7 @@
 import { dayKeyAt } from '@ski/contract';
 import type { Segment, TimeSpan } from '@ski/engine';
 import { least, sort } from 'd3-array';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { placeholdersFor, prepared } from './prepared';
 import { eraseSamples } from './recordings';
@@ -9,7 +9,7 @@ import { runs, segments, sessions, type Run, type Session, type StoredSegment } 
 import { gapOver, overlay } from './segmentOverlay';
 import { overlaps, spanning } from './timeSpans';
 
-type PlacedRun = Pick<Run, 'sessionId' | 'startedAt' | 'endedAt' | 'trim'>;
+type PlacedRun = Pick<Run, 'id' | 'sessionId' | 'startedAt' | 'endedAt' | 'trim'>;
 
 export function listSessionSegments(db: Db, sessionId: string): Promise<StoredSegment[]> {
   return db.select().from(segments).where(eq(segments.sessionId, sessionId)).orderBy(segments.startedAt);
@@ -69,12 +69,21 @@ export async function getUntrimmedSpan(db: Db, run: PlacedRun): Promise<TimeSpan
   return span;
 }
 
-/** Erases a run's samples, so that it cannot be derived again, and leaves a gap in the timeline. */
+/**
+ * Erases a run's samples, so that it cannot be derived again, and leaves a gap in the timeline.
+ * A finished session goes whole with its last descent, since what is left would only tell where the rider was.
+ */
 export async function eraseRunRecording(db: Db, run: PlacedRun): Promise<void> {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, run.sessionId));
   if (!session) return;
   const span = await getUntrimmedSpan(db, run);
+  const timeline = await listSessionSegments(db, session.id);
+  const isOtherRun = and(eq(runs.sessionId, session.id), ne(runs.id, run.id), eq(runs.deleted, false));
+  const hasOtherDescent = timeline.some((segment) => segment.isDescent && !overlaps(segment, span));
+  if (session.state === 'finished' && !hasOtherDescent && (await db.$count(runs, isOtherRun)) === 0) {
+    await db.delete(sessions).where(eq(sessions.id, session.id));
+    return;
+  }
   await eraseSamples(db, session.id, span);
-  const isInTimeline = (await listSessionSegments(db, session.id)).some((segment) => overlaps(segment, span));
-  if (isInTimeline) await placeSegments(db, session, [gapOver(span)]);
+  if (timeline.some((segment) => overlaps(segment, span))) await placeSegments(db, session, [gapOver(span)]);
 }

@@ -2,6 +2,7 @@
 import { mergeRevisions, partRevisionsOf, type RunChanges, type RunUpload } from '@ski/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from './database';
+import { deleteImportedCopies } from './importedCopies';
 import { insertRun, putDetails, type NewRun } from './runs';
 import { accounts, purgedRuns, runs, sessions, type Run } from './schema';
 import { getSignedInAccount } from './syncAccounts';
@@ -60,5 +61,6 @@ export async function applyRunChanges(db: Db, accountId: string, changes: RunCha
   if (!(await getSignedInAccount(db, accountId))) return;
   for (const change of changes.runs) await applyServerRun(db, accountId, change);
   for (const runId of changes.deletedRunIds) await purgeRun(db, accountId, runId);
+  await deleteImportedCopies(db, accountId);
   await db.update(accounts).set({ runCursor: changes.cursor }).where(eq(accounts.id, accountId));
 }

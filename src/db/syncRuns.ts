@@ -7,6 +7,7 @@ import {
 } from '@ski/contract';
 import { and, asc, between, eq, gt, inArray, lt, notBetween, or, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
+import { deleteImportedCopies } from './importedCopies';
 import { rememberResort } from './resorts';
 import { accounts, purgedRuns, runDetails, runs, type Run } from './schema';
 import { eraseRunRecording } from './segments';
@@ -121,7 +122,7 @@ export async function applyUploadResult(
     .update(runs)
     .set({ ...fields, syncedRevision: sent.revision })
     .where(ownRun(accountId, sent.id));
-  if (result.status !== 'accepted') return;
+  if (result.status !== 'accepted') return deleteImportedCopies(db, accountId);
   if (sent.revision > 0) await retryOverlaps(db, accountId, sent.dayKey);
   if (!result.cursorStep) return;
   const { from, to } = result.cursorStep;

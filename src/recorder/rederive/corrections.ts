@@ -1,5 +1,6 @@
-import type { Correction } from '@ski/engine';
+import type { Correction, Segment, TimeSpan } from '@ski/engine';
 import type { Run } from '../../db/schema';
+import { overlaps } from '../../db/timeSpans';
 
 /** A run as far as deriving must respect it. */
 export type RunWord = Pick<Run, 'startedAt' | 'endedAt' | 'standing' | 'trim' | 'deleted'>;
@@ -36,4 +37,11 @@ export function correctionsOf<Word extends RunWord>(
     ];
   });
   return corrections.filter(({ startedAt, endedAt }) => startedAt < endedAt);
+}
+
+/** The descents that an imported file said were no runs. Only the timeline remembers that, as rests that descend. */
+export function leftOutOf(timeline: readonly Segment[], runs: readonly TimeSpan[]): Correction[] {
+  return timeline
+    .filter((segment) => segment.kind === 'rest' && segment.isDescent && !runs.some((run) => overlaps(run, segment)))
+    .map(({ startedAt, endedAt }) => ({ startedAt, endedAt, verdict: 'notRun' }));
 }

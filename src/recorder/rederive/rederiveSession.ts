@@ -1,22 +1,17 @@
-import { ALGORITHM_VERSION, type Segment } from '@ski/engine';
+import { ALGORITHM_VERSION } from '@ski/engine';
+import { sum } from 'd3-array';
 import { listPartSpans } from '../../db/recordings';
 import { saveDerivedDay } from '../../db/saveDerivedDay';
 import type { Run } from '../../db/schema';
-import { overlay } from '../../db/segmentOverlay';
 import { listSessionSegments } from '../../db/segments';
-import { listAllSessionRuns, markDerived } from '../../db/sessions';
-import { overlaps } from '../../db/timeSpans';
-import { correctionsOf, counts } from './corrections';
+import { getSession, listAllSessionRuns, markDerived } from '../../db/sessions';
+import { overlaps, sharedMs } from '../../db/timeSpans';
+import { correctionsOf, counts, leftOutOf } from './corrections';
 import { areRunsAsBefore, deriveStored, type RederiveParts } from './deriveStored';
+import { withoutRemnants, withUnrecorded } from './firstReleaseDays';
 
-/** Of a descent that missed the rules, 1.0.0 kept the times and no samples. It stays unless deriving found it again. */
-function withUnrecorded(derived: Segment[], stored: readonly Segment[]): Segment[] {
-  const descents = derived.filter(({ isDescent }) => isDescent);
-  return stored
-    .filter(({ isDescent, kind, outline }) => isDescent && kind !== 'run' && outline.length === 0)
-    .filter((missed) => !descents.some((descent) => overlaps(descent, missed)))
-    .reduce((timeline, missed) => overlay(timeline, [missed]), derived);
-}
+/** A run with less of its samples would be scored by a part of itself, so it keeps its figures. */
+const MIN_RECORDED_SHARE = 0.95;
 
 /**
  * Derives a finished session again, and returns how many runs were scored anew.
@@ -27,13 +22,22 @@ export async function rederiveSession(
   sessionId: string,
   isCancelled: () => boolean = () => false,
 ): Promise<number> {
-  const [runs, partSpans] = await database.read(
-    async (db) => [await listAllSessionRuns(db, sessionId), await listPartSpans(db, sessionId)] as const,
-  );
-  const hasSamples = (run: Run): boolean => partSpans.some((part) => overlaps(part, run));
+  const { session, runs, partSpans, timeline } = await database.read(async (db) => ({
+    session: await getSession(db, sessionId),
+    runs: await listAllSessionRuns(db, sessionId),
+    partSpans: await listPartSpans(db, sessionId),
+    timeline: await listSessionSegments(db, sessionId),
+  }));
+  const hasSamples = (run: Run): boolean =>
+    sum(partSpans, (part) => Math.max(0, sharedMs(part, run))) >= MIN_RECORDED_SHARE * (run.endedAt - run.startedAt);
   const isPinned = (run: Run): boolean =>
     counts(run) && (run.algorithmVersion >= ALGORITHM_VERSION || !hasSamples(run));
-  const derived = await deriveStored(database, sessionId, correctionsOf(runs, isPinned), isCancelled);
+  const corrections = [...leftOutOf(timeline, runs), ...correctionsOf(runs, isPinned)];
+  const found = await deriveStored(database, sessionId, corrections, isCancelled);
+  // Every later session has an offset.
+  const isFirstRelease = session?.utcOffsetMin === null;
+  const knownDescents = [...runs, ...timeline.filter(({ isDescent }) => isDescent)];
+  const derived = isFirstRelease ? withoutRemnants(found, knownDescents) : found;
   const pinned = runs.filter(isPinned);
   const scored = derived.runs.filter((run) => !pinned.some((kept) => overlaps(kept, run)));
   const replacing = runs.filter((run) => !run.deleted && run.standing !== 'dismissed' && !isPinned(run));
