@@ -26,14 +26,18 @@ async function add(phone: Phone, overrides: Partial<NewRun>) {
   return run.id;
 }
 
-test.each(['recorded', 'imported'])('a run and its imported copy become one, when the %s one is sent first', async (first) => {
-  const [recorder, importer] = await twoPhones(`${first}@example.com`);
-  const id = await add(recorder, {});
-  await add(importer, { source: 'imported', name: 'Powder' });
-  const inOrder = first === 'recorded' ? [recorder, importer] : [importer, recorder];
-  await syncAll(...inOrder, ...inOrder);
-  for (const phone of inOrder) expect(await phone.runs()).toMatchObject([{ id, name: 'Powder', syncState: 'synced' }]);
-});
+test.each(['recorded', 'imported'])(
+  'a run and its imported copy become one, when the %s one is sent first',
+  async (first) => {
+    const [recorder, importer] = await twoPhones(`${first}@example.com`);
+    const id = await add(recorder, {});
+    await add(importer, { source: 'imported', name: 'Powder' });
+    const inOrder = first === 'recorded' ? [recorder, importer] : [importer, recorder];
+    await syncAll(...inOrder, ...inOrder);
+    for (const phone of inOrder)
+      expect(await phone.runs()).toMatchObject([{ id, name: 'Powder', syncState: 'synced' }]);
+  },
+);
 
 test('of two recorded runs at one time, neither is deleted', async () => {
   const [one, other] = await twoPhones('two@example.com');

@@ -40,7 +40,10 @@ test('a descent that an exported day leaves out stays out when a map arrives, an
   const before = await day.allRuns();
   await rederiveSession(day, id);
   expect([before.length, await day.allRuns()]).toEqual([2, before]);
-  await day.editor.count(id, (await day.timeline()).find(({ kind, isDescent }) => kind === 'rest' && isDescent)!);
+  await day.editor.count(
+    id,
+    (await day.timeline()).find(({ kind, isDescent }) => kind === 'rest' && isDescent)!,
+  );
   await rederiveSession(day, id);
   expect(await day.keptRuns()).toHaveLength(3);
 });
