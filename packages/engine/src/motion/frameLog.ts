@@ -1,5 +1,5 @@
 /** A piece's length is not known ahead, so its arrays start with room for this many boundaries, and grow. */
-const FIRST_ROOM = 256;
+const FIRST_ROOM = 1024;
 
 /** The arrays of a piece of motion, which `Frames` describes. */
 export interface FrameArrays {

@@ -7,7 +7,7 @@ const STRIDE = MOTION_STRIDE;
 export interface MotionBuffer {
   add(batch: MotionBatch): void;
   forgetBefore(t: number): void;
-  /** A copy of the samples from `startT` to `endT`, in time order. */
+  /** The samples from `startT` to `endT`, in time order. The next call overwrites them. */
   between(startT: number, endT: number): MotionBatch;
 }
 
@@ -16,7 +16,7 @@ const FIRST_SWEEP_BATCHES = 16;
 /** Looks at both ends, so that one wild timestamp cannot hide a batch. */
 function reaches(batch: MotionBatch, t: number): boolean {
   const last = batch.length - STRIDE;
-  return batch[last] >= t || batch[last - STRIDE] >= t || batch[0] >= t;
+  return batch[last] >= t || batch[0] >= t || (last > 0 && batch[last - STRIDE] >= t);
 }
 
 function sortByTime(rows: MotionBatch): MotionBatch {
@@ -31,10 +31,12 @@ function sortByTime(rows: MotionBatch): MotionBatch {
 export function createMotionBuffer(): MotionBuffer {
   let held: MotionBatch[] = [];
   let sweepAtBatches = FIRST_SWEEP_BATCHES;
+  /** Used again for each run, since fresh memory costs more than the copying. */
+  let joined = new Float64Array();
 
   return {
     add(batch) {
-      if (batch.length > 0) held.push(batch);
+      if (batch.length > 0) held[held.length] = batch;
     },
 
     forgetBefore(t) {
@@ -50,6 +52,7 @@ export function createMotionBuffer(): MotionBuffer {
       let lastT = -Infinity;
       let isOrdered = true;
       for (const batch of held) {
+        if (!reaches(batch, startT)) continue;
         const end = batch.length;
         for (let i = 0; i < end; i += STRIDE) {
           const from = i;
@@ -63,7 +66,8 @@ export function createMotionBuffer(): MotionBuffer {
           length += i - from;
         }
       }
-      const rows = new Float64Array(length);
+      if (joined.length < length) joined = new Float64Array(length);
+      const rows = joined.subarray(0, length);
       let offset = 0;
       for (const piece of pieces) {
         rows.set(piece, offset);

@@ -24,16 +24,19 @@ export function meetsStartRule(samples: readonly TrackSample[], sample: TrackSam
   );
 }
 
-/** The foot of the sustained ascent that the newest sample is in, if it is in one. */
-export function ascentFoot(samples: readonly TrackSample[]): TrackSample | null {
+/** The foot of the sustained ascent that the newest sample is in, if it is in one. It lies at `first` or later. */
+export function ascentFoot(samples: readonly TrackSample[], first: number): TrackSample | null {
   const newest = samples[samples.length - 1];
   const sinceT = newest.t - LIFT_MS;
   // A step in the altitude gains as much, but does not rise in both halves of the time.
   const halfwayM = heightAtM(samples, sinceT + LIFT_MS / 2);
-  if (samples[0].t > sinceT || halfwayM >= newest.heightM || heightAtM(samples, sinceT) >= halfwayM) return null;
+  if (samples[first].t > sinceT || halfwayM >= newest.heightM || heightAtM(samples, sinceT) >= halfwayM) return null;
+  const ceilingM = newest.heightM + newest.noiseM;
   let foot = newest;
-  for (let i = samples.length - 2; i >= 0 && samples[i].heightM < newest.heightM + newest.noiseM; i--) {
-    if (samples[i].heightM < foot.heightM) foot = samples[i];
+  for (let i = samples.length - 2; i >= first; i--) {
+    const sample = samples[i];
+    if (sample.heightM >= ceilingM) break;
+    if (sample.heightM < foot.heightM) foot = sample;
   }
   const hasGained = newest.heightM - foot.heightM >= LIFT_GAIN_M + newest.noiseM + coastingM(foot);
   if (!hasGained || foot.t > sinceT) return null;

@@ -1,5 +1,5 @@
 // What each piece of evidence is worth. A weight is for each second, and is for a lift or a vehicle against snow.
-import { coastingM, ownSpeedMps } from '../track/trackSample';
+import { coastingM, ownSpeedMps, type TrackSample } from '../track/trackSample';
 import { FASTEST_CABLE_MPS, OFF_LINE } from './evidence/line';
 import { DRIVING_MPS, STEEPEST_ROAD_GRADE } from './evidence/power';
 import type { Step } from './steps';
@@ -37,44 +37,54 @@ const FULL_ASCENT_GRADE = 0.1;
 /** A long silence says no more than this much track. */
 const MAX_WEIGHED_S = 20;
 
+function add(total: Weight, weight: Weight, seconds: number): void {
+  total.lift += weight.lift * seconds;
+  total.vehicle += weight.vehicle * seconds;
+}
+
 /** The evidence of one step, in all. */
 export function weigh(step: Step): Weight {
   const total = { lift: 0, vehicle: 0 };
-  const seconds = Math.min(MAX_WEIGHED_S, step.durationS);
-  const count = (weight: Weight, share = 1): void => {
-    total.lift += weight.lift * share * seconds;
-    total.vehicle += weight.vehicle * share * seconds;
-  };
-  const { from, to, riseM, lengthM, lineWeight } = step;
+  const { from, to, riseM, lengthM, durationS, lineWeight } = step;
+  const seconds = durationS < MAX_WEIGHED_S ? durationS : MAX_WEIGHED_S;
   if (step.isAscent) {
     const liftedM = riseM + coastingM(to) - coastingM(from);
-    count(WEIGHTS.ascent, Math.max(0, Math.min(1, liftedM / (FULL_ASCENT_GRADE * lengthM))));
+    add(total, WEIGHTS.ascent, seconds * Math.max(0, Math.min(1, liftedM / (FULL_ASCENT_GRADE * lengthM))));
   }
   if (!step.isMoving) {
-    count(WEIGHTS.waiting);
+    add(total, WEIGHTS.waiting, seconds);
     return total;
   }
 
   if (lineWeight !== null) {
-    count(WEIGHTS.onLine);
+    add(total, WEIGHTS.onLine, seconds);
     total.lift += lineWeight * seconds;
   } else {
     const isFault = -riseM > STEEPEST_PISTE_GRADE * lengthM;
     if (!step.isAscent && !isFault && step.course !== 'steady')
-      count(riseM < 0 ? WEIGHTS.offLineDownhill : WEIGHTS.offLine);
-    if (to.paceMps > DRIVING_MPS) count(WEIGHTS.offLineAtSpeed);
-    if (step.course === 'turning') count(WEIGHTS.turning);
+      add(total, riseM < 0 ? WEIGHTS.offLineDownhill : WEIGHTS.offLine, seconds);
+    if (to.paceMps > DRIVING_MPS) add(total, WEIGHTS.offLineAtSpeed, seconds);
+    if (step.course === 'turning') add(total, WEIGHTS.turning, seconds);
   }
-  if (to.paceMps > FASTEST_CABLE_MPS) count(WEIGHTS.tooFastForCable);
-  if (Math.abs(riseM) > STEEPEST_ROAD_GRADE * lengthM) count(WEIGHTS.tooSteepForRoad);
-  if (step.isPowered) count(WEIGHTS.powered);
-  if (step.feel !== null) count(WEIGHTS[step.feel]);
+  if (to.paceMps > FASTEST_CABLE_MPS) add(total, WEIGHTS.tooFastForCable, seconds);
+  if (Math.abs(riseM) > STEEPEST_ROAD_GRADE * lengthM) add(total, WEIGHTS.tooSteepForRoad, seconds);
+  if (step.isPowered) add(total, WEIGHTS.powered, seconds);
+  if (step.feel !== null) add(total, WEIGHTS[step.feel], seconds);
   if (step.isSudden && !step.isAscent) total.lift -= SUDDEN_COST;
   return total;
 }
 
 /** Nobody gets on or off at speed or between stations, and a car takes longer than a chair. */
 const CHANGE = { lift: 4, vehicle: 30, freeMps: 2, perMps: 8, midLine: 40 };
+
+function slowestAmong(samples: readonly TrackSample[], from: number, to: number, mostMps: number): number {
+  let slowestMps = mostMps;
+  for (let i = from > 0 ? from : 0; i < to && i < samples.length; i++) {
+    const speedMps = ownSpeedMps(samples[i]);
+    if (speedMps < slowestMps) slowestMps = speedMps;
+  }
+  return slowestMps;
+}
 
 /** The cost of getting on or off a lift, and a vehicle, where `step` begins. */
 export function changeCosts(before: Step | null, step: Step): Weight {
@@ -84,8 +94,8 @@ export function changeCosts(before: Step | null, step: Step): Weight {
     before.isMoving && step.isMoving ? Math.min(before.lengthM / before.durationS, step.lengthM / step.durationS) : 0;
   if (slowestMps > CHANGE.freeMps) {
     // The halt at a station may be shorter than a step, so the fixes on either side are looked at.
-    const near = before.samples.slice(-3).concat(step.samples.slice(1, 3));
-    for (let i = 0; i < near.length; i++) slowestMps = Math.min(slowestMps, ownSpeedMps(near[i]));
+    slowestMps = slowestAmong(before.samples, before.samples.length - 3, before.samples.length, slowestMps);
+    slowestMps = slowestAmong(step.samples, 1, 3, slowestMps);
   }
   const atSpeed = CHANGE.perMps * Math.max(0, slowestMps - CHANGE.freeMps);
   const midLine = before.isMoving && step.isMoving && before.isMidLine ? CHANGE.midLine : 0;

@@ -54,21 +54,29 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
   });
 }
 
-/** The best of the windows that begin with a step. */
-function highestMeanMs(steps: readonly Step[]): number {
-  let highestMs = 0;
-  for (let first = 0; first < steps.length; first++) {
-    let leftMs = ROLLING_MS;
-    let sum = 0;
-    for (let i = first; i < steps.length && leftMs > 0; i++) {
-      const { durationMs, speedMs } = steps[i];
-      const takenMs = durationMs < leftMs ? durationMs : leftMs;
-      sum += takenMs * speedMs;
-      leftMs -= takenMs;
-    }
-    highestMs = Math.max(highestMs, sum / ROLLING_MS);
+function meanMpsFrom(steps: readonly Step[], first: number): number {
+  let leftMs = ROLLING_MS;
+  let sum = 0;
+  for (let i = first; i < steps.length && leftMs > 0; i++) {
+    const { durationMs, speedMs } = steps[i];
+    const takenMs = durationMs < leftMs ? durationMs : leftMs;
+    sum += takenMs * speedMs;
+    leftMs -= takenMs;
   }
-  return highestMs;
+  return sum / ROLLING_MS;
+}
+
+/** The best of the windows that begin with a step, or `leastMps` if that is more. */
+function highestMeanMps(steps: readonly Step[], leastMps: number): number {
+  let highestMps = leastMps;
+  // Only a window that holds a step faster than the best so far can beat it, so the others are passed over.
+  for (let fast = 0, first = 0; fast < steps.length; fast++) {
+    if (steps[fast].speedMs <= highestMps) continue;
+    let from = fast;
+    for (let leadMs = 0; from > first && leadMs < ROLLING_MS;) leadMs += steps[--from].durationMs;
+    for (first = from; first <= fast; first++) highestMps = Math.max(highestMps, meanMpsFrom(steps, first));
+  }
+  return highestMps;
 }
 
 /** The highest mean over 3 s: of the receiver's speed where most points have one, else of the speed between points. */
@@ -76,5 +84,6 @@ export function maxSpeedMs(points: readonly TrackPoint[]): number {
   const readings = reportedSpeeds(points);
   const steps = 2 * readings.length >= points.length ? receiverSteps(readings) : positionSteps(points);
   // The best window either begins or ends with a step.
-  return Math.max(highestMeanMs(steps), highestMeanMs(steps.reverse()));
+  const forwardsMps = highestMeanMps(steps, 0);
+  return highestMeanMps(steps.reverse(), forwardsMps);
 }

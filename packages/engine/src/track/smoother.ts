@@ -1,6 +1,7 @@
 import { haversineM, paceBetweenMps } from './geo';
 import { HeightSource } from './heightSource';
 import { medianInPlace } from './numbers';
+import { SlidingMedian } from './slidingMedian';
 import { FIX_GAP_MS } from './trackPoints';
 import type { TrackSample } from './trackSample';
 import { BAROMETER_NOISE_M, type Tuning } from './tuning';
@@ -19,6 +20,7 @@ const SPARE_SAMPLES = 64;
 
 // Metro reads an import through a getter, which is too slow for every fix.
 const GAP_MS = FIX_GAP_MS;
+const PRESSURE_NOISE_M = BAROMETER_NOISE_M;
 const middleOf = medianInPlace;
 
 /** Running medians of height and speed. They ignore short faults, and leave an even slope as it is. */
@@ -28,15 +30,29 @@ export class Smoother {
   private next = 0;
   private readonly height = new HeightSource();
   private readonly scratch: number[] = [];
+  /** These give the usual case, in which no neighbour is missing, at little cost. */
+  private readonly barometerMedian: SlidingMedian;
+  private readonly speedMedian: SlidingMedian;
 
   constructor(
     private readonly tuning: Tuning,
     private readonly pass: (sample: TrackSample) => void,
-  ) {}
+  ) {
+    this.barometerMedian = new SlidingMedian(2 * tuning.smoothingFixes + 1);
+    this.speedMedian = new SlidingMedian(2 * tuning.smoothingFixes + 1);
+  }
 
   add(sample: TrackSample): void {
-    this.window[this.window.length] = sample;
-    if (this.window.length - this.next > this.tuning.smoothingFixes) this.passNext();
+    const { window, next } = this;
+    const { smoothingFixes } = this.tuning;
+    window[window.length] = sample;
+    const barometerAltM = this.barometerMedian.next(sample.barometerAltM);
+    const speedMps = this.speedMedian.next(sample.speedMs);
+    if (window.length - next <= smoothingFixes) return;
+    const isUnbroken = next >= smoothingFixes && sample.t - window[next - smoothingFixes].t <= GAP_MS;
+    if (isUnbroken && barometerAltM !== null)
+      this.settle(null, barometerAltM, speedMps ?? this.paceMps(smoothingFixes));
+    else this.passNext(isUnbroken ? speedMps : null);
   }
 
   /** The time of the oldest fix that has not been passed on. */
@@ -46,14 +62,13 @@ export class Smoother {
 
   /** The track ends here. */
   flush(): void {
-    while (this.next < this.window.length) this.passNext();
+    while (this.next < this.window.length) this.passNext(null);
     this.window.length = 0;
     this.next = 0;
   }
 
-  private passNext(): void {
+  private passNext(knownPaceMps: number | null): void {
     const { window, next } = this;
-    const sample = window[next];
     const { smoothingFixes } = this.tuning;
     const ahead = window.length - 1 - next;
     const behind = next < smoothingFixes ? next : smoothingFixes;
@@ -71,13 +86,21 @@ export class Smoother {
       window[next].barometerAltM === null ||
       window[next + 1].barometerAltM === null;
     const gpsAltM = needsGps ? this.medianAround(centre, reach, false) : null;
+    this.settle(gpsAltM, barometerAltM, knownPaceMps ?? this.paceMps(reach));
+  }
+
+  /** Fills in the next sample from the medians around it, and passes it on. */
+  private settle(gpsAltM: number | null, barometerAltM: number | null, paceMps: number): void {
+    const { window, next } = this;
+    const sample = window[next];
     sample.heightM = this.height.next(sample, gpsAltM, barometerAltM);
-    sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : BAROMETER_NOISE_M;
+    sample.noiseM = barometerAltM === null ? this.tuning.gpsNoiseM : PRESSURE_NOISE_M;
     const offM = barometerAltM === null ? offByM(sample.altM, gpsAltM) : offByM(sample.barometerAltM, barometerAltM);
-    sample.ownHeightM = sample.heightM + (Math.abs(offM) > FAULT_NOISES * sample.noiseM ? 0 : offM);
-    sample.paceMps = this.paceMps(reach);
+    const faultM = FAULT_NOISES * sample.noiseM;
+    sample.ownHeightM = sample.heightM + (offM > faultM || offM < -faultM ? 0 : offM);
+    sample.paceMps = paceMps;
     sample.isMoving = next > 0 && hasMoved(window[next - 1], sample);
-    if (++this.next > SPARE_SAMPLES) this.next -= window.splice(0, SPARE_SAMPLES - smoothingFixes).length;
+    if (++this.next > SPARE_SAMPLES) this.next -= window.splice(0, SPARE_SAMPLES - this.tuning.smoothingFixes).length;
     this.pass(sample);
   }
 

@@ -33,9 +33,7 @@ export function insertByTime<T extends Timed>(items: T[], item: T, rank: (a: T, 
 
 /** Drops the items up to and including `t`. */
 export function dropUntil(items: Timed[], t: number): void {
-  if (items.length > 1 && items[1].t <= t) items.splice(0, indexAfter(items, t));
-  // The usual case, once a second, allocates nothing.
-  else if (items.length > 0 && items[0].t <= t) items.shift();
+  items.splice(0, indexAfter(items, t));
 }
 
 /** How far a stream has come: the middle one of its last three times, so that one wild timestamp cannot move it. */

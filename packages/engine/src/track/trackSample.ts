@@ -17,29 +17,6 @@ export interface TrackSample extends Fix {
   isMoving: boolean;
 }
 
-/** The smoother fills in the rest. */
-export function newSample(fix: Fix, barometerAltM: number | null, resumed: boolean): TrackSample {
-  const { t, lat, lon, altM, hAccM, vAccM, speedMs, courseDeg, mocked } = fix;
-  return {
-    t,
-    lat,
-    lon,
-    altM,
-    hAccM,
-    vAccM,
-    speedMs,
-    courseDeg,
-    mocked,
-    resumed,
-    barometerAltM,
-    heightM: 0,
-    ownHeightM: 0,
-    noiseM: 0,
-    paceMps: 0,
-    isMoving: false,
-  };
-}
-
 /** Unsmoothed, where the receiver gives it. */
 export function ownSpeedMps(sample: TrackSample): number {
   return sample.speedMs ?? sample.paceMps;

@@ -4,8 +4,8 @@ import { Barometer } from './barometer';
 import { HeldAltitude } from './heldAltitude';
 import { createJumpGate } from './jumps';
 import { Smoother } from './smoother';
-import { dropUntil, insertByTime, isTime, StreamClock } from './timeOrder';
-import { newSample, type TrackSample } from './trackSample';
+import { insertByTime, isTime, StreamClock } from './timeOrder';
+import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
 import { rankFixes, usableFix } from './usableFix';
 
@@ -19,6 +19,12 @@ const UNBROKEN_WAIT_MS = 1000;
 const MAX_FIX_DELAY_MS = 120_000;
 /** A lift and a whole run fit into a longer gap, so the track is broken there. */
 const MAX_GAP_MS = 300_000;
+
+// Metro reads an import through a getter, which is too slow for every fix.
+const STRIDE = MOTION_STRIDE;
+const toSample = usableFix;
+const insertInOrder = insertByTime;
+const { max, min } = Math;
 
 interface TrackListener {
   /** The settled track, in time order. */
@@ -47,7 +53,7 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   const smoother = new Smoother(tuning, listener.onSample);
   const faults = new AltitudeFaults(tuning.gpsNoiseM, (sample) => smoother.add(sample));
   const repeats = new HeldAltitude((sample) => faults.add(sample));
-  const held: Fix[] = [];
+  const held: TrackSample[] = [];
   const fixClock = new StreamClock();
   const motionClock = new StreamClock();
   const pressureClock = new StreamClock();
@@ -61,10 +67,12 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   /** Until the first fix after a pause is kept. */
   let isPaused = false;
 
-  const gate = createJumpGate<Fix>((fix) => {
-    breakIfSilentUntil(fix.t);
-    keptT = fix.t;
-    repeats.add(newSample(fix, barometer.altAtM(fix.t), isPaused));
+  const gate = createJumpGate<TrackSample>((sample) => {
+    breakIfSilentUntil(sample.t);
+    keptT = sample.t;
+    sample.barometerAltM = barometer.altAtM(sample.t);
+    sample.resumed = isPaused;
+    repeats.add(sample);
     isPaused = false;
   });
 
@@ -77,19 +85,21 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
     listener.onBreak();
   }
 
+  function releaseFirst(): void {
+    const first = held[0];
+    held.shift();
+    releasedT = first.t;
+    gate(first);
+  }
+
   function releaseUntil(t: number): void {
-    if (held.length === 0 || held[0].t > t) return;
-    for (let i = 0; i < held.length && held[i].t <= t; i++) {
-      releasedT = held[i].t;
-      gate(held[i]);
-    }
-    dropUntil(held, t);
+    while (held.length > 0 && held[0].t <= t) releaseFirst();
   }
 
   /** Releases the fixes that have nothing left to wait for, so that a run is scored soon after its end. */
   function releaseUnbroken(): void {
-    const untilT = Math.min(fixClock.nowT - UNBROKEN_WAIT_MS, passedT(motionClock), passedT(pressureClock));
-    while (held.length > 0 && held[0].t < untilT && held[0].t - releasedT <= UNBROKEN_STEP_MS) releaseUntil(held[0].t);
+    const untilT = min(fixClock.nowT - UNBROKEN_WAIT_MS, passedT(motionClock), passedT(pressureClock));
+    while (held.length > 0 && held[0].t < untilT && held[0].t - releasedT <= UNBROKEN_STEP_MS) releaseFirst();
   }
 
   function finish(): void {
@@ -99,15 +109,15 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
 
   function addFix(reported: Fix): void {
     if (!isTime(reported.t)) return;
-    if (reported.resumed && reported.t > Math.max(fixClock.nowT, resumedT)) {
+    if (reported.resumed && reported.t > max(fixClock.nowT, resumedT)) {
       finish();
       resumedT = reported.t;
       isPaused = true;
     }
     fixClock.see(reported.t);
-    const fix = usableFix(reported);
+    const fix = toSample(reported);
     if (fix && fix.t > releasedT) {
-      insertByTime(held, fix, rankFixes);
+      insertInOrder(held, fix, rankFixes);
       // A fix far ahead of the stream had a wild time, and does not stay the newest.
       if (!newest || fix.t > newest.t || newest.t - fixClock.nowT > MAX_FIX_DELAY_MS) newest = fix;
     }
@@ -117,13 +127,13 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   /** No fix up to this time is still on its way. */
   function completeT(sensorT: number): number {
     if (fixClock.nowT === -Infinity) return sensorT - MAX_FIX_DELAY_MS;
-    const silentMs = heardT === -Infinity ? 0 : sensorT - Math.max(heardT, fixClock.nowT);
-    return fixClock.nowT + Math.max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
+    const silentMs = heardT === -Infinity ? 0 : sensorT - max(heardT, fixClock.nowT);
+    return fixClock.nowT + max(-REORDER_MS, silentMs - MAX_FIX_DELAY_MS);
   }
 
   function settledT(): number {
-    const waitingT = Math.min(smoother.waitingFromT(), faults.waitingFromT(), repeats.waitingFromT());
-    return Math.min(waitingT, held[0]?.t ?? Infinity, Math.max(completedT, releasedT));
+    const waitingT = min(smoother.waitingFromT(), faults.waitingFromT(), repeats.waitingFromT());
+    return min(waitingT, held[0]?.t ?? Infinity, max(completedT, releasedT));
   }
 
   return {
@@ -133,12 +143,12 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
         pressureClock.see(pressure[i].t);
       }
       if (motion) {
-        // The last two rows. Where there are fewer, the time is undefined, and the clock ignores it.
-        const last = motion.length - MOTION_STRIDE;
-        motionClock.see(motion[last - MOTION_STRIDE]);
-        motionClock.see(motion[last]);
+        // Two rows, so that the clock can outvote one wild timestamp.
+        const last = motion.length - STRIDE;
+        if (last >= STRIDE) motionClock.see(motion[last - STRIDE]);
+        if (last >= 0) motionClock.see(motion[last]);
       }
-      const sensorT = Math.max(motionClock.nowT, pressureClock.nowT);
+      const sensorT = max(motionClock.nowT, pressureClock.nowT);
       const beforeT = fixClock.nowT;
       for (let i = 0; i < fixes.length; i++) addFix(fixes[i]);
       if (fixClock.nowT !== beforeT || heardT === -Infinity) heardT = sensorT;

@@ -159,15 +159,17 @@ export class Trail {
     const speed2 = eastMps * eastMps + northMps * northMps;
     const across2 =
       (east2 * northMps * northMps + north2 * eastMps * eastMps - 2 * eastNorth * eastMps * northMps) / speed2;
-    const offM = (mark: Mark): number => {
-      const sinceMeanS = mark.timeS - time / count;
-      return Math.hypot(
-        mark.eastM - east / count - eastMps * sinceMeanS,
-        mark.northM - north / count - northMps * sinceMeanS,
-      );
-    };
+    let end2 = 0;
+    // The first mark and the last.
+    for (let i = index + 1; i <= index + count; i += count - 1 || 1) {
+      const { timeS, eastM, northM } = this.marks[i];
+      const sinceMeanS = timeS - time / count;
+      const offEastM = eastM - east / count - eastMps * sinceMeanS;
+      const offNorthM = northM - north / count - northMps * sinceMeanS;
+      end2 = Math.max(end2, offEastM * offEastM + offNorthM * offNorthM);
+    }
     return {
-      endM: Math.max(offM(this.marks[index + 1]), offM(this.marks[index + count])),
+      endM: Math.sqrt(end2),
       speedMps: Math.sqrt(speed2),
       acrossM: Math.sqrt(Math.max(0, across2) / count),
       alongM: Math.sqrt(Math.max(0, east2 + north2 - across2) / count),

@@ -13,6 +13,8 @@ import { Trail } from './trail';
 export const DESCENT_M = 25;
 /** A carpet moves faster than this, and the fixes of a rider who stands drift slower. */
 const CREEPING_MPS = 0.5;
+/** Old steps are dropped in bulk, since each drop moves all the others. */
+const SPARE_STEPS = 200;
 
 /** No cable turns, and no road is steep, so a step that does both is on snow whatever the phone felt. */
 function needsMotion({ isMoving, riseM, lengthM, course }: Step): boolean {
@@ -27,6 +29,8 @@ export class Witness {
   private readonly trail = new Trail();
   private readonly recent: Step[] = [];
   private readonly ends: TrackSample[] = [];
+  /** The index in both from which they are remembered. */
+  private oldest = 0;
   /** The motion has been read up to here. */
   private feltT = -Infinity;
   private readonly map: LiftMap | null;
@@ -44,14 +48,17 @@ export class Witness {
     if (ends.length === 0) ends.push(step.from);
     recent.push(step);
     ends.push(step.to);
-    while (recent.length > 1 && recent[0].to.t < step.to.t - LIFT_MEMORY_MS) {
-      recent.shift();
-      ends.shift();
+    const forgottenT = step.to.t - LIFT_MEMORY_MS;
+    while (recent[this.oldest].to.t < forgottenT) this.oldest++;
+    if (this.oldest > SPARE_STEPS) {
+      recent.splice(0, this.oldest);
+      ends.splice(0, this.oldest);
+      this.oldest = 0;
     }
     const isTravelling = step.lengthM >= CREEPING_MPS * step.durationS;
     if (map && isTravelling) map.place(step);
-    const ascentT = this.markAscent(isTravelling && step.riseM > 0 ? ascentFoot(ends) : null);
-    const changedT = Math.min(step.from.t, ascentT, markSudden(recent[recent.length - 2] ?? step, step));
+    const ascentT = this.markAscent(isTravelling && step.riseM > 0 ? ascentFoot(ends, this.oldest) : null);
+    const changedT = Math.min(step.from.t, ascentT, markSudden(recent[Math.max(this.oldest, recent.length - 2)], step));
     if (!step.isMoving) return changedT;
 
     trail.add(step);
@@ -65,7 +72,7 @@ export class Witness {
     this.isAscending = foot !== null;
     this.ascentFromT = foot?.t ?? Infinity;
     let changedT = Infinity;
-    for (let i = this.recent.length - 1; foot && i >= 0 && this.recent[i].from.t >= foot.t; i--) {
+    for (let i = this.recent.length - 1; foot && i >= this.oldest && this.recent[i].from.t >= foot.t; i--) {
       const step = this.recent[i];
       if (step.isAscent) break;
       step.isAscent = step.lengthM >= CREEPING_MPS * step.durationS;
@@ -76,10 +83,10 @@ export class Witness {
 
   /** Once a descent is deep enough, reads the motion of all its steps. Returns the start of the first that it read. */
   private readMotion({ to }: Step, decidedT: number): number {
-    const { recent } = this;
+    const { recent, oldest } = this;
     let top = recent.length - 1;
-    while (top >= 0 && recent[top].from.heightM < to.heightM + DESCENT_M) top--;
-    if (top < 0) return Infinity;
+    while (top >= oldest && recent[top].from.heightM < to.heightM + DESCENT_M) top--;
+    if (top < oldest) return Infinity;
     const fromT = Math.max(this.feltT, decidedT);
     const unread: Step[] = [];
     for (let i = recent.length - 1; i >= top && recent[i].from.t >= fromT; i--) {
