@@ -14,8 +14,8 @@ interface Options {
   hour?: number;
   start?: LatLon;
   durationS?: number;
-  speedMs?: number;
-  sinkMs?: number;
+  speedMps?: number;
+  sinkMps?: number;
   /** One for each turn of 2 s. They begin 10 s into the run. */
   peaksG?: number[];
 }
@@ -27,9 +27,9 @@ export function evenTurns(peakG: number, count = 8) {
 /** An honest run straight to the south, whose figures a test can work out by hand. */
 export function exactRun(options: Options = {}): RunUpload {
   const { dayKey = '2025-01-15', hour = 10, start = IN_RESORT, durationS = 60 } = options;
-  const { speedMs = 10, sinkMs = 2, peaksG = evenTurns(0.5) } = options;
+  const { speedMps = 10, sinkMps = 2, peaksG = evenTurns(0.5) } = options;
   const startedAt = Date.parse(dayKey) + Math.round(hour * HOUR_MS);
-  const points = paperTrack(durationS, startedAt, { ...start, altM: 4000, speedMs, sinkMs });
+  const points = paperTrack(durationS, startedAt, { ...start, altM: 4000, speedMps, sinkMps });
   const turns = paperTurns(peaksG, undefined, startedAt + 10_000);
   const endedAt = startedAt + durationS * 1000;
   const run = { ...paperRun(turns, startedAt), algorithmVersion: ALGORITHM_VERSION, endedAt, points };

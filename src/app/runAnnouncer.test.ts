@@ -27,10 +27,10 @@ const saved = (runCount) => ({ runCount, lastRun: { id: `run${runCount}` } });
 
 test('each run replaces the last on the lock screen, and is spoken once, on the lift', async () => {
   const { phone, change } = listenTo();
-  await change({ ...saved(1), segmentKind: 'rest', speedMs: 6 });
+  await change({ ...saved(1), segmentKind: 'rest', speedMps: 6 });
   expect(phone).toMatchObject({ shown: 'run1', spoken: [] });
   await change({ segmentKind: 'lift' });
-  await change({ segmentKind: 'rest', speedMs: 0 });
+  await change({ segmentKind: 'rest', speedMps: 0 });
   await change(saved(2));
   expect(phone).toMatchObject({ shown: 'run2', spoken: ['run1 Up. Link.', 'run2 Up. Link.'] });
 });

@@ -16,8 +16,8 @@ export interface AnnouncerParts {
   reportError(error: unknown): void;
 }
 
-function canListen({ segmentKind, speedMs }: SessionStatus): boolean {
-  return segmentKind === 'lift' || (segmentKind === 'rest' && (speedMs ?? 0) < WALKING_SPEED_MPS);
+function canListen({ segmentKind, speedMps }: SessionStatus): boolean {
+  return segmentKind === 'lift' || (segmentKind === 'rest' && (speedMps ?? 0) < WALKING_SPEED_MPS);
 }
 
 /** Tells the rider of each run as it is saved: on the lock screen at once, and aloud once they are off the slope. */

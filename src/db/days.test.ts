@@ -56,7 +56,7 @@ test('a route is split where it had no fixes', async () => {
     { ...whole, points, quality: { ...whole.quality, fixGapMs: 32_000 } },
   ]);
   const { runs } = await database.read((db) => getDay(db, DAY));
-  expect(runs.map((run) => run.routeParts.map((stretch) => stretch.length))).toEqual([[121], [40, 50]]);
+  expect(runs.map((run) => run.routeParts.map((part) => part.length))).toEqual([[121], [40, 50]]);
 });
 
 test('days come newest first, each naming its resorts once, without their tracks being needed', async () => {

@@ -4,7 +4,7 @@ import { paperRun, paperTrack } from '../../tests/support/paperRuns';
 import { getRunPair, getRunReport, listRunChoices } from './runComparisons';
 import { deleteRun, insertRun } from './runs';
 
-const NEXT_PISTE = { lat: 46, lon: 7.002, altM: 2500, speedMs: 10, sinkMs: 2 };
+const NEXT_PISTE = { lat: 46, lon: 7.002, altM: 2500, speedMps: 10, sinkMps: 2 };
 
 /** Runs "0", "1"… of one day, in order. They count as synced, so a deleted one stays in the table. */
 async function ride(gRanks, deletedIds = [], elsewhereIds = []) {

@@ -94,7 +94,7 @@ describe('the live figures', () => {
     expect(status).toMatchObject({ runCount: 1, elapsedMs: phone.now - startT, lastRun: { id: first.id } });
     expect(status.distanceM).toBeGreaterThan(first.distanceM + descents[1].distanceM / 2);
     expect(status.verticalM).toBeGreaterThan(first.verticalM + descents[1].verticalM / 2);
-    expect(status.speedMs).toBeGreaterThan(5);
+    expect(status.speedMps).toBeGreaterThan(5);
     expect(status.motionRateHz).toBeCloseTo(50, 0);
     expect(status.warnings).toEqual([]);
   });

@@ -23,7 +23,7 @@ export function sessionStatus(session: OpenSession, sampling: Sampling, now: num
     runCount: runs.length,
     distanceM: sum(runs, (run) => run.distanceM) + (live?.distanceM ?? 0),
     verticalM: sum(runs, (run) => run.verticalM) + (live?.verticalM ?? 0),
-    speedMs: fix && (fix.speedMs ?? live?.speedMs ?? null),
+    speedMps: fix && (fix.speedMs ?? live?.speedMs ?? null),
     segmentKind: live?.kind ?? null,
     fix,
     motionRateHz,

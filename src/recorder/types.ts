@@ -42,7 +42,7 @@ export interface SessionStatus {
   runCount: number;
   distanceM: number;
   verticalM: number;
-  speedMs: number | null;
+  speedMps: number | null;
   /** What the rider is doing, as far as can be told yet. Null during a pause and before the first fixes. */
   segmentKind: SegmentKind | null;
   /** The newest fix, of any accuracy, unless it is stale. */

@@ -26,17 +26,17 @@ export function withShape(turn: Turn, changes: Partial<TurnShape> = {}): Turn {
   return { ...turn, shape: { ...SOUND_SHAPE, ...changes }, loadPercents: [38, 71, 92, 100, 92, 71, 38] };
 }
 
-const SLOPE = { lat: 46, lon: 7, altM: 2500, speedMs: 10, sinkMs: 2 };
+const SLOPE = { lat: 46, lon: 7, altM: 2500, speedMps: 10, sinkMps: 2 };
 
 /** A fix a second, due south and steadily down. */
-export function paperTrack(seconds: number, startT = 0, { lat, lon, altM, speedMs, sinkMs } = SLOPE): TrackPoint[] {
+export function paperTrack(seconds: number, startT = 0, { lat, lon, altM, speedMps, sinkMps } = SLOPE): TrackPoint[] {
   return Array.from({ length: seconds + 1 }, (_, second) => ({
     t: startT + second * 1000,
-    lat: lat - (second * speedMs) / METRES_PER_DEG,
+    lat: lat - (second * speedMps) / METRES_PER_DEG,
     lon,
-    altM: altM - second * sinkMs,
+    altM: altM - second * sinkMps,
     hAccM: 5,
-    speedMs,
+    speedMs: speedMps,
   }));
 }
 

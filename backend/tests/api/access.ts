@@ -256,7 +256,7 @@ describe('limits', () => {
 
   test('an hour-long run fits an upload, and a body past the limit is refused', async () => {
     const rider = await signUpRider(server.url);
-    const hourLong = exactRun({ durationS: 3600, sinkMs: 1, peaksG: Array(1790).fill(0.4) });
+    const hourLong = exactRun({ durationS: 3600, sinkMps: 1, peaksG: Array(1790).fill(0.4) });
     expect((await rider.upload(hourLong)).status).toBe('accepted');
     const answer = await (
       await instance()

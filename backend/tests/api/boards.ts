@@ -46,8 +46,8 @@ async function riderWith(profile: Partial<ProfileFields>, ...runs: Parameters<ty
 
 describe('boards', () => {
   test('show each rider once, with their best single run for each metric and its resort', async () => {
-    const ann = await riderWith({ displayName: 'Ann' }, { peaksG: G_100, start: HILL }, { peaksG: G_60, sinkMs: 5 });
-    await riderWith({ displayName: 'Ben' }, { peaksG: G_80, speedMs: 20 });
+    const ann = await riderWith({ displayName: 'Ann' }, { peaksG: G_100, start: HILL }, { peaksG: G_60, sinkMps: 5 });
+    await riderWith({ displayName: 'Ben' }, { peaksG: G_80, speedMps: 20 });
     const page = await ann.board(G_RANK);
     expect(table(page)).toEqual([
       [1, 'Ann', 100],
@@ -71,8 +71,8 @@ describe('boards', () => {
   test('page through ties without a gap or a repeat, and give the true own rank on every page', async () => {
     const count = 2 * BOARD_PAGE_ROWS + 20;
     const others = await server.db.insert(riders).values(Array(count).fill(PROFILE)).returning();
-    for (const [i, { id }] of others.entries()) await uploadRun(server.db, id, exactRun({ sinkMs: 1 + (i % 7) }));
-    const me = await riderWith({}, { sinkMs: 2 });
+    for (const [i, { id }] of others.entries()) await uploadRun(server.db, id, exactRun({ sinkMps: 1 + (i % 7) }));
+    const me = await riderWith({}, { sinkMps: 2 });
 
     const query = { ...SEASON, metric: 'vertical' };
     const pages = [await me.board(query)];
@@ -89,7 +89,7 @@ describe('boards', () => {
     const rider = await riderWith(
       {},
       { dayKey: '2022-12-31', peaksG: G_80 },
-      { dayKey: '2023-01-01', sinkMs: 3 },
+      { dayKey: '2023-01-01', sinkMps: 3 },
       { dayKey: '2024-06-30', peaksG: G_60 },
       { dayKey: '2024-07-01', peaksG: G_100 },
     );
@@ -177,7 +177,7 @@ describe('what others see', () => {
   test("a run that ends at the rider's chalet shows only its best window, with the day and no time", async () => {
     const rider = await riderWith(
       { displayName: 'Ann' },
-      { start: HILL, speedMs: 3, peaksG: [0.2, 0.2, ...G_80, 0.2] },
+      { start: HILL, speedMps: 3, peaksG: [0.2, 0.2, ...G_80, 0.2] },
     );
     const [{ points, turns }] = rider.runs;
     const { polyline, ...rest } = await trackOf(rider, await riderWith({}));
@@ -188,8 +188,8 @@ describe('what others see', () => {
   });
 
   test('a best window is cut at the boundary, and one wholly outside is not shown', async () => {
-    const leaving = await riderWith({}, { start: HILL, speedMs: 11 });
-    const outside = await riderWith({}, { start: HILL, speedMs: 25 });
+    const leaving = await riderWith({}, { start: HILL, speedMps: 11 });
+    const outside = await riderWith({}, { start: HILL, speedMps: 25 });
     const { boundary } = (await leaving.ok(`GET /resorts?lat=${HILL.lat}&lon=${HILL.lon}`)).resort;
     const line = decodePolyline((await trackOf(leaving, outside)).polyline);
     // Seconds 10 to 18 of the window, which lasts until second 26.

@@ -47,7 +47,7 @@ test('a run that stops counting leaves the boards whatever its figures, and stan
 });
 
 test('the minimums do not bind a run that the rider has counted or trimmed', async () => {
-  const [counted, trimmed] = [9, 10].map((hour) => exactRun({ hour, durationS: 20, sinkMs: 1, peaksG: [] }));
+  const [counted, trimmed] = [9, 10].map((hour) => exactRun({ hour, durationS: 20, sinkMps: 1, peaksG: [] }));
   const trim = { startedAt: trimmed.startedAt, endedAt: trimmed.endedAt };
   const rider = await riderWith({ ...counted, standing: 'counted' }, { ...trimmed, trim });
   expect((await rider.changes()).runs).toMatchObject([{ run: { standing: 'counted' } }, { run: { trim } }]);

@@ -65,7 +65,7 @@ describe('uploads', () => {
     expect(await other.ok(`GET /runs/index?digest=${crypto.randomUUID()}`)).toEqual({ index: [] });
     expect((await other.send(`PATCH /runs/${run.id}`, { name: 'Mine' })).status).toBe(404);
 
-    const twin = { ...exactRun({ speedMs: 5 }), id: run.id };
+    const twin = { ...exactRun({ speedMps: 5 }), id: run.id };
     await other.upload(twin);
     await other.ok(`PATCH /runs/${run.id}`, { name: 'Mine' });
     expect(runsOf(await other.changes())).toEqual([{ ...twin, name: 'Mine' }]);
@@ -138,7 +138,7 @@ describe('changes', () => {
   test('a page is bounded in bytes, yet a longer run still comes, alone', async () => {
     const rider = await newRider();
     const runs = [4000, 4000, 4000, 14_000].map((durationS, i) =>
-      exactRun({ hour: 2 * i, durationS, speedMs: 3, sinkMs: 0.2 }),
+      exactRun({ hour: 2 * i, durationS, speedMps: 3, sinkMps: 0.2 }),
     );
     expect(JSON.stringify(runs[3]).length).toBeGreaterThan(MAX_PAGE_BYTES);
     for (const run of runs) await rider.upload(run);

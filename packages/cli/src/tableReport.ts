@@ -13,7 +13,7 @@ import {
 } from './wording';
 
 const HEADINGS = ['Run', 'Start', 'Time', 'Distance', 'Vertical', 'Max speed', 'Turns', 'G-Rank', 'Best 8'];
-const KMH_PER_MS = 3.6;
+const KMH_PER_MPS = 3.6;
 
 /** The figures of one run, or the sums and bests of several. */
 function figures(runs: ScoredRun[]): string[] {
@@ -21,7 +21,7 @@ function figures(runs: ScoredRun[]): string[] {
     formatDuration(sum(runs, (run) => run.endedAt - run.startedAt)),
     `${(sum(runs, (run) => run.distanceM) / 1000).toFixed(2)} km`,
     `${sum(runs, (run) => run.verticalM).toFixed(0)} m`,
-    `${((max(runs, (run) => run.maxSpeedMs) ?? 0) * KMH_PER_MS).toFixed(1)} km/h`,
+    `${((max(runs, (run) => run.maxSpeedMs) ?? 0) * KMH_PER_MPS).toFixed(1)} km/h`,
     String(sum(runs, (run) => run.turnCount)),
     formatGRank(max(runs, (run) => run.gRank) ?? null),
   ];

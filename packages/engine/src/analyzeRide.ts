@@ -14,7 +14,7 @@ import { createTrackStream } from './track/trackStream';
 import { DEFAULT_TUNING } from './track/tuning';
 import { findRunTurns } from './turns/runTurns';
 
-/** One unbroken stretch of a run's filtered signals. Left is positive. */
+/** One unbroken piece of a run's filtered signals. Left is positive. */
 export interface TurnSignals extends LateralTrace {
   headingRateDegS: number[];
 }
@@ -56,10 +56,10 @@ export function analyzeSingleRun(samples: RideSamples): ScoredRun | null {
 /** The filtered signals that a run's turns were found in, for plots. */
 export function turnSignals(samples: RideSamples, run: ScoredRun): TurnSignals[] {
   const { startedAt: startT, endedAt: endT, points } = run;
-  return findRunTurns(runMotion(bufferOf(samples), startT, endT), { startT, endT, points }).signals.map((stretch) => ({
-    startT: stretch.startT,
+  return findRunTurns(runMotion(bufferOf(samples), startT, endT), { startT, endT, points }).signals.map((piece) => ({
+    startT: piece.startT,
     stepMs: FRAME_MS,
-    latG: Array.from(stretch.latG),
-    headingRateDegS: Array.from(stretch.headingRateRadS, (rateRadS) => (rateRadS * 180) / Math.PI),
+    latG: Array.from(piece.latG),
+    headingRateDegS: Array.from(piece.headingRateRadS, (rateRadS) => (rateRadS * 180) / Math.PI),
   }));
 }

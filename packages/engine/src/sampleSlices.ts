@@ -23,7 +23,7 @@ export function sliceSamples(samples: RideSamples, fromT: number, toT: number): 
   };
 }
 
-/** Puts stretches of a recording end to end, in the order given. */
+/** Puts slices of a recording end to end, in the order given. */
 export function joinSamples(parts: readonly Partial<RideSamples>[]): RideSamples {
   const motion = new Float64Array(parts.reduce((length, part) => length + (part.motion?.length ?? 0), 0));
   let offset = 0;

@@ -37,9 +37,9 @@ export const MOTION_ACC = 1;
 export const MOTION_GYRO = 4;
 export const MOTION_QUAT = 7;
 
-export const STANDARD_GRAVITY_MS2 = 9.80665;
+export const STANDARD_GRAVITY_MPS2 = 9.80665;
 
-/** A stretch of a recording: a whole file, or what arrived in one delivery. Each stream is in time order. */
+/** Part or all of a recording: a whole file, or what arrived in one delivery. Each stream is in time order. */
 export interface RideSamples {
   fixes: Fix[];
   motion: MotionBatch;

@@ -77,7 +77,7 @@ describe('faults in a 20 m/s run', () => {
     },
   );
 
-  it('a stretch of altitudes that read 0 adds no vertical', () => {
+  it('a series of altitudes that read 0 adds no vertical', () => {
     const run = onlyRun(changeFixes(samples, 60, 20, () => ({ altM: 0 })));
     expectWithin(run.verticalM, clean.verticalM, 0.01);
   });
@@ -150,7 +150,7 @@ describe('altitude', () => {
   });
 });
 
-describe('a stretch without fixes', () => {
+describe('a gap in the fixes', () => {
   const leg: Segment = { kind: 'descent', durationS: 60 };
 
   it.each([20, 100])('of %i s is part of the run when the rider descended through it', (outageS) => {

@@ -32,7 +32,7 @@ export function holdsRide(run: RunFigures, rides: readonly Span[]): boolean {
 
 export function dayErrors({ descents, rides }: Reference, runs: readonly RunFigures[]): DayErrors {
   const runsIn = (span: Span): RunFigures[] => runs.filter((run) => sharedMs(run, span) >= MATCH_MS);
-  const topSpeedMs = (some: readonly RunFigures[]): number => max(some, (run) => run.maxSpeedMs) ?? 0;
+  const topSpeedMps = (some: readonly RunFigures[]): number => max(some, (run) => run.maxSpeedMs) ?? 0;
   const totalError = (figure: 'verticalM' | 'distanceM'): number | undefined =>
     descents.length === 0 ? undefined : sum(runs, (run) => run[figure]) / sum(descents, (each) => each[figure]) - 1;
   const required = descents.filter(({ verticalM }) => verticalM >= REQUIRED_VERTICAL_M);
@@ -42,8 +42,8 @@ export function dayErrors({ descents, rides }: Reference, runs: readonly RunFigu
     runsWithRide: runs.filter((run) => holdsRide(run, rides)).length,
     vertical: totalError('verticalM'),
     distance: totalError('distanceM'),
-    topSpeeds: descents.map((descent) => topSpeedMs(runsIn(descent)) / descent.topSpeedMs - 1),
-    highestSpeedMps: topSpeedMs(runs),
+    topSpeeds: descents.map((descent) => topSpeedMps(runsIn(descent)) / descent.topSpeedMs - 1),
+    highestSpeedMps: topSpeedMps(runs),
   };
 }
 

@@ -1,6 +1,6 @@
 // Lays a hand's movement over a recording that has the phone's attitude.
 import { quat, vec3 } from 'gl-matrix';
-import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, STANDARD_GRAVITY_MS2, type RideSamples } from '../src';
+import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, STANDARD_GRAVITY_MPS2, type RideSamples } from '../src';
 
 export interface HandMovement {
   rateHz: number;
@@ -20,7 +20,7 @@ const ARM_REACH_M = 0.5;
 
 /** As hard as an arm can sway a phone at a rate. */
 function armSwayG(rateHz: number): number {
-  return Math.min(HARD_SWAY_G, (ARM_REACH_M * (2 * Math.PI * rateHz) ** 2) / STANDARD_GRAVITY_MS2);
+  return Math.min(HARD_SWAY_G, (ARM_REACH_M * (2 * Math.PI * rateHz) ** 2) / STANDARD_GRAVITY_MPS2);
 }
 
 type MovementAt = (rateHz: number) => Pick<HandMovement, 'swayG' | 'tiltRad' | 'twistRad'>;
@@ -47,7 +47,7 @@ export function withHandMovement(samples: RideSamples, movement: HandMovement): 
 
     const line = axes === 'phone' ? inGround(along) : along;
     const tiltAxis = vec3.cross([0, 0, 0], UP, line);
-    const force = vec3.scaleAndAdd([0, 0, 0], read(MOTION_ACC), line, swayG * STANDARD_GRAVITY_MS2 * sine);
+    const force = vec3.scaleAndAdd([0, 0, 0], read(MOTION_ACC), line, swayG * STANDARD_GRAVITY_MPS2 * sine);
     const rate = vec3.scaleAndAdd([0, 0, 0], read(MOTION_GYRO), tiltAxis, tiltRad * radS * cosine);
     rate[2] += twistRad * radS * sine;
     const moved = quat.setAxisAngle([0, 0, 0, 1], UP, -twistRad * cosine);

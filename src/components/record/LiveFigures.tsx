@@ -21,7 +21,7 @@ export function LiveFigures({ session, todaysRuns }: LiveFiguresProps): ReactEle
   const isPaused = session.state !== 'recording';
   const tone = isPaused ? 'caution' : 'brandInk';
   const elapsed = formats.elapsed(session.elapsedMs);
-  const speed = session.speedMs === null ? { value: NO_VALUE } : formats.speed(session.speedMs);
+  const speed = session.speedMps === null ? { value: NO_VALUE } : formats.speed(session.speedMps);
   const earlier = todaysRuns.filter(({ sessionId }) => sessionId !== session.id);
   const runCount = earlier.length + session.runCount;
   const distanceM = sum(earlier, (run) => run.distanceM) + session.distanceM;

@@ -1,4 +1,4 @@
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { bodySums, taperedSums } from './blockSums';
 import { meanDirections, type BlockVectors } from './directions';
 import { BLOCK_FRAMES, delay, lowPass } from './filters';
@@ -49,7 +49,7 @@ function towardsLeft(
   const leftG = new Float64Array(count);
   const forwardG = new Float64Array(count);
   const lean = new Float64Array(count);
-  const gravityMps2 = STANDARD_GRAVITY_MS2;
+  const gravityMps2 = STANDARD_GRAVITY_MPS2;
   const { sqrt } = Math;
   for (let block = 0, i = 0; i < count; block++) {
     const bodyX = bodies[0][block];

@@ -1,18 +1,18 @@
 // From the rider's path to what the phone undergoes. The body's axes are forward, left and up.
 import { quat, vec3 } from 'gl-matrix';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { ease, RAD_PER_DEG } from './maths';
 import {
   FALL_LINE_RAD,
-  FORWARD_MS2,
+  FORWARD_MPS2,
   GLIDING,
   HEADING_RAD,
-  LEFT_MS2,
+  LEFT_MPS2,
   LEG_RAD,
   ROLL_RAD,
   SPEED_MPS,
-  SWAY_MS2,
-  UP_MS2,
+  SWAY_MPS2,
+  UP_MPS2,
   YAW_RAD,
 } from './path';
 import { randomStream, wander } from './random';
@@ -92,7 +92,7 @@ export function carryPhone(path: Table, rider: Rider, phone: Phone, seed: number
   for (let row = 0; row < path.rows; row++) {
     const headingRad = path.get(row, HEADING_RAD);
     const gliding = path.get(row, GLIDING);
-    const leftG = path.get(row, LEFT_MS2) / STANDARD_GRAVITY_MS2;
+    const leftG = path.get(row, LEFT_MPS2) / STANDARD_GRAVITY_MPS2;
     const shake = shakeShare * gliding * path.get(row, SPEED_MPS);
     const fallLineRad = path.get(row, FALL_LINE_RAD);
     const aheadRad = path.get(Math.min(path.rows - 1, row + leadRows), HEADING_RAD);
@@ -113,9 +113,9 @@ export function carryPhone(path: Table, rider: Rider, phone: Phone, seed: number
       quat.rotateX(body, body, SLIP.angleRad * ease((row * STEP_S - phone.slipAtS) / SLIP.durationS));
     }
 
-    force[0] = path.get(row, FORWARD_MS2);
-    force[1] = path.get(row, LEFT_MS2) + path.get(row, SWAY_MS2);
-    force[2] = path.get(row, UP_MS2) + STANDARD_GRAVITY_MS2;
+    force[0] = path.get(row, FORWARD_MPS2);
+    force[1] = path.get(row, LEFT_MPS2) + path.get(row, SWAY_MPS2);
+    force[2] = path.get(row, UP_MPS2) + STANDARD_GRAVITY_MPS2;
     for (let i = 0; i < 3; i++) {
       // The difference of two jolts shakes the phone without carrying it off the path.
       const jolt = CHATTER_MPS2 * Math.SQRT1_2 * shake * random.normal();

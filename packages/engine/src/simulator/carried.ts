@@ -1,5 +1,5 @@
 // Lifts and cars.
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { fade, TAU } from './maths';
 import {
   distanceBetweenM,
@@ -9,19 +9,19 @@ import {
   SITTING,
   SOUTH_RAD,
   STANDING,
-  SWAY_MS2,
+  SWAY_MPS2,
   type Path,
   type Posture,
 } from './path';
 import type { Lift, LiftType } from './script';
 import { STEP_S } from './table';
 
-const LIFTS: Record<LiftType, { speedMs: number; grade: number; posture: Posture }> = {
-  chair: { speedMs: 4, grade: 0.3, posture: SITTING },
-  gondola: { speedMs: 6, grade: 0.35, posture: SITTING },
-  tram: { speedMs: 10, grade: 0.4, posture: STANDING },
-  cableCar: { speedMs: 8, grade: 0.25, posture: STANDING },
-  ropeTow: { speedMs: 1.2, grade: 0.25, posture: STANDING },
+const LIFTS: Record<LiftType, { speedMps: number; grade: number; posture: Posture }> = {
+  chair: { speedMps: 4, grade: 0.3, posture: SITTING },
+  gondola: { speedMps: 6, grade: 0.35, posture: SITTING },
+  tram: { speedMps: 10, grade: 0.4, posture: STANDING },
+  cableCar: { speedMps: 8, grade: 0.25, posture: STANDING },
+  ropeTow: { speedMps: 1.2, grade: 0.25, posture: STANDING },
 };
 const DEFAULT_LIFT_S = 300;
 const DEFAULT_VALLEY_M = 150;
@@ -43,18 +43,18 @@ function swing(path: Path, amplitudeRad: number): void {
   const angleRad = amplitudeRad * Math.sin((TAU * path.row * STEP_S) / SWING_PERIOD_S);
   path.move(ROLL_RAD, angleRad);
   // A pendulum's seat accelerates along its arc, so that the felt force stays along the hanger.
-  path.move(SWAY_MS2, -STANDARD_GRAVITY_MS2 * angleRad);
+  path.move(SWAY_MPS2, -STANDARD_GRAVITY_MPS2 * angleRad);
 }
 
 export function rideLift(path: Path, lift: Lift): void {
   const { type = 'chair', to } = lift;
   const usual = LIFTS[type];
-  const { speedMs = usual.speedMs } = lift;
+  const speedMps = lift.speedMs ?? usual.speedMps;
   const crossesValley = type === 'cableCar';
   path.stop();
 
   const givenM = to ? to.upM - path.upM : (lift.verticalM ?? (crossesValley ? DEFAULT_VALLEY_M : undefined));
-  let lengthM = speedMs * (lift.durationS ?? DEFAULT_LIFT_S);
+  let lengthM = speedMps * (lift.durationS ?? DEFAULT_LIFT_S);
   if (to) lengthM = distanceBetweenM(path, to);
   else if (lift.durationS === undefined && givenM) lengthM = (Math.abs(givenM) * (crossesValley ? 2 : 1)) / usual.grade;
   const grade = givenM === undefined ? usual.grade : givenM / lengthM;
@@ -74,10 +74,10 @@ export function rideLift(path: Path, lift: Lift): void {
     for (let doneM = startM; doneM < endM - STOPPING_M; doneM = distanceBetweenM(station, path)) {
       const brakingMps = (endM - doneM) / BRAKING_S + CREEP_MPS;
       path.step(
-        Math.min(speedMs, brakingMps, gentlyMps(Math.min(doneM - startM, endM - doneM))),
+        Math.min(speedMps, brakingMps, gentlyMps(Math.min(doneM - startM, endM - doneM))),
         gradeAt(doneM / lengthM),
       );
-      swing(path, (MOVING_SWING_RAD * path.speedMs * fade(doneM, endM - STOPPING_M)) / speedMs);
+      swing(path, (MOVING_SWING_RAD * path.speedMps * fade(doneM, endM - STOPPING_M)) / speedMps);
     }
     path.stop();
   };
@@ -93,25 +93,25 @@ export function rideLift(path: Path, lift: Lift): void {
   travelTo(lengthM);
 }
 
-const ROAD = { speedMs: 15, legS: 28, bendS: 7, bendMps2: 1.2 };
-const HAIRPIN = { speedMs: 7, approachS: 4, durationS: 8, sweepRad: 2.9 };
+const ROAD = { speedMps: 15, legS: 28, bendS: 7, bendMps2: 1.2 };
+const HAIRPIN = { speedMps: 7, approachS: 4, durationS: 8, sweepRad: 2.9 };
 
 export function drive(path: Path, distanceM: number, verticalM: number): void {
   path.face(SOUTH_RAD - HAIRPIN.sweepRad / 2);
   path.posture = SITTING;
   let leftM = distanceM;
-  const go = (durationS: number, speedMs: number, rateAt: (elapsedS: number) => number): void =>
+  const go = (durationS: number, speedMps: number, rateAt: (elapsedS: number) => number): void =>
     path.during(durationS, (elapsedS) => {
       if (leftM <= 0) return;
-      path.step(speedMs, -verticalM / distanceM, rateAt(elapsedS));
-      leftM -= path.speedMs * STEP_S;
+      path.step(speedMps, -verticalM / distanceM, rateAt(elapsedS));
+      leftM -= path.speedMps * STEP_S;
     });
 
   for (let side = 1; leftM > 0; side = -side) {
     const hairpinRadS = (side * HAIRPIN.sweepRad * Math.PI) / (2 * HAIRPIN.durationS);
-    go(ROAD.legS, ROAD.speedMs, (s) => (ROAD.bendMps2 / ROAD.speedMs) * Math.sin((Math.PI * s) / ROAD.bendS));
-    go(HAIRPIN.approachS, HAIRPIN.speedMs, () => 0);
-    go(HAIRPIN.durationS, HAIRPIN.speedMs, (s) => hairpinRadS * Math.sin((Math.PI * s) / HAIRPIN.durationS));
+    go(ROAD.legS, ROAD.speedMps, (s) => (ROAD.bendMps2 / ROAD.speedMps) * Math.sin((Math.PI * s) / ROAD.bendS));
+    go(HAIRPIN.approachS, HAIRPIN.speedMps, () => 0);
+    go(HAIRPIN.durationS, HAIRPIN.speedMps, (s) => hairpinRadS * Math.sin((Math.PI * s) / HAIRPIN.durationS));
   }
   path.stop();
 }

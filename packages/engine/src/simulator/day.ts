@@ -24,7 +24,7 @@ function descentAlong(route: Place[], usual: Style, form: number, random: Random
     kind: 'descent',
     route,
     peakLatG: usual.peakLatG * effort,
-    speedMs: usual.speedMs * Math.sqrt(effort) * random.between(0.95, 1.25),
+    speedMs: usual.speedMps * Math.sqrt(effort) * random.between(0.95, 1.25),
     turnMs: usual.turnMs * random.between(0.85, 1.15),
     irregularity: usual.irregularity * random.between(1, 1.6),
   };

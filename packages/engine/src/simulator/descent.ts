@@ -1,4 +1,4 @@
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { TAU, wrapRad } from './maths';
 import { distanceBetweenM, headingBetweenRad, RIDING, SOUTH_RAD, type Path } from './path';
 import type { Random } from './random';
@@ -37,7 +37,7 @@ function styleOf(descent: Descent, rider: Rider): Style {
     peakLatG,
     grade: descent.grade ?? usual.grade,
     irregularity: descent.irregularity ?? usual.irregularity,
-    speedMs: Math.max(haste * (descent.speedMs ?? usual.speedMs), ...planned.map(lowestSpeedMps)),
+    speedMps: Math.max(haste * (descent.speedMs ?? usual.speedMps), ...planned.map(lowestSpeedMps)),
   };
 }
 
@@ -52,19 +52,19 @@ function gradeAlong(from: Place, route: readonly Place[]): number {
   return Math.max(0, from.upM - route[route.length - 1].upM) / lengthM;
 }
 
-function rideTurn(path: Path, turn: ScriptedTurn, side: number, { speedMs, grade }: Style): RiddenTurn {
+function rideTurn(path: Path, turn: ScriptedTurn, side: number, { speedMps, grade }: Style): RiddenTurn {
   const fromRow = path.row;
   const durationS = Math.round(turn.durationMs / STEP_MS) * STEP_S;
-  const fallLineRad = path.headingRad + (side * sweepRad(turn, speedMs)) / 2;
+  const fallLineRad = path.headingRad + (side * sweepRad(turn, speedMps)) / 2;
   const gradeAhead = (): number => -grade * Math.max(LEAST_FALL_SHARE, Math.cos(path.headingRad - fallLineRad));
   path.fallLineRad = fallLineRad;
   path.during(durationS, (elapsedS) => {
     const share = elapsedS / durationS;
-    const leftMps2 = side * turn.peakLatG * STANDARD_GRAVITY_MS2 * loadAt(turn, share);
-    path.step(speedMs * (1 - SPEED_RIPPLE * Math.cos(TAU * share)), gradeAhead(), leftMps2 / path.speedMs);
+    const leftMps2 = side * turn.peakLatG * STANDARD_GRAVITY_MPS2 * loadAt(turn, share);
+    path.step(speedMps * (1 - SPEED_RIPPLE * Math.cos(TAU * share)), gradeAhead(), leftMps2 / path.speedMps);
   });
   const ridden = { fromRow, toRow: path.row, side, peakLatG: turn.peakLatG };
-  path.during((turn.traverseMs ?? 0) / 1000, () => path.step(speedMs, gradeAhead()));
+  path.during((turn.traverseMs ?? 0) / 1000, () => path.step(speedMps, gradeAhead()));
   return ridden;
 }
 
@@ -83,14 +83,14 @@ export function descend(path: Path, descent: Descent, rider: Rider, random: Rand
   let side = sideOf(0, -1);
   if (path.isStopped) {
     const first = scripted[0] ?? usualTurn(style, descent);
-    path.face(wantedLineRad() - (limit > 0 ? (side * sweepRad(first, style.speedMs)) / 2 : 0));
+    path.face(wantedLineRad() - (limit > 0 ? (side * sweepRad(first, style.speedMps)) / 2 : 0));
   }
   const endRow = path.row + (descent.durationS ?? 0) / STEP_S;
   const bottomM = descent.verticalM === undefined ? Infinity : path.upM - descent.verticalM;
   const isShort = (): boolean => path.row < endRow || path.upM > bottomM;
 
   path.posture = RIDING;
-  while (path.speedMs < RUN_IN_SHARE * style.speedMs) path.step(style.speedMs, -style.grade);
+  while (path.speedMps < RUN_IN_SHARE * style.speedMps) path.step(style.speedMps, -style.grade);
 
   const turns: RiddenTurn[] = [];
   while (turns.length < limit && (limit < Infinity || isShort() || route.length > 0)) {
@@ -101,12 +101,12 @@ export function descend(path: Path, descent: Descent, rider: Rider, random: Rand
     // A place that was missed is left behind once the rider is below it.
     while (
       route.length > 0 &&
-      (distanceBetweenM(path, route[0]) < REACHED_S * style.speedMs || path.northM < route[0].northM)
+      (distanceBetweenM(path, route[0]) < REACHED_S * style.speedMps || path.northM < route[0].northM)
     ) {
       route.shift();
     }
   }
   path.fallLineRad = null;
-  while (isShort()) path.step(style.speedMs, -style.grade);
+  while (isShort()) path.step(style.speedMps, -style.grade);
   return turns;
 }

@@ -7,7 +7,7 @@ export function ease(share: number): number {
   return share >= 1 ? 1 : share * share * (3 - 2 * share);
 }
 
-/** 1 within a stretch, and fading to 0 over the second at each end. */
+/** 1 within a span of time, and fading to 0 over the second at each end. */
 export function fade(elapsedS: number, durationS: number): number {
   return ease(elapsedS) * ease(durationS - elapsedS);
 }

@@ -11,15 +11,15 @@ export const UP_M = 2;
 export const SPEED_MPS = 3;
 export const HEADING_RAD = 4;
 export const FALL_LINE_RAD = 5;
-export const FORWARD_MS2 = 6;
-export const LEFT_MS2 = 7;
-export const UP_MS2 = 8;
+export const FORWARD_MPS2 = 6;
+export const LEFT_MPS2 = 7;
+export const UP_MPS2 = 8;
 export const LEG_RAD = 9;
 export const GLIDING = 10;
 /** Movements of the body or the phone that leave the path alone. */
 export const YAW_RAD = 11;
 export const ROLL_RAD = 12;
-export const SWAY_MS2 = 13;
+export const SWAY_MPS2 = 13;
 const COLUMNS = 14;
 
 export const SOUTH_RAD = -Math.PI / 2;
@@ -37,12 +37,12 @@ export const SITTING: Posture = { legRad: 1.4, gliding: 0 };
 export const RIDING: Posture = { legRad: 0.55, gliding: 1 };
 
 const SPEED_RESPONSE_S = 1.2;
-const MAX_PUSH_MS2 = 2;
-const MAX_BRAKE_MS2 = 3.5;
+const MAX_PUSH_MPS2 = 2;
+const MAX_BRAKE_MPS2 = 3.5;
 const CLIMB_RESPONSE_S = 0.3;
 const POSTURE_RESPONSE_S = 0.6;
 const FALL_LINE_RESPONSE_S = 2;
-const STOPPED_MS = 0.1;
+const STOPPED_MPS = 0.1;
 const PIVOT_S = 3;
 /** Ends a script that cannot finish, such as a drop on a grade of 0. */
 const MAX_HOURS = 24;
@@ -53,7 +53,7 @@ export class Path implements Place {
   eastM = 0;
   northM = 0;
   upM = 0;
-  speedMs = 0;
+  speedMps = 0;
   headingRad = SOUTH_RAD;
   posture = STANDING;
   /** Rise per horizontal metre in the last step. */
@@ -61,8 +61,8 @@ export class Path implements Place {
   /** Where the slope falls. Null when that is simply the way ahead. */
   fallLineRad: number | null = null;
   private easedFallLineRad = SOUTH_RAD;
-  private forwardMs2 = 0;
-  private climbMs = 0;
+  private forwardMps2 = 0;
+  private climbMps = 0;
   private legRad = STANDING.legRad;
   private gliding = 0;
 
@@ -77,18 +77,18 @@ export class Path implements Place {
 
   /** Speed and climb follow the wish with a lag, so that accelerations stay finite. The heading rate is exact. */
   step(wantedSpeedMps: number, grade: number, headingRateRadS = 0): void {
-    const pushMs2 = clamp((wantedSpeedMps - this.speedMs) / SPEED_RESPONSE_S, -MAX_BRAKE_MS2, MAX_PUSH_MS2);
-    this.forwardMs2 += ((pushMs2 - this.forwardMs2) * STEP_S) / (SPEED_RESPONSE_S / 4);
-    const speedMs = this.speedMs + (this.forwardMs2 * STEP_S) / 2;
+    const pushMps2 = clamp((wantedSpeedMps - this.speedMps) / SPEED_RESPONSE_S, -MAX_BRAKE_MPS2, MAX_PUSH_MPS2);
+    this.forwardMps2 += ((pushMps2 - this.forwardMps2) * STEP_S) / (SPEED_RESPONSE_S / 4);
+    const speedMps = this.speedMps + (this.forwardMps2 * STEP_S) / 2;
     const headingRad = this.headingRad + (headingRateRadS * STEP_S) / 2;
-    const upMs2 = (grade * speedMs - this.climbMs) / CLIMB_RESPONSE_S;
+    const upMps2 = (grade * speedMps - this.climbMps) / CLIMB_RESPONSE_S;
 
-    this.eastM += speedMs * Math.cos(headingRad) * STEP_S;
-    this.northM += speedMs * Math.sin(headingRad) * STEP_S;
-    this.upM += (this.climbMs + (upMs2 * STEP_S) / 2) * STEP_S;
-    this.speedMs += this.forwardMs2 * STEP_S;
+    this.eastM += speedMps * Math.cos(headingRad) * STEP_S;
+    this.northM += speedMps * Math.sin(headingRad) * STEP_S;
+    this.upM += (this.climbMps + (upMps2 * STEP_S) / 2) * STEP_S;
+    this.speedMps += this.forwardMps2 * STEP_S;
     this.headingRad += headingRateRadS * STEP_S;
-    this.climbMs += upMs2 * STEP_S;
+    this.climbMps += upMps2 * STEP_S;
     this.grade = grade;
     this.legRad += ((this.posture.legRad - this.legRad) * STEP_S) / POSTURE_RESPONSE_S;
     this.gliding += ((this.posture.gliding - this.gliding) * STEP_S) / POSTURE_RESPONSE_S;
@@ -101,12 +101,12 @@ export class Path implements Place {
     table.set(row, EAST_M, this.eastM);
     table.set(row, NORTH_M, this.northM);
     table.set(row, UP_M, this.upM);
-    table.set(row, SPEED_MPS, this.speedMs);
+    table.set(row, SPEED_MPS, this.speedMps);
     table.set(row, HEADING_RAD, this.headingRad);
     table.set(row, FALL_LINE_RAD, this.easedFallLineRad);
-    table.set(row, FORWARD_MS2, this.forwardMs2);
-    table.set(row, LEFT_MS2, speedMs * headingRateRadS);
-    table.set(row, UP_MS2, upMs2);
+    table.set(row, FORWARD_MPS2, this.forwardMps2);
+    table.set(row, LEFT_MPS2, speedMps * headingRateRadS);
+    table.set(row, UP_MPS2, upMps2);
     table.set(row, LEG_RAD, this.legRad);
     table.set(row, GLIDING, this.gliding);
   }
@@ -116,14 +116,14 @@ export class Path implements Place {
     this.table.set(row, column, this.table.get(row, column) + value);
   }
 
-  /** Calls `act` once for each step of a stretch, with the time at the middle of the step. */
+  /** Calls `act` once for each step of a span of time, with the time at the middle of the step. */
   during(durationS: number, act: (elapsedS: number) => void): void {
     const steps = Math.round(durationS / STEP_S);
     for (let step = 0; step < steps; step++) act((step + 0.5) * STEP_S);
   }
 
   get isStopped(): boolean {
-    return this.speedMs <= STOPPED_MS;
+    return this.speedMps <= STOPPED_MPS;
   }
 
   stop(): void {

@@ -15,7 +15,7 @@ const SPEED_NOISE_MPS = 0.12;
 const COURSE_NOISE_DEG = 2;
 const COURSE_LAG_MS = 1600;
 /** Receivers give no course below this speed. */
-const COURSE_FROM_MS = 0.5;
+const COURSE_FROM_MPS = 0.5;
 const USUAL_FLUTTER_M = 0.3;
 
 export function toLatLon(origin: Origin, eastM: number, northM: number): Pick<Fix, 'lat' | 'lon'> {
@@ -31,7 +31,7 @@ export function senseFixes(path: Table, startT: number, origin: Origin, sensors:
   const [east, north, up, accuracy] = [0, 1, 2, 3].map(() => wander(random, GPS_MEMORY_FIXES));
   const fixes: Fix[] = [];
   for (let elapsedMs = 0; elapsedMs <= path.durationMs; elapsedMs += READING_MS) {
-    const speedMs = path.at(elapsedMs, SPEED_MPS);
+    const speedMps = path.at(elapsedMs, SPEED_MPS);
     const headingDeg = path.at(Math.max(0, elapsedMs - COURSE_LAG_MS), HEADING_RAD) / RAD_PER_DEG;
     const courseDeg = 90 - headingDeg + COURSE_NOISE_DEG * random.normal();
     const hAccM = 3 + gpsNoiseM * (1 + Math.abs(accuracy()) / 2);
@@ -45,8 +45,8 @@ export function senseFixes(path: Table, startT: number, origin: Origin, sensors:
       altM: origin.altM + path.at(elapsedMs, UP_M) + 2 * gpsNoiseM * up(),
       hAccM,
       vAccM: 1.5 * hAccM,
-      speedMs: Math.max(0, speedMs + SPEED_NOISE_MPS * random.normal()),
-      courseDeg: speedMs < COURSE_FROM_MS ? null : ((courseDeg % 360) + 360) % 360,
+      speedMs: Math.max(0, speedMps + SPEED_NOISE_MPS * random.normal()),
+      courseDeg: speedMps < COURSE_FROM_MPS ? null : ((courseDeg % 360) + 360) % 360,
     };
     if (!isWithin(sensors.gpsOutages, elapsedMs)) fixes.push(fix);
   }

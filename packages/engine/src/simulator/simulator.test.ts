@@ -2,7 +2,7 @@ import { boundaryContains, resortSchema } from '@ski/contract';
 import { deviation, max, mean, median, min, pairs, range, sum } from 'd3-array';
 import { quat, vec3 } from 'gl-matrix';
 import { describe, expect, it } from 'vitest';
-import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, STANDARD_GRAVITY_MS2 } from '../samples';
+import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, STANDARD_GRAVITY_MPS2 } from '../samples';
 import type { Fix, MotionBatch } from '../samples';
 import { SIMULATED_RESORT, simulateDay, simulateRide, type RideOptions, type Segment } from '.';
 
@@ -72,7 +72,7 @@ describe('the sensors agree with each other and with the truth', () => {
     const rows = rowsOf(samples.motion);
     for (const turn of truth.descents[0].turns) {
       const { worldAcc } = rows.find(({ t }) => t >= (turn.startT + turn.endT) / 2)!;
-      expect(Math.abs(Math.hypot(worldAcc[0], worldAcc[1]) / STANDARD_GRAVITY_MS2 - peakLatG)).toBeLessThan(0.03);
+      expect(Math.abs(Math.hypot(worldAcc[0], worldAcc[1]) / STANDARD_GRAVITY_MPS2 - peakLatG)).toBeLessThan(0.03);
       expect(turn.angleDeg).toBeLessThan(175);
     }
   });
@@ -148,7 +148,7 @@ describe('options', () => {
   it('marks a missing gyroscope and attitude as unknown', () => {
     const [row] = rowsOf(simulateRide({ segments: DESCENT, sensors: { hasGyroscope: false } }).samples.motion);
     expect([...row.gyro, ...row.attitude].every(Number.isNaN)).toBe(true);
-    expect(vec3.length(row.acc)).toBeCloseTo(STANDARD_GRAVITY_MS2, 0);
+    expect(vec3.length(row.acc)).toBeCloseTo(STANDARD_GRAVITY_MPS2, 0);
   });
 
   it("makes a snowboarder's toe side the harder one", () => {

@@ -1,9 +1,9 @@
 import { range, sum } from 'd3-array';
 import type { Turn, TurnShape } from '../results';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import type { RiddenTurn } from './descent';
 import { RAD_PER_DEG } from './maths';
-import { HEADING_RAD, LEFT_MS2, SPEED_MPS, UP_M } from './path';
+import { HEADING_RAD, LEFT_MPS2, SPEED_MPS, UP_M } from './path';
 import type { Segment } from './script';
 import { STEP_MS, STEP_S, type Table } from './table';
 
@@ -39,7 +39,7 @@ function trueLoad(
   { fromRow, toRow, side, peakLatG }: RiddenTurn,
 ): Pick<TurnShape, 'loadCentre' | 'buildMs' | 'hold'> & { loadedFromMs: number; loadedUntilMs: number } {
   const shares = range(fromRow + 1, toRow + 1).map(
-    (row) => (side * path.get(row, LEFT_MS2)) / (peakLatG * STANDARD_GRAVITY_MS2),
+    (row) => (side * path.get(row, LEFT_MPS2)) / (peakLatG * STANDARD_GRAVITY_MPS2),
   );
   return {
     loadCentre: sum(shares, (share, i) => share * (i + 0.5)) / sum(shares) / shares.length,
@@ -57,7 +57,7 @@ function trueTurns(path: Table, timeOf: (row: number) => number, turns: RiddenTu
     const next = index + 1 < timings.length ? timings[index + 1] : null;
     const angleDeg = Math.abs(path.get(toRow, HEADING_RAD) - path.get(fromRow, HEADING_RAD)) / RAD_PER_DEG;
     const speedMps = path.get(Math.round((fromRow + toRow) / 2), SPEED_MPS);
-    const radiusM = speedMps ** 2 / (peakLatG * STANDARD_GRAVITY_MS2);
+    const radiusM = speedMps ** 2 / (peakLatG * STANDARD_GRAVITY_MPS2);
     const deadMs = next ? next.loadedFromMs - loadedUntilMs : null;
     return {
       startT: timeOf(fromRow),

@@ -1,16 +1,16 @@
 import { mean, range } from 'd3-array';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { clamp } from '../score/turnScore';
 import { RAD_PER_DEG } from './maths';
 import { wander, type Random } from './random';
 import type { Descent, Habits, Level, Rider, ScriptedTurn } from './script';
 
-export type Style = Required<Pick<Descent, 'speedMs' | 'grade' | 'turnMs' | 'peakLatG' | 'irregularity'>>;
+export type Style = Required<Pick<Descent, 'grade' | 'turnMs' | 'peakLatG' | 'irregularity'>> & { speedMps: number };
 
 export const STYLES: Record<Level, Style> = {
-  beginner: { speedMs: 5, grade: 0.22, turnMs: 3400, peakLatG: 0.32, irregularity: 0.16 },
-  intermediate: { speedMs: 9, grade: 0.26, turnMs: 2400, peakLatG: 0.6, irregularity: 0.1 },
-  expert: { speedMs: 14, grade: 0.32, turnMs: 1800, peakLatG: 1, irregularity: 0.05 },
+  beginner: { speedMps: 5, grade: 0.22, turnMs: 3400, peakLatG: 0.32, irregularity: 0.16 },
+  intermediate: { speedMps: 9, grade: 0.26, turnMs: 2400, peakLatG: 0.6, irregularity: 0.1 },
+  expert: { speedMps: 14, grade: 0.32, turnMs: 1800, peakLatG: 1, irregularity: 0.05 },
 };
 
 const MAX_SWEEP_RAD = 170 * RAD_PER_DEG;
@@ -33,8 +33,8 @@ function meanLoad(turn: ScriptedTurn): number {
 }
 
 /** The change of heading over a turn. */
-export function sweepRad(turn: ScriptedTurn, speedMs: number): number {
-  return (turn.peakLatG * STANDARD_GRAVITY_MS2 * meanLoad(turn) * (turn.durationMs / 1000)) / speedMs;
+export function sweepRad(turn: ScriptedTurn, speedMps: number): number {
+  return (turn.peakLatG * STANDARD_GRAVITY_MPS2 * meanLoad(turn) * (turn.durationMs / 1000)) / speedMps;
 }
 
 /** The turn that a rider of this style and these habits makes on average. */
@@ -54,13 +54,13 @@ export function turnInventor(
   stance: Rider['stance'],
   random: Random,
 ): (side: number, offCourseRad: number) => ScriptedTurn {
-  const { irregularity, speedMs } = style;
+  const { irregularity, speedMps } = style;
   const form = wander(random, FORM_TURNS);
   const { weakSide, beatSpread = irregularity } = habits;
   const spread = (size: number, deviations: number): number => Math.exp(size * clamp(deviations, -2, 2));
   const toeSide = { ski: 0, regular: -1, goofy: 1 }[stance ?? 'ski'];
   const usual = usualTurn(style, habits);
-  const usualRad = sweepRad(usual, speedMs);
+  const usualRad = sweepRad(usual, speedMps);
 
   return (side, offCourseRad) => {
     const strength = weakSide?.side === (side > 0 ? 'left' : 'right') ? weakSide.share : 1;
@@ -71,6 +71,6 @@ export function turnInventor(
     const steering = clamp(STEERING_GAIN * (neededRad / usualRad - 1), -2 * beatSpread, 2 * beatSpread);
     const durationMs = (style.turnMs / edge) * (1 + steering) * spread(beatSpread, 0.8 * random.normal());
     const turn = { ...usual, peakLatG, durationMs };
-    return { ...turn, durationMs: durationMs * Math.min(1, speedMs / lowestSpeedMps(turn)) };
+    return { ...turn, durationMs: durationMs * Math.min(1, speedMps / lowestSpeedMps(turn)) };
   };
 }

@@ -1,4 +1,4 @@
-import { STANDARD_GRAVITY_MS2, type Fix } from '../samples';
+import { STANDARD_GRAVITY_MPS2, type Fix } from '../samples';
 import { indexAfter } from './timeOrder';
 
 /** A kept fix, with what its neighbours and the barometer add to it. */
@@ -24,7 +24,7 @@ export function ownSpeedMps(sample: TrackSample): number {
 
 /** How far uphill the rider's speed alone could carry them. */
 export function coastingM({ paceMps }: TrackSample): number {
-  return (paceMps * paceMps) / (2 * STANDARD_GRAVITY_MS2);
+  return (paceMps * paceMps) / (2 * STANDARD_GRAVITY_MPS2);
 }
 
 /** The height at `t`, held before the first sample. `t` must be before the last. */

@@ -1,7 +1,7 @@
 import { BLOCK_FRAMES } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 
 /**
  * `acc` is the lateral acceleration in g, `heading` the heading rate, and `path` the g that this rate gives at the
@@ -111,7 +111,7 @@ export function toBlocks(motion: RiderMotion, speedsMps: Float64Array): Blocks {
       earlierShake = lastShake;
       lastShake = shake;
     }
-    const gPerRadS = speedsMps[block] / STANDARD_GRAVITY_MS2;
+    const gPerRadS = speedsMps[block] / STANDARD_GRAVITY_MPS2;
     blocks.acc[block] = accSum / frames;
     blocks.lean[block] = leanSum / frames;
     blocks.heading[block] = headingSum / frames;

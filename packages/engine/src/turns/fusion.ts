@@ -1,7 +1,7 @@
 import { BLOCK_FRAMES, blockCount } from '../motion/filters';
 import { FRAME_MS, FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { blendOf, type Blend } from './blend';
 import { toBlocks, type Blocks } from './blocks';
 import { findHandling } from './handling';
@@ -49,7 +49,7 @@ function offsets(
   );
   wide.forEach(({ accHeading, leanHeading, headingPower }, i) => {
     // A chest turns little in each turn but fully in a long bend, and a pivot on the spot has no g, so the speed bounds the scale.
-    const gPerRadS = Math.min((SCALE_SLACK * accHeading) / headingPower, speedsMps[i] / STANDARD_GRAVITY_MS2);
+    const gPerRadS = Math.min((SCALE_SLACK * accHeading) / headingPower, speedsMps[i] / STANDARD_GRAVITY_MPS2);
     const bendG = gPerRadS > 0 ? gPerRadS * heading[i] : 0;
     accG[i] -= bendG;
     leanRad[i] =

@@ -5,7 +5,7 @@ import { blockOf } from '../motion/filters';
 import { FRAME_S } from '../motion/frames';
 import type { RiderMotion } from '../motion/riderMotion';
 import type { TrackPoint, Turn } from '../results';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { REST_SPEED_MPS } from '../track/smoother';
 import { positionAt } from '../track/trackPoints';
 import { peakOver, sumOver, type Arc } from './arcs';
@@ -35,7 +35,7 @@ const LYING = { fromFrames: 2 / FRAME_S, toFrames: 4 / FRAME_S, deviationMps2: 0
 /** The share of the acceleration that the body shows, from its heading rate and its lean for each g. */
 function bodyShare(headingRadSPerG: number, leanPerG: number, speedMps: number): number {
   // On a path, the lateral acceleration is the speed times the heading rate.
-  return Math.min(1, (headingRadSPerG * Math.max(speedMps, SLOWEST_MPS)) / STANDARD_GRAVITY_MS2) + leanPerG;
+  return Math.min(1, (headingRadSPerG * Math.max(speedMps, SLOWEST_MPS)) / STANDARD_GRAVITY_MPS2) + leanPerG;
 }
 
 /**
@@ -54,7 +54,7 @@ export function lacksBody(
   // A slow rider's heading swings far, so neither a gap nor a jump in the track nearby may count as speed.
   const isTwisting =
     Math.sqrt(headingPower / accPower) * Math.max(pace?.middleMps ?? 0, SLOWEST_MPS) >
-    MAX_HEADING_EXCESS * STANDARD_GRAVITY_MS2;
+    MAX_HEADING_EXCESS * STANDARD_GRAVITY_MPS2;
   const area = Math.abs(sumOver(latG, arc));
   const headingRadSPerG = sumOver(headingRateRadS, arc) / area;
   // Pushing off and stopping tilt the body with the acceleration too, but the heading takes no part.

@@ -2,7 +2,7 @@ import { BLOCK_FRAMES, blockCount } from '../motion/filters';
 import { FRAME_MS, type Frames } from '../motion/frames';
 import { riderMotion } from '../motion/riderMotion';
 import type { TrackPoint } from '../results';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { MIN_PEAK_LAT_G } from '../score';
 import { roundTo } from '../track/numbers';
 import { coreIn, edgeOf, findArcs, peakOver, type Arc } from './arcs';
@@ -55,7 +55,9 @@ export function findPieceTurns(
     const pace = paceAround(run.points, startT, Math.min(run.endT, edgeT(whole, 1)));
     const arc = withoutBraking(latG, whole, pace, settings.traverseShare);
     const endT = Math.min(run.endT, edgeT(arc, 1));
-    const allowedG = pace ? (pace.highestMps * pace.highestMps) / settings.minRadiusM / STANDARD_GRAVITY_MS2 : Infinity;
+    const allowedG = pace
+      ? (pace.highestMps * pace.highestMps) / settings.minRadiusM / STANDARD_GRAVITY_MPS2
+      : Infinity;
     const loadG = peakOver(latG, arc);
     const seenG =
       loadG >= NO_LEAN_G

@@ -1,6 +1,6 @@
 // The shape of a turn: when its load comes and goes, and how large a curve that load makes at the rider's speed.
 import type { Turn, TurnShape } from '../results';
-import { STANDARD_GRAVITY_MS2 } from '../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../samples';
 import { roundTo } from '../track/numbers';
 import { REST_SPEED_MPS } from '../track/smoother';
 import type { Pace } from './pace';
@@ -97,7 +97,7 @@ export function withShapes(turns: MeasuredTurn[]): Turn[] {
     const { startT, endT, direction, peakLatG, durationMs, timing, pace } = turn;
     const speedMps = pace?.middleMps ?? 0;
     const hasCurve = speedMps >= MIN_CURVE_SPEED_MPS;
-    const peakMps2 = peakLatG * STANDARD_GRAVITY_MS2;
+    const peakMps2 = peakLatG * STANDARD_GRAVITY_MPS2;
     // From the acceleration, since a chest pocket turns far less than the path does.
     const angleRad = (timing.hold * peakMps2 * timing.spanMs) / 1000 / speedMps;
     const angleDeg = hasCurve ? Math.round((angleRad * 180) / Math.PI) : null;

@@ -78,7 +78,7 @@ describe('writing GPX', () => {
     expect(readRideFile(writeGpx([{ name: 'Run 1', points }])).fixes).toMatchObject(points);
   });
 
-  it('starts a segment after a stretch without fixes', () => {
+  it('starts a segment after a gap in the fixes', () => {
     expect(writeGpx([{ name: 'Run 1', points }]).match(/<trkseg>/g)).toHaveLength(2);
   });
 

@@ -1,5 +1,5 @@
 // A cable carries its load along a straight line at one speed, whatever the slope. A rider keeps to neither for long.
-import { STANDARD_GRAVITY_MS2 } from '../../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../../samples';
 import type { Step } from '../steps';
 import type { LiftMap } from './liftMap';
 import type { LineFit, Mark, Trail } from './trail';
@@ -48,7 +48,7 @@ const MAPPED = { share: 0.75, weight: 1.5, doubt: 1.5 };
 
 function steepestGlide(speedMps: number): number {
   const { grade, friction, dragPerM } = MOST_RESISTANCE;
-  return Math.max(grade, friction + (dragPerM * speedMps * speedMps) / STANDARD_GRAVITY_MS2);
+  return Math.max(grade, friction + (dragPerM * speedMps * speedMps) / STANDARD_GRAVITY_MPS2);
 }
 
 /** Whether one half of the window falls so much more than the other that a rider's speed would have changed. */

@@ -1,5 +1,5 @@
 // The way travelled with the waits cut out, as running sums, so that a window of any length is measured at once.
-import { STANDARD_GRAVITY_MS2 } from '../../samples';
+import { STANDARD_GRAVITY_MPS2 } from '../../samples';
 import { REST_MS } from '../runRules';
 import type { Step } from '../steps';
 import { countSwings, courseOf } from './course';
@@ -99,7 +99,7 @@ export class Trail {
       last.step.lengthM / last.step.durationS + MAX_GAIN_MPS,
     );
     const resistance =
-      LEAST_RESISTANCE.friction + (LEAST_RESISTANCE.dragPerM * paceMps * paceMps) / STANDARD_GRAVITY_MS2;
+      LEAST_RESISTANCE.friction + (LEAST_RESISTANCE.dragPerM * paceMps * paceMps) / STANDARD_GRAVITY_MPS2;
     marks.push({
       step,
       timeS,
