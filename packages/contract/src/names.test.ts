@@ -16,13 +16,15 @@ test.each([
     'nameObscene',
     ['xXfuckXx', 'sh1t', 'ShitRider', 'SHITHEAD', 'Wankers', 'fu\u200bck', 'Fück', 'Arschloch', 'Enculé'],
   ],
+  ['nameObscene', ['Big Dick', 'Dick Head', 'Dickhead', 'Bullshit', 'Bitch', 'Dick Fuck', 'Salope']],
 ])('%s is the one fault of these names', (fault, names) => {
   for (const name of names) expect([name, faultsOf(name)]).toEqual([name, [fault]]);
 });
 
 test('real names pass, in any script', () => {
   const names = `Annalena, Analía, Anusha, Cummings, Dickson, FUKUDA, Fagerli, Hancock, Kinoshita, Semenov, Assmann,
-    Pornchai, Nazim, Fickert, Titouan, Sexten, J.Smith, St.Anton, Demo Day, Nguyễn Thị Huệ, ကျော်မြို့, कृष्णा, น้ำผึ้ง, 김민준, 🏂⛷️`;
+    Dick, Dick Durrance, Trần Thị Bích, Harshit, Siriporn, Supaporn, Fu Kang, Salopek, Slutskaya, J.De Vries, J.P.,
+    Scunthorpe, St. Moritz, Pornchai, Nazim, Fickert, Titouan, Sexten, J.Smith, St.Anton, Demo Day, Nguyễn Thị Huệ, ကျော်မြို့, कृष्णा, น้ำผึ้ง, 김민준, 🏂⛷️`;
   expect(names.split(/,\s+/).filter((name) => faultsOf(name).length > 0)).toEqual([]);
 });
 
