@@ -38,8 +38,8 @@ async function demoRiders({ remove }: { remove?: boolean }): Promise<void> {
 }
 
 async function restoreBackup(backup?: string): Promise<void> {
-  await restore(readSettings(process.env), backup && fromCallersFolder(backup));
-  console.log('Restored. Every rider is signed out, and stays off the boards until they sign in again.');
+  const accountCount = await restore(readSettings(process.env), backup && fromCallersFolder(backup));
+  console.log(`Accounts restored: ${accountCount}. Each is signed out, and off the boards until its rider signs in.`);
 }
 
 const program = new Command('ski-run-tracker-server').description('Settings come from the environment.');

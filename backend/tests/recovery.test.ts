@@ -49,6 +49,17 @@ test.skipIf(onPostgres)('a first start that was cut short leaves nothing in the 
   expect((await call((await serve(database.env)).url, 'GET /health')).status).toBe(200);
 });
 
+test('data with no account is not called restored', async () => {
+  await expect(restore(settingsOf(database.env))).rejects.toThrow(/holds no account/);
+});
+
+test('half a database is left as it is, and the operator is told what to do', async () => {
+  const folder = join(scratch, 'half', 'postgres');
+  mkdirSync(join(folder, 'base'), { recursive: true });
+  await expect(serve({ DATA_DIR: join(scratch, 'half') })).rejects.toThrow(/move that folder away/);
+  expect(readdirSync(folder)).toEqual(['base']);
+});
+
 test.skipIf(onPostgres)('an accepted run outlives a power cut, which keeps only what was flushed', async () => {
   const [live, survived] = [join(database.env.DATA_DIR, 'postgres'), join(scratch, 'survived', 'postgres')];
   const server = await serve(database.env);
@@ -81,7 +92,7 @@ test('a restore revokes every token, and keeps each rider off the boards until t
 
   const empty = await createTestDatabase();
   onTestFinished(empty.drop);
-  await restore(settingsOf(empty.env), backup);
+  expect(await restore(settingsOf(empty.env), backup)).toBeGreaterThanOrEqual(2);
   const { url } = await serve(empty.env);
   for (const { token } of [stays, leaves]) expect((await call(url, 'GET /profile', { token })).status).toBe(401);
   const { body } = await call(url, 'POST /auth/sign-in', { body: { email: stays.email, password: PASSWORD } });
@@ -92,7 +103,7 @@ test('a restore revokes every token, and keeps each rider off the boards until t
 });
 
 test('a folder that is no backup is refused by name', async () => {
-  mkdirSync(join(scratch, 'photos'));
+  mkdirSync(join(scratch, 'photos', 'postgres'), { recursive: true });
   const settings = settingsOf({ DATA_DIR: join(scratch, 'unused') });
   await expect(restore(settings, join(scratch, 'photos'))).rejects.toThrow(/photos is not a copy of DATA_DIR/);
 });

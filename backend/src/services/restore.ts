@@ -4,32 +4,37 @@ import { cp } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { isNotNull } from 'drizzle-orm';
 import { embeddedFolderIn, lockDataDir, openDatabase, openEmbeddedFolder, type OpenDatabase } from '../core/database';
-import { createFolder } from '../core/embeddedFolder';
+import { createFolder, holdsDatabase } from '../core/embeddedFolder';
 import { OperatorError } from '../core/errors';
 import type { Settings } from '../core/settings';
 import { boardEntries } from '../models/boardEntries';
 import { riders, tokens } from '../models/riders';
 
 /** A backup cannot know who has since signed out, hidden or left, so it trusts no token and shows nobody. */
-function signEveryoneOut({ db, close }: OpenDatabase): Promise<void> {
+function signEveryoneOut({ db, close }: OpenDatabase): Promise<number> {
   return db
     .transaction(async (tx) => {
+      const accountCount = await tx.$count(riders, isNotNull(riders.email));
+      // Served as it is, it would tell every phone that its account has been deleted.
+      if (accountCount === 0) throw new OperatorError('Nothing was restored: this data holds no account.');
       await tx.update(riders).set({ awaitsSignIn: true }).where(isNotNull(riders.email));
       await tx.delete(tokens);
       await tx.delete(boardEntries);
+      return accountCount;
     })
     .finally(close);
 }
 
-async function restoreEmbedded(dataDir: string, backup: string): Promise<void> {
+async function restoreEmbedded(dataDir: string, backup: string): Promise<number> {
   const [from, to] = [embeddedFolderIn(backup), embeddedFolderIn(dataDir)];
-  if (!existsSync(from)) throw new OperatorError(`${backup} is not a copy of DATA_DIR: it has no postgres folder.`);
+  if (!holdsDatabase(from)) throw new OperatorError(`${backup} is not a copy of DATA_DIR: it holds no database.`);
   const unlock = await lockDataDir(dataDir);
   try {
     if (existsSync(to)) throw new OperatorError(`${dataDir} already holds a database. Move it away first.`);
-    await createFolder(to, async (draft) => {
+    return await createFolder(to, async (draft) => {
       await cp(from, draft, { recursive: true });
-      await signEveryoneOut(await openEmbeddedFolder(draft));
+      const copy = await openEmbeddedFolder(draft, `The backup in ${backup} cannot be opened. Try an earlier one.`);
+      return signEveryoneOut(copy);
     });
   } finally {
     await unlock();
@@ -48,9 +53,9 @@ async function loadDump(databaseUrl: string, dump: string): Promise<void> {
   });
 }
 
-/** Without `backup`, the operator has already put the data back by other means. */
-export async function restore(settings: Settings, backup?: string): Promise<void> {
+/** Returns the number of accounts. Without `backup`, the operator has already put the data back by other means. */
+export async function restore(settings: Settings, backup?: string): Promise<number> {
   if (backup && !settings.DATABASE_URL) return restoreEmbedded(settings.DATA_DIR, backup);
   if (backup && settings.DATABASE_URL) await loadDump(settings.DATABASE_URL, backup);
-  await signEveryoneOut(await openDatabase(settings));
+  return signEveryoneOut(await openDatabase(settings));
 }
