@@ -104,7 +104,19 @@ test.each<[string, RunUpload, string]>([
   expect(reasonOf(run)).toBe(reason);
 });
 
-describe('a run from another algorithm version', () => {
+test('a drop on the spot passes only in a span that the rider chose', () => {
+  const run = exactRun({ speedMs: 0.2, sinkMs: 0.6 });
+  const words: Partial<RunUpload>[] = [{}, { standing: 'counted' }, { trim: run }];
+  expect(words.map((word) => reasonOf({ ...run, ...word }))).toEqual(['impossible', null, null]);
+});
+
+test('a run from an earlier algorithm version is ranked, and so may differ only in its top speed', () => {
+  const claims = [{ maxSpeedMs: 14 }, { gRank: 66 }, { distanceM: 660 }, { verticalM: 130 }];
+  const reasons = claims.map((claim) => reasonOf(changed({ algorithmVersion: 1, ...claim })));
+  expect(reasons).toEqual([null, 'scoreMismatch', 'figuresMismatch', 'figuresMismatch']);
+});
+
+describe('a run from a later algorithm version', () => {
   const other = (change: Partial<RunUpload>) => changed({ algorithmVersion: ALGORITHM_VERSION + 1, ...change });
 
   test("may disagree with today's engine", () => {

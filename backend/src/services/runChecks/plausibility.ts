@@ -23,6 +23,8 @@ const MAX_DISTANCE_M = 100_000;
 const MAX_VERTICAL_M = 8000;
 const ALTITUDE_M = { lowest: -1000, highest: 9000 };
 const MAX_MEAN_SINK_MPS = 35;
+/** A span that the rider chose may be spent standing, while the altitude drifts. */
+const STANDING_DRIFT_M = 100;
 /** For a single step. The mean speed has no such slack. */
 const JUMP_SLACK_M = 100;
 /** The speed skiing record is 71 m/s. */
@@ -31,7 +33,7 @@ const MAX_TOP_SPEED_MPS = 75;
 const MAX_POINTS_PER_S = 100;
 /** Hard carving peaks near 2 g. */
 const MAX_PEAK_LAT_G = 5;
-/** What another algorithm version may claim beyond today's reading of the same track and turns. */
+/** What a later algorithm version may claim beyond today's reading of the same track and turns. */
 const OTHER_VERSION = { factor: 1.25, margin: { distanceM: 50, verticalM: 20, maxSpeedMs: 10 }, gRankPoints: 15 };
 
 export function timeFault({ startedAt, endedAt, dayKey, points }: RunUpload): string | null {
@@ -51,9 +53,14 @@ export function timeFault({ startedAt, endedAt, dayKey, points }: RunUpload): st
   return isInside ? null : 'The track reaches outside the run.';
 }
 
+function isRidersSpan({ standing, trim }: RunUpload): boolean {
+  return standing === 'counted' || trim !== null;
+}
+
 /** The minimums are the engine's. They do not bind a run that the rider has counted or trimmed. */
-export function minimumsFault({ standing, trim, startedAt, endedAt, verticalM }: RunUpload): string | null {
-  if (standing === 'counted' || trim) return null;
+export function minimumsFault(run: RunUpload): string | null {
+  if (isRidersSpan(run)) return null;
+  const { startedAt, endedAt, verticalM } = run;
   if (endedAt - startedAt < MIN_RUN_MS) return `A run lasts ${MIN_RUN_MS / 1000} seconds or more.`;
   return verticalM < MIN_VERTICAL_M ? `A run drops ${MIN_VERTICAL_M} m or more.` : null;
 }
@@ -72,7 +79,8 @@ export function trackFault(run: RunUpload, measured: TrackFigures): string | nul
   if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MPS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MPS) {
     return 'No rider is that fast.';
   }
-  const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MPS * durationS, 2 * measured.distanceM);
+  const steepestM = 2 * measured.distanceM + (isRidersSpan(run) ? STANDING_DRIFT_M : 0);
+  const isFall = measured.verticalM > Math.min(MAX_MEAN_SINK_MPS * durationS, steepestM);
   return isFall ? 'The track drops faster or more steeply than a slope allows.' : null;
 }
 
