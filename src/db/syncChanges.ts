@@ -33,7 +33,11 @@ export async function storeMergedRun(db: Db, stored: Run, merged: RunUpload & Pa
   await updateSession(db, stored, merged);
 }
 
-async function applyServerRun(db: Db, accountId: string, { run, resort }: RunChanges['runs'][number]): Promise<void> {
+async function applyServerRun(
+  db: Db,
+  accountId: string,
+  { run, resort, rejectionReason }: RunChanges['runs'][number],
+): Promise<void> {
   if (await db.$count(purgedRuns, and(eq(purgedRuns.accountId, accountId), eq(purgedRuns.id, run.id)))) return;
   const [stored] = await db.select().from(runs).where(eq(runs.id, run.id));
   if (stored?.accountId === null) {
@@ -50,7 +54,7 @@ async function applyServerRun(db: Db, accountId: string, { run, resort }: RunCha
 
   // Where this phone has a newer part, the merged revision is above the server's, and so is sent.
   const merged = own ? mergeRevisions(own, run) : run;
-  const synced = { ...merged, ...(await syncedFields(db, resort)), syncedRevision: run.revision };
+  const synced = { ...merged, ...(await syncedFields(db, resort, rejectionReason)), syncedRevision: run.revision };
   if (!stored) return insertRun(db, { ...toScored(synced, null), accountId });
   await storeMergedRun(db, stored, synced);
   await retryOverlaps(db, accountId, run.dayKey);

@@ -13,7 +13,10 @@ import { accounts, purgedRuns, runDetails, runs, type Run } from './schema';
 import { eraseRunRecording } from './segments';
 import { getCurrentAccount, hasProfileEdits } from './syncAccounts';
 
-const EARLY_RUN_RETRY_MS = 3_600_000;
+const PASSING_REJECTION_RETRY_MS = 3_600_000;
+
+/** The server's answer to an upload, or its refusal for lack of room. */
+export type UploadOutcome = UploadResult | { status: 'rejected'; reason: 'tooLarge' };
 
 export type UnsentRun = Pick<Run, 'id' | 'syncState' | 'deleted'>;
 
@@ -63,18 +66,19 @@ export async function getUpload(db: Db, accountId: string, runId: string): Promi
   return found ? runUploadSchema.parse({ ...found.runs, ...found.run_details }) : null;
 }
 
-async function listRejectedIds(db: Db, accountId: string, reason: RejectionReason, ...which: SQL[]): Promise<string[]> {
+async function listRejectedIds(db: Db, accountId: string, ...which: (SQL | undefined)[]): Promise<string[]> {
   const rejected = await db
     .select({ id: runs.id })
     .from(runs)
-    .where(and(eq(runs.accountId, accountId), eq(runs.rejectionReason, reason), ...which));
+    .where(and(eq(runs.accountId, accountId), ...which));
   return rejected.map(({ id }) => id);
 }
 
-/** The runs that a fast clock dated in the future, and that the server may take by now. */
-export function listEarlyRunIds(db: Db, accountId: string, now: number): Promise<string[]> {
-  const hasWaited = notBetween(runs.updatedAt, now - EARLY_RUN_RETRY_MS, now);
-  return listRejectedIds(db, accountId, 'inFuture', lt(runs.endedAt, now), hasWaited);
+/** The runs that the server may take by now: a fast clock dated them in the future, or the account was full. */
+export function listRunIdsToRetry(db: Db, accountId: string, now: number): Promise<string[]> {
+  const hasWaited = notBetween(runs.updatedAt, now - PASSING_REJECTION_RETRY_MS, now);
+  const wasEarly = and(eq(runs.rejectionReason, 'inFuture'), lt(runs.endedAt, now));
+  return listRejectedIds(db, accountId, or(wasEarly, eq(runs.rejectionReason, 'tooLarge')), hasWaited);
 }
 
 export async function queueRunsAgain(db: Db, runIds: string[]): Promise<void> {
@@ -83,7 +87,10 @@ export async function queueRunsAgain(db: Db, runIds: string[]): Promise<void> {
 
 /** For when a run has gone or moved: another of that day, rejected for overlapping it, gets another try. */
 export async function retryOverlaps(db: Db, accountId: string, dayKey: string): Promise<void> {
-  await queueRunsAgain(db, await listRejectedIds(db, accountId, 'overlapsRun', eq(runs.dayKey, dayKey)));
+  await queueRunsAgain(
+    db,
+    await listRejectedIds(db, accountId, eq(runs.rejectionReason, 'overlapsRun'), eq(runs.dayKey, dayKey)),
+  );
 }
 
 /** Erases a run that the server knows to be deleted, with its samples. */
@@ -101,9 +108,10 @@ export async function purgeRun(db: Db, accountId: string, runId: string): Promis
 export async function syncedFields(
   db: Db,
   resort: ResortSummary | null,
+  rejectionReason: RejectionReason | null = null,
 ): Promise<Pick<Run, 'syncState' | 'rejectionReason' | 'resortId'>> {
   if (resort) await rememberResort(db, resort);
-  return { syncState: 'synced', rejectionReason: null, resortId: resort?.id ?? null };
+  return { syncState: rejectionReason ? 'rejected' : 'synced', rejectionReason, resortId: resort?.id ?? null };
 }
 
 /** A revision that was made while `sent` was on its way stays unsent. */
@@ -111,7 +119,7 @@ export async function applyUploadResult(
   db: Db,
   accountId: string,
   sent: RunUpload,
-  result: UploadResult,
+  result: UploadOutcome,
 ): Promise<void> {
   if (result.status === 'deleted') return purgeRun(db, accountId, sent.id);
   const fields =

@@ -136,3 +136,27 @@ test.each([1, 2, 3])(
     expect((await apiFor(token).getBoard(BOARD)).own?.value).toBe(Math.max(...ranked.map((run) => run.gRank!)));
   },
 );
+
+test('a rejected revision reaches the other phone with its edits, unranked until its overlap has gone', async () => {
+  const apiFor = createHttpRidersApi(server.url, fetch);
+  const [phone, other] = [await createPhone(apiFor), await createPhone(apiFor)];
+  const email = 'overlap@example.com';
+  await phone.signUp(email);
+  const [id, neighbourId] = [await phone.record(), await phone.record()];
+  await phone.revise(neighbourId, 'correction', { standing: 'counted' });
+  await syncAll(phone);
+  await other.signIn(email);
+  const { token } = await apiFor(null).signIn({ email, password: PASSWORD });
+  const [{ gRank }, neighbour] = await phone.runs();
+  const expectEverywhere = async (fields: object, rankedValue: number | null) => {
+    await syncAll(phone, other, phone);
+    expect([(await phone.runs())[0], (await other.runs())[0]]).toMatchObject([fields, fields]);
+    expect((await apiFor(token).getBoard(BOARD)).own?.value ?? null).toBe(rankedValue);
+  };
+
+  await phone.revise(id, 'figures', { endedAt: neighbour.startedAt + 1000 });
+  await phone.rename(id, 'Face');
+  await expectEverywhere({ name: 'Face', syncState: 'rejected', rejectionReason: 'overlapsRun' }, null);
+  await other.remove(neighbourId);
+  await expectEverywhere({ name: 'Face', syncState: 'synced', rejectionReason: null }, gRank);
+});

@@ -123,7 +123,6 @@ test('with nothing to send, the phone stays silent', async () => {
 
 test.each([
   ['internal', 0],
-  ['tooLarge', 0],
   ['unreachable', 1],
 ] as const)('a run that always fails as %s holds up the others for %i minutes', async (code, minutes) => {
   const { server, phone } = await signedInPhone();
@@ -133,6 +132,19 @@ test.each([
   await phone.cloud.syncNow();
   await minutesPass(minutes);
   expect(await phone.states()).toEqual(['queued', 'synced', 'synced']);
+});
+
+test('a run that a full account has no room for says so, and is offered again after an hour', async () => {
+  const { server, phone } = await signedInPhone();
+  server.script.fail = ({ name }) => (name === 'uploadRun' ? 'tooLarge' : undefined);
+  await phone.record();
+  await phone.settle();
+  await minutesPass(59);
+  expect([await phone.runs(), callNames(server)]).toMatchObject([[{ rejectionReason: 'tooLarge' }], ['uploadRun']]);
+  server.script.fail = undefined;
+  await minutesPass(2);
+  await phone.settle();
+  expect(await phone.states()).toEqual(['synced']);
 });
 
 test('a run that the phone cannot put into an upload is reported, kept, and holds up nothing', async () => {

@@ -1,8 +1,8 @@
-import type { PartRevisions, RideSource, RunStanding, RunUpload } from '@ski/contract';
+import type { PartRevisions, RejectionReason, RideSource, RunStanding, RunUpload } from '@ski/contract';
 import { doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { riders } from './riders';
 
-/** Accepted runs. Phones make the ids, so an id is unique only within its rider. */
+/** Runs that were once accepted. Phones make the ids, so an id is unique only within its rider. */
 export const runs = pgTable(
   'runs',
   {
@@ -14,7 +14,8 @@ export const runs = pgTable(
     name: text(),
     revisedIn: json().$type<PartRevisions>().notNull().default({ name: 0, gear: 0, correction: 0, figures: 0 }),
     source: text().$type<RideSource>().notNull().default('recorded'),
-    standing: text().$type<RunStanding>().notNull().default('found'),
+    /** The upload's own, or why its newest revision was rejected. */
+    standing: text().$type<RunStanding | RejectionReason>().notNull().default('found'),
     algorithmVersion: integer().notNull().default(1),
     dayKey: text().notNull(),
     seasonKey: text().notNull(),

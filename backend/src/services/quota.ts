@@ -6,6 +6,9 @@ import { riders } from '../models/riders';
 /** A deletion mark's row and index entry, rounded up. */
 export const DELETION_MARK_BYTES = 200;
 
+/** Revisions and deletions may pass the quota by this factor, so that a full account can still be put right. */
+export const CORRECTION_HEADROOM = 1.1;
+
 /** Counts bytes towards a rider's quota. Growth past it fails the transaction, and shrinking never does. */
 export async function chargeBytes(tx: Database, riderId: string, bytes: number, quotaBytes: number): Promise<void> {
   const [{ storedBytes }] = await tx
@@ -14,6 +17,6 @@ export async function chargeBytes(tx: Database, riderId: string, bytes: number, 
     .where(eq(riders.id, riderId))
     .returning({ storedBytes: riders.storedBytes });
   if (bytes > 0 && storedBytes > quotaBytes) {
-    throw new ApiError('tooLarge', `An account holds at most ${quotaBytes} bytes of runs. Delete some to make room.`);
+    throw new ApiError('tooLarge', 'This account is full. Delete some runs to make room.');
   }
 }

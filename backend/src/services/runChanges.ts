@@ -1,5 +1,5 @@
-import { digestOfRuns, type RunChanges, type RunIndex } from '@ski/contract';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { digestOfRuns, RUN_STANDINGS, type RunChanges, type RunIndex } from '@ski/contract';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
 import { deletedRuns, runs } from '../models/runs';
 import { readRuns } from './storedRuns';
@@ -35,11 +35,11 @@ export function readRunChanges(db: Database, riderId: string, cursor: number): P
   }, ONE_SNAPSHOT);
 }
 
-/** Lists the rider's runs, unless the phone's digest shows that it has the same ones. */
+/** Lists the rider's accepted runs, unless the phone's digest shows that it has the same ones. */
 export async function compareRuns(db: Database, riderId: string, digest: string): Promise<RunIndex | null> {
   const index = await db
     .select({ id: runs.id, name: runs.name, revisedIn: runs.revisedIn, change: runs.change })
     .from(runs)
-    .where(eq(runs.riderId, riderId));
+    .where(and(eq(runs.riderId, riderId), inArray(runs.standing, RUN_STANDINGS)));
   return digestOfRuns(index) === digest ? null : index;
 }

@@ -12,33 +12,42 @@ import { ApiError } from '../core/errors';
 import { boardEntries } from '../models/boardEntries';
 import { deletedRuns, runs } from '../models/runs';
 import { enterRuns } from './boardEntries';
-import { chargeBytes, DELETION_MARK_BYTES } from './quota';
+import { chargeBytes, CORRECTION_HEADROOM, DELETION_MARK_BYTES } from './quota';
 import { beginChange } from './riderLock';
-import { checkRun, OVERLAP } from './runChecks/checkRun';
-import { insertRun, readRuns } from './storedRuns';
+import { checkForm, checkRun, OVERLAP, type Rejection } from './runChecks/checkRun';
+import { insertRun, readRuns, type StoredRun } from './storedRuns';
 
 export function isRun(riderId: string, runId: string): SQL | undefined {
   return and(eq(runs.riderId, riderId), eq(runs.id, runId));
 }
 
-type History = { isDeleted: boolean; isStored: boolean; overlaps: boolean; lastChange: number };
+type History = { isDeleted: boolean; isStored: boolean; lastChange: number };
 
-async function compareWithHistory(tx: Database, riderId: string, run: RunUpload): Promise<History> {
+async function readHistory(tx: Database, riderId: string, runId: string): Promise<History> {
   const { rows } = await tx.execute<History>(sql`
     select
-      exists (select from deleted_runs where rider_id = ${riderId} and id = ${run.id}) as "isDeleted",
-      exists (select from runs where rider_id = ${riderId} and id = ${run.id}) as "isStored",
-      exists (
-        select from runs
-        where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
-          and id <> ${run.id} and standing in ('found', 'counted')
-      ) as overlaps,
+      exists (select from deleted_runs where rider_id = ${riderId} and id = ${runId}) as "isDeleted",
+      exists (select from runs where rider_id = ${riderId} and id = ${runId}) as "isStored",
       greatest(
         0,
         (select max(change) from runs where rider_id = ${riderId}),
         (select max(change) from deleted_runs where rider_id = ${riderId})
       ) as "lastChange"`);
   return rows[0];
+}
+
+async function checkOverlap(tx: Database, riderId: string, run: RunUpload): Promise<Rejection | null> {
+  if (!isCounting(run.standing)) return null;
+  const { rows } = await tx.execute(sql`
+    select from runs
+    where rider_id = ${riderId} and ended_at > ${run.startedAt} and started_at < ${run.endedAt}
+      and id <> ${run.id} and standing in ('found', 'counted')`);
+  return rows.length > 0 ? OVERLAP : null;
+}
+
+/** A new name or new gear leaves the ride as it was accepted. */
+function isAcceptedRide(run: RunUpload, kept: StoredRun): boolean {
+  return !kept.rejectionReason && !newerParts(partRevisionsOf(run), partRevisionsOf(kept.run)).ride;
 }
 
 /** The next best runs of its season take its places on the boards. Returns the bytes that this frees. */
@@ -55,32 +64,35 @@ async function removeRun(tx: Database, riderId: string, runId: string): Promise<
   return removed?.bytes ?? 0;
 }
 
-/** Stores a run or a revision of it, and the boards follow. A repeat changes nothing, and nor does a rejected upload. */
+/**
+ * Stores a run or a revision of it, and the boards follow. A repeat changes nothing, and nor does a rejected new run.
+ * A rejected revision is stored unranked: it may hold the rider's edits, and the figures before it are out of date.
+ */
 export function uploadRun(
   db: Database,
   riderId: string,
   offered: RunUpload,
   quotaBytes = Infinity,
 ): Promise<UploadResult> {
-  const rejection = checkRun(offered, Date.now());
   return db.transaction(async (tx): Promise<UploadResult> => {
     const change = await beginChange(tx, riderId);
-    const { isDeleted, isStored, overlaps, lastChange } = await compareWithHistory(tx, riderId, offered);
+    const { isDeleted, isStored, lastChange } = await readHistory(tx, riderId, offered.id);
     if (isDeleted) return { status: 'deleted' };
     const [kept] = isStored ? await readRuns(tx, isRun(riderId, offered.id)) : [];
     const run = kept ? mergeRevisions(offered, kept.run) : offered;
-    if (kept && run === kept.run) return { status: 'accepted', resort: kept.resort };
-    // A new name alone leaves the ride that was checked before.
-    if (!kept || newerParts(partRevisionsOf(offered), partRevisionsOf(kept.run)).ride) {
-      if (rejection) return { status: 'rejected', ...rejection };
-      if (overlaps && isCounting(offered.standing)) return { status: 'rejected', ...OVERLAP };
+    const rejection =
+      kept && isAcceptedRide(run, kept) ? null : (checkRun(run, Date.now()) ?? (await checkOverlap(tx, riderId, run)));
+    const rejected = rejection && { status: 'rejected' as const, ...rejection };
+    if (rejected && (!kept || checkForm(run))) return rejected;
+    if (run === kept?.run && rejection?.reason === kept.rejectionReason) {
+      return rejected ?? { status: 'accepted', resort: kept.resort };
     }
 
     const freedBytes = kept ? await removeRun(tx, riderId, run.id) : 0;
-    const { resort, bytes } = await insertRun(tx, riderId, run, change);
-    await chargeBytes(tx, riderId, bytes - freedBytes, quotaBytes);
+    const { resort, bytes } = await insertRun(tx, riderId, run, change, rejection?.reason);
+    await chargeBytes(tx, riderId, bytes - freedBytes, kept ? quotaBytes * CORRECTION_HEADROOM : quotaBytes);
     await enterRuns(tx, isRun(riderId, run.id));
-    return { status: 'accepted', resort, cursorStep: { from: lastChange, to: change } };
+    return rejected ?? { status: 'accepted', resort, cursorStep: { from: lastChange, to: change } };
   });
 }
 
@@ -99,6 +111,6 @@ export function deleteRun(db: Database, riderId: string, runId: string, quotaByt
     const change = await beginChange(tx, riderId);
     const marks = await tx.insert(deletedRuns).values({ riderId, id: runId, change }).onConflictDoNothing().returning();
     const freedBytes = await removeRun(tx, riderId, runId);
-    await chargeBytes(tx, riderId, marks.length * DELETION_MARK_BYTES - freedBytes, quotaBytes);
+    await chargeBytes(tx, riderId, marks.length * DELETION_MARK_BYTES - freedBytes, quotaBytes * CORRECTION_HEADROOM);
   });
 }

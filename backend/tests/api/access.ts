@@ -184,9 +184,9 @@ describe('limits', () => {
     await expect(tryFrom(ADDRESSES_PER_CEILING)).rejects.toMatchObject({ code: 'rateLimited' });
   });
 
-  test('an account past its quota stores no more, and deleting a run makes room', async () => {
+  test('an account past its quota stores no new run but takes a dismissal, and deleting a run makes room', async () => {
     const [first, second] = [9, 10].map((hour) => exactRun({ hour }));
-    const app = await instance({ MAX_ACCOUNT_BYTES: Math.round(1.5 * JSON.stringify(first).length) });
+    const app = await instance({ MAX_ACCOUNT_BYTES: JSON.stringify(first).length });
     const rider = await signUpRider(server.url);
     const upload = async (run: object) =>
       (
@@ -196,12 +196,16 @@ describe('limits', () => {
           .headers({ authorization: `Bearer ${rider.token}` })
           .body(run)
       ).statusCode;
-    expect([await upload(first), await upload({ ...first, revision: 1 }), await upload(second)]).toEqual([
-      200, 200, 413,
-    ]);
+    const dismissed = {
+      ...first,
+      revision: 1,
+      revisedIn: { name: 0, gear: 0, correction: 1, figures: 0 },
+      standing: 'dismissed',
+    };
+    expect([await upload(first), await upload(dismissed), await upload(second)]).toEqual([200, 200, 413]);
     expect((await rider.changes()).runs).toHaveLength(1);
     await rider.ok(`DELETE /runs/${first.id}`);
-    expect(await upload(second)).toBe(200);
+    expect(await upload(exactRun({ durationS: 50 }))).toBe(200);
   });
 
   test('large uploads have a low rate of their own, which holds up no ordinary run', async () => {

@@ -32,12 +32,38 @@ test('the higher revision wins, and the board follows it up and down', async () 
   expect((await rider.changes()).runs).toMatchObject([{}, { run: { id: run.id, revision: 3, gRank: 60 } }]);
 });
 
-test('a revision is checked like a new run, and one that is rejected changes nothing', async () => {
-  const [run, next] = [exactRun(), exactRun({ hour: 11 })];
+test('a rejected revision is kept with its edits, and neither it nor the one before is ranked', async () => {
+  const run = exactRun({ peaksG: G_100 });
+  const rider = await riderWith(run, exactRun({ hour: 12, peaksG: G_60 }));
+  const revised = { ...run, revision: 1, name: 'Face', gRank: 99 };
+  expect(await rider.upload(revised)).toMatchObject({ reason: 'scoreMismatch' });
+  const { runs, cursor } = await rider.changes();
+  expect([await rankedValue(rider), runs]).toMatchObject([
+    60,
+    [{}, { run: revised, rejectionReason: 'scoreMismatch' }],
+  ]);
+
+  for (const repeat of [revised, run]) expect(await rider.upload(repeat)).toMatchObject({ reason: 'scoreMismatch' });
+  expect((await rider.changes(cursor)).runs).toEqual([]);
+  await rider.upload({ ...run, revision: 2 });
+  expect(await rankedValue(rider)).toBe(100);
+});
+
+test('a revision that overlaps another run is ranked when it is offered again after that run has gone', async () => {
+  const [run, next] = [exactRun(), exactRun({ hour: 11, peaksG: G_80 })];
   const rider = await riderWith(run, next);
-  expect(await rider.upload({ ...run, revision: 1, gRank: 99 })).toMatchObject({ reason: 'scoreMismatch' });
-  expect(await rider.upload({ ...next, revision: 1, id: run.id })).toMatchObject({ reason: 'overlapsRun' });
-  expect((await rider.changes()).runs).toMatchObject([{ run }, { run: next }]);
+  const moved = { ...exactRun({ hour: 11, peaksG: G_100 }), revision: 1, id: run.id };
+  expect([await rider.upload(moved), await rankedValue(rider)]).toMatchObject([{ reason: 'overlapsRun' }, 80]);
+  await rider.ok(`DELETE /runs/${next.id}`);
+  expect([await rider.upload(moved), await rankedValue(rider)]).toMatchObject([{ status: 'accepted' }, 100]);
+});
+
+test('a padded revision is not stored', async () => {
+  const run = exactRun();
+  const rider = await riderWith(run);
+  const bestWindowTrace = { startT: run.startedAt, stepMs: 20, latG: Array(50_000).fill(0) };
+  expect(await rider.upload({ ...run, revision: 1, bestWindowTrace })).toMatchObject({ reason: 'impossible' });
+  expect((await rider.changes()).runs).toMatchObject([{ run }]);
 });
 
 test('a run that stops counting leaves the boards whatever its figures, and stands in the way of no other', async () => {

@@ -140,7 +140,14 @@ export const runRenameSchema = z.object({ name: runNameSchema.nullable() });
 
 /** One page of what happened to a rider's runs after a cursor, oldest first. The first cursor is 0. */
 export const runChangesSchema = z.object({
-  runs: z.array(z.object({ run: runUploadSchema, resort: resortSummarySchema.nullable() })),
+  runs: z.array(
+    z.object({
+      run: runUploadSchema,
+      resort: resortSummarySchema.nullable(),
+      /** The run's newest revision was rejected, so it is kept but not ranked. */
+      rejectionReason: z.enum(REJECTION_REASONS).optional(),
+    }),
+  ),
   deletedRunIds: z.array(z.uuid()),
   cursor: z.int(),
   hasMore: z.boolean(),

@@ -2,7 +2,7 @@ import { NIL, v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { partRevisionsSchema } from './run';
 
-/** Every run that the server has for a rider. `change` is the cursor that covers the run's latest change. */
+/** Every accepted run that the server has for a rider. `change` is the cursor that covers the run's latest change. */
 export const runIndexSchema = z.array(
   z.object({ id: z.uuid(), name: z.string().nullable(), revisedIn: partRevisionsSchema, change: z.int() }),
 );

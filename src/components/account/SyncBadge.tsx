@@ -21,8 +21,8 @@ export function SyncBadge({ run }: { run: Pick<Run, 'syncState' | 'rejectionReas
     <View style={styles.badge}>
       <Icon name={ICONS[syncState]} size={16} tone={tone} />
       <Text variant="caption" tone={tone} style={styles.text} testID="sync-state">
-        {rejectionReason === 'inFuture'
-          ? t('account.runState.early')
+        {rejectionReason === 'inFuture' || rejectionReason === 'tooLarge'
+          ? t(`account.runState.${rejectionReason}`)
           : t(`account.runState.${syncState}`, {
               reason: rejectionReason && t(`account.rejection.${rejectionReason}`),
             })}

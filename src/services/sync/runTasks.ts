@@ -3,10 +3,17 @@ import type { Database } from '../../db/database';
 import { getSignedInAccount } from '../../db/syncAccounts';
 import { applyRunChanges } from '../../db/syncChanges';
 import { listLostDeletions, listSyncedRuns, repairAgainst } from '../../db/syncRepairs';
-import { applyUploadResult, getUpload, purgeRun } from '../../db/syncRuns';
+import { applyUploadResult, getUpload, purgeRun, type UploadOutcome } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
+import { isApiError } from '../ridersApiError';
 
 type RunTask = (accountId: string, runId: string) => Promise<void>;
+
+/** Retrying by the minute would not make room, and the rider would never learn what is wrong. */
+function rejectIfTooLarge(error: unknown): UploadOutcome {
+  if (isApiError(error, 'tooLarge')) return { status: 'rejected', reason: 'tooLarge' };
+  throw error;
+}
 
 /** Each task is safe to repeat, and reads its run afresh: the rider may have changed it since it was queued. */
 export function createRunTasks(
@@ -42,7 +49,7 @@ export function createRunTasks(
     async upload(accountId, runId) {
       const run = await database.read((db) => getUpload(db, accountId, runId));
       if (!run) return;
-      const result = await callAs(accountId, (api) => api.uploadRun(run));
+      const result = await callAs(accountId, (api) => api.uploadRun(run)).catch(rejectIfTooLarge);
       await database.write((db) => applyUploadResult(db, accountId, run, result));
       if (result.status !== 'accepted' || run.revision === 0) return;
       // Unless the cursor could step past it, the revision may have met another phone's, and lost.

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database';
 import type { StoredAccount } from '../../db/schema';
 import { createSerialQueue } from '../../db/serialQueue';
 import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from '../../db/syncAccounts';
-import { listEarlyRunIds, listUnsentRuns, queueLocalRuns, queueRunsAgain } from '../../db/syncRuns';
+import { listRunIdsToRetry, listUnsentRuns, queueLocalRuns, queueRunsAgain } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
 import { ApiError, isApiError } from '../ridersApiError';
 import type { ProfileSync } from './profileSync';
@@ -87,8 +87,8 @@ export function createSyncer(parts: SyncerParts): Syncer {
   async function plan(queue: Queue, account: StoredAccount): Promise<Task[]> {
     const isAfresh = startsAfresh;
     startsAfresh = false;
-    const earlyRunIds = await database.read((db) => listEarlyRunIds(db, account.id, Date.now()));
-    if (earlyRunIds.length > 0) await database.write((db) => queueRunsAgain(db, earlyRunIds));
+    const retryIds = await database.read((db) => listRunIdsToRetry(db, account.id, Date.now()));
+    if (retryIds.length > 0) await database.write((db) => queueRunsAgain(db, retryIds));
     const unsentRuns = await database.read((db) => listUnsentRuns(db, queue.accountId));
     if (unsentRuns.some((run) => run.syncState === 'local')) {
       await database.write((db) => queueLocalRuns(db, queue.accountId));
