@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
 
 /** @type {import('expo/metro-config').MetroConfig} */
 const config = getDefaultConfig(__dirname);
@@ -9,7 +10,8 @@ config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(name === 'obscenity' ? { ...context, isESMImport: false } : context, name, platform);
 
-// An export writes the address into cached modules, and would reuse them after it changed.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+// An export writes the build settings and the app's version into cached modules, and would reuse them after a change.
+const buildSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion += JSON.stringify([version, buildSettings.sort()]);
 
 module.exports = config;
