@@ -10,6 +10,7 @@ import {
 import { widenBounds, type Bounds } from '@ski/engine';
 import { and, between, count, eq, getTableColumns, inArray, isNotNull, notInArray, or, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
+import { isRidersRun } from './riderScope';
 import { resortCells, resortMaps, resorts, runs } from './schema';
 
 /** No resort's boundary lies further than this from its centre. */
@@ -46,10 +47,10 @@ export async function getCellFetchedAt(db: Db, cell: string): Promise<number | n
   return row?.fetchedAt ?? null;
 }
 
-/** The resorts that have a run or a map on this phone. */
+/** The resorts that have one of the rider's runs, or a map on this phone. */
 export function listResorts(db: Db): Promise<ResortSummary[]> {
   const { id, name, country, centerLat, centerLon } = resorts;
-  const isRidden = inArray(id, db.select({ id: runs.resortId }).from(runs));
+  const isRidden = inArray(id, db.select({ id: runs.resortId }).from(runs).where(isRidersRun));
   const isMapped = inArray(id, db.select({ id: resortMaps.resortId }).from(resortMaps));
   return db
     .select({ id, name, country, centerLat, centerLon })

@@ -1,4 +1,5 @@
 import type { TimeSpan } from '@ski/engine';
+import { sum } from 'd3-array';
 
 /** Zero or less when the two share no time. */
 export function sharedMs(one: TimeSpan, other: TimeSpan): number {
@@ -7,6 +8,11 @@ export function sharedMs(one: TimeSpan, other: TimeSpan): number {
 
 export function overlaps(one: TimeSpan, other: TimeSpan): boolean {
   return sharedMs(one, other) > 0;
+}
+
+/** From 0 to 1. The covers do not overlap each other. */
+export function coveredShare(span: TimeSpan, covers: readonly TimeSpan[]): number {
+  return sum(covers, (cover) => Math.max(0, sharedMs(cover, span))) / (span.endedAt - span.startedAt);
 }
 
 export function isSameSpan(one: TimeSpan, other: TimeSpan): boolean {

@@ -5,6 +5,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { deliveriesOf, FakePhone, inBulk, settle } from '../../tests/support/fakePhone';
 import { figuresOf, laps, recorded, startedPhone } from '../../tests/support/recordedRides';
 import { sessionIn } from '../../tests/support/storedDay';
+import { readJournal } from '../db/journal';
+import { unpackExactly } from '../db/packing/exactSamples';
 import { deleteRun } from '../db/runs';
 
 const day = laps(12);
@@ -67,6 +69,20 @@ describe('when the process is killed', () => {
       expect(Math.abs(run.endedAt - expected[i].endedAt)).toBeLessThanOrEqual(2000);
       expect(Math.abs(run.gRank! - expected[i].gRank!)).toBeLessThanOrEqual(0.5);
     });
+  });
+
+  test("each batch of a locked iPhone's fixes is on disk as soon as it has come", async () => {
+    const phone = await startedPhone(ride);
+    const waiting: engine.Fix[] = [];
+    for (const [index, { at, samples }] of deliveriesOf(ride.samples, startT, startT + 40_000).entries()) {
+      waiting.push(...samples.fixes!);
+      await phone.deliver([{ at, samples: { ...samples, fixes: [] } }]);
+      if (index % 5 < 4) continue;
+      const fixes = waiting.splice(0);
+      await phone.deliver([{ at, samples: { fixes } }]);
+      const [entry] = (await phone.database.read(readJournal)).slice(-1);
+      expect(unpackExactly(entry.samples).fixes).toHaveLength(fixes.length);
+    }
   });
 
   test('mid-run and its last seconds are gone, the run stays one run', async () => {

@@ -1,14 +1,14 @@
 import { ALGORITHM_VERSION } from '@ski/engine';
-import { sum } from 'd3-array';
 import { listPartSpans } from '../../db/recordings';
 import { saveDerivedDay } from '../../db/saveDerivedDay';
 import type { Run } from '../../db/schema';
 import { listSessionSegments } from '../../db/segments';
 import { getSession, listAllSessionRuns, markDerived } from '../../db/sessions';
-import { overlaps, sharedMs } from '../../db/timeSpans';
+import { coveredShare, overlaps } from '../../db/timeSpans';
 import { correctionsOf, counts, leftOutOf } from './corrections';
 import { areRunsAsBefore, deriveStored, type RederiveParts } from './deriveStored';
 import { withoutRemnants, withUnrecorded } from './firstReleaseDays';
+import { findLiftRides } from './liftRides';
 
 /** A run with less of its samples would be scored by a part of itself, so it keeps its figures. */
 const MIN_RECORDED_SHARE = 0.95;
@@ -28,10 +28,10 @@ export async function rederiveSession(
     partSpans: await listPartSpans(db, sessionId),
     timeline: await listSessionSegments(db, sessionId),
   }));
-  const hasSamples = (run: Run): boolean =>
-    sum(partSpans, (part) => Math.max(0, sharedMs(part, run))) >= MIN_RECORDED_SHARE * (run.endedAt - run.startedAt);
+  const liftRides = await findLiftRides(database, runs, timeline, isCancelled);
+  const isDue = (run: Run): boolean => run.algorithmVersion < ALGORITHM_VERSION || liftRides.includes(run);
   const isPinned = (run: Run): boolean =>
-    counts(run) && (run.algorithmVersion >= ALGORITHM_VERSION || !hasSamples(run));
+    counts(run) && (!isDue(run) || coveredShare(run, partSpans) < MIN_RECORDED_SHARE);
   const corrections = [...leftOutOf(timeline, runs), ...correctionsOf(runs, isPinned)];
   const found = await deriveStored(database, sessionId, corrections, isCancelled);
   // Every later session has an offset.
