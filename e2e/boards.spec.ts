@@ -164,7 +164,8 @@ test('a short board tells close distances apart, shows the own row once, and off
 
   await chooseFilter(page, 'Period', 'Today');
   await expect(rowOf(page, bob)).toBeVisible();
-  await page.clock.fastForward(DAY_MS);
+  // The day on which summer time ends has 25 hours.
+  await page.clock.fastForward('25:00:00');
   await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
 
   const unanswered = new Promise((onAsked) => void page.route(/leaderboard/, onAsked));

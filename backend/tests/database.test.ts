@@ -8,6 +8,7 @@ import { openDatabase } from '../src/core/database';
 import { readSettings } from '../src/core/settings';
 import { startServer } from '../src/server';
 import { asRider, call, PASSWORD, signUpRider } from './client';
+import { copyEmptyFolder } from './emptyFolder';
 import { exactRun } from './exactRun';
 import { spawnServer } from './serverProcess';
 import { answersFor, FIXTURES_DIR, type StoredRider } from './storedData';
@@ -34,6 +35,7 @@ async function runSql(statements: string) {
 
 beforeAll(async () => {
   database = await createTestDatabase();
+  if (!onPostgres) await copyEmptyFolder(database.env.DATA_DIR);
   await runSql(fixture('1.0.0.sql.gz'));
 });
 afterAll(() => database.drop());

@@ -17,7 +17,7 @@ test('8. Age filter', async ({ page, newRider }) => {
   await openAndSignUp(page, ada);
   await recordRide(page, descentOf(10));
 
-  await setBirthYear(page, '1990');
+  await setBirthYear(page, String(new Date().getFullYear() - 35));
   await openBoard(page, country);
   await expect(rowOf(page, bea)).toBeVisible();
   await chooseFilter(page, 'Age group', '30-44');

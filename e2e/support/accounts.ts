@@ -7,6 +7,7 @@ import { newUpload } from '../../backend/src/services/newUpload';
 import { API_URL } from '../../src/config/api';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
 import { button, field, openApp, openTab } from './app';
+import { waitOutMidnight } from './midnight';
 
 export interface Rider {
   email: string;
@@ -47,6 +48,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   newRider: async ({}, provide) => {
+    await waitOutMidnight();
     const riders: Rider[] = [];
     await provide((name, fields) => {
       const tag = randomUUID().slice(0, 6);

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Settings } from '../../src/stores/settings';
+import { waitOutMidnight } from './midnight';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -11,6 +12,7 @@ export async function enter(page: Page, name: string, text: string) {
 
 /** Opens the preview as a rider who has been through onboarding. */
 export async function openApp(page: Page, settings: Partial<Settings> = {}) {
+  await waitOutMidnight();
   // Against a development server, an edit would reload the page in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.addInitScript(

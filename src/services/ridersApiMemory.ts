@@ -86,9 +86,9 @@ export function createMemoryRidersApi(): MemoryRidersApi {
   }
 
   function answersFor(token: string | null): RidersApi {
-    const me = (): Rider => riderWithId(idsByToken.get(token)) ?? refuse('unauthorized');
-    const isHidden = ({ profileId }: { profileId: string }): boolean => me().hiddenIds.has(profileId);
-    const store = (id: string, run: RunUpload | null): void => void me().runs.set(id, { change: ++serial, run });
+    const caller = (): Rider => riderWithId(idsByToken.get(token)) ?? refuse('unauthorized');
+    const isHidden = ({ profileId }: { profileId: string }): boolean => caller().hiddenIds.has(profileId);
+    const store = (id: string, run: RunUpload | null): void => void caller().runs.set(id, { change: ++serial, run });
     return {
       async signUp({ email, password, profile }) {
         if (riders.has(email)) refuse('emailTaken');
@@ -113,36 +113,36 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         return signedIn(Object.assign(rider, { password, recoveryCode: `code-${++serial}` }));
       },
       replaceRecoveryCode: async ({ password }) =>
-        me().password === password ? (me().recoveryCode = `code-${++serial}`) : refuse('wrongCredentials'),
+        caller().password === password ? (caller().recoveryCode = `code-${++serial}`) : refuse('wrongCredentials'),
       signOut: async () => void idsByToken.delete(token),
-      getAccount: async () => me().account,
+      getAccount: async () => caller().account,
       async putProfile({ timesHidden: heardOf, ...fields }) {
-        const { account } = me();
+        const { account } = caller();
         const publicOnBoards =
           fields.publicOnBoards && (heardOf === account.timesHidden || account.profile.publicOnBoards);
-        return (me().account = {
+        return (caller().account = {
           ...account,
           profile: { ...account.profile, ...fields, publicOnBoards: publicOnBoards ?? account.profile.publicOnBoards },
           timesHidden: account.timesHidden + Number(fields.publicOnBoards === false),
         });
       },
-      deleteAccount: async () => void riders.delete(me().account.email),
+      deleteAccount: async () => void riders.delete(caller().account.email),
       accountExists: async (id) => riderWithId(id) !== undefined,
 
       async uploadRun(run) {
-        const stored = me().runs.get(run.id);
+        const stored = caller().runs.get(run.id);
         if (stored?.run === null) return { status: 'deleted' };
         const reason = script.reject?.(run);
         if (reason) return { status: 'rejected', reason, detail: reason };
         const merged = stored ? mergeRevisions(run, stored.run) : run;
         if (merged === stored?.run) return { status: 'accepted', resort: resortOf(run) };
-        const from = Math.max(0, ...[...me().runs.values()].map(({ change }) => change));
+        const from = Math.max(0, ...[...caller().runs.values()].map(({ change }) => change));
         store(run.id, merged);
         return { status: 'accepted', resort: resortOf(run), cursorStep: { from, to: serial } };
       },
       deleteRun: async (id) => store(id, null),
       async getRunChanges(cursor) {
-        const waiting = [...me().runs].filter(([, { change }]) => change > cursor);
+        const waiting = [...caller().runs].filter(([, { change }]) => change > cursor);
         const page = waiting.sort(([, a], [, b]) => a.change - b.change).slice(0, PAGE_SIZE);
         return {
           runs: page.flatMap(([, { run }]) => (run ? [{ run, resort: resortOf(run) }] : [])),
@@ -152,7 +152,7 @@ export function createMemoryRidersApi(): MemoryRidersApi {
         };
       },
       async compareRuns(digest) {
-        const index = [...me().runs].flatMap(([id, { change, run }]) =>
+        const index = [...caller().runs].flatMap(([id, { change, run }]) =>
           run ? [{ id, name: run.name, revisedIn: partRevisionsOf(run), change }] : [],
         );
         return digestOfRuns(index) === digest ? null : index;
@@ -165,15 +165,15 @@ export function createMemoryRidersApi(): MemoryRidersApi {
       getResortMap: async (resortId) => script.maps[resortId] ?? refuse('notFound'),
       searchResorts: async (text) =>
         script.resorts.filter(({ name }) => name.toLowerCase().includes(text.toLowerCase())),
-      getBoard: async () => me() && { ...script.board, rows: script.board.rows.filter((row) => !isHidden(row)) },
+      getBoard: async () => caller() && { ...script.board, rows: script.board.rows.filter((row) => !isHidden(row)) },
       getBestTracks: async (resortId) => ({
         resort: script.resorts.find(({ id }) => id === resortId) ?? refuse('notFound'),
         tracks: script.bestTracks,
       }),
       getRiderBestTrack: async (_resortId, profileId) =>
         script.bestTracks.find((track) => track.profileId === profileId) ?? null,
-      hideRider: async (profileId) => void me().hiddenIds.add(profileId),
-      showRider: async (profileId) => void me().hiddenIds.delete(profileId),
+      hideRider: async (profileId) => void caller().hiddenIds.add(profileId),
+      showRider: async (profileId) => void caller().hiddenIds.delete(profileId),
       listHiddenRiders: async () => script.board.rows.filter(isHidden),
     };
   }

@@ -27,7 +27,7 @@ const REAL_NAMES = [
 
 let matcher: RegExpMatcher | null = null;
 
-export function hasVisibleText(text: string): boolean {
+function hasVisibleText(text: string): boolean {
   return /[^\p{M}\s]/u.test(text.replace(INVISIBLE, ''));
 }
 

@@ -7,10 +7,8 @@ import { EQUIPMENT, STANCES } from './ride';
 
 const MIN_BIRTH_YEAR = 1900;
 
-/** English names by ISO 3166-1 alpha-2 code. */
-export const COUNTRY_NAMES: Record<string, string> = Object.fromEntries(
-  Object.entries(countries.countries).map(([code, names]) => [code, Array.isArray(names) ? names[0] : names]),
-);
+/** ISO 3166-1 alpha-2. */
+const COUNTRY_CODES = Object.keys(countries.countries);
 
 /** One line of a rider's own text, in any script. Its length is counted in code points. */
 export function lineOfText(minLength: number, maxLength: number, lengthCode: string): z.ZodString {
@@ -29,7 +27,7 @@ export const displayNameSchema = lineOfText(2, 24, 'displayNameLength').check(({
 export const birthYearSchema = z
   .int('birthYearRange')
   .refine((year) => year >= MIN_BIRTH_YEAR && year <= new Date().getFullYear(), 'birthYearRange');
-export const countrySchema = z.string().refine((code) => Object.keys(COUNTRY_NAMES).includes(code), 'countryUnknown');
+export const countrySchema = z.string().refine((code) => COUNTRY_CODES.includes(code), 'countryUnknown');
 export const unitsSchema = z.enum(['metric', 'imperial']);
 export type Units = z.infer<typeof unitsSchema>;
 

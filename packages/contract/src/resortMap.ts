@@ -42,7 +42,7 @@ export function packLine(line: readonly LonLat[]): string {
   return encodePolyline(line.map(([lon, lat]) => ({ lat, lon })));
 }
 
-export function unpackLine(line: string): LonLat[] {
+function unpackLine(line: string): LonLat[] {
   return decodePolyline(line).map(({ lat, lon }) => [lon, lat]);
 }
 

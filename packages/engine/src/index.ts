@@ -4,7 +4,7 @@ export * from './durationText';
 export * from './map';
 export * from './results';
 export * from './rideEngine';
-export { MIN_RUN_MS, MIN_VERTICAL_M, START_SPEED_MPS } from './runs/runRules';
+export { MIN_RUN_MS, MIN_VERTICAL_M } from './runs/runRules';
 export * from './samples';
 export * from './sampleSlices';
 export * from './score';

@@ -6,7 +6,7 @@ import type { ProgressRun } from '../../db/progress';
 import { useFormats } from '../../hooks/useFormats';
 import { TAP_SLOP, TOUCH_SIZE, usePalette } from '../../theme';
 import { Chart, DASHES, XAxis, YAxis, type Plot } from '../charts';
-import { dotNear, gRankDomain, paddedDomain } from '../day/gRankPlot';
+import { dotNear, gRankDomain, paddedDomain } from './gRankPlot';
 
 /** With more runs than this, their dots shrink so that the day's bests still stand out. */
 const CROWDED_RUNS = 150;

@@ -6,7 +6,7 @@ import { Circle, Path } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { usePalette } from '../../theme';
 import { Chart, roundDomain, XAxis, YAxis, type Plot } from '../charts';
-import { paddedDomain } from '../day/gRankPlot';
+import { paddedDomain } from './gRankPlot';
 
 /** The chart spans at least this share of the values' size, so that noise does not fill it. */
 const MIN_SPAN_SHARE = 0.2;

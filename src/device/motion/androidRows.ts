@@ -21,13 +21,13 @@ function enqueue(queue: Reading[], rows: readonly number[], valueCount: number):
 }
 
 /** Reads one sensor at the rising times of another, and forgets what it has passed. */
-function readingAt(queue: Reading[], ns: number, blend: typeof mix): Reading {
-  while (queue.length > 1 && queue[1][0] <= ns) queue.shift();
+function readingAt(queue: Reading[], timeNs: number, blend: typeof mix): Reading {
+  while (queue.length > 1 && queue[1][0] <= timeNs) queue.shift();
   const before = queue[0];
   const after = queue[1];
-  if (before?.[0] === ns) return before;
-  if (!after || before[0] > ns || after[0] - before[0] > MAX_SILENCE_NS) return UNKNOWN;
-  const share = (ns - before[0]) / (after[0] - before[0]);
+  if (before?.[0] === timeNs) return before;
+  if (!after || before[0] > timeNs || after[0] - before[0] > MAX_SILENCE_NS) return UNKNOWN;
+  const share = (timeNs - before[0]) / (after[0] - before[0]);
   return blend(before, 1 - share, after, share);
 }
 
@@ -49,9 +49,12 @@ function unlessNaN(value: number): number | null {
 }
 
 /** A fix has the sensors' clock too, so it lines up with them whatever time the phone shows. */
-function fixOf([ns, , lat, lon, altM, hAccM, vAccM, speedMps, courseDeg, isMocked]: Reading, offsetMs: number): Fix {
+function fixOf(
+  [timeNs, , lat, lon, altM, hAccM, vAccM, speedMps, courseDeg, isMocked]: Reading,
+  offsetMs: number,
+): Fix {
   return {
-    t: Math.round(ns / NS_PER_MS + offsetMs),
+    t: Math.round(timeNs / NS_PER_MS + offsetMs),
     lat,
     lon,
     altM: unlessNaN(altM),
@@ -86,15 +89,30 @@ export function createReadingsJoiner(): ReadingsJoiner {
     const readyNs = isLast ? Infinity : Math.max(completeNs, raw.bootNs - MAX_WAIT_NS);
     const ready = forces.splice(0, forces.filter((force) => force[0] <= readyNs).length);
     const motion = new Float64Array(ready.length * STRIDE);
-    ready.forEach((f, index) => {
-      const r = readingAt(rates, f[0], mix);
+    ready.forEach((force, index) => {
+      const rate = readingAt(rates, force[0], mix);
       // Android puts w last.
-      const q = readingAt(attitudes, f[0], mixAttitudes);
-      const t = f[0] / NS_PER_MS + offsetMs;
-      motion.set([t, f[1], f[2], f[3], r[1], r[2], r[3], q[4], q[1], q[2], q[3]], index * STRIDE);
+      const attitude = readingAt(attitudes, force[0], mixAttitudes);
+      const t = force[0] / NS_PER_MS + offsetMs;
+      motion.set(
+        [
+          t,
+          force[1],
+          force[2],
+          force[3],
+          rate[1],
+          rate[2],
+          rate[3],
+          attitude[4],
+          attitude[1],
+          attitude[2],
+          attitude[3],
+        ],
+        index * STRIDE,
+      );
     });
-    const pressure = enqueue([], raw.pressure, 1).map(([ns, pressureHpa]) => ({
-      t: ns / NS_PER_MS + offsetMs,
+    const pressure = enqueue([], raw.pressure, 1).map(([timeNs, pressureHpa]) => ({
+      t: timeNs / NS_PER_MS + offsetMs,
       pressureHpa,
     }));
     const fixRows = enqueue([], raw.fixes, FIX_VALUE_COUNT);

@@ -13,12 +13,12 @@ export function sensorTimeMs(reading: DeviceMotionMeasurement): number {
 function rowOf(reading: DeviceMotionMeasurement, offsetMs: number): number[] {
   const { accelerationIncludingGravity: force, rotationRate: rate, rotation } = reading;
   // Core Motion turns the device by yaw (alpha) about z, then pitch (beta) about its x, then roll (gamma) about its y.
-  const cx = Math.cos(rotation.beta / 2);
-  const sx = Math.sin(rotation.beta / 2);
-  const cy = Math.cos(rotation.gamma / 2);
-  const sy = Math.sin(rotation.gamma / 2);
-  const cz = Math.cos(rotation.alpha / 2);
-  const sz = Math.sin(rotation.alpha / 2);
+  const cosPitch = Math.cos(rotation.beta / 2);
+  const sinPitch = Math.sin(rotation.beta / 2);
+  const cosRoll = Math.cos(rotation.gamma / 2);
+  const sinRoll = Math.sin(rotation.gamma / 2);
+  const cosYaw = Math.cos(rotation.alpha / 2);
+  const sinYaw = Math.sin(rotation.alpha / 2);
   return [
     sensorTimeMs(reading) + offsetMs,
     // iOS reports the opposite of specific force, and calls the rate about x gamma and that about z alpha.
@@ -28,10 +28,10 @@ function rowOf(reading: DeviceMotionMeasurement, offsetMs: number): number[] {
     (rate?.gamma ?? NaN) * RAD_PER_DEG,
     (rate?.beta ?? NaN) * RAD_PER_DEG,
     (rate?.alpha ?? NaN) * RAD_PER_DEG,
-    cx * cy * cz - sx * sy * sz,
-    sx * cy * cz - cx * sy * sz,
-    cx * sy * cz + sx * cy * sz,
-    cx * cy * sz + sx * sy * cz,
+    cosPitch * cosRoll * cosYaw - sinPitch * sinRoll * sinYaw,
+    sinPitch * cosRoll * cosYaw - cosPitch * sinRoll * sinYaw,
+    cosPitch * sinRoll * cosYaw + sinPitch * cosRoll * sinYaw,
+    cosPitch * cosRoll * sinYaw + sinPitch * sinRoll * cosYaw,
   ];
 }
 

@@ -58,10 +58,10 @@ async function readSlopes(textOf: TextOf): Promise<WholeRide> {
 
 async function readSkiTracks(textOf: TextOf): Promise<WholeRide> {
   const pressure = readPressure(await textOf('relativealtitudesensor.csv'));
-  const { activity = '', tz = '' } = rootAttributes(await textOf('track.xml'));
+  const { activity = '', tz: offsetText = '' } = rootAttributes(await textOf('track.xml'));
   return {
     pieces: readTrack(await textOf('nodes.csv'), 'Ski Tracks file', pressure),
-    facts: { ...noFacts(), sport: sportNamed(activity) ?? 'snow', utcOffsetMin: parseUtcOffsetMin(tz) },
+    facts: { ...noFacts(), sport: sportNamed(activity) ?? 'snow', utcOffsetMin: parseUtcOffsetMin(offsetText) },
   };
 }
 

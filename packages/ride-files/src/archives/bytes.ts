@@ -1,7 +1,7 @@
 import { Gunzip, Inflate } from 'fflate';
 import { RideFileError, checkFileSize } from '../rideFileError';
 
-export const CHUNK_BYTES = 1 << 16;
+const CHUNK_BYTES = 1 << 16;
 /** Deflate can grow a thousandfold, so little is unpacked at a time. */
 const PACKED_CHUNK_BYTES = 1 << 14;
 
@@ -22,7 +22,7 @@ export async function* chunksOf(file: SeekableFile, start: number = 0, end: numb
   for (let at = start; at < end; at += CHUNK_BYTES) yield await file.readAt(at, Math.min(CHUNK_BYTES, end - at));
 }
 
-export function joinBytes(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+function joinBytes(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let offset = 0;
   for (const part of parts) {

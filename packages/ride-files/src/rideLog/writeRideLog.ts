@@ -44,16 +44,23 @@ export function writeRideLog(samples: RideSamples): string {
   const lines = [names.join(',')];
   const row: (number | null)[] = names.map(() => null);
 
-  for (let m = 0, f = 0, p = 0; m < motion.length || f < fixes.length || p < pressure.length;) {
-    const t = Math.min(motion[m]?.t ?? Infinity, fixes[f]?.t ?? Infinity, pressure[p]?.t ?? Infinity);
+  for (
+    let nextMotion = 0, nextFix = 0, nextPressure = 0;
+    nextMotion < motion.length || nextFix < fixes.length || nextPressure < pressure.length;
+  ) {
+    const t = Math.min(
+      motion[nextMotion]?.t ?? Infinity,
+      fixes[nextFix]?.t ?? Infinity,
+      pressure[nextPressure]?.t ?? Infinity,
+    );
     row.fill(null);
     row[SLOT.time_ms] = t;
-    if (motion[m]?.t === t) {
-      const { offset } = motion[m++];
+    if (motion[nextMotion]?.t === t) {
+      const { offset } = motion[nextMotion++];
       for (let slot = SLOT.acc_x; slot < MOTION_STRIDE; slot++) row[slot] = samples.motion[offset + slot];
     }
-    if (fixes[f]?.t === t) putFix(row, fixes[f++]);
-    if (pressure[p]?.t === t) row[SLOT.pressure_hpa] = pressure[p++].pressureHpa;
+    if (fixes[nextFix]?.t === t) putFix(row, fixes[nextFix++]);
+    if (pressure[nextPressure]?.t === t) row[SLOT.pressure_hpa] = pressure[nextPressure++].pressureHpa;
     dropFaults(row);
     lines.push(row.join(','));
   }

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { call, PASSWORD, PROFILE } from '../client';
 import { FIXTURES_DIR } from '../storedData';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
 const fixture = (name: string) => JSON.parse(gunzipSync(readFileSync(`${FIXTURES_DIR}/${name}`)).toString());
 /** By name: the schemas with which that release reads answers, as JSON Schema. */

@@ -4,9 +4,6 @@ import { roundDomain, type Domain, type Plot } from '../charts/plot';
 /** A point or two between runs is noise, and should not fill a chart. */
 const MIN_G_RANK_SPAN = 10;
 
-/** Room for a label over the highest dot. */
-export const G_RANK_MARGINS = { top: 24 } as const;
-
 export function gRankDomain(gRanks: readonly number[]): Domain {
   return roundDomain(gRanks, MIN_G_RANK_SPAN, 4);
 }

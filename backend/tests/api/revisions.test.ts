@@ -7,7 +7,7 @@ import { riders } from '../../src/models/riders';
 import { applyBoardRules } from '../../src/services/boardEntries';
 import { PASSWORD, signUpRider, type Rider } from '../client';
 import { evenTurns, exactRun, NO_RESORT } from '../exactRun';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
 const [G_60, G_80, G_100] = [0.5, 0.85, 1.2].map((peakG) => evenTurns(peakG));
 const rankedValue = async (rider: Rider) =>

@@ -1,17 +1,18 @@
 import { errorBodySchema } from '@ski/contract';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../src/api/app';
 import type { Settings } from '../../src/core/settings';
 import { ADDRESSES_PER_CEILING, countAttempt } from '../../src/services/attempts';
 import { call, PASSWORD, PROFILE, signUpRider } from '../client';
 import { exactRun } from '../exactRun';
 import { dumpRows } from '../support';
-import { log, server } from './sharedServer';
+import { log, server } from './testServer';
 
 const post = (path: string, body: unknown) => call(server.url, `POST ${path}`, { body });
 const signIn = (email: string, password: string) => post('/auth/sign-in', { email, password });
 const skipAhead = (ms: number) => vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms });
+afterEach(() => void vi.useRealTimers());
 /** Another instance on the same database. */
 const instance = (change: Partial<Settings> = {}) =>
   buildApp({ db: server.db, settings: { ...server.settings, LOG_LEVEL: 'silent', ...change } });

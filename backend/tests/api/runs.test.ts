@@ -5,7 +5,7 @@ import { MAX_PAGE_BYTES } from '../../src/services/runChanges';
 import { signUpRider } from '../client';
 import { exactRun } from '../exactRun';
 import { dumpRows } from '../support';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
 const newRider = () => signUpRider(server.url);
 const runsOf = (changes: RunChanges) => changes.runs.map(({ run }) => run);

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
-import { OperatorError } from '../../src/core/errors';
-import { readSettings } from '../../src/core/settings';
-import { startServer } from '../../src/server';
+import { OperatorError } from '../src/core/errors';
+import { readSettings } from '../src/core/settings';
+import { startServer } from '../src/server';
 
 test('settings default to loopback with no proxy', () => {
   expect(readSettings({ HOST: '' })).toMatchObject({ HOST: '127.0.0.1', CORS_ORIGINS: [] });

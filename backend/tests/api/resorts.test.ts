@@ -12,7 +12,7 @@ import { METRES_PER_DEG } from '../../../tests/support/units';
 import { importResorts } from '../../src/services/resortImport';
 import { call, signUpRider } from '../client';
 import { exactRun, NO_RESORT } from '../exactRun';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
 const newRider = () => signUpRider(server.url);
 const getPublic = (path: string, headers?: object) => call(server.url, `GET ${path}`, { headers });

@@ -1,14 +1,7 @@
-import {
-  boundaryContains,
-  dayKeyAt,
-  decodePolyline,
-  seasonKeyOf,
-  type BoardPage,
-  type ProfileFields,
-} from '@ski/contract';
+import { boundaryContains, decodePolyline, type BoardPage, type ProfileFields } from '@ski/contract';
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { readAsExports, squareResort } from '../../../packages/openskimap/tests/features';
 import { METRES_PER_DEG } from '../../../tests/support/units';
 import { riders } from '../../src/models/riders';
@@ -18,9 +11,17 @@ import { importResorts } from '../../src/services/resortImport';
 import { uploadRun } from '../../src/services/runs';
 import { PROFILE, signUpRider, type Rider } from '../client';
 import { evenTurns, exactRun, NO_RESORT } from '../exactRun';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
-const YEAR = new Date().getFullYear();
+// Before the server starts, whose database dislikes a clock that jumps by months.
+const NOW = vi.hoisted(() => {
+  const now = new Date(2025, 11, 31, 12);
+  vi.useFakeTimers({ toFake: ['Date'], now, shouldAdvanceTime: true });
+  return now;
+});
+afterEach(() => void vi.setSystemTime(NOW));
+
+const YEAR = NOW.getFullYear();
 const SEASON = { period: 'season', periodKey: '2024/25' };
 const DAY = { period: 'day', periodKey: '2025-01-15' };
 const G_RANK = { ...SEASON, metric: 'grank' };
@@ -117,7 +118,7 @@ describe('boards', () => {
       return all.filter((_, i) => pages[i].own);
     };
     expect(await groups()).toEqual(['30-44']);
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date(YEAR + 1, 0, 1) });
+    vi.setSystemTime(new Date(YEAR + 1, 0, 1));
     expect(await groups()).toEqual(['45-59']);
     await rider.ok('PUT /profile', { birthYear: null, displayName: 'Ageless' });
     expect(await groups()).toEqual([]);
@@ -139,7 +140,7 @@ describe('boards', () => {
     const rider = await riderWith({}, {});
     const count = await addDemoRiders(server.db);
     const { tracks } = await rider.ok(
-      `GET /resorts/${SIMULATED_RESORT.id}/best-tracks?period=season&periodKey=${seasonKeyOf(dayKeyAt(Date.now() - 60_000))}`,
+      `GET /resorts/${SIMULATED_RESORT.id}/best-tracks?period=season&periodKey=2025/26`,
     );
     expect(tracks.map(({ displayName }) => displayName)).toEqual(Array(count).fill(expect.stringContaining('(demo)')));
     expect(await removeDemoRiders(server.db)).toBe(count);

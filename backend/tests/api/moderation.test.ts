@@ -6,7 +6,7 @@ import { riders } from '../../src/models/riders';
 import { addModerationCommands } from '../../src/moderationCommands';
 import { signUpRider, type Rider } from '../client';
 import { evenTurns, exactRun } from '../exactRun';
-import { server } from './sharedServer';
+import { server } from './testServer';
 
 const SEASON = { period: 'season', periodKey: '2024/25' };
 const boardOf = (rider: Rider) => rider.board({ ...SEASON, metric: 'grank' });
