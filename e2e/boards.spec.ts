@@ -123,6 +123,8 @@ test('a row opens its rider’s best track, and the map shows whose the others a
   await rowOf(page, minor).click();
   const selected = page.getByTestId('selected-track');
   await expect(selected).toContainText(`${minor.profile.displayName}Date not shown${minorRun.gRank!.toFixed(1)}G-Rank`);
+  // The two labels stand close enough to share a cluster until the map is zoomed in.
+  await button(page, 'Zoom in').click();
   await button(page, `${adult.profile.displayName}, G-Rank ${adultRun.gRank!.toFixed(1)}`).click({ force: true });
   await expect(selected).toContainText(
     `${adult.profile.displayName}${format(parseISO(adultRun.dayKey), 'EEE d MMM yyyy')}`,

@@ -1,4 +1,4 @@
-import { readFileSync, utimesSync } from 'node:fs';
+import { readdirSync, readFileSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
@@ -22,8 +22,7 @@ const settingsOf = (env: Record<string, string>) =>
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 
 /** Runs SQL past the server's own checks, and returns the rows of its last statement. */
-async function runSql(statements: string) {
-  const { DATABASE_URL, DATA_DIR } = database.env;
+async function runSql(statements: string, { DATABASE_URL, DATA_DIR } = database.env) {
   if (!DATABASE_URL) {
     const embedded = new PGlite(join(DATA_DIR, 'postgres'));
     return (await embedded.exec(statements).finally(() => embedded.close())).at(-1)!.rows;
@@ -33,17 +32,24 @@ async function runSql(statements: string) {
   return [await client.query(statements).finally(() => client.end())].flat().at(-1)!.rows;
 }
 
-beforeAll(async () => {
-  database = await createTestDatabase();
-  if (!onPostgres) await copyEmptyFolder(database.env.DATA_DIR);
-  await runSql(fixture('1.0.0.sql.gz'));
-});
+async function databaseOf(release: string) {
+  const stored = await createTestDatabase();
+  if (!onPostgres) await copyEmptyFolder(stored.env.DATA_DIR);
+  await runSql(fixture(`${release}.sql.gz`), stored.env);
+  return stored;
+}
+
+beforeAll(async () => void (database = await databaseOf('1.0.0')));
 afterAll(() => database.drop());
 
-test('a database of release 1.0.0 opens with every account, token, run, deletion, board and track', async () => {
-  const { madeAt, stored }: { madeAt: number; stored: StoredRider[] } = JSON.parse(fixture('1.0.0.json.gz'));
+const releases = readdirSync(FIXTURES_DIR).flatMap((name) => /^(.*)\.sql\.gz$/.exec(name)?.[1] ?? []);
+
+test.each(releases)('release %s’s database opens with every account, token, run, board and track', async (release) => {
+  const { env, drop } = await databaseOf(release);
+  onTestFinished(drop);
+  const { madeAt, stored }: { madeAt: number; stored: StoredRider[] } = JSON.parse(fixture(`${release}.json.gz`));
   vi.useFakeTimers({ toFake: ['Date'], now: madeAt });
-  const server = await startServer(settingsOf(database.env));
+  const server = await startServer(settingsOf(env));
   onTestFinished(() => server.close().finally(vi.useRealTimers));
 
   expect(stored).toHaveLength(3);
