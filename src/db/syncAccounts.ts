@@ -25,8 +25,13 @@ export async function getSignedInAccount(db: Db, accountId: string): Promise<Sto
   return account?.id === accountId && account.state === 'signedIn' ? account : null;
 }
 
-export async function listReplacedAccountIds(db: Db): Promise<string[]> {
-  return (await db.select().from(accounts).where(eq(accounts.state, 'replaced'))).map(({ id }) => id);
+/** The accounts that had this one's email before it. An email has one account, so they have been deleted. */
+export async function listEarlierAccountIds(db: Db, { id, email }: Account): Promise<string[]> {
+  const earlier = await db
+    .select()
+    .from(accounts)
+    .where(and(eq(accounts.email, email), ne(accounts.id, id)));
+  return earlier.map((account) => account.id);
 }
 
 export async function markSignedIn(db: Db, { id, email, profile, timesHidden }: Account): Promise<void> {

@@ -6,7 +6,7 @@ import {
   getLastAccount,
   getSignedInAccount,
   isCodeUnconfirmed,
-  listReplacedAccountIds,
+  listEarlierAccountIds,
   markCodeUnconfirmed,
   markEnded,
   markSignedIn,
@@ -39,10 +39,8 @@ export interface AccountSession {
   signOut(options?: { removesSyncedRides: boolean }): Promise<void>;
   /** Safe to repeat. The account stays on the phone as `deleted` until the rider has kept or cleared its rides. */
   deleteAccount(accountId: string): Promise<void>;
-  /** Asks whether the current account has been deleted, and marks it if so. With no answer, it has not. */
+  /** Asks whether the current account has been deleted, and marks it if so. */
   noticeDeletion(accountId: string): Promise<boolean>;
-  /** Makes local the rides of earlier accounts that have been deleted since. */
-  releaseDeletedAccounts(): Promise<void>;
   /** Calls the server with this account's token and no other. A 401 marks the account as expired or deleted. */
   callAs<T>(accountId: string, call: (api: RidersApi) => Promise<T>): Promise<T>;
 }
@@ -52,14 +50,32 @@ function tokenKey(accountId: string): string {
 }
 
 export function createAccountSession({ database, tokens, apiFor }: AccountSessionParts): AccountSession {
+  /** With no answer, it has not. */
+  function hasBeenDeleted(accountId: string): Promise<boolean> {
+    return apiFor(null)
+      .accountExists(accountId)
+      .then(
+        (exists) => !exists,
+        () => false,
+      );
+  }
+
+  /**
+   * A deleted account's rides come to belong to nobody, and so can be adopted, only if they were on show until now or
+   * its email is this one. Rides that were hidden from this rider do not appear because their owner has left.
+   */
   async function begin<T extends SignedIn>(answer: T): Promise<T> {
     const { token, account } = answer;
-    const previous = await database.read(getCurrentAccount);
-    if (previous && previous.id !== account.id) await signOut();
+    const last = await database.read(getLastAccount);
+    const previous = last?.id === account.id ? null : last;
+    const isPreviousDeleted = previous && (previous.state === 'deleted' || (await hasBeenDeleted(previous.id)));
+    if (previous) await signOut();
     await tokens.setItem(tokenKey(account.id), token);
-    await database.write((db) => markSignedIn(db, account));
-    // Now, so that those rides are in the offer to adopt that follows. If this fails, the next sync asks again.
-    await releaseDeletedAccounts().catch(() => undefined);
+    await database.write(async (db) => {
+      await markSignedIn(db, account);
+      if (isPreviousDeleted) await releaseAccount(db, previous.id);
+      for (const earlierId of await listEarlierAccountIds(db, account)) await releaseAccount(db, earlierId);
+    });
     return answer;
   }
 
@@ -104,11 +120,9 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
   }
 
   async function noticeDeletion(accountId: string): Promise<boolean> {
-    const exists = await apiFor(null)
-      .accountExists(accountId)
-      .catch(() => true);
-    if (!exists) await markDeleted(accountId);
-    return !exists;
+    const isDeleted = await hasBeenDeleted(accountId);
+    if (isDeleted) await markDeleted(accountId);
+    return isDeleted;
   }
 
   async function callAs<T>(accountId: string, call: (api: RidersApi) => Promise<T>): Promise<T> {
@@ -122,12 +136,6 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
         await database.write((db) => markEnded(db, accountId, 'expired'));
       }
       throw error;
-    }
-  }
-
-  async function releaseDeletedAccounts(): Promise<void> {
-    for (const accountId of await database.read(listReplacedAccountIds)) {
-      if (!(await apiFor(null).accountExists(accountId))) await database.write((db) => releaseAccount(db, accountId));
     }
   }
 
@@ -145,7 +153,6 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
     signOut,
     callAs,
     noticeDeletion,
-    releaseDeletedAccounts,
     async deleteAccount(accountId) {
       try {
         await callAs(accountId, (api) => api.deleteAccount());

@@ -147,19 +147,18 @@ test.each(['ada@example.com', BEA])(
   },
 );
 
-test("a signed-out account's runs are let go only once the server says that it has been deleted", async () => {
+test('runs that are hidden from the next rider stay so when their account is deleted, until its email returns', async () => {
   const { server, phone } = await signedInPhone();
   await phone.record();
   const owners = async () => (await phone.runs()).map((run) => run.accountId);
   const adas = await owners();
   await phone.signUp(BEA);
   await deleteAccount(await secondPhone(server));
-  server.script.fail = ({ name }) => (name === 'accountExists' ? 'notFound' : undefined);
-  await phone.cloud.syncNow();
+  await phone.cloud.signOut();
+  await phone.signIn(BEA);
   expect(await owners()).toEqual(adas);
 
-  server.script.fail = undefined;
-  await phone.cloud.syncNow();
+  await phone.signUp();
   expect(await owners()).toEqual([null]);
 });
 

@@ -18,7 +18,7 @@ function rejectIfTooLarge(error: unknown): UploadOutcome {
 /** Each task is safe to repeat, and reads its run afresh: the rider may have changed it since it was queued. */
 export function createRunTasks(
   database: Database,
-  { callAs, releaseDeletedAccounts }: AccountSession,
+  { callAs }: AccountSession,
 ): Record<'upload' | 'delete' | 'pull', RunTask> {
   async function fetchChanges(accountId: string): Promise<void> {
     for (;;) {
@@ -63,7 +63,6 @@ export function createRunTasks(
     },
 
     async pull(accountId) {
-      await releaseDeletedAccounts();
       await fetchChanges(accountId);
       await repair(accountId);
     },
