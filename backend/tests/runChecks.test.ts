@@ -105,7 +105,7 @@ test.each<[string, RunUpload, string]>([
 });
 
 test('a drop on the spot passes only in a span that the rider chose', () => {
-  const run = exactRun({ speedMs: 0.2, sinkMs: 0.6 });
+  const run = exactRun({ speedMps: 0.2, sinkMps: 0.6 });
   const words: Partial<RunUpload>[] = [{}, { standing: 'counted' }, { trim: run }];
   expect(words.map((word) => reasonOf({ ...run, ...word }))).toEqual(['impossible', null, null]);
 });
