@@ -14,11 +14,13 @@ export interface FrameArrays {
 /** Frames as they are being found. */
 export interface FrameLog extends FrameArrays {
   boundaries: number;
+  room: number;
 }
 
 export function emptyLog(): FrameLog {
   return {
     boundaries: 0,
+    room: FIRST_ROOM,
     forcesMps2: new Float64Array(3 * FIRST_ROOM),
     attitudes: new Float64Array(4 * FIRST_ROOM),
     boundaryRows: new Float64Array(FIRST_ROOM),
@@ -31,31 +33,41 @@ function doubled(values: Float64Array): Float64Array {
   return grown;
 }
 
-export function addBoundary(log: FrameLog, row: number, w: number, x: number, y: number, z: number): void {
+/** Adds a boundary, with the force of the frame that it ends. The first ends none, and its force is not used. */
+export function addBoundary(
+  log: FrameLog,
+  forceX: number,
+  forceY: number,
+  forceZ: number,
+  row: number,
+  w: number,
+  x: number,
+  y: number,
+  z: number,
+): void {
   const index = log.boundaries++;
-  if (index === log.boundaryRows.length) {
+  if (index === log.room) {
+    log.room *= 2;
     log.forcesMps2 = doubled(log.forcesMps2);
     log.attitudes = doubled(log.attitudes);
     log.boundaryRows = doubled(log.boundaryRows);
   }
-  const { attitudes } = log;
+  const { forcesMps2, attitudes } = log;
+  const forceAt = 3 * index;
+  const attitudeAt = 4 * index;
   log.boundaryRows[index] = row;
-  attitudes[4 * index] = w;
-  attitudes[4 * index + 1] = x;
-  attitudes[4 * index + 2] = y;
-  attitudes[4 * index + 3] = z;
-}
-
-/** Sets the force of the frame that begins at the newest boundary. */
-export function setForce({ forcesMps2, boundaries }: FrameLog, x: number, y: number, z: number): void {
-  forcesMps2[3 * boundaries - 3] = x;
-  forcesMps2[3 * boundaries - 2] = y;
-  forcesMps2[3 * boundaries - 1] = z;
+  forcesMps2[forceAt] = forceX;
+  forcesMps2[forceAt + 1] = forceY;
+  forcesMps2[forceAt + 2] = forceZ;
+  attitudes[attitudeAt] = w;
+  attitudes[attitudeAt + 1] = x;
+  attitudes[attitudeAt + 2] = y;
+  attitudes[attitudeAt + 3] = z;
 }
 
 export function arraysOf({ boundaries, forcesMps2, attitudes, boundaryRows }: FrameLog): FrameArrays {
   return {
-    forcesMps2: forcesMps2.subarray(0, 3 * (boundaries - 1)),
+    forcesMps2: forcesMps2.subarray(3, 3 * boundaries),
     attitudes: attitudes.subarray(0, 4 * boundaries),
     boundaryRows: boundaryRows.subarray(0, boundaries),
   };

@@ -1,5 +1,5 @@
 import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
-import { addBoundary, arraysOf, emptyLog, setForce, type FrameArrays } from './frameLog';
+import { addBoundary, arraysOf, emptyLog, type FrameArrays } from './frameLog';
 
 /** Turns are found at 10 Hz, whatever the phone's rate. Averaging down to it removes most of the shaking. */
 export const FRAME_MS = 100;
@@ -30,7 +30,10 @@ export interface Frames extends FrameArrays {
 function mostHaveAttitude(rows: MotionBatch): boolean {
   let seen = 0;
   let count = 0;
-  for (let i = MOTION_QUAT, step = 7 * MOTION_STRIDE; i < rows.length; i += step, seen++) if (rows[i] <= 2) count++;
+  for (let i = MOTION_QUAT, step = 7 * MOTION_STRIDE, end = rows.length; i < end; i += step, seen++) {
+    // False for NaN, which stands for no attitude, and for a value too large to be part of one.
+    if (rows[i] <= 2) count++;
+  }
   return count > ATTITUDE_SHARE * seen;
 }
 
@@ -52,6 +55,7 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
   const mostForce = MAX_FORCE_MPS2 ** 2;
   const leastTurn = isLevel ? 1 - MAX_ATTITUDE_ERROR : 0;
   const mostTurn = isLevel ? 1 + MAX_ATTITUDE_ERROR : MAX_RATE_RAD_S ** 2;
+  const logBoundary = addBoundary;
   const log = emptyLog();
   let lastT = -Infinity;
   let lastRow = 0;
@@ -80,13 +84,15 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
       row += stride;
       const offset = row < end ? row : from;
       t = rows[offset];
-      feltX = rows[offset + acc];
-      feltY = rows[offset + acc + 1];
-      feltZ = rows[offset + acc + 2];
-      w = isLevel ? rows[offset + turn - 1] : 0;
-      x = rows[offset + turn];
-      y = rows[offset + turn + 1];
-      z = rows[offset + turn + 2];
+      const feltAt = offset + acc;
+      const turnAt = offset + turn;
+      feltX = rows[feltAt];
+      feltY = rows[feltAt + 1];
+      feltZ = rows[feltAt + 2];
+      w = isLevel ? rows[turnAt - 1] : 0;
+      x = rows[turnAt];
+      y = rows[turnAt + 1];
+      z = rows[turnAt + 2];
       const force = feltX * feltX + feltY * feltY + feltZ * feltZ;
       const squared = w * w + x * x + y * y + z * z;
       // Each comparison is false for NaN.
@@ -127,33 +133,31 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
     const forceY = feltY / 2 + w * crossY + z * crossX - x * crossZ;
     const forceZ = feltZ / 2 + w * crossZ + x * crossY - y * crossX;
 
-    if (sampleCount++ === 0) {
+    sampleCount += 1;
+    if (sampleCount === 1) {
       // Frames sit on the clock's tenths, so that they do not depend on where a run was cut.
       frameEndT = (Math.floor(t / frameMs) + 1) * frameMs;
-      addBoundary(log, row, w, x, y, z);
+      logBoundary(log, 0, 0, 0, row, w, x, y, z);
     }
     let leftMs = stepMs;
     for (; frameEndT <= t; frameEndT += frameMs) {
       const partMs = leftMs - (t - frameEndT);
       leftMs -= partMs;
-      setForce(
+      const share = 1 - leftMs / stepMs;
+      // An attitude and its negative are the same, hence the sign.
+      const rest = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? share - 1 : 1 - share;
+      logBoundary(
         log,
         (sumX + partMs * (forceX + lastForceX)) / frameMs,
         (sumY + partMs * (forceY + lastForceY)) / frameMs,
         (sumZ + partMs * (forceZ + lastForceZ)) / frameMs,
-      );
-      sumX = sumY = sumZ = 0;
-      const share = 1 - leftMs / stepMs;
-      // An attitude and its negative are the same, hence the sign.
-      const rest = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? share - 1 : 1 - share;
-      addBoundary(
-        log,
         row,
         share * w + rest * lastW,
         share * x + rest * lastX,
         share * y + rest * lastY,
         share * z + rest * lastZ,
       );
+      sumX = sumY = sumZ = 0;
     }
     sumX += leftMs * (forceX + lastForceX);
     sumY += leftMs * (forceY + lastForceY);
@@ -171,8 +175,7 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
   if (sampleCount === 0) return { frames: null, next: row };
 
   if (lastT > frameEndT - frameMs) {
-    setForce(log, sumX / frameMs, sumY / frameMs, sumZ / frameMs);
-    addBoundary(log, lastRow, lastW, lastX, lastY, lastZ);
+    logBoundary(log, sumX / frameMs, sumY / frameMs, sumZ / frameMs, lastRow, lastW, lastX, lastY, lastZ);
   }
   const firstSampleT = rows[log.boundaryRows[0]];
   const startT = (Math.floor(firstSampleT / frameMs) + 0.5) * frameMs;

@@ -8,6 +8,10 @@ const LOWEST_HPA = 300;
 const HIGHEST_HPA = 1100;
 const SPARE_READINGS = 100;
 
+// Metro reads an import through a getter, which is too slow for every reading.
+const isRealTime = isTime;
+const insertInOrder = insertByTime;
+
 function rankReadings(a: PressureSample, b: PressureSample): number {
   return a.pressureHpa - b.pressureHpa;
 }
@@ -24,8 +28,9 @@ export class Barometer {
   private next = 0;
 
   add(reading: PressureSample): void {
-    if (isTime(reading.t) && reading.pressureHpa >= LOWEST_HPA && reading.pressureHpa <= HIGHEST_HPA) {
-      insertByTime(this.readings, reading, rankReadings);
+    const { t, pressureHpa } = reading;
+    if (isRealTime(t) && pressureHpa >= LOWEST_HPA && pressureHpa <= HIGHEST_HPA) {
+      insertInOrder(this.readings, reading, rankReadings);
     }
   }
 

@@ -19,9 +19,11 @@ export class SlidingMedian {
       return null;
     }
     const { latest, sorted, oldest, count } = this;
-    let i = sorted.indexOf(latest[oldest]);
-    for (; i > 0 && sorted[i - 1] > value; i--) sorted[i] = sorted[i - 1];
-    for (; i < count - 1 && sorted[i + 1] < value; i++) sorted[i] = sorted[i + 1];
+    const leaving = latest[oldest];
+    let i = sorted.indexOf(leaving);
+    let other: number;
+    if (value < leaving) while (i > 0 && (other = sorted[i - 1]) > value) sorted[i--] = other;
+    else while (i < count - 1 && (other = sorted[i + 1]) < value) sorted[i++] = other;
     sorted[i] = latest[oldest] = value;
     this.oldest = (oldest + 1) % count;
     return ++this.knownInARow < count ? null : sorted[count >> 1];

@@ -24,11 +24,14 @@ export function indexAfter(items: readonly Timed[], t: number): number {
 /** Keeps one item for each time. `rank` picks it, lowest first, so that the order of arrival does not matter. */
 export function insertByTime<T extends Timed>(items: T[], item: T, rank: (a: T, b: T) => number): void {
   const count = items.length;
-  const index = count === 0 || items[count - 1].t <= item.t ? count : indexAfter(items, item.t);
+  if (count === 0 || items[count - 1].t < item.t) {
+    items[count] = item;
+    return;
+  }
+  const index = indexAfter(items, item.t);
   if (index > 0 && items[index - 1].t === item.t) {
     if (rank(item, items[index - 1]) < 0) items[index - 1] = item;
-  } else if (index === count) items[count] = item;
-  else items.splice(index, 0, item);
+  } else items.splice(index, 0, item);
 }
 
 /** Drops the items up to and including `t`. */
