@@ -10,16 +10,16 @@ export function blockVectors(frames: number): BlockVectors {
 
 /** The direction of the mean around each block, at length 1. Several windows add their means. */
 export function meanDirections(sums: BlockVectors, ...windowsS: number[]): BlockVectors {
-  const [xs, ys, zs] = sums.map((axis) => {
+  const [x, y, z] = sums.map((axis) => {
     const [means, ...others] = windowsS.map((windowS) => bell(axis, windowS));
     for (const other of others) for (let i = 0, count = means.length; i < count; i++) means[i] += other[i];
     return means;
   });
-  for (let i = 0, count = xs.length; i < count; i++) {
-    const length = Math.sqrt(xs[i] * xs[i] + ys[i] * ys[i] + zs[i] * zs[i]) || 1;
-    xs[i] /= length;
-    ys[i] /= length;
-    zs[i] /= length;
+  for (let i = 0, count = x.length; i < count; i++) {
+    const length = Math.sqrt(x[i] * x[i] + y[i] * y[i] + z[i] * z[i]) || 1;
+    x[i] /= length;
+    y[i] /= length;
+    z[i] /= length;
   }
-  return [xs, ys, zs];
+  return [x, y, z];
 }

@@ -5,7 +5,7 @@ const DAMPINGS = [2 * Math.cos(Math.PI / 8), 2 * Math.cos((3 * Math.PI) / 8)];
 /** Slow means are taken over blocks of a second, and hold for a whole block, which is many times less work. */
 export const BLOCK_FRAMES = 10;
 
-function section(warped: number, damping: number): [gain: number, a1: number, a2: number] {
+function section(warped: number, damping: number): [gain: number, feedback1: number, feedback2: number] {
   const squared = warped * warped;
   const scale = 1 / (1 + damping * warped + squared);
   return [squared * scale, 2 * (squared - 1) * scale, (1 - damping * warped + squared) * scale];
@@ -13,22 +13,22 @@ function section(warped: number, damping: number): [gain: number, a1: number, a2
 
 function runButterworth(values: Float64Array, cutoff: number, step: 1 | -1): void {
   const warped = Math.tan(Math.PI * cutoff);
-  const [gainA, a1, a2] = section(warped, DAMPINGS[0]);
-  const [gainB, b1, b2] = section(warped, DAMPINGS[1]);
+  const [gainA, feedbackA1, feedbackA2] = section(warped, DAMPINGS[0]);
+  const [gainB, feedbackB1, feedbackB2] = section(warped, DAMPINGS[1]);
   const end = step === 1 ? values.length : -1;
-  let za1 = 0;
-  let za2 = 0;
-  let zb1 = 0;
-  let zb2 = 0;
+  let stateA1 = 0;
+  let stateA2 = 0;
+  let stateB1 = 0;
+  let stateB2 = 0;
   for (let i = step === 1 ? 0 : values.length - 1; i !== end; i += step) {
     const inA = gainA * values[i];
-    const outA = inA + za1;
-    za1 = inA + inA - a1 * outA + za2;
-    za2 = inA - a2 * outA;
+    const outA = inA + stateA1;
+    stateA1 = inA + inA - feedbackA1 * outA + stateA2;
+    stateA2 = inA - feedbackA2 * outA;
     const inB = gainB * outA;
-    const outB = inB + zb1;
-    zb1 = inB + inB - b1 * outB + zb2;
-    zb2 = inB - b2 * outB;
+    const outB = inB + stateB1;
+    stateB1 = inB + inB - feedbackB1 * outB + stateB2;
+    stateB2 = inB - feedbackB2 * outB;
     values[i] = outB;
   }
 }

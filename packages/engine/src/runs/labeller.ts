@@ -14,6 +14,9 @@ const MAX_UNDECIDED_MS = 3_600_000;
 const OPEN_STEPS = 3;
 /** During a long lift or rest, steps are decided this many at a time. */
 const BATCH_STEPS = 6;
+/** Where this many steps before an ascent lie on its line, their labels wait for a long window of that line. */
+const LEAD_IN_STEPS = 6;
+const LONG_LINE_MS = 300_000;
 
 /**
  * Labels one unbroken track. Labels stay open to later evidence until one of the rules that end a run holds: a rest, or
@@ -70,7 +73,7 @@ export class Labeller {
     const { lowest } = this;
     if (lowest === null || step.isAscent || Math.abs(to.heightM - lowest.heightM) > to.noiseM) this.lowest = to;
 
-    if (witness.isAscending && labels.openLeg().carrier !== 'snow') {
+    if (witness.isAscending && labels.openLeg().carrier !== 'snow' && (this.wasAscending || !this.mayBeMidRide(to.t))) {
       if (!this.wasAscending || labels.count >= OPEN_STEPS + BATCH_STEPS) this.decide(labels.count - OPEN_STEPS);
       this.wasAscending = true;
       return;
@@ -87,6 +90,18 @@ export class Labeller {
       this.lowest = to;
       this.decide(labels.count);
     }
+  }
+
+  /** A cable that dips and climbs again shows no station before its ascent, so the descent may be part of the ride. */
+  private mayBeMidRide(nowT: number): boolean {
+    const { labels } = this;
+    const { fromT } = labels.openLeg();
+    if (nowT - fromT > LONG_LINE_MS) return false;
+    let first = labels.count - 1;
+    while (first > 0 && labels.stepAt(first).from.t > fromT) first--;
+    if (first < LEAD_IN_STEPS) return false;
+    for (let i = first - LEAD_IN_STEPS; i <= first; i++) if (labels.stepAt(i).lineWeight === null) return false;
+    return true;
   }
 
   /** Decides the steps up to `t`, and the first one after, in which the rider comes to a standstill. */

@@ -5,11 +5,10 @@ import { eastOfM, haversineM, northOfM } from '../track/geo';
 import { median } from '../track/numbers';
 import { greatestFall } from '../track/trackSample';
 import { DESCENT_M } from './evidence/witness';
+import { MAX_STOP_MS } from './runRules';
 import type { Span } from './spans';
 import type { Step } from './steps';
 
-/** Lifts are stopped for this long, and traffic too. */
-export const MAX_STOP_MS = 600_000;
 /** A stopped chair swings and its fixes drift, but the rider is not somewhere else afterwards. */
 const MAX_DRIFT_M = 60;
 /** After a stop a cable goes on within 25° of its direction, judged over this many steps on either side. */

@@ -7,6 +7,8 @@ export const START_SPEED_MPS = 2.5;
 const START_DROP_M = 15;
 const START_WINDOW_MS = 30_000;
 export const REST_MS = 45_000;
+/** Lifts are stopped for this long, and traffic too. */
+export const MAX_STOP_MS = 600_000;
 export const MIN_RUN_MS = 30_000;
 export const MIN_VERTICAL_M = 30;
 

@@ -1,9 +1,9 @@
 import { least } from 'd3-array';
 import { REST_SPEED_MPS } from '../track/smoother';
-import { ownSpeedMps, type TrackSample } from '../track/trackSample';
+import { isMostlyDescent, ownSpeedMps, type TrackSample } from '../track/trackSample';
 import type { Leg } from './bestLabels';
-import { goesDown, goesOn, MAX_STOP_MS, rideSpans, withoutStations, type Ride } from './rideSpans';
-import { REST_MS } from './runRules';
+import { goesDown, goesOn, rideSpans, withoutStations, type Ride } from './rideSpans';
+import { MAX_STOP_MS, REST_MS } from './runRules';
 import { snowSpans } from './snowSpans';
 import { gapSpan, type Span } from './spans';
 import { samplesOf, type Step } from './steps';
@@ -16,6 +16,11 @@ function stationIn({ samples }: Step): number {
 /** Next to a ride, a silence this long holds some of the ride and some of the slope, and nothing says how much. */
 function hidesStation({ from, to, isMoving }: Step): boolean {
   return isMoving && to.t - from.t > REST_MS && Math.min(from.paceMps, to.paceMps) >= REST_SPEED_MPS;
+}
+
+/** Such a silence still belongs to the descent if it was mostly that, unless a ride down explains its fall. */
+function isUnknown(step: Step, isRideFalling: boolean): boolean {
+  return hidesStation(step) && (isRideFalling || !isMostlyDescent(step.from, step.to));
 }
 
 /** Turns final legs into spans, in order. A ride stays open until it is clear that it has not just stopped. */
@@ -77,8 +82,8 @@ export class SpanMaker {
   private addSnow(steps: readonly Step[], rideStart: Step | null): void {
     const rideEnd = this.ride && this.rideEnd() === steps[0].from ? this.ride.steps[this.ride.steps.length - 1] : null;
     const [first, last] = [steps[0], steps[steps.length - 1]];
-    const hiddenTop = rideEnd && hidesStation(first) ? [first] : [];
-    const hiddenFoot = rideStart && hidesStation(last) && !hiddenTop.includes(last) ? [last] : [];
+    const hiddenTop = rideEnd && isUnknown(first, this.isDescending) ? [first] : [];
+    const hiddenFoot = rideStart && isUnknown(last, rideStart.riseM < 0) && !hiddenTop.includes(last) ? [last] : [];
     const samples = [
       ...(rideEnd && hiddenTop.length === 0 && !hidesStation(rideEnd)
         ? rideEnd.samples.slice(stationIn(rideEnd), -1)

@@ -64,12 +64,13 @@ export class TimelineBuilder {
 
   live(): LiveReading {
     const leg = this.labeller?.openLeg();
-    const speedMs = this.last?.paceMps ?? null;
+    const speedMps = this.last?.paceMps ?? null;
     const run = leg?.carrier === 'snow' ? this.figures.read(this.writer.samples, leg.fromT) : null;
-    if (run) return { kind: 'run', isInRun: true, distanceM: run.distanceM, verticalM: run.verticalM, speedMs };
-    const onSnow = leg && (speedMs ?? 0) > START_SPEED_MPS ? 'practice' : this.last && 'rest';
+    if (run)
+      return { kind: 'run', isInRun: true, distanceM: run.distanceM, verticalM: run.verticalM, speedMs: speedMps };
+    const onSnow = leg && (speedMps ?? 0) > START_SPEED_MPS ? 'practice' : this.last && 'rest';
     const kind = leg && leg.carrier !== 'snow' ? leg.carrier : onSnow;
-    return { kind, isInRun: false, distanceM: 0, verticalM: 0, speedMs };
+    return { kind, isInRun: false, distanceM: 0, verticalM: 0, speedMs: speedMps };
   }
 
   private startTrackAt(sample: TrackSample): Labeller {

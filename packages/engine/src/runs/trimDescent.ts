@@ -1,6 +1,6 @@
 import { REST_SPEED_MPS } from '../track/smoother';
 import { FIX_GAP_MS } from '../track/trackPoints';
-import { greatestFall, ownSpeedMps, type TrackSample } from '../track/trackSample';
+import { greatestFall, isMostlyDescent, ownSpeedMps, type TrackSample } from '../track/trackSample';
 
 /** A level glide to the top or from the bottom belongs to the run if the rider stood still within this time. */
 const MAX_GLIDE_MS = 45_000;
@@ -31,12 +31,14 @@ function slowestNear(samples: readonly TrackSample[], index: number): number {
   return slowest;
 }
 
-/** The station near `turning`. Where a long gap hides it, the descent is known only on the inner side of the gap. */
+/** The station near `turning`. Where a long gap hides it, the gap belongs to the descent only if it was mostly that. */
 function clearOfLift(samples: readonly TrackSample[], turning: number, outward: Outward): number {
   const station = slowestNear(samples, turning);
   for (let i = station; samples[i - outward] && ownSpeedMps(samples[i]) >= REST_SPEED_MPS; i -= outward) {
     if (Math.abs(samples[i].t - samples[station].t) > 2 * FIX_GAP_MS) break;
-    if (Math.abs(samples[i - outward].t - samples[i].t) > MAX_GLIDE_MS) return i - outward;
+    if (Math.abs(samples[i - outward].t - samples[i].t) > MAX_GLIDE_MS) {
+      return isMostlyDescent(samples[i - outward], samples[i]) ? i : i - outward;
+    }
   }
   return station;
 }
@@ -87,7 +89,7 @@ function findEdge(samples: readonly TrackSample[], inner: number, extreme: numbe
   return edge;
 }
 
-/** The part of a stretch from pushing off to stopping, without the lift or the wait at either end. May be empty. */
+/** The part of the samples from pushing off to stopping, without the lift or the wait at either end. May be empty. */
 export function trimDescent(samples: readonly TrackSample[]): TrackSample[] {
   const { top, bottom } = greatestFall(samples);
   if (top === bottom) return [];

@@ -4,7 +4,7 @@ import { FIX_GAP_MS } from './trackPoints';
 /** Beyond its noise, GPS altitude changes by no more than the way travelled: no piste or lift is steeper than 45°. */
 const STEP_NOISE_M = 30;
 /** Across a gap the way travelled is unknown, and the steepest descent bounds the change. */
-const MAX_SINK_MS = 15;
+const MAX_SINK_MPS = 15;
 /** Altitude that has lagged catches up in one step. It is believed if the last minute or two stay gentler than this. */
 const CATCHING_UP = { grade: 0.5, sinceMs: 60_000 };
 
@@ -16,7 +16,7 @@ interface Measured {
 function isPossibleStep(stepM: number, from: Placed, to: Placed): boolean {
   if (stepM <= STEP_NOISE_M) return true;
   const elapsedMs = to.t - from.t;
-  return stepM - STEP_NOISE_M <= (elapsedMs > FIX_GAP_MS ? (MAX_SINK_MS * elapsedMs) / 1000 : haversineM(from, to));
+  return stepM - STEP_NOISE_M <= (elapsedMs > FIX_GAP_MS ? (MAX_SINK_MPS * elapsedMs) / 1000 : haversineM(from, to));
 }
 
 /**

@@ -8,7 +8,7 @@ const MAX_DEG_PER_MS = MAX_IMPLIED_SPEED_MPS / 1000 / METRES_PER_DEG;
 /** This many dropped fixes in a row that agree with each other show that the kept one was wrong. */
 const AGREEING_FIXES = 3;
 /** The hardest that a rider carves or brakes. */
-export const MAX_GRIP_MS2 = 12;
+export const MAX_GRIP_MPS2 = 12;
 /** The error of a good fix relative to its neighbours. */
 const FIX_SCATTER_M = 4;
 
@@ -43,14 +43,14 @@ function reachableFrom<T extends Placed>(anchor: T, points: readonly T[]): T[] {
   return kept;
 }
 
-/** Re-anchoring leaves a jump behind. The longest stretch without one is believed, and the rule applied outwards. */
+/** Re-anchoring leaves a jump behind. The longest part without one is believed, and the rule applied outwards. */
 function withoutJumps<T extends Placed>(points: readonly T[]): T[] {
-  const stretches: { from: number; to: number }[] = [];
+  const parts: { from: number; to: number }[] = [];
   points.forEach((point, i) => {
-    if (i === 0 || !isReachable(points[i - 1], point)) stretches.push({ from: i, to: i });
-    stretches[stretches.length - 1].to = i;
+    if (i === 0 || !isReachable(points[i - 1], point)) parts.push({ from: i, to: i });
+    parts[parts.length - 1].to = i;
   });
-  const longest = greatest(stretches, ({ from, to }) => to - from);
+  const longest = greatest(parts, ({ from, to }) => to - from);
   if (!longest) return [];
   const { from, to } = longest;
   return [
@@ -67,7 +67,7 @@ function swerve(before: Placed, point: Placed, after: Placed): number {
   const eastM = eastOfM(point, before) * outS + eastOfM(point, after) * inS;
   const northM = northOfM(point, before) * outS + northOfM(point, after) * inS;
   const offM = Math.hypot(eastM, northM) / (inS + outS);
-  return offM / (FIX_SCATTER_M + (MAX_GRIP_MS2 * inS * outS) / 2);
+  return offM / (FIX_SCATTER_M + (MAX_GRIP_MPS2 * inS * outS) / 2);
 }
 
 /** A run's points without jumps, and without single displaced fixes that stay under 45 m/s. */

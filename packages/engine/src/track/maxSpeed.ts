@@ -15,7 +15,7 @@ const PEAK = { factor: 1.25, steps: 2 };
 
 interface Step {
   durationMs: number;
-  speedMs: number;
+  speedMps: number;
 }
 
 export function reportedSpeeds<T extends Pick<TrackPoint, 't' | 'speedMs'>>(
@@ -31,15 +31,15 @@ function receiverSteps(readings: readonly SpeedReading[]): Step[] {
     const to = readings[i];
     const heldMs = Math.min(READING_REACH_MS, (to.t - from.t) / 2);
     const betweenMs = to.t - from.t - 2 * heldMs;
-    steps.push({ durationMs: heldMs, speedMs: from.speedMs });
-    if (betweenMs > 0) steps.push({ durationMs: betweenMs, speedMs: (from.speedMs + to.speedMs) / 2 });
-    steps.push({ durationMs: heldMs, speedMs: to.speedMs });
+    steps.push({ durationMs: heldMs, speedMps: from.speedMs });
+    if (betweenMs > 0) steps.push({ durationMs: betweenMs, speedMps: (from.speedMs + to.speedMs) / 2 });
+    steps.push({ durationMs: heldMs, speedMps: to.speedMs });
   }
   return steps;
 }
 
 function positionSteps(points: readonly TrackPoint[]): Step[] {
-  const steps: (Step & SpeedReading)[] = [];
+  const steps: (SpeedReading & Pick<Step, 'durationMs'>)[] = [];
   let from = points[0];
   for (const to of points) {
     if (to.t - from.t < MIN_STEP_MS) continue;
@@ -50,7 +50,7 @@ function positionSteps(points: readonly TrackPoint[]): Step[] {
   const believed = withoutBursts(steps.filter(({ durationMs }) => durationMs <= BRIDGING_STEPS * usualMs));
   return believed.map(({ durationMs, speedMs }, i) => {
     const around = believed.slice(Math.max(0, i - PEAK.steps), i + PEAK.steps + 1).map((step) => step.speedMs);
-    return { durationMs, speedMs: Math.min(speedMs, PEAK.factor * (medianInPlace(around, around.length) ?? 0)) };
+    return { durationMs, speedMps: Math.min(speedMs, PEAK.factor * (medianInPlace(around, around.length) ?? 0)) };
   });
 }
 
@@ -58,9 +58,9 @@ function meanMpsFrom(steps: readonly Step[], first: number): number {
   let leftMs = ROLLING_MS;
   let sum = 0;
   for (let i = first; i < steps.length && leftMs > 0; i++) {
-    const { durationMs, speedMs } = steps[i];
+    const { durationMs, speedMps } = steps[i];
     const takenMs = durationMs < leftMs ? durationMs : leftMs;
-    sum += takenMs * speedMs;
+    sum += takenMs * speedMps;
     leftMs -= takenMs;
   }
   return sum / ROLLING_MS;
@@ -71,7 +71,7 @@ function highestMeanMps(steps: readonly Step[], leastMps: number): number {
   let highestMps = leastMps;
   // Only a window that holds a step faster than the best so far can beat it, so the others are passed over.
   for (let fast = 0, first = 0; fast < steps.length; fast++) {
-    if (steps[fast].speedMs <= highestMps) continue;
+    if (steps[fast].speedMps <= highestMps) continue;
     let from = fast;
     for (let leadMs = 0; from > first && leadMs < ROLLING_MS;) leadMs += steps[--from].durationMs;
     for (first = from; first <= fast; first++) highestMps = Math.max(highestMps, meanMpsFrom(steps, first));

@@ -74,9 +74,9 @@ export class Smoother {
     const behind = next < smoothingFixes ? next : smoothingFixes;
     let reach = behind < ahead ? behind : ahead;
     while (reach > 1 && window[next + reach].t - window[next - reach].t > MAX_WINDOW_MS) reach--;
-    // The first and last fix of a track have neighbours on one side only, and still must be outvoted.
-    const centre = reach > 0 || window.length < 3 ? next : next === 0 ? 1 : next - 1;
+    const centre = reach > 0 ? next : this.innerNeighbour();
     if (centre !== next) reach = 1;
+    else if (reach === 1 && isAlone(window[next - 1], window[next], window[next + 1])) reach = 0;
     const barometerAltM = this.medianAround(centre, reach, true);
     // While the barometer goes on, GPS altitude is not needed.
     const needsGps =
@@ -87,6 +87,14 @@ export class Smoother {
       window[next + 1].barometerAltM === null;
     const gpsAltM = needsGps ? this.medianAround(centre, reach, false) : null;
     this.settle(gpsAltM, barometerAltM, knownPaceMps ?? this.paceMps(reach));
+  }
+
+  /** The first and last fix of a track still must be outvoted, by the two beside them. Fixes beyond a blackout cannot. */
+  private innerNeighbour(): number {
+    const { window, next } = this;
+    if (window.length < 3) return next;
+    const inner = next === 0 ? 1 : next - 1;
+    return Math.abs(window[inner].t - window[next].t) > MAX_WINDOW_MS ? next : inner;
   }
 
   /** Fills in the next sample from the medians around it, and passes it on. */
@@ -142,6 +150,12 @@ export class Smoother {
     }
     return middleOf(scratch, count) ?? paceBetweenMps(window[from === to ? Math.max(0, from - 1) : from], window[to]);
   }
+}
+
+/** Between two silences, a rider who is under way may have been at the top or the foot. Neither neighbour can say. */
+function isAlone(before: TrackSample, { t, speedMs }: TrackSample, after: TrackSample): boolean {
+  const isUnderWay = (speedMs ?? 0) >= REST_SPEED_MPS;
+  return isUnderWay && t - before.t > GAP_MS && after.t - t > GAP_MS && after.t - before.t > 2 * MAX_WINDOW_MS;
 }
 
 function offByM(ownM: number | null, medianM: number | null): number {

@@ -1,4 +1,4 @@
-import { MAX_GRIP_MS2 } from './jumps';
+import { MAX_GRIP_MPS2 } from './jumps';
 import { median } from './numbers';
 
 export interface SpeedReading {
@@ -7,7 +7,7 @@ export interface SpeedReading {
 }
 
 /** Gravity along a 30° slope, less friction. */
-const MAX_GAIN_MS2 = 4.5;
+const MAX_GAIN_MPS2 = 4.5;
 const SPEED_NOISE_MPS = 1;
 /** A receiver that comes back from a gap overshoots while it catches up, so a gap earns no more time than this. */
 const MAX_CREDIT_MS = 3000;
@@ -15,14 +15,14 @@ const MAX_CREDIT_MS = 3000;
 const LONE_GAIN = 1.4;
 const OPENING_READINGS = 5;
 
-/** Drops each reading that is further above the last believed one than `limitMs2` allows. */
-function reachable<T extends SpeedReading>(readings: readonly T[], limitMs2: number): T[] {
-  let believedMs = median(readings.slice(0, OPENING_READINGS).map(({ speedMs }) => speedMs)) ?? 0;
+/** Drops each reading that is further above the last believed one than `limitMps2` allows. */
+function reachable<T extends SpeedReading>(readings: readonly T[], limitMps2: number): T[] {
+  let believedMps = median(readings.slice(0, OPENING_READINGS).map(({ speedMs }) => speedMs)) ?? 0;
   let creditMs = MAX_CREDIT_MS;
   return readings.filter(({ t, speedMs }, i) => {
     if (i > 0) creditMs += Math.min(MAX_CREDIT_MS, Math.abs(t - readings[i - 1].t));
-    if (speedMs > believedMs + SPEED_NOISE_MPS + (limitMs2 * creditMs) / 1000) return false;
-    believedMs = speedMs;
+    if (speedMs > believedMps + SPEED_NOISE_MPS + (limitMps2 * creditMs) / 1000) return false;
+    believedMps = speedMs;
     creditMs = 0;
     return true;
   });
@@ -41,5 +41,5 @@ function isLonePeak(readings: readonly SpeedReading[], index: number): boolean {
 /** The readings that a rider could both accelerate to and brake from. */
 export function withoutBursts<T extends SpeedReading>(readings: readonly T[]): T[] {
   const supported = readings.filter((_, i) => !isLonePeak(readings, i));
-  return reachable(reachable(supported, MAX_GAIN_MS2).reverse(), MAX_GRIP_MS2).reverse();
+  return reachable(reachable(supported, MAX_GAIN_MPS2).reverse(), MAX_GRIP_MPS2).reverse();
 }

@@ -5,14 +5,14 @@ import { indexAfter } from './timeOrder';
 /** Receivers that save power report every few seconds. A longer silence is a gap in the track. */
 export const FIX_GAP_MS = 10_000;
 
-/** The stretches of a track that have fixes, so that a gap is not drawn as a line. */
+/** The parts of a track that have fixes, so that a gap is not drawn as a line. */
 export function unbrokenParts<Point extends Pick<TrackPoint, 't'>>(points: readonly Point[]): Point[][] {
-  const stretches: Point[][] = [];
+  const parts: Point[][] = [];
   points.forEach((point, i) => {
-    if (i === 0 || point.t - points[i - 1].t > FIX_GAP_MS) stretches.push([]);
-    stretches[stretches.length - 1].push(point);
+    if (i === 0 || point.t - points[i - 1].t > FIX_GAP_MS) parts.push([]);
+    parts[parts.length - 1].push(point);
   });
-  return stretches;
+  return parts;
 }
 
 /** The points on either side of `t`, or the two nearest at an end of the track. */
@@ -54,6 +54,6 @@ export function pointsBetween(points: readonly TrackPoint[], startT: number, end
 export function speedAtMps(points: readonly TrackPoint[], t: number): number {
   if (points.length === 0) return 0;
   const [a, b] = around(points, t);
-  const reportedMs = b.t - a.t > FIX_GAP_MS ? null : pointAt(points, t).speedMs;
-  return reportedMs ?? paceBetweenMps(a, b);
+  const reportedMps = b.t - a.t > FIX_GAP_MS ? null : pointAt(points, t).speedMs;
+  return reportedMps ?? paceBetweenMps(a, b);
 }

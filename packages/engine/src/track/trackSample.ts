@@ -27,6 +27,14 @@ export function coastingM({ paceMps }: TrackSample): number {
   return (paceMps * paceMps) / (2 * STANDARD_GRAVITY_MPS2);
 }
 
+/** Quick riders sink at 3 m/s and lifts climb at about 1, so from this mean rate on, over half of the time was descent. */
+const MOSTLY_DESCENDING_MPS = 1.1;
+
+/** Whether a silence that may hide a lift's station was mostly descent. Its fall is then the least that was ridden. */
+export function isMostlyDescent(from: TrackSample, to: TrackSample): boolean {
+  return (1000 * (from.heightM - to.heightM)) / (to.t - from.t) >= MOSTLY_DESCENDING_MPS;
+}
+
 /** The height at `t`, held before the first sample. `t` must be before the last. */
 export function heightAtM(samples: readonly TrackSample[], t: number): number {
   const next = indexAfter(samples, t);

@@ -63,9 +63,9 @@ export function loadTiming(signal: LoadSignal, side: number, startT: number, end
   let moment = 0;
   for (let step = 0; step <= STEPS; step++) {
     const wanted = first + step * stride;
-    const at = wanted < 0 ? 0 : wanted;
-    const i = at | 0;
-    const signed = side * (i < last ? loads[i] + (at - i) * (loads[i + 1] - loads[i]) : loads[last]);
+    const position = wanted < 0 ? 0 : wanted;
+    const i = position | 0;
+    const signed = side * (i < last ? loads[i] + (position - i) * (loads[i + 1] - loads[i]) : loads[last]);
     const load = signed > LEAST_LOAD ? signed : LEAST_LOAD;
     const area = step === 0 || step === STEPS ? load / 2 : load;
     curve[step] = load;

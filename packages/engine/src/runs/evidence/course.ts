@@ -35,22 +35,28 @@ export function countSwings(
 /** How far course and speed may change within a steady step. */
 const STEADY = { courseDeg: 6, speedShare: 0.1 };
 
-/** A receiver's course and speed stay true when poor reception makes its positions wander. */
-function isSteady({ from, samples }: Step): boolean {
-  const { courseDeg, speedMs } = from;
-  if (courseDeg === null || speedMs === null || samples.length < 3) return false;
+/** A course that holds through a step is no turn, even where it is off the direction of the noisy positions. */
+function holdsCourse({ from: { courseDeg }, samples }: Step): boolean {
+  if (courseDeg === null || samples.length < 3) return false;
   return samples.every(
-    (sample) =>
-      degreesApart(sample.courseDeg ?? NaN, courseDeg) <= STEADY.courseDeg &&
-      Math.abs((sample.speedMs ?? NaN) - speedMs) <= STEADY.speedShare * speedMs,
+    (sample) => sample.courseDeg !== null && degreesApart(sample.courseDeg, courseDeg) <= STEADY.courseDeg,
+  );
+}
+
+function holdsSpeed({ from: { speedMs }, samples }: Step): boolean {
+  if (speedMs === null) return false;
+  return samples.every(
+    (sample) => sample.speedMs !== null && Math.abs(sample.speedMs - speedMs) <= STEADY.speedShare * speedMs,
   );
 }
 
 /** Slower than this, a receiver's course is mostly noise. */
 const SURE_COURSE_MPS = 3;
 
+/** A receiver's course and speed stay true when poor reception makes its positions wander. */
 export function courseOf(step: Step, courses: number, swings: number): Step['course'] {
   if (courses === 0 || step.to.courseDeg === null) return null;
-  if (isSteady(step)) return 'steady';
-  return step.to.paceMps >= SURE_COURSE_MPS && swings > 1 && 2 * swings > courses ? 'turning' : null;
+  if (holdsCourse(step)) return holdsSpeed(step) ? 'steady' : null;
+  const isSwinging = step.to.paceMps >= SURE_COURSE_MPS && swings > 1 && 2 * swings > courses;
+  return isSwinging ? 'turning' : null;
 }

@@ -1,7 +1,10 @@
 // A cable carries its load along a straight line at one speed, whatever the slope. A rider keeps to neither for long.
 import { STANDARD_GRAVITY_MPS2 } from '../../samples';
+import { isMostlyDescent } from '../../track/trackSample';
+import { REST_MS } from '../runRules';
 import type { Step } from '../steps';
 import type { LiftMap } from './liftMap';
+import { isCarriedOn } from './stoppedRide';
 import type { LineFit, Mark, Trail } from './trail';
 
 /**
@@ -86,22 +89,31 @@ function weighWindow(trail: Trail, index: number, window: LineWindow, map: LiftM
   // A cabin's roof spoils the fixes. Under a chair there is often a piste, so there the line must be as sure as ever.
   const hasDoubt = lift === 'cabin' ? window !== WINDOWS[0] : lift === 'open' && !isFalling;
   const isSteady = window.durationS <= STEADY.longestS && last.steadyS - first.steadyS >= STEADY.share * durationS;
-  const doubt = Math.max(hasDoubt ? MAPPED.doubt : 1, isSteady ? STEADY.doubt : 1);
+  const goesOn = trail.stoppedRide !== null && isCarriedOn(trail.stoppedRide, last.step.to, speedMps);
+  const doubt = Math.max(hasDoubt ? MAPPED.doubt : 1, isSteady ? STEADY.doubt : 1) * (goesOn ? MAPPED.doubt : 1);
   const sureness = surenessOf(fit, window, doubt * (isFalling ? Math.min(1, speedMps / USUAL_CABLE_MPS) : 1));
   if (!(sureness > 0)) return null;
 
   const offLine = isFalling ? OFF_LINE.downhill : OFF_LINE.elsewhere;
   const weighed = (weight: number): number => offLine + sureness * (weight - offLine);
-  if (lift) return weighed(Math.min(MAPPED.weight, 2 * window.weight));
+  if (lift || goesOn) return weighed(Math.min(MAPPED.weight, 2 * window.weight));
   if (!isFalling) return weighed(fallGrade < -LEAST_GLIDING_GRADE ? window.weight : window.levelWeight);
   if (map?.hasNoLiftAt(last.step.to)) return null;
   const isTooSteep = fallGrade > Math.max(window.leastGrade, steepestGlide(speedMps));
   return weighed(isTooSteep || changesGrade(trail.marks, index, speedMps) ? window.weight : 0);
 }
 
+/** Pistes run beside lifts. So a descent in a silence is on a line only if the rest of that line is longer, and falls too. */
+function isUnseenDescent({ from, to, riseM, durationS }: Step, first: Mark, last: Mark): boolean {
+  if (to.t - from.t <= REST_MS || !isMostlyDescent(from, to)) return false;
+  return 2 * durationS > last.timeS - first.timeS || last.heightM - first.heightM > riseM;
+}
+
 /** A long window hardly notices a few steps at its ends that go another way, or at another speed. */
-function keepsTo({ eastM, northM, lengthM, durationS, course }: Step, first: Mark, last: Mark): boolean {
+function keepsTo(step: Step, first: Mark, last: Mark): boolean {
+  const { eastM, northM, lengthM, durationS, course } = step;
   if (course === 'turning') return false;
+  if (isUnseenDescent(step, first, last)) return false;
   const lineEastM = last.eastM - first.eastM;
   const lineNorthM = last.northM - first.northM;
   const lineM = Math.sqrt(lineEastM * lineEastM + lineNorthM * lineNorthM);

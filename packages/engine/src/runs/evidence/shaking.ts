@@ -13,9 +13,9 @@ const BEAT_MS = 200;
 /** Two seconds of motion. */
 const MIN_JOLTS = 10;
 /** For each m/s. Recorded riders have over twice the calm figure on the chest, and over four times in a pocket. */
-const JOLT_MS2 = { calm: 0.1, snow: 0.13 };
+const JOLT_MPS2 = { calm: 0.1, snow: 0.13 };
 /** A phone held quietly in the hand has less than this. */
-const LEAST_SNOW_JOLT_MS2 = 0.5;
+const LEAST_SNOW_JOLT_MPS2 = 0.5;
 /** Rhythms explain half of a recorded rider's shaking and at most 0.82, and nearly all of a swing. */
 const RHYTHM_SHARE = 0.9;
 
@@ -72,10 +72,10 @@ export class ShakeMeter {
       sizes.push(Math.sqrt(jolts[i] * jolts[i] + jolts[i + 1] * jolts[i + 1] + jolts[i + 2] * jolts[i + 2]));
     }
     if (sizes.length < MIN_JOLTS) return null;
-    const joltMs2 = medianInPlace(sizes, sizes.length) ?? 0;
+    const joltMps2 = medianInPlace(sizes, sizes.length) ?? 0;
     const speedMps = Math.min(from.paceMps, to.paceMps);
-    if (joltMs2 <= JOLT_MS2.calm * speedMps) return 'calm';
-    const isHard = joltMs2 >= Math.max(LEAST_SNOW_JOLT_MS2, JOLT_MS2.snow * speedMps);
+    if (joltMps2 <= JOLT_MPS2.calm * speedMps) return 'calm';
+    const isHard = joltMps2 >= Math.max(LEAST_SNOW_JOLT_MPS2, JOLT_MPS2.snow * speedMps);
     return isHard && rhythmShare(jolts) < RHYTHM_SHARE ? 'snow' : null;
   }
 

@@ -3,6 +3,7 @@ import { STANDARD_GRAVITY_MPS2 } from '../../samples';
 import { REST_MS } from '../runRules';
 import type { Step } from '../steps';
 import { countSwings, courseOf } from './course';
+import { stoppedRideOf, type StoppedRide } from './stoppedRide';
 
 /** A waxed ski on hard snow, and a rider in a crouch: the least that friction and air take. */
 const LEAST_RESISTANCE = { friction: 0.03, dragPerM: 0.0025 };
@@ -76,13 +77,21 @@ export interface LineFit {
 }
 
 export class Trail {
-  /** The first only stands for the start. */
+  /** The first mark is where the trail starts, and its totals are all 0. */
   readonly marks: Mark[] = [];
+  /** The ride down that the rider was on before the last rest, if they were on one. */
+  stoppedRide: StoppedRide | null = null;
 
   add(step: Step): void {
     const { marks } = this;
     // After a rest the rider may be on something else, though it goes the same way.
-    if (marks.length > 0 && step.from.t - marks[marks.length - 1].step.to.t >= REST_MS) marks.length = 0;
+    if (marks.length > 0 && step.from.t - marks[marks.length - 1].step.to.t >= REST_MS) {
+      this.stoppedRide = stoppedRideOf(
+        marks.slice(1).map((mark) => mark.step),
+        step,
+      );
+      marks.length = 0;
+    }
     if (marks.length === 0) marks.push({ step, ...ORIGIN, sums: NO_SUMS });
     if (marks.length > 2 * KEPT_MARKS) marks.splice(0, KEPT_MARKS);
     const last = marks[marks.length - 1];
