@@ -8,6 +8,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/tests/support/jestSetup.js'],
+  // A global is slow to reach from inside Jest's sandbox, and the engine reads these for every sample.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Float64Array', 'Float32Array', 'Symbol', 'Reflect'],
   maxWorkers: '100%',
   testTimeout: 120_000,
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
