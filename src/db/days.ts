@@ -1,4 +1,4 @@
-import { decodePolyline, type LatLon } from '@ski/contract';
+import { fromPolyline, type LatLon } from '@ski/contract';
 import { unbrokenParts, type TrackPoint } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { and, between, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
@@ -72,7 +72,7 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
     .orderBy(runs.startedAt);
   return rows.map(({ points, ...run }) => ({
     ...run,
-    routeParts: points ? unbrokenParts(points) : [decodePolyline(run.polyline)],
+    routeParts: points ? unbrokenParts(points) : [fromPolyline(run.polyline)],
   }));
 }
 

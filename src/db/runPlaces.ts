@@ -1,5 +1,5 @@
 // The resort and pistes of runs that were saved before the phone knew their place.
-import { decodePolyline, type LatLon } from '@ski/contract';
+import { fromPolyline, type LatLon } from '@ski/contract';
 import { boundsAround, boundsOverlap, type Bounds, type RunPiste, type TrackPoint } from '@ski/engine';
 import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database, Db } from './database';
@@ -35,7 +35,7 @@ async function listPlaces(db: Db, where?: SQL): Promise<RunPlace[]> {
     .where(where)
     .orderBy(desc(runs.startedAt));
   return rows.flatMap(({ polyline, ...run }) =>
-    decodePolyline(polyline)
+    fromPolyline(polyline)
       .slice(0, 1)
       .map((start) => ({ ...run, start })),
   );

@@ -1,4 +1,4 @@
-import { dayKeyAt, encodePolyline, visibleOrNull } from '@ski/contract';
+import { dayKeyAt, toPolyline, visibleOrNull } from '@ski/contract';
 import type { RunDetail, ScoredRun } from '@ski/engine';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
@@ -23,9 +23,7 @@ export type RunWithDetail = Run & RunDetail & { polyline: string; numberInDay: n
 export async function putDetails(db: Db, runId: string, run: ScoredRun): Promise<void> {
   const { points, turns, bestWindowTrace, quality } = run;
   await db.delete(runDetails).where(eq(runDetails.runId, runId));
-  await db
-    .insert(runDetails)
-    .values({ runId, polyline: encodePolyline(points), points, turns, bestWindowTrace, quality });
+  await db.insert(runDetails).values({ runId, polyline: toPolyline(points), points, turns, bestWindowTrace, quality });
   await putRunDigest(db, runId, run);
 }
 

@@ -49,7 +49,7 @@ async function applyServerRun(
       .where(and(eq(sessions.id, stored.sessionId), isNull(sessions.accountId)));
   }
   const own = stored ? await getUpload(db, accountId, run.id) : null;
-  // It is another account's, or its deletion has yet to be sent.
+  // The stored run is another account's, or its deletion has yet to be sent.
   if (stored && !own) return;
 
   // Where this phone has a newer part, the merged revision is above the server's, and so is sent.

@@ -13,7 +13,7 @@ async function getLocationPermission(): Promise<Permissions['location']> {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) return foreground.status;
   if (!isPrecise(foreground)) return 'approximate';
-  // Not its status: in a new process, iOS reads "While Using" as undetermined.
+  // This reads `granted`, not `status`: in a new process, iOS reads "While Using" as undetermined.
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'granted' : 'whileInUse';
 }
 

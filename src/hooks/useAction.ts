@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '../device/crashReports';
-import { ApiError } from '../services/ridersApiError';
+import { RidersApiError } from '../services/ridersApiError';
 
 interface Action<Input> {
   run(input: Input): void;
@@ -20,7 +20,7 @@ export function useAction<Input = void>(work: (input: Input) => Promise<void>): 
     mutationFn: work,
     // By default it would keep the typed password for minutes.
     gcTime: 0,
-    onError: (cause) => cause instanceof ApiError || reportError(cause),
+    onError: (cause) => cause instanceof RidersApiError || reportError(cause),
     onSettled: () => void (isRunning.current = false),
   });
   function run(input: Input): void {
@@ -28,6 +28,6 @@ export function useAction<Input = void>(work: (input: Input) => Promise<void>): 
     isRunning.current = true;
     mutate(input);
   }
-  const failure = error instanceof ApiError ? t(`account.failure.${error.code}`) : t('common.saveFailed');
+  const failure = error instanceof RidersApiError ? t(`account.failure.${error.code}`) : t('common.saveFailed');
   return { run, isBusy: isPending, failure: error ? failure : undefined };
 }

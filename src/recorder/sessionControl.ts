@@ -155,7 +155,7 @@ export class SessionControl {
     }
   }
 
-  /** Not while the sensors may yet refuse, which must leave nothing stored. */
+  /** Saves nothing while the sensors may yet refuse to start, since a refusal must leave nothing stored. */
   async saveIfDue(now: number): Promise<void> {
     if (!this.isAwaitingSensors && this.session?.isSaveDue(now)) await this.save(this.session);
   }

@@ -49,7 +49,7 @@ export class UnbrokenRecording {
   private newestT: number;
   private derivedUntilT: number;
   private keptUntilT: number;
-  /** Those whose motion, or the margin after it, is still to be packed. */
+  /** The descents whose motion, or the margin after it, is still to be packed. */
   private descents: TimeSpan[];
 
   constructor(

@@ -13,7 +13,7 @@ import {
   markSignedOut,
 } from '../db/syncAccounts';
 import { releaseAccount, removeSyncedRides } from '../db/syncOwnership';
-import { ApiError, isApiError } from './ridersApiError';
+import { RidersApiError, isApiError } from './ridersApiError';
 import type { RidersApiFor } from './ridersApiHttp';
 
 /** A read that throws means that the store is closed for now, not that the rider is signed out. */
@@ -147,7 +147,7 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
       (await begin(await askForCode(request.email, () => apiFor(null).resetPassword(request)))).recoveryCode,
     async replaceRecoveryCode(accountId, request) {
       const account = await database.read((db) => getSignedInAccount(db, accountId));
-      if (!account) throw new ApiError('unauthorized');
+      if (!account) throw new RidersApiError('unauthorized');
       return askForCode(account.email, () => callAs(accountId, (api) => api.replaceRecoveryCode(request)));
     },
     signOut,

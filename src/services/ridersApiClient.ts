@@ -1,6 +1,6 @@
 import { errorBodySchema } from '@ski/contract';
 import type { ZodType } from 'zod';
-import { ApiError } from './ridersApiError';
+import { RidersApiError } from './ridersApiError';
 
 const TIMEOUT_MS = 30_000;
 /** A long run gets longer, or it would never get through a weak signal. This is 80 kbit/s. */
@@ -36,14 +36,14 @@ function pathWithQuery({ path, query = {} }: ApiRequest): string {
   return pairs.length > 0 ? `${path}?${new URLSearchParams(pairs)}` : path;
 }
 
-function failureOf({ status, json }: Answer): ApiError {
+function failureOf({ status, json }: Answer): RidersApiError {
   const refusal = errorBodySchema.safeParse(json).data?.error;
   return refusal
-    ? new ApiError(refusal.code, refusal.message)
-    : new ApiError('unexpectedAnswer', `An answer with status ${status} is not one of the server's.`);
+    ? new RidersApiError(refusal.code, refusal.message)
+    : new RidersApiError('unexpectedAnswer', `An answer with status ${status} is not one of the server's.`);
 }
 
-/** The app's one HTTP client. Every failure is an `ApiError`. */
+/** The app's one HTTP client. Every failure is an `RidersApiError`. */
 export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
   const root = `${baseUrl.replace(/\/+$/, '')}/api/v1`;
   const readsInFlight = new Map<string, Promise<Answer>>();
@@ -68,7 +68,7 @@ export function createApiClient(baseUrl: string, send: Fetch): ApiClient {
       });
       return { status: response.status, json };
     } catch (error) {
-      throw new ApiError('unreachable', String(error));
+      throw new RidersApiError('unreachable', String(error));
     } finally {
       clearTimeout(timer);
     }

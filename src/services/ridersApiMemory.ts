@@ -17,7 +17,7 @@ import {
   type SignedInWithCode,
 } from '@ski/contract';
 import { boundsOverlap } from '@ski/engine';
-import { ApiError, type ApiErrorCode } from './ridersApiError';
+import { RidersApiError, type ApiErrorCode } from './ridersApiError';
 import type { RidersApiFor } from './ridersApiHttp';
 
 export interface Call {
@@ -60,7 +60,7 @@ export interface MemoryRidersApi {
 const PAGE_SIZE = 2;
 
 function refuse(code: ApiErrorCode): never {
-  throw new ApiError(code);
+  throw new RidersApiError(code);
 }
 
 /** A stand-in for the server, for tests: it accepts runs, has canned boards, and can reject, fail or delay. */

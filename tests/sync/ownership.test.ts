@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { listResorts, rememberResort } from '../../src/db/resorts';
 import { getLastAccount } from '../../src/db/syncAccounts';
 import { adoptUnownedRides, clearAccount, releaseAccount } from '../../src/db/syncOwnership';
-import { ApiError } from '../../src/services/ridersApiError';
+import { RidersApiError } from '../../src/services/ridersApiError';
 import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { callNames, createPhone, holdAnswer, runsOnServer, secondPhone, signedInPhone, type Phone } from './phone';
 import { resortAround } from './resorts';
@@ -174,7 +174,7 @@ test('a deletion of the account that fails changes nothing', async () => {
 test('a deletion of the account whose answer was lost can be repeated', async () => {
   const { server, phone } = await signedInPhone();
   const { id } = (await phone.account())!;
-  server.script.delay = () => Promise.reject(new ApiError('unreachable'));
+  server.script.delay = () => Promise.reject(new RidersApiError('unreachable'));
   await expect(phone.cloud.deleteAccount(id)).rejects.toMatchObject({ code: 'unreachable' });
   server.script.delay = undefined;
   await phone.cloud.deleteAccount(id);

@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import { errorBodySchema } from '@ski/contract';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { LOG_SERIALIZERS, logAnswers } from '../core/logging';
 import { requireTokens } from './authentication';
 import type { Context } from './context';
@@ -53,7 +53,7 @@ export async function buildApp(context: Context, logStream?: LogStream): Promise
   });
   app.setValidatorCompiler(validateWithZod).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
-    throw new ApiError('notFound', 'There is no such route.');
+    throw new RequestRefusal('notFound', 'There is no such route.');
   });
   app.addHook('onRoute', ({ schema }) => {
     if (schema?.response) Object.assign(schema.response, { default: errorBodySchema });

@@ -1,6 +1,6 @@
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 
 /** Megabytes of faulty points would otherwise be listed as millions of issues. */
 const FIRST_ISSUE_ONLY: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
@@ -11,5 +11,5 @@ export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
     const { data, error } = schema.safeParse(input, FIRST_ISSUE_ONLY);
     if (!error) return { value: data };
     const [{ path, message }] = error.issues;
-    return { error: new ApiError('invalidRequest', `${path.join('.') || httpPart}: ${message}`) };
+    return { error: new RequestRefusal('invalidRequest', `${path.join('.') || httpPart}: ${message}`) };
   };

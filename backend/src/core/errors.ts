@@ -12,7 +12,7 @@ export const HTTP_STATUS: Record<ErrorCode, number> = {
 };
 
 /** A refusal whose message is meant for the caller. */
-export class ApiError extends Error {
+export class RequestRefusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
@@ -22,8 +22,8 @@ export class ApiError extends Error {
   }
 }
 
-export function notSignedIn(): ApiError {
-  return new ApiError('unauthorized', 'Sign in first.');
+export function notSignedIn(): RequestRefusal {
+  return new RequestRefusal('unauthorized', 'Sign in first.');
 }
 
 /** A problem that whoever runs the server can mend. It is printed without a stack. */

@@ -1,6 +1,6 @@
 import { inArray, like, lte, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { digest } from '../core/secrets';
 import { attempts } from '../models/riders';
 
@@ -32,7 +32,7 @@ async function countUnder(db: Database, key: string, limit: number): Promise<voi
     .returning();
   if (count > limit) {
     const retryAfterS = Math.ceil((expiresAt.getTime() - nowT) / 1000);
-    throw new ApiError('rateLimited', 'Too many tries for this account. Try again later.', retryAfterS);
+    throw new RequestRefusal('rateLimited', 'Too many tries for this account. Try again later.', retryAfterS);
   }
 }
 

@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { PasswordReset, SignedIn, SignedInWithCode, SignIn, SignUp } from '@ski/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { newRecoveryCode, recoveryCodeDigest } from '../core/secrets';
 import type { Settings } from '../core/settings';
 import { riders } from '../models/riders';
@@ -43,7 +43,7 @@ export async function signUp(db: Database, settings: Settings, request: SignUp):
       .values({ email: request.email, passwordHash, ...request.profile })
       .onConflictDoNothing()
       .returning({ id: riders.id });
-    if (!rider) throw new ApiError('emailTaken', 'This email already has an account.');
+    if (!rider) throw new RequestRefusal('emailTaken', 'This email already has an account.');
     await forgetAllAttempts(tx, request.email);
     return { ...(await admit(tx, settings, rider.id)), recoveryCode: await issueRecoveryCode(tx, rider.id, null) };
   });
@@ -57,7 +57,7 @@ async function withPassword<T>(
   work: (tx: Database, riderId: string) => Promise<T>,
 ): Promise<T> {
   const { email, password } = attempt;
-  const refusal = new ApiError('wrongCredentials', 'The email or password is wrong.');
+  const refusal = new RequestRefusal('wrongCredentials', 'The email or password is wrong.');
   await countAttempt(db, attempt, settings.ATTEMPTS_PER_ACCOUNT);
   const [known] = await db.select({ passwordHash: riders.passwordHash }).from(riders).where(eq(riders.email, email));
   const passwordHash = known?.passwordHash;
@@ -99,7 +99,7 @@ export async function resetPassword(
   settings: Settings,
   reset: PasswordReset & Attempt,
 ): Promise<SignedInWithCode> {
-  const refusal = new ApiError('wrongCredentials', 'The email or recovery code is wrong.');
+  const refusal = new RequestRefusal('wrongCredentials', 'The email or recovery code is wrong.');
   const codeHash = recoveryCodeDigest(reset.recoveryCode);
   const finish = async (tx: Database, riderId: string): Promise<SignedInWithCode> => {
     await revokeAllTokens(tx, riderId);

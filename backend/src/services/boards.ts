@@ -2,7 +2,7 @@ import { AGE_RANGES, firstMinorBirthYear, type BoardPage, type BoardQuery, type 
 import { and, between, desc, eq, gt, gte, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { ONE_SNAPSHOT, type Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { boardEntries, boardId, EVERYWHERE } from '../models/boardEntries';
 import { resorts } from '../models/resorts';
 import { riders } from '../models/riders';
@@ -41,7 +41,7 @@ export function cursorAfter({ value, profileId }: Pick<BoardRow, 'value' | 'prof
 function pastCursor(cursor: string | undefined): SQL | undefined {
   if (!cursor) return undefined;
   const { data } = cursorSchema.safeParse(cursor.split('_'));
-  if (!data) throw new ApiError('invalidRequest', 'cursor: not one that a page of a board gave');
+  if (!data) throw new RequestRefusal('invalidRequest', 'cursor: not one that a page of a board gave');
   return sql`(${boardEntries.value}, ${boardEntries.riderId}) < (${data[0]}, ${data[1]})`;
 }
 

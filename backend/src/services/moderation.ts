@@ -1,7 +1,7 @@
 import { displayNameFault, type HiddenRider, type Hiding } from '@ski/contract';
 import { and, count, desc, eq, max, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { boardEntries } from '../models/boardEntries';
 import { hiddenRiders, reports } from '../models/moderation';
 import { riders } from '../models/riders';
@@ -48,7 +48,8 @@ export function listHiddenRiders(db: Database, viewerId: string): Promise<Hidden
 }
 
 export function hideRider(db: Database, viewerId: string, riderId: string, { isReported }: Hiding): Promise<void> {
-  if (riderId === viewerId) throw new ApiError('invalidRequest', 'To leave the boards, turn your visibility off.');
+  if (riderId === viewerId)
+    throw new RequestRefusal('invalidRequest', 'To leave the boards, turn your visibility off.');
   return db.transaction(async (tx) => {
     const [rider] = await tx.select(RIDER_LABEL).from(riders).where(eq(riders.id, riderId)).for('key share');
     if (!rider) return;

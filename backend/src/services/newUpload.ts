@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { dayKeyAt, encodePolyline, UNREVISED, type RunUpload } from '@ski/contract';
+import { dayKeyAt, toPolyline, UNREVISED, type RunUpload } from '@ski/contract';
 import type { ScoredRun } from '@ski/engine';
 
 /** A run of the engine's as a phone would upload it, under new ids. */
 export function newUpload(run: ScoredRun): RunUpload {
   const { pistes, ...ride } = run;
-  const polyline = encodePolyline(run.points);
+  const polyline = toPolyline(run.points);
   return {
     ...UNREVISED,
     ...ride,

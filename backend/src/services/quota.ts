@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { riders } from '../models/riders';
 
 /** A deletion mark's row and index entry, rounded up. */
@@ -17,6 +17,6 @@ export async function chargeBytes(tx: Database, riderId: string, bytes: number, 
     .where(eq(riders.id, riderId))
     .returning({ storedBytes: riders.storedBytes });
   if (bytes > 0 && storedBytes > quotaBytes) {
-    throw new ApiError('tooLarge', 'This account is full. Delete some runs to make room.');
+    throw new RequestRefusal('tooLarge', 'This account is full. Delete some runs to make room.');
   }
 }

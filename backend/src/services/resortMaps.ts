@@ -4,7 +4,7 @@ import { gzip } from 'node:zlib';
 import type { MapDownload, ResortMap } from '@ski/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { resortMaps } from '../models/resorts';
 
 const MAPS_PER_INSERT = 50;
@@ -39,6 +39,6 @@ export async function saveMaps(tx: Database, resorts: readonly ResortWithMap[]):
 
 export async function getMapDownload(db: Database, resortId: string): Promise<typeof resortMaps.$inferSelect> {
   const [download] = await db.select().from(resortMaps).where(eq(resortMaps.resortId, resortId));
-  if (!download) throw new ApiError('notFound', 'There is no map of such a resort.');
+  if (!download) throw new RequestRefusal('notFound', 'There is no map of such a resort.');
   return download;
 }

@@ -11,7 +11,7 @@ import { boundsAround, widenBounds, type Bounds } from '@ski/engine';
 import { remove as removeDiacritics } from 'diacritics';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { resortMaps, resorts } from '../models/resorts';
 
 const MAX_SEARCH_RESULTS = 20;
@@ -60,7 +60,7 @@ export function listResortsInCell(db: Database, cell: string): Promise<ListedRes
 
 export async function getResort(db: Database, resortId: string): Promise<ResortSummary> {
   const [resort] = await db.select(RESORT_SUMMARY).from(resorts).where(eq(resorts.id, resortId));
-  if (!resort) throw new ApiError('notFound', 'There is no such resort.');
+  if (!resort) throw new RequestRefusal('notFound', 'There is no such resort.');
   return resort;
 }
 

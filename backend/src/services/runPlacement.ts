@@ -1,4 +1,4 @@
-import { boundaryContains, decodePolyline, encodePolyline, type LatLon, type Resort } from '@ski/contract';
+import { boundaryContains, fromPolyline, toPolyline, type LatLon, type Resort } from '@ski/contract';
 import { bestWindowTurns, pointsBetween, type ScoredRun } from '@ski/engine';
 
 type Route = Pick<ScoredRun, 'points' | 'turns' | 'bestWindowStartTurn'>;
@@ -11,12 +11,12 @@ function bestTrackIn(resort: Resort, { points, turns, bestWindowStartTurn }: Rou
   let longest: LatLon[] = [];
   let inside: LatLon[] = [];
   // Tested as others will get them, since a polyline rounds to about a metre.
-  for (const position of decodePolyline(encodePolyline(ridden))) {
+  for (const position of fromPolyline(toPolyline(ridden))) {
     if (boundaryContains(resort.boundary, position)) inside.push(position);
     else inside = [];
     if (inside.length > longest.length) longest = inside;
   }
-  return longest.length < 2 ? null : encodePolyline(longest);
+  return longest.length < 2 ? null : toPolyline(longest);
 }
 
 /** The columns of a run that depend on its resort. */

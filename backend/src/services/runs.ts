@@ -8,7 +8,7 @@ import {
 } from '@ski/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database';
-import { ApiError } from '../core/errors';
+import { RequestRefusal } from '../core/errors';
 import { boardEntries } from '../models/boardEntries';
 import { deletedRuns, runs } from '../models/runs';
 import { enterRuns } from './boardEntries';
@@ -101,7 +101,7 @@ export function renameRun(db: Database, riderId: string, runId: string, name: st
   return db.transaction(async (tx) => {
     const change = await beginChange(tx, riderId);
     const renamed = await tx.update(runs).set({ name, change }).where(isRun(riderId, runId)).returning({ id: runs.id });
-    if (renamed.length === 0) throw new ApiError('notFound', 'You have no such run.');
+    if (renamed.length === 0) throw new RequestRefusal('notFound', 'You have no such run.');
   });
 }
 

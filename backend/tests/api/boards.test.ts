@@ -1,4 +1,4 @@
-import { boundaryContains, decodePolyline, type BoardPage, type ProfileFields } from '@ski/contract';
+import { boundaryContains, fromPolyline, type BoardPage, type ProfileFields } from '@ski/contract';
 import { haversineM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
@@ -183,7 +183,7 @@ describe('what others see', () => {
     const [{ points, turns }] = rider.runs;
     const { polyline, ...rest } = await trackOf(rider, await riderWith({}));
     expect(rest).toEqual({ profileId: rider.id, displayName: 'Ann', gRank: 80, dayKey: '2025-01-15' });
-    const line = decodePolyline(polyline);
+    const line = fromPolyline(polyline);
     expect(haversineM(line[0], positionAt(points, turns[2].startT))).toBeLessThan(1);
     expect(haversineM(line.at(-1)!, positionAt(points, turns[9].endT))).toBeLessThan(1);
   });
@@ -192,7 +192,7 @@ describe('what others see', () => {
     const leaving = await riderWith({}, { start: HILL, speedMps: 11 });
     const outside = await riderWith({}, { start: HILL, speedMps: 25 });
     const { boundary } = (await leaving.ok(`GET /resorts?lat=${HILL.lat}&lon=${HILL.lon}`)).resort;
-    const line = decodePolyline((await trackOf(leaving, outside)).polyline);
+    const line = fromPolyline((await trackOf(leaving, outside)).polyline);
     // Seconds 10 to 18 of the window, which lasts until second 26.
     expect(line.map((position) => boundaryContains(boundary, position))).toEqual(Array(9).fill(true));
     expect(await trackOf(outside, leaving)).toBeNull();

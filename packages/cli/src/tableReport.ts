@@ -7,8 +7,8 @@ import {
   counted,
   formatBestWindow,
   formatClock,
-  formatDate,
-  formatDuration,
+  isoDateOf,
+  elapsedText,
   formatGRank,
 } from './wording';
 
@@ -18,7 +18,7 @@ const KMH_PER_MPS = 3.6;
 /** The figures of one run, or the sums and bests of several. */
 function figures(runs: ScoredRun[]): string[] {
   return [
-    formatDuration(sum(runs, (run) => run.endedAt - run.startedAt)),
+    elapsedText(sum(runs, (run) => run.endedAt - run.startedAt)),
     `${(sum(runs, (run) => run.distanceM) / 1000).toFixed(2)} km`,
     `${sum(runs, (run) => run.verticalM).toFixed(0)} m`,
     `${((max(runs, (run) => run.maxSpeedMs) ?? 0) * KMH_PER_MPS).toFixed(1)} km/h`,
@@ -57,7 +57,7 @@ function noRunNotes(segments: Segment[]): string[] {
 
 export function tableReport(file: string, { segments, runs }: DerivedDay): string {
   if (runs.length === 0) return [`${file}: no runs`, ...noRunNotes(segments), ''].join('\n');
-  const dates = [...new Set(runs.map((run) => formatDate(run.startedAt)))].join(', ');
+  const dates = [...new Set(runs.map((run) => isoDateOf(run.startedAt)))].join(', ');
   const title = `${file}: ${counted(runs.length, 'run')} on ${dates} (times in UTC)`;
   const notes = noGRankNotes(runs);
   const lines = [title, '', ...runTable(runs), '', ...(notes.length > 0 ? [...notes, ''] : [])];

@@ -37,9 +37,9 @@ export function formatBestWindow({ bestWindowStartTurn: start }: ScoredRun): str
 }
 
 /** In UTC, since the files do not say where their clocks were. */
-export const formatDate = (t: number): string => new Date(t).toISOString().slice(0, 10);
+export const isoDateOf = (t: number): string => new Date(t).toISOString().slice(0, 10);
 export const formatClock = (t: number): string => new Date(t).toISOString().slice(11, 19);
 
-export function formatDuration(durationMs: number): string {
+export function elapsedText(durationMs: number): string {
   return durationText(Math.round(durationMs / 1000));
 }

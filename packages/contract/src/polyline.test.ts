@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { decodePolyline, encodePolyline } from './polyline';
+import { fromPolyline, toPolyline } from './polyline';
 
 const positions = (...pairs: number[][]) => pairs.map(([lat, lon]) => ({ lat, lon }));
 
 test("encodes the example in Google's description of the format", () => {
   const line = positions([38.5, -120.2], [40.7, -120.95], [43.252, -126.453]);
-  expect(encodePolyline(line)).toBe('_p~iF~ps|U_ulLnnqC_mqNvxq`@');
+  expect(toPolyline(line)).toBe('_p~iF~ps|U_ulLnnqC_mqNvxq`@');
 });
 
 test.each([
@@ -14,5 +14,5 @@ test.each([
   ['pole to pole', positions([90, 180], [-90, -180])],
   ['no position', []],
 ])('a line across %s comes back as it went', (_, line) => {
-  expect(decodePolyline(encodePolyline(line))).toEqual(line);
+  expect(fromPolyline(toPolyline(line))).toEqual(line);
 });

@@ -14,7 +14,7 @@ import {
   type MountainMap,
 } from '@ski/engine';
 import { z } from 'zod';
-import { decodePolyline, encodePolyline } from './polyline';
+import { fromPolyline, toPolyline } from './polyline';
 import { latSchema, lonSchema } from './resort';
 
 /** Two or more pairs of numbers, each of which ends on a character from `?` to `^`. */
@@ -39,11 +39,11 @@ export const mapDownloadSchema = z.object({ version: z.string(), map: resortMapS
 export type MapDownload = z.infer<typeof mapDownloadSchema>;
 
 export function packLine(line: readonly LonLat[]): string {
-  return encodePolyline(line.map(([lon, lat]) => ({ lat, lon })));
+  return toPolyline(line.map(([lon, lat]) => ({ lat, lon })));
 }
 
 function unpackLine(line: string): LonLat[] {
-  return decodePolyline(line).map(({ lat, lon }) => [lon, lat]);
+  return fromPolyline(line).map(({ lat, lon }) => [lon, lat]);
 }
 
 /** There must be at least one piste or lift. */

@@ -1,4 +1,4 @@
-import { encodePolyline, packMap } from '@ski/contract';
+import { toPolyline, packMap } from '@ski/contract';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
@@ -156,7 +156,7 @@ describe('on map tiles', () => {
 
   test('best tracks cluster when zoomed out, the selected one too, and a tap on the cluster lists its riders', () => {
     const track = (displayName: string, gRank: number, lon: number) => {
-      const polyline = encodePolyline([TOP, BOTTOM].map(({ lat }) => ({ lat, lon })));
+      const polyline = toPolyline([TOP, BOTTOM].map(({ lat }) => ({ lat, lon })));
       return { profileId: displayName, displayName, gRank, dayKey: null, polyline };
     };
     showElement(<BestTracksMap tracks={[track('Ana', 70, 9.8), track('Ben', 60, 9.81)]} profileId="Ben" />);

@@ -1,4 +1,4 @@
-import { decodePolyline } from '@ski/contract';
+import { fromPolyline } from '@ski/contract';
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { MAP_INK } from '../../theme/mapColors';
@@ -27,7 +27,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
   const size = { width, height };
   const lines = polylines.map((polyline, index) => ({
     id: String(index),
-    coordinates: decodePolyline(polyline),
+    coordinates: fromPolyline(polyline),
     color: typeof color === 'string' ? color : color[index],
     width: lineWidth,
   }));

@@ -1,4 +1,4 @@
-import { encodePolyline, isCounting, type RideSource } from '@ski/contract';
+import { toPolyline, isCounting, type RideSource } from '@ski/contract';
 import { BACKUP_MANIFEST, RideFileError, readWhole, type ZipEntry } from '@ski/ride-files';
 import type { z } from 'zod';
 import { listRidersSessionIds } from '../../db/backupReads';
@@ -81,7 +81,7 @@ export async function* restoreBackup(parts: RestoreParts, entries: readonly ZipE
         ...run,
         sessionId: id,
         source: unranked(run.source),
-        polyline: encodePolyline(run.points),
+        polyline: toPolyline(run.points),
       }));
       const added = await database.write((db) => restoreSession(db, { id, recording, runs }));
       const counting = runs.filter(({ standing }) => isCounting(standing));

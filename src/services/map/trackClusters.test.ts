@@ -1,11 +1,11 @@
-import { encodePolyline } from '@ski/contract';
+import { toPolyline } from '@ski/contract';
 import { pairs, sort } from 'd3-array';
 import { expect, test } from 'vitest';
 import { toScreen } from './camera';
 import { clusterTracks, drawTrack } from './trackClusters';
 
 function track(gRank: number, lon: number) {
-  const polyline = encodePolyline([46.801, 46.8].map((lat) => ({ lat, lon })));
+  const polyline = toPolyline([46.801, 46.8].map((lat) => ({ lat, lon })));
   return drawTrack({ profileId: String(gRank), displayName: '', gRank, dayKey: null, polyline });
 }
 

@@ -1,4 +1,4 @@
-import { decodePolyline, type BestTrack, type LatLon } from '@ski/contract';
+import { fromPolyline, type BestTrack, type LatLon } from '@ski/contract';
 import type { Bounds } from '@ski/engine';
 import Supercluster from 'supercluster';
 import { toScreen } from './camera';
@@ -19,7 +19,7 @@ export interface TrackGroup {
 }
 
 export function drawTrack(track: BestTrack): DrawnTrack {
-  const route = decodePolyline(track.polyline);
+  const route = fromPolyline(track.polyline);
   return { ...track, route, position: route[Math.floor(route.length / 2)] };
 }
 

@@ -5,7 +5,7 @@ import { saveResortMap } from '../../db/resortMaps';
 import { getCellFetchedAt, listResortsInCell, rememberCell, type KnownResort } from '../../db/resorts';
 import { getUnnamedRunsStamp, readUnnamedRuns } from '../../db/runPlaces';
 import { createSerialQueue } from '../../db/serialQueue';
-import { ApiError } from '../ridersApiError';
+import { RidersApiError } from '../ridersApiError';
 import { withLinkedResorts } from './linkedResorts';
 import { nameRuns } from './nameRuns';
 
@@ -25,7 +25,7 @@ export interface ResortKeeper {
   visit(position: LatLon): Promise<void>;
   /** Names the runs that lack a resort or pistes, and fetches what they need. It is quick when nothing has changed. */
   catchUp(): Promise<void>;
-  /** Stores a resort before a trip. Resolves with whether it has a map, and rejects with an `ApiError`. */
+  /** Stores a resort before a trip. Resolves with whether it has a map, and rejects with an `RidersApiError`. */
   fetchResort(resort: ResortSummary): Promise<boolean>;
 }
 
@@ -73,7 +73,7 @@ export function createResortKeeper({ database, api, isOnline }: KeeperParts): Re
     return fetchInTurn(async () => {
       if (!isOnline() || isWithin(RETRY_AFTER_MS, failedAt)) return;
       await work().catch((error: unknown) => {
-        if (!(error instanceof ApiError)) throw error;
+        if (!(error instanceof RidersApiError)) throw error;
         failedAt = Date.now();
       });
     });
@@ -110,7 +110,7 @@ export function createResortKeeper({ database, api, isOnline }: KeeperParts): Re
       fetchInTurn(async () => {
         const known = await fetchCell(cellAt({ lat: centerLat, lon: centerLon }), 0);
         const resort = known.find((listed) => listed.id === id);
-        if (!resort) throw new ApiError('notFound');
+        if (!resort) throw new RidersApiError('notFound');
         await fetchMaps(withLinkedResorts(resort, known));
         // A large resort reaches into other cells, which hold the smaller resorts inside it there.
         const [west, south, east, north] = boundaryBounds(resort.boundary);

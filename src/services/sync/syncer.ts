@@ -4,7 +4,7 @@ import { createSerialQueue } from '../../db/serialQueue';
 import { getCurrentAccount, getSignedInAccount, hasProfileEdits } from '../../db/syncAccounts';
 import { listRunIdsToRetry, listUnsentRuns, queueLocalRuns, queueRunsAgain } from '../../db/syncRuns';
 import type { AccountSession } from '../accountSession';
-import { ApiError, isApiError } from '../ridersApiError';
+import { RidersApiError, isApiError } from '../ridersApiError';
 import type { ProfileSync } from './profileSync';
 import { loadQueue, planTasks, postponed, saveQueue, waitMs, type Queue, type QueueStorage, type Task } from './queue';
 import { createRunTasks } from './runTasks';
@@ -75,7 +75,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
           await perform[task.kind](accountId, task.id);
           hasProgressed = true;
         } catch (error) {
-          if (!(error instanceof ApiError)) reportError(error);
+          if (!(error instanceof RidersApiError)) reportError(error);
           isHalted = isOutage(error);
           putOff({ ...task, failedAt: Date.now() });
         }

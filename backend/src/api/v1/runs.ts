@@ -7,7 +7,7 @@ import {
   visibleOrNull,
 } from '@ski/contract';
 import { z } from 'zod';
-import { ApiError } from '../../core/errors';
+import { RequestRefusal } from '../../core/errors';
 import { compareRuns, readRunChanges } from '../../services/runChanges';
 import { deleteRun, renameRun, uploadRun } from '../../services/runs';
 import type { Routes } from '../context';
@@ -28,7 +28,7 @@ export const runRoutes: Routes = async (app, { db, settings }) => {
       if (Number(request.headers['content-length'] ?? Infinity) <= LARGE_UPLOAD_BYTES) return;
       const count = await countLargeUpload(request);
       if (!count.isAllowed && count.isExceeded) {
-        throw new ApiError('rateLimited', 'Too many large uploads. Try again in a minute.', count.ttlInSeconds);
+        throw new RequestRefusal('rateLimited', 'Too many large uploads. Try again in a minute.', count.ttlInSeconds);
       }
     },
     bodyLimit: settings.MAX_UPLOAD_BYTES,

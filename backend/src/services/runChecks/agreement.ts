@@ -1,5 +1,5 @@
 // Checks that a run's figures are what today's engine makes of its points and turns. Each returns the fault, or null.
-import { encodePolyline, type RunUpload } from '@ski/contract';
+import { toPolyline, type RunUpload } from '@ski/contract';
 import { bestWindow, MAX_TURN_MS, MIN_PEAK_LAT_G, MIN_TURN_MS, turnScores, type measureTrack } from '@ski/engine';
 
 export type TrackFigures = ReturnType<typeof measureTrack>;
@@ -13,7 +13,7 @@ const DURATION_SLACK_MS = 2;
 export function figuresFault(run: RunUpload, measured: TrackFigures): string | null {
   const wrong = TRACK_FIGURES.find((figure) => Math.abs(run[figure] - measured[figure]) > FIGURE_SLACK);
   if (wrong) return `${wrong} is ${run[wrong]}, but the track gives ${measured[wrong].toFixed(1)}.`;
-  return run.polyline === encodePolyline(run.points) ? null : 'The polyline is not that of the track.';
+  return run.polyline === toPolyline(run.points) ? null : 'The polyline is not that of the track.';
 }
 
 export function scoreFault({ turns, turnCount, gRank, bestWindowStartTurn }: RunUpload): string | null {

@@ -1,8 +1,8 @@
 import { turnSignals, type ScoredRun } from '@ski/engine';
 import type { RunListener } from '../analyzeSamples';
-import { NO_G_RANK_CAUSES, counted, formatClock, formatDuration, formatGRank } from '../wording';
+import { NO_G_RANK_CAUSES, counted, formatClock, elapsedText, formatGRank } from '../wording';
 import { drawStrips } from './strip';
-import { COLORS, MARGIN, stack, text, toSvg, type Block } from './svg';
+import { PLOT_INK, MARGIN, stack, text, toSvg, type Block } from './svg';
 
 const LEGEND =
   'Left is up. Shaded bands are valid turns, numbered and marked L or R. Time counts from the start of the run.';
@@ -12,8 +12,8 @@ export interface FilePlot {
   draw(): Block;
 }
 
-function heading(content: string, fontSize: number, fill: string = COLORS.ink): Block {
-  const style = { 'font-size': fontSize, 'font-weight': fill === COLORS.ink ? 700 : 400, fill };
+function heading(content: string, fontSize: number, fill: string = PLOT_INK.ink): Block {
+  const style = { 'font-size': fontSize, 'font-weight': fill === PLOT_INK.ink ? 700 : 400, fill };
   return { height: fontSize * 2, nodes: [text(content, MARGIN, fontSize * 1.6, style)] };
 }
 
@@ -22,7 +22,7 @@ function runHeadings(run: ScoredRun, runNumber: number): Block[] {
   const cause = noGRankReason === null ? '' : ` (${NO_G_RANK_CAUSES[noGRankReason]})`;
   const facts = [
     `${formatClock(run.startedAt)} UTC`,
-    formatDuration(run.endedAt - run.startedAt),
+    elapsedText(run.endedAt - run.startedAt),
     counted(run.turnCount, 'turn'),
   ];
   if (motionRateHz !== null) {
@@ -32,7 +32,7 @@ function runHeadings(run: ScoredRun, runNumber: number): Block[] {
   }
   return [
     heading(`Run ${runNumber}: G-Rank ${formatGRank(run.gRank)}${cause}`, 15),
-    heading(facts.join(' · '), 12, COLORS.inkSoft),
+    heading(facts.join(' · '), 12, PLOT_INK.inkSoft),
   ];
 }
 
@@ -44,7 +44,8 @@ export function createFilePlot(file: string): FilePlot {
       const strips = drawStrips(run, turnSignals(samples, run));
       runs.push(stack([...runHeadings(run, runs.length + 1), ...strips]));
     },
-    draw: () => stack([heading(file, 20), heading(runs.length > 0 ? LEGEND : 'No runs.', 12, COLORS.inkSoft), ...runs]),
+    draw: () =>
+      stack([heading(file, 20), heading(runs.length > 0 ? LEGEND : 'No runs.', 12, PLOT_INK.inkSoft), ...runs]),
   };
 }
 

@@ -2,8 +2,8 @@ import { bestWindowTurns, type ScoredRun, type Turn, type TurnSignals } from '@s
 import { max, range } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { formatDuration, formatGRank } from '../wording';
-import { COLORS, MARGIN, PAGE_WIDTH, element, text, type Block, type SvgNode } from './svg';
+import { elapsedText, formatGRank } from '../wording';
+import { PLOT_INK, MARGIN, PAGE_WIDTH, element, text, type Block, type SvgNode } from './svg';
 
 /** A run is wrapped into strips of this length, so that the shortest turn stays wide enough for its label. */
 const STRIP_MS = 45_000;
@@ -35,9 +35,9 @@ function signalLane(name: string, unit: string, tick: number, values: number[], 
 function drawLane({ name, unit, y, ticks }: Lane, endX: number): SvgNode[] {
   const [bottom, top] = y.range();
   return [
-    text(name, MARGIN, (top + bottom) / 2 + 4, { fill: COLORS.ink }),
+    text(name, MARGIN, (top + bottom) / 2 + 4, { fill: PLOT_INK.ink }),
     ...ticks.flatMap((tick) => [
-      element('line', { x1: LEFT, x2: endX, y1: y(tick), y2: y(tick), stroke: COLORS.grid }),
+      element('line', { x1: LEFT, x2: endX, y1: y(tick), y2: y(tick), stroke: PLOT_INK.grid }),
       text(tick === 0 ? '0' : `${tick} ${unit}`, LEFT - 6, y(tick) + 4, { 'text-anchor': 'end' }),
     ]),
   ];
@@ -61,15 +61,15 @@ function drawTurn(turn: Turn, isBest: boolean, x: Scale): SvgNode[] {
   const span = { x: x(turn.startT) + 0.5, width: Math.max(0, x(turn.endT) - x(turn.startT) - 1) };
   const barY = SCORE.y(turn.score);
   const shapes = [
-    element('rect', { ...span, y: TOP, height: BOTTOM - TOP, fill: COLORS[turn.direction] }),
-    element('rect', { ...span, y: barY, height: BOTTOM - barY, fill: isBest ? COLORS.best : COLORS.score }),
+    element('rect', { ...span, y: TOP, height: BOTTOM - TOP, fill: PLOT_INK[turn.direction] }),
+    element('rect', { ...span, y: barY, height: BOTTOM - barY, fill: isBest ? PLOT_INK.best : PLOT_INK.score }),
   ];
   // A turn that is split between two strips is labelled in the one that holds its middle.
   const [fromT, toT] = x.domain();
   const middleT = (turn.startT + turn.endT) / 2;
   if (middleT < fromT || middleT >= toT) return shapes;
   const middleX = span.x + span.width / 2;
-  const style = { ...CENTRED, 'font-size': 10, fill: COLORS.ink };
+  const style = { ...CENTRED, 'font-size': 10, fill: PLOT_INK.ink };
   return [
     ...shapes,
     text(`${turn.index + 1}${turn.direction === 'left' ? 'L' : 'R'}`, middleX, TOP + 13, style),
@@ -83,9 +83,9 @@ function drawBestWindow(best: Turn[], gRank: number | null, x: Scale): SvgNode[]
   const frame = { x: startX, y: TOP, width: endX - startX, height: BOTTOM - TOP };
   const isNearEnd = startX > (LEFT + RIGHT) / 2;
   return [
-    element('rect', { ...frame, fill: 'none', stroke: COLORS.best, 'stroke-width': 2 }),
+    element('rect', { ...frame, fill: 'none', stroke: PLOT_INK.best, 'stroke-width': 2 }),
     text(`Best 8: G-Rank ${formatGRank(gRank)}`, isNearEnd ? endX : startX, TOP - 6, {
-      fill: COLORS.bestInk,
+      fill: PLOT_INK.bestInk,
       'font-weight': 700,
       'text-anchor': isNearEnd ? 'end' : 'start',
     }),
@@ -102,12 +102,12 @@ function drawStrip(run: ScoredRun, signals: TurnSignals[], [lateral, heading]: L
     ...turns.flatMap((turn) => drawTurn(turn, best.includes(turn), x)),
     ...[lateral, heading, SCORE].flatMap((lane) => drawLane(lane, x(run.endedAt))),
     ...signals.flatMap((signal) => [
-      ...drawSignal(signal, signal.latG, x, lateral.y, COLORS.ink),
-      ...drawSignal(signal, signal.headingRateDegS, x, heading.y, COLORS.headingRate),
+      ...drawSignal(signal, signal.latG, x, lateral.y, PLOT_INK.ink),
+      ...drawSignal(signal, signal.headingRateDegS, x, heading.y, PLOT_INK.headingRate),
     ]),
     ...drawBestWindow(best, run.gRank, x),
     ...range(fromT, Math.min(toT, run.endedAt) + 1, TICK_MS).map((t) =>
-      text(formatDuration(t - run.startedAt), x(t), BOTTOM + 15, CENTRED),
+      text(elapsedText(t - run.startedAt), x(t), BOTTOM + 15, CENTRED),
     ),
   ];
   return { height: BOTTOM + 28, nodes };

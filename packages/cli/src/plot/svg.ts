@@ -1,6 +1,6 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
-export const COLORS = {
+export const PLOT_INK = {
   page: '#FFFFFF',
   ink: '#111111',
   inkSoft: '#555555',
@@ -58,7 +58,7 @@ export function toSvg({ height, nodes }: Block): string {
     viewBox: `0 0 ${PAGE_WIDTH} ${height}`,
     'font-family': 'Inter, Helvetica, Arial, sans-serif',
     'font-size': 11,
-    fill: COLORS.inkSoft,
+    fill: PLOT_INK.inkSoft,
   };
-  return builder.build([element('svg', root, [element('rect', { ...size, fill: COLORS.page }), ...nodes])]);
+  return builder.build([element('svg', root, [element('rect', { ...size, fill: PLOT_INK.page }), ...nodes])]);
 }

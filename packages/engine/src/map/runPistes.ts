@@ -39,7 +39,7 @@ export interface PisteScore {
 }
 
 export interface PisteRecord {
-  /** That of the newest score. */
+  /** The piste as the newest score names it. */
   piste: RunPiste;
   runCount: number;
   best: number | null;

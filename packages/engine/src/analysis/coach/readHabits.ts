@@ -20,7 +20,7 @@ export type NoFocusReason = 'noMotion' | 'noShape' | 'handled' | 'longTurns' | '
 export interface Habit extends Pick<Estimate, 'mean' | 'standardError'> {
   /** 0 when sound, and 1 at the limit from which it is worth a lesson. */
   severity: number;
-  /** It is past that limit, and differs from sound riding by more than its noise. */
+  /** The habit is worth a lesson, and differs from sound riding by more than its noise. */
   isFault: boolean;
 }
 
