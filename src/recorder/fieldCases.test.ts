@@ -1,4 +1,4 @@
-import { deriveDay, haversineM, sliceSamples } from '@ski/engine';
+import { deriveDay, groundDistanceM, sliceSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { pairs, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
@@ -30,8 +30,8 @@ test('nothing is counted across a pause, and no line joins its ends', async () =
   expect(runs).toHaveLength(2);
   expect(runs[0].endedAt).toBeLessThanOrEqual(pausedAt);
   expect(runs[1].startedAt).toBeGreaterThanOrEqual(resumedAt);
-  expect(haversineM(runs[0].points.at(-1)!, runs[1].points[0])).toBeGreaterThan(2000);
-  expect(Math.max(...runs.flatMap(({ points }) => pairs(points, haversineM)))).toBeLessThan(30);
+  expect(groundDistanceM(runs[0].points.at(-1)!, runs[1].points[0])).toBeGreaterThan(2000);
+  expect(Math.max(...runs.flatMap(({ points }) => pairs(points, groundDistanceM)))).toBeLessThan(30);
 });
 
 test('when the phone dies during run 4, runs 1 to 3 and the ridden part of 4 survive', async () => {

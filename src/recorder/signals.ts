@@ -1,4 +1,4 @@
-import { haversineM, MOTION_STRIDE, usableFix, type Fix, type RideSamples } from '@ski/engine';
+import { groundDistanceM, MOTION_STRIDE, usableFix, type Fix, type RideSamples } from '@ski/engine';
 
 /** Longer than Android holds fixes back. */
 const STALE_FIX_MS = 15_000;
@@ -32,7 +32,7 @@ export class Signals {
       if (!usableFix(fix)) continue;
       this.usableFixAt = now;
       this.restingPlace ??= fix;
-      if (haversineM(this.restingPlace, fix) < MOVED_M) continue;
+      if (groundDistanceM(this.restingPlace, fix) < MOVED_M) continue;
       this.restingPlace = fix;
       hasMoved = true;
     }

@@ -1,5 +1,5 @@
 import { boundaryContains, fromPolyline, type BoardPage, type ProfileFields } from '@ski/contract';
-import { haversineM, positionAt } from '@ski/engine';
+import { groundDistanceM, positionAt } from '@ski/engine';
 import { SIMULATED_RESORT } from '@ski/engine/simulator';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { readAsExports, squareResort } from '../../../packages/openskimap/tests/features';
@@ -184,8 +184,8 @@ describe('what others see', () => {
     const { polyline, ...rest } = await trackOf(rider, await riderWith({}));
     expect(rest).toEqual({ profileId: rider.id, displayName: 'Ann', gRank: 80, dayKey: '2025-01-15' });
     const line = fromPolyline(polyline);
-    expect(haversineM(line[0], positionAt(points, turns[2].startT))).toBeLessThan(1);
-    expect(haversineM(line.at(-1)!, positionAt(points, turns[9].endT))).toBeLessThan(1);
+    expect(groundDistanceM(line[0], positionAt(points, turns[2].startT))).toBeLessThan(1);
+    expect(groundDistanceM(line.at(-1)!, positionAt(points, turns[9].endT))).toBeLessThan(1);
   });
 
   test('a best window is cut at the boundary, and one wholly outside is not shown', async () => {

@@ -1,4 +1,4 @@
-import { haversineM } from '@ski/engine';
+import { groundDistanceM } from '@ski/engine';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cellAt, cellBounds, cellSchema } from './resortCells';
@@ -11,8 +11,8 @@ test('every position lies in its cell, which is about 50 km each way', () => {
       const [west, south, east, north] = cellBounds(cellSchema.parse(cellAt({ lat, lon })));
       expect([lon > west - 1e-9, lon < east + 1e-9, lat >= south, lat <= north]).not.toContain(false);
       const sidesM = [
-        haversineM({ lat, lon: west }, { lat, lon: east }),
-        haversineM({ lat: south, lon }, { lat: north, lon }),
+        groundDistanceM({ lat, lon: west }, { lat, lon: east }),
+        groundDistanceM({ lat: south, lon }, { lat: north, lon }),
       ];
       for (const sideM of sidesM) expect(Math.abs(sideM - 55_000)).toBeLessThan(3000);
     }),

@@ -10,7 +10,7 @@ export * from './sampleSlices';
 export * from './score';
 export { thinMotion } from './thinMotion';
 export * from './timeline';
-export { haversineM } from './track/geo';
+export { groundDistanceM } from './track/geo';
 export { insertByTime } from './track/timeOrder';
 export { rankFixes, usableFix } from './track/usableFix';
 export { MAX_IMPLIED_SPEED_MPS } from './track/jumps';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  haversineM,
+  groundDistanceM,
   measureTrack,
   pointsBetween,
   positionAt,
@@ -16,7 +16,7 @@ function point(timeS: number, northM: number, altM = 0, speedMs: number | null =
 
 describe('measuring', () => {
   it('a degree along the equator is 111.195 km, also across the date line', () => {
-    expect(haversineM({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
+    expect(groundDistanceM({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
   });
 
   it('sums distance, and only the decreases of altitude', () => {

@@ -1,4 +1,4 @@
-import { haversineM } from '@ski/engine';
+import { groundDistanceM } from '@ski/engine';
 import { min, range } from 'd3-array';
 import { expect, test } from 'vitest';
 import { dayMapShapes } from './dayMapShapes';
@@ -12,7 +12,7 @@ test('six laps of one kilometre-long piste get six colours, and numbers that sta
   expect(markers.map(({ id, text, color }) => [id, text, color])).toEqual(
     lines.map(({ id, color }, index) => [id, String(index + 1), color]),
   );
-  const spacingsM = markers.flatMap((a, i) => markers.slice(i + 1).map((b) => haversineM(a.position, b.position)));
+  const spacingsM = markers.flatMap((a, i) => markers.slice(i + 1).map((b) => groundDistanceM(a.position, b.position)));
   expect(min(spacingsM)).toBeGreaterThan(80);
 });
 

@@ -1,5 +1,5 @@
 import type { LatLon } from '@ski/contract';
-import { haversineM } from '@ski/engine';
+import { groundDistanceM } from '@ski/engine';
 import { greatest, min, range } from 'd3-array';
 import type { DayRun } from '../../db/days';
 import { MAP_INK, runColor } from '../../theme/mapColors';
@@ -19,7 +19,7 @@ function badgePlace(route: readonly LatLon[], taken: readonly MapMarker[]): LatL
   const places = range(BADGE_PLACES).map(
     (place) => route[Math.floor((BADGE_SPAN.from + (BADGE_SPAN.length * place) / BADGE_PLACES) * route.length)],
   );
-  return greatest(places, (place) => min(taken, ({ position }) => haversineM(place, position)) ?? 0) ?? route[0];
+  return greatest(places, (place) => min(taken, ({ position }) => groundDistanceM(place, position)) ?? 0) ?? route[0];
 }
 
 type DrawnRun = Pick<DayRun, 'id' | 'numberInDay' | 'routeParts'>;

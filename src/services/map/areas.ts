@@ -1,5 +1,5 @@
 import type { LatLon } from '@ski/contract';
-import { haversineM, type Bounds } from '@ski/engine';
+import { groundDistanceM, type Bounds } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { viewBounds } from './camera';
 import type { MapLine } from './lines';
@@ -13,7 +13,7 @@ export function groupByArea<T>(routes: readonly T[], startOf: (route: T) => LatL
   for (const route of routes) {
     const start = startOf(route);
     if (!start) continue;
-    const area = areas.find(({ anchor }) => haversineM(anchor, start) <= AREA_REACH_M);
+    const area = areas.find(({ anchor }) => groundDistanceM(anchor, start) <= AREA_REACH_M);
     if (area) area.routes.push(route);
     else areas.push({ anchor: start, routes: [route] });
   }

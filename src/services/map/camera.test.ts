@@ -1,4 +1,4 @@
-import { haversineM } from '@ski/engine';
+import { groundDistanceM } from '@ski/engine';
 import { expect, test } from 'vitest';
 import { viewBounds, cameraFitting, fromScreen, MAX_ZOOM, metresPerPoint, toScreen } from './camera';
 import { routeLines, shapeNear } from './lines';
@@ -24,8 +24,8 @@ test.each([46.8, -45, 68.4])('at latitude %d the scale holds on the ground, east
   const camera = cameraFitting([9.8, lat, 9.81, lat + 0.01], SIZE, 0);
   const at = (x: number, y: number) => fromScreen(camera, SIZE, { x, y });
   const expectedM = 100 * metresPerPoint(camera);
-  expect(haversineM(at(100, 100), at(200, 100)) / expectedM).toBeCloseTo(1, 2);
-  expect(haversineM(at(150, 50), at(150, 150)) / expectedM).toBeCloseTo(1, 2);
+  expect(groundDistanceM(at(100, 100), at(200, 100)) / expectedM).toBeCloseTo(1, 2);
+  expect(groundDistanceM(at(150, 50), at(150, 150)) / expectedM).toBeCloseTo(1, 2);
 });
 
 test.each([

@@ -1,6 +1,14 @@
 // A mountain as it is drawn.
 import type { LatLon } from '@ski/contract';
-import { boundsOf, boundsOverlap, haversineM, pisteKey, type Bounds, type LonLat, type MountainMap } from '@ski/engine';
+import {
+  boundsOf,
+  boundsOverlap,
+  groundDistanceM,
+  pisteKey,
+  type Bounds,
+  type LonLat,
+  type MountainMap,
+} from '@ski/engine';
 import { group, sort } from 'd3-array';
 import { visibleBounds, type Camera, type Size } from './camera';
 import { pisteColor, type PisteColor } from './pisteColors';
@@ -44,7 +52,7 @@ function joinLines(lines: LonLat[][]): LonLat[][] {
 const WEIGHTS = { lift: 4, piste: 1, area: 0.4 };
 
 function importanceOf({ kind, bounds: [west, south, east, north] }: MountainShape): number {
-  return WEIGHTS[kind] * haversineM({ lon: west, lat: south }, { lon: east, lat: north });
+  return WEIGHTS[kind] * groundDistanceM({ lon: west, lat: south }, { lon: east, lat: north });
 }
 
 /** The most important come first, for when there is not room for all. */

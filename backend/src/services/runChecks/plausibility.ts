@@ -3,7 +3,7 @@
 import type { RunUpload } from '@ski/contract';
 import {
   bestWindowTurns,
-  haversineM,
+  groundDistanceM,
   MAX_IMPLIED_SPEED_MPS,
   MIN_RUN_MS,
   MIN_VERTICAL_M,
@@ -74,7 +74,8 @@ export function trackFault(run: RunUpload, measured: TrackFigures): string | nul
   }
   const jumps = points.some(
     (to, i) =>
-      i > 0 && haversineM(points[i - 1], to) > (MAX_IMPLIED_SPEED_MPS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
+      i > 0 &&
+      groundDistanceM(points[i - 1], to) > (MAX_IMPLIED_SPEED_MPS * (to.t - points[i - 1].t)) / 1000 + JUMP_SLACK_M,
   );
   if (jumps || measured.distanceM > MAX_IMPLIED_SPEED_MPS * durationS || run.maxSpeedMs > MAX_TOP_SPEED_MPS) {
     return 'No rider is that fast.';

@@ -1,7 +1,7 @@
 import { leastIndex } from 'd3-array';
 
 import type { TrackPoint, Turn } from '../results';
-import { haversineM, type Position } from '../track/geo';
+import { groundDistanceM, type Position } from '../track/geo';
 import { positionAt } from '../track/trackPoints';
 import { middleT } from './turnAverages';
 
@@ -12,7 +12,7 @@ export function turnIndexAt(turns: readonly Turn[], t: number): number | null {
 
 /** The turn whose middle is closest to a place. Null with no turns. `points` must not be empty. */
 export function turnIndexNear(turns: readonly Turn[], points: readonly TrackPoint[], place: Position): number | null {
-  return nearest(turns, (turn) => haversineM(place, positionAt(points, middleT(turn))));
+  return nearest(turns, (turn) => groundDistanceM(place, positionAt(points, middleT(turn))));
 }
 
 function nearest(turns: readonly Turn[], distanceTo: (turn: Turn) => number): number | null {

@@ -2,7 +2,7 @@
 import { bisectLeft, cumsum, range } from 'd3-array';
 
 import { clamp } from '../score';
-import { eastOfM, haversineM, METRES_PER_DEG, northOfM, RAD_PER_DEG, type Position } from '../track/geo';
+import { eastOfM, groundDistanceM, METRES_PER_DEG, northOfM, RAD_PER_DEG, type Position } from '../track/geo';
 
 /** The places in a sketch. On a run of 2 km they are under 100 m apart. */
 const SKETCH_PLACES = 24;
@@ -22,7 +22,7 @@ export interface TrackSketch extends Position {
 
 /** Null for a track that goes nowhere. */
 export function sketchTrack(points: readonly Position[]): TrackSketch | null {
-  const alongM = cumsum(points.map((point, i) => haversineM(points[Math.max(0, i - 1)], point)));
+  const alongM = cumsum(points.map((point, i) => groundDistanceM(points[Math.max(0, i - 1)], point)));
   const lengthM = alongM[alongM.length - 1] ?? 0;
   if (lengthM === 0) return null;
   const places = range(SKETCH_PLACES).map((place): Position => {

@@ -3,7 +3,7 @@ import { greatest, mean, pairs, sum } from 'd3-array';
 
 import type { ScoredRun, TrackPoint, Turn } from '../results';
 import { median } from '../track/numbers';
-import { haversineM } from '../track/geo';
+import { groundDistanceM } from '../track/geo';
 import { REST_SPEED_MPS } from '../track/smoother';
 import { pointsBetween, speedAtMps } from '../track/trackPoints';
 import { pitchDeg } from './pitch';
@@ -53,7 +53,7 @@ function findLongestBreak(turns: readonly Turn[], points: readonly TrackPoint[])
 function slopeDegOf(track: readonly TrackPoint[]): number | null {
   if (track.length === 0) return null;
   const [first, last] = [track[0], track[track.length - 1]];
-  const distanceM = Math.max(haversineM(first, last), sum(pairs(track, haversineM)) / 2);
+  const distanceM = Math.max(groundDistanceM(first, last), sum(pairs(track, groundDistanceM)) / 2);
   if (distanceM < MIN_SLOPE_DISTANCE_M) return null;
   return pitchDeg({ verticalM: first.altM - last.altM, distanceM });
 }

@@ -1,6 +1,6 @@
 // Gives each step of a run to one piste, or to none, by the cheapest way through the whole run (Viterbi's method).
 import type { TrackPoint } from '../results';
-import { eastOfM, haversineM, northOfM } from '../track/geo';
+import { eastOfM, groundDistanceM, northOfM } from '../track/geo';
 import type { Piste, RunPiste } from './mountain';
 import { OFF_PISTE_COST, type Heading, type PisteFit } from './pisteFit';
 import { pisteKey } from './pisteKey';
@@ -33,10 +33,10 @@ const OFF_PISTE_KEY = '';
 
 function toSteps(points: readonly TrackPoint[]): Step[] {
   const marks = points.slice(0, 1);
-  for (const point of points) if (haversineM(marks[marks.length - 1], point) >= STEP_M) marks.push(point);
+  for (const point of points) if (groundDistanceM(marks[marks.length - 1], point) >= STEP_M) marks.push(point);
   return marks.slice(1).map(({ t, lat, lon }, i) => {
     const from = marks[i];
-    const lengthM = haversineM(from, { lat, lon });
+    const lengthM = groundDistanceM(from, { lat, lon });
     // Taken over the steps on both sides, which evens out the turns, but not over a gap.
     const [behind, ahead] = [lengthM > GAP_M ? marks[i + 1] : from, marks[Math.min(marks.length - 1, i + 2)]];
     const [eastM, northM] = [eastOfM(behind, ahead), northOfM(behind, ahead)];

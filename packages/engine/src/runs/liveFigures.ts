@@ -1,4 +1,4 @@
-import { haversineM } from '../track/geo';
+import { groundDistanceM } from '../track/geo';
 import { MAX_IMPLIED_SPEED_MPS } from '../track/jumps';
 import { indexAfter } from '../track/timeOrder';
 import type { TrackSample } from '../track/trackSample';
@@ -14,7 +14,7 @@ interface OpenRun {
 }
 
 function extend(run: OpenRun, from: TrackSample, to: TrackSample): void {
-  const stepM = to.isMoving ? haversineM(from, to) : 0;
+  const stepM = to.isMoving ? groundDistanceM(from, to) : 0;
   if (stepM <= (MAX_IMPLIED_SPEED_MPS * (to.t - from.t)) / 1000) run.travelledM += stepM;
   if (to.heightM < run.lowestM + to.noiseM) run.distanceM = run.travelledM;
   run.lowestM = Math.min(run.lowestM, to.heightM);

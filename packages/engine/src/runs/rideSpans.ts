@@ -1,7 +1,7 @@
 // Whole rides on a lift or in a vehicle, through their stops.
 import { greatest } from 'd3-array';
 import type { Lift } from '../map/mountain';
-import { eastOfM, haversineM, northOfM } from '../track/geo';
+import { eastOfM, groundDistanceM, northOfM } from '../track/geo';
 import { median } from '../track/numbers';
 import { greatestFall } from '../track/trackSample';
 import { DESCENT_M } from './evidence/witness';
@@ -30,7 +30,7 @@ export interface Ride {
 
 function directionOf(steps: readonly Step[]): [east: number, north: number] {
   const [from, to] = [steps[0].from, steps[steps.length - 1].to];
-  const lengthM = haversineM(from, to);
+  const lengthM = groundDistanceM(from, to);
   return [eastOfM(from, to) / lengthM, northOfM(from, to) / lengthM];
 }
 

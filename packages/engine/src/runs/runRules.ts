@@ -1,5 +1,5 @@
 // When a run starts and ends.
-import { haversineM } from '../track/geo';
+import { groundDistanceM } from '../track/geo';
 import { indexAfter } from '../track/timeOrder';
 import { coastingM, heightAtM, type TrackSample } from '../track/trackSample';
 
@@ -42,5 +42,5 @@ export function ascentFoot(samples: readonly TrackSample[], first: number): Trac
   }
   const hasGained = newest.heightM - foot.heightM >= LIFT_GAIN_M + newest.noiseM + coastingM(foot);
   if (!hasGained || foot.t > sinceT) return null;
-  return haversineM(samples[indexAfter(samples, sinceT) - 1], newest) >= LIFT_TRAVEL_M ? foot : null;
+  return groundDistanceM(samples[indexAfter(samples, sinceT) - 1], newest) >= LIFT_TRAVEL_M ? foot : null;
 }

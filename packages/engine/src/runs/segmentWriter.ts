@@ -2,7 +2,7 @@ import { pairs, sum } from 'd3-array';
 import type { MountainIndex } from '../map/mountain';
 import type { MotionBuffer } from '../motion/motionBuffer';
 import type { Correction, DerivedDay, Segment, TimeSpan } from '../timeline';
-import { haversineM } from '../track/geo';
+import { groundDistanceM } from '../track/geo';
 import { withoutDisplaced } from '../track/jumps';
 import { roundTo } from '../track/numbers';
 import { toRunTrack, type RunTrack } from '../track/runTrack';
@@ -127,7 +127,7 @@ export class SegmentWriter {
       startedAt,
       endedAt,
       verticalM: roundTo(kind === 'lift' ? Math.abs(fallM) : Math.max(0, fallM), 10),
-      distanceM: isMoving ? roundTo(sum(pairs(outline, haversineM)), 10) : 0,
+      distanceM: isMoving ? roundTo(sum(pairs(outline, groundDistanceM)), 10) : 0,
       turnCount: null,
       isDescent,
       lift: lift ? { id: lift.id, name: lift.name } : null,

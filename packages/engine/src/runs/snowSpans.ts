@@ -1,5 +1,5 @@
 // The rules for a run, applied to what the rider did on their own skis or board.
-import { haversineM, paceBetweenMps } from '../track/geo';
+import { groundDistanceM, paceBetweenMps } from '../track/geo';
 import { MAX_IMPLIED_SPEED_MPS, withoutDisplaced } from '../track/jumps';
 import { toRunTrack } from '../track/runTrack';
 import { indexAfter } from '../track/timeOrder';
@@ -60,7 +60,7 @@ function isLeap(samples: readonly TrackSample[], index: number): boolean {
   const from = samples[index - 1];
   const to = samples[index];
   if ((MAX_IMPLIED_SPEED_MPS * (to.t - from.t)) / 1000 < LEAP.lengthM) return false;
-  const lengthM = haversineM(from, to);
+  const lengthM = groundDistanceM(from, to);
   if (lengthM < LEAP.lengthM || paceBetweenMps(from, to) < LEAP.speedMps) return false;
   const before = samples[indexAfter(samples, from.t - LEAP.aroundMs)];
   const after = samples[indexAfter(samples, to.t + LEAP.aroundMs) - 1];

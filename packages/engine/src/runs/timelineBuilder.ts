@@ -1,7 +1,7 @@
 import type { LiveReading } from '../results';
 import type { DerivedDay } from '../timeline';
 import { AirScale } from '../track/airScale';
-import { haversineM } from '../track/geo';
+import { groundDistanceM } from '../track/geo';
 import type { TrackSample } from '../track/trackSample';
 import type { ShakeMeter } from './evidence/shaking';
 import { Labeller } from './labeller';
@@ -75,7 +75,7 @@ export class TimelineBuilder {
 
   private startTrackAt(sample: TrackSample): Labeller {
     const { last, spans, writer } = this;
-    if (last && (sample.resumed || haversineM(last, sample) > STAYED_M)) spans.addSpan(gapSpan(last.t, sample.t));
+    if (last && (sample.resumed || groundDistanceM(last, sample) > STAYED_M)) spans.addSpan(gapSpan(last.t, sample.t));
     return new Labeller(this.shakeMeter, this.sources.mountain, (legs, next) => {
       spans.add(legs, next);
       const { steps } = legs[legs.length - 1];

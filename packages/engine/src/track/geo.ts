@@ -12,7 +12,7 @@ export interface Position {
 export type Placed = Position & Timed;
 
 /** Distance over the ground, taking no account of height. */
-export function haversineM(a: Position, b: Position): number {
+export function groundDistanceM(a: Position, b: Position): number {
   const sinLat = Math.sin(((b.lat - a.lat) * RAD_PER_DEG) / 2);
   const sinLon = Math.sin(((b.lon - a.lon) * RAD_PER_DEG) / 2);
   const chord = sinLat * sinLat + Math.cos(a.lat * RAD_PER_DEG) * Math.cos(b.lat * RAD_PER_DEG) * sinLon * sinLon;
@@ -21,7 +21,7 @@ export function haversineM(a: Position, b: Position): number {
 
 /** The mean speed from one timed position to another, in either order. */
 export function paceBetweenMps(a: Placed, b: Placed): number {
-  return a.t === b.t ? 0 : (1000 * haversineM(a, b)) / Math.abs(b.t - a.t);
+  return a.t === b.t ? 0 : (1000 * groundDistanceM(a, b)) / Math.abs(b.t - a.t);
 }
 
 /** With `northOfM`, a plane around `origin` that is true for a few kilometres. */

@@ -1,4 +1,4 @@
-import { haversineM, type Placed } from './geo';
+import { groundDistanceM, type Placed } from './geo';
 import { FIX_GAP_MS } from './trackPoints';
 
 /** Beyond its noise, GPS altitude changes by no more than the way travelled: no piste or lift is steeper than 45°. */
@@ -16,7 +16,9 @@ interface Measured {
 function isPossibleStep(stepM: number, from: Placed, to: Placed): boolean {
   if (stepM <= STEP_NOISE_M) return true;
   const elapsedMs = to.t - from.t;
-  return stepM - STEP_NOISE_M <= (elapsedMs > FIX_GAP_MS ? (MAX_SINK_MPS * elapsedMs) / 1000 : haversineM(from, to));
+  return (
+    stepM - STEP_NOISE_M <= (elapsedMs > FIX_GAP_MS ? (MAX_SINK_MPS * elapsedMs) / 1000 : groundDistanceM(from, to))
+  );
 }
 
 /**
@@ -51,7 +53,7 @@ export class HeightSource {
 
   private isCatchingUp(place: Placed, heightM: number): boolean {
     return this.earlier.some(
-      (then) => Math.abs(heightM - then.heightM) <= CATCHING_UP.grade * haversineM(then.place, place),
+      (then) => Math.abs(heightM - then.heightM) <= CATCHING_UP.grade * groundDistanceM(then.place, place),
     );
   }
 }

@@ -1,5 +1,5 @@
 // Some phones repeat their last GPS altitude for tens of seconds and then jump. The repeats are not measurements.
-import { haversineM } from './geo';
+import { groundDistanceM } from './geo';
 import type { TrackSample } from './trackSample';
 
 /** Within this of where the altitude last changed, a repeat may well be true. */
@@ -28,8 +28,8 @@ export class HeldAltitude {
     if (anchor === null || sample.altM === null || sample.altM !== anchor.altM || sample.barometerAltM !== null) {
       if (anchor && held.length > 0) this.spread(anchor, sample);
       this.anchor = sample;
-    } else if (held.length > 0 || haversineM(anchor, sample) > NEARBY_M) {
-      if (held.push(sample) === 1 || haversineM(this.moved ?? anchor, sample) > NEARBY_M) this.moved = sample;
+    } else if (held.length > 0 || groundDistanceM(anchor, sample) > NEARBY_M) {
+      if (held.push(sample) === 1 || groundDistanceM(this.moved ?? anchor, sample) > NEARBY_M) this.moved = sample;
       const isStill = sample.t - (this.moved ?? anchor).t > MAX_WAIT_MS.still;
       if (isStill || sample.t - held[0].t > MAX_WAIT_MS.moving) this.flush();
       return;
@@ -49,7 +49,7 @@ export class HeldAltitude {
   private spread(from: TrackSample, to: TrackSample): void {
     const { held } = this;
     let wayM = 0;
-    const waysM = [...held, to].map((sample, i) => (wayM += haversineM(i === 0 ? from : held[i - 1], sample)));
+    const waysM = [...held, to].map((sample, i) => (wayM += groundDistanceM(i === 0 ? from : held[i - 1], sample)));
     if (from.altM !== null && to.altM !== null && Math.abs(to.altM - from.altM) <= STEEPEST_GRADE * wayM) {
       for (let i = 0; i < held.length; i++) held[i].altM = from.altM + ((to.altM - from.altM) * waysM[i]) / wayM;
     }

@@ -1,5 +1,5 @@
 import type { RunFigures, TrackPoint } from '../results';
-import { haversineM } from './geo';
+import { groundDistanceM } from './geo';
 import { maxSpeedMs } from './maxSpeed';
 import { roundTo } from './numbers';
 
@@ -10,7 +10,7 @@ export function measureTrack(points: readonly TrackPoint[]): TrackFigures {
   let distanceM = 0;
   let verticalM = 0;
   for (let i = 1; i < points.length; i++) {
-    distanceM += haversineM(points[i - 1], points[i]);
+    distanceM += groundDistanceM(points[i - 1], points[i]);
     verticalM += Math.max(0, points[i - 1].altM - points[i].altM);
   }
   // Rounding also hides the last digits, in which JavaScript engines differ.

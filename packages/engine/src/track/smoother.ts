@@ -1,4 +1,4 @@
-import { haversineM, paceBetweenMps } from './geo';
+import { groundDistanceM, paceBetweenMps } from './geo';
 import { HeightSource } from './heightSource';
 import { medianInPlace } from './numbers';
 import { SlidingMedian } from './slidingMedian';
@@ -166,7 +166,7 @@ function hasMoved(before: TrackSample, sample: TrackSample): boolean {
   if (sample.t - before.t <= GAP_MS) return sample.paceMps >= REST_SPEED_MPS;
   // The first fix after a blackout often repeats the old position, so speed at either end also shows a descent.
   const hasTravelled =
-    haversineM(before, sample) > STAYED_PUT_M || Math.max(before.paceMps, sample.paceMps) >= REST_SPEED_MPS;
+    groundDistanceM(before, sample) > STAYED_PUT_M || Math.max(before.paceMps, sample.paceMps) >= REST_SPEED_MPS;
   const hasDescended = hasTravelled && before.heightM - sample.heightM > sample.noiseM;
   return hasDescended || paceBetweenMps(before, sample) >= REST_SPEED_MPS;
 }

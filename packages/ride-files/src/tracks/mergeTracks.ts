@@ -1,4 +1,4 @@
-import { haversineM } from '@ski/engine';
+import { groundDistanceM } from '@ski/engine';
 import { bisector } from 'd3-array';
 import { RideFileError } from '../rideFileError';
 import type { FilePoint, PointTable } from './pointTable';
@@ -14,12 +14,12 @@ const MIN_ELSEWHERE = 10;
 function offTrackM(table: PointTable, track: number[], point: FilePoint): number | null {
   const place = bisector(table.timeAt).left(track, point.t);
   const after = table.at(track[place]);
-  if (after.t === point.t) return haversineM(after, point);
+  if (after.t === point.t) return groundDistanceM(after, point);
   const before = table.at(track[place - 1]);
   if (after.t - before.t > AT_ONCE_MS) return null;
   const share = (point.t - before.t) / (after.t - before.t);
   const lat = before.lat + share * (after.lat - before.lat);
-  return haversineM({ lat, lon: before.lon + share * (after.lon - before.lon) }, point);
+  return groundDistanceM({ lat, lon: before.lon + share * (after.lon - before.lon) }, point);
 }
 
 /**

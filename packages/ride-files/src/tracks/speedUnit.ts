@@ -1,5 +1,5 @@
 // Apps write speed in m/s, km/h, mph or knots under the same name, or write 0. The positions tell which.
-import { haversineM, type Fix } from '@ski/engine';
+import { groundDistanceM, type Fix } from '@ski/engine';
 import { least, quantileSorted } from 'd3-array';
 
 /** Long enough for the rider to move well beyond the noise of two positions. */
@@ -38,13 +38,13 @@ export function createSpeedCheck(): SpeedCheck {
       if (fix.speedMs === null) return;
       if (!window || fix.t - window.last.t > MAX_STEP_MS) window = { first: fix, last: fix, pathM: 0, written: 0 };
       const { first, last } = window;
-      window.pathM += haversineM(last, fix);
+      window.pathM += groundDistanceM(last, fix);
       window.written += (((last.speedMs ?? 0) + fix.speedMs) / 2) * ((fix.t - last.t) / 1000);
       window.last = fix;
       if (fix.t - first.t < WINDOW_MS) return;
       const { pathM, written } = window;
       const isMoving = pathM >= (MIN_PACE_MPS * (fix.t - first.t)) / 1000;
-      if (isMoving && haversineM(first, fix) >= MIN_STRAIGHTNESS * pathM) ratios.push(written / pathM);
+      if (isMoving && groundDistanceM(first, fix) >= MIN_STRAIGHTNESS * pathM) ratios.push(written / pathM);
       window = { first: fix, last: fix, pathM: 0, written: 0 };
     },
     isSure: () => ratios.length >= SURE_WINDOWS,
