@@ -42,7 +42,7 @@ function leanShare({ accPower, accLean, leanPower, shakePower }: Moments, gPerLe
 export function blendOf(
   around: Moments,
   { gPerLean, gain }: LeanScale,
-  { sway, tilt, twist }: Handling,
+  { sway, tilt, twist, looseLean }: Handling,
   settings: TurnSettings,
 ): Blend {
   const { accPower, accLean, accHeading, leanPower, leanHeading, leanPath, headingPower, shakePower } = around;
@@ -56,7 +56,7 @@ export function blendOf(
   const shakenShare = ramp(shakePower / (shakePower + doubt * doubt * power));
   const headingShare = 1 - (1 - shakenShare) * (1 - Math.max(sway, tilt));
   const headingOverLean = (accHeading * accHeading * leanPower) / (accLean * accLean * headingPower);
-  const leanDoubt = Math.max(tilt, share * ramp(headingOverLean, POOR_LEAN.from, POOR_LEAN.to));
+  const leanDoubt = Math.max(tilt, looseLean, share * ramp(headingOverLean, POOR_LEAN.from, POOR_LEAN.to));
   return {
     accWeight,
     leanWeight,

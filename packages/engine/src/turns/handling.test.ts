@@ -75,6 +75,22 @@ test.each([
   expect(run.turns[20].peakLatG).toBeGreaterThan(0.6);
 });
 
+test('the quickest turns score from a chest pocket nearly as from a thigh', () => {
+  const [chest, thigh] = ['chest', 'thigh'].map((pocket) =>
+    analyzeSingleRun(ride({ turns: 40, turnMs: 850 }, { phone: { pocket } })),
+  );
+  expect(chest.gRank).toBeGreaterThan(thigh.gRank - 5);
+});
+
+test.each([
+  { rateHz: 0.35, swayG: 0.25, tiltRad: 0.35 },
+  { rateHz: 0.8, swayG: 0.8, tiltRad: 0.35, twistRad: 0.2 },
+])('a swing at $rateHz Hz that tilts the phone as a rider leans earns under 5 points', (movement) => {
+  const samples = ride();
+  const run = analyzeSingleRun(withHandMovement(samples, { ...movement, axes: 'ground', along: [1, 0, 0] }));
+  expect(run.gRank).toBeLessThan(analyzeSingleRun(samples).gRank + 5);
+});
+
 test('a swing that mimics turns in a gondola going down earns no G-Rank', () => {
   const { samples } = simulateRide({ segments: [{ kind: 'lift', type: 'gondola', verticalM: -200 }] });
   const swing = { rateHz: 0.65, swayG: 0.8, tiltRad: 0.35, twistRad: 0.2, axes: 'ground', along: [1, 0, 0] };

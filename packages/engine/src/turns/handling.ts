@@ -25,6 +25,13 @@ const G_PER_PATH_G = { legs: 1.1, chest: 1.4 };
 const TILT = { floor: 0.03, from: 0.85, to: 1.1, chestSlack: 0.5, quickSlack: 0.25 };
 /** In turns this quick the heading has no room to be brisker than the lean. */
 const QUICK_HZ = { from: 0.38, to: 0.52 };
+/**
+ * A slow tilt hides among the turns, but makes the lean both brisker and less like the heading. `from` and `to` are for
+ * the sum of the two. It counts where the lean is clear and large for the path's g, and proves no more than `tilt`.
+ */
+const LOOSE_LEAN = { from: 1, to: 1.2, tilt: 0.5, lean: { from: 0.12, to: 0.22 }, perPathG: { from: 0.4, to: 0.6 } };
+/** A heading this quick is either quick turns, which the lean follows closely, or a hand. It proves no more than `sway`. */
+const FLUTTER = { fromHz: 0.52, toHz: 0.62, agreement: 0.85, poorAgreement: 0.7, sway: 0.9 };
 /** Heading that the lean does not follow, against what it does. Skidding reaches 0.9. The floor is in g². */
 const TWIST = { floor: 0.05, from: 1.1, to: 1.9 };
 
@@ -34,6 +41,8 @@ export interface Handling {
   tilt: number;
   twist: number;
   any: number;
+  /** How sure it is that the lean has a movement of its own, which the heading does not share. */
+  looseLean: number;
 }
 
 /** The power in one block of the acceleration that the lean and the heading around it do not explain. */
@@ -55,6 +64,14 @@ function unexplainedPower(blocks: Blocks, around: Moments, i: number): number {
 function swayOf(power: number, turnPower: number, snowPower: number, allowed: typeof SIDEWAYS): number {
   const usualPower = allowed.floor + allowed.turnShare * turnPower + allowed.snowShare * snowPower;
   return ramp((power - PASSED_SNOW_SHARE * snowPower) / usualPower, allowed.from, allowed.to);
+}
+
+function looseLeanOf({ leanPower, pathPower }: Moments, briskness: number, agreement: number): number {
+  const { from, to, lean, perPathG } = LOOSE_LEAN;
+  const looseness = ramp(briskness + 1 - agreement, from, to);
+  if (looseness === 0) return 0;
+  const clearness = ramp(Math.sqrt(leanPower), lean.from, lean.to);
+  return looseness * clearness * ramp(Math.sqrt(leanPower / pathPower), perPathG.from, perPathG.to);
 }
 
 /** `speedsMps` is null where the run has no track. */
@@ -97,7 +114,7 @@ export function findHandling(
     // Shaking changes many times within a block, so the square of its size is its power as it is.
     const tonePower = (toneShare * shaking[i]) / POWER_PER_SQUARED_SIZE;
     const snowPower = shaking[i] / POWER_PER_SQUARED_SIZE - tonePower;
-    const sway = Math.max(
+    const forceSway = Math.max(
       swayOf(sideways[i] + tonePower, Math.max(0, accPower - sideways[i]), snowPower, SIDEWAYS),
       swayOf(forwards[i], accPower, snowPower, FORWARDS),
     );
@@ -107,9 +124,14 @@ export function findHandling(
     const onChest = ramp(accHeading / Math.sqrt(headingPower * pathPower), G_PER_PATH_G.legs, G_PER_PATH_G.chest);
     const headingHz = Math.sqrt(headingChange[i] / heading[i]) / (2 * Math.PI);
     const slack = onChest * TILT.chestSlack + ramp(headingHz, QUICK_HZ.from, QUICK_HZ.to) * TILT.quickSlack;
-    const tilt = ramp(briskness - slack, TILT.from, TILT.to);
+    // In quick turns a chest's heading and lean agree poorly anyway, so these two signs hold only on the legs.
+    const looseLean = (1 - onChest) * looseLeanOf(moments[i], briskness - slack, agreement);
+    const tilt = Math.max(ramp(briskness - slack, TILT.from, TILT.to), LOOSE_LEAN.tilt * looseLean);
+    const flutter =
+      ramp(headingHz, FLUTTER.fromHz, FLUTTER.toHz) * ramp(agreement, FLUTTER.agreement, FLUTTER.poorAgreement);
+    const sway = Math.max(forceSway, FLUTTER.sway * flutter * (1 - onChest));
     const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);
     const twist = speedsMps ? ramp(strayShare, TWIST.from, TWIST.to) : 0;
-    return { sway, tilt, twist, any: Math.max(sway, tilt, twist) };
+    return { sway, tilt, twist, any: Math.max(sway, tilt, twist), looseLean };
   });
 }
