@@ -1,6 +1,6 @@
 import { bestWindowTurns, breakDownGRank, readHabits, sketchTrack, WINDOW_TURNS } from '@ski/engine';
 import type { CoachableRun, ScoredRun } from '@ski/engine';
-import { eq, getTableColumns, isNull, ne, or } from 'drizzle-orm';
+import { eq, getTableColumns, notInArray } from 'drizzle-orm';
 import type { Database, Db } from './database';
 import { runDetails, runDigests, runs } from './schema';
 
@@ -40,14 +40,13 @@ async function remakeDigest(db: Db, runId: string): Promise<void> {
 
 /** Makes the digests that an earlier release left missing or outdated, the newest runs first. */
 export async function fillRunDigests(database: Database): Promise<void> {
-  const due = await database.read((db) =>
-    db
-      .select({ id: runs.id })
-      .from(runs)
-      .leftJoin(runDigests, eq(runDigests.runId, runs.id))
-      .where(or(isNull(runDigests.version), ne(runDigests.version, DIGEST_VERSION)))
-      .orderBy(runs.startedAt),
-  );
+  const due = await database.read(async (db) => {
+    const isCurrent = eq(runDigests.version, DIGEST_VERSION);
+    // At nearly every launch, two counts over indexes show that there is nothing to do.
+    if ((await db.$count(runDigests, isCurrent)) === (await db.$count(runs))) return [];
+    const current = db.select({ id: runDigests.runId }).from(runDigests).where(isCurrent);
+    return db.select({ id: runs.id }).from(runs).where(notInArray(runs.id, current)).orderBy(runs.startedAt);
+  });
   while (due.length > 0) {
     const batch = due.splice(-BATCH_RUNS);
     await database.write(async (db) => {

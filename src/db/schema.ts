@@ -167,7 +167,8 @@ export const runs = sqliteTable(
     updatedAt: integer('updated_at').notNull(),
   },
   (table) => [
-    index('runs_by_day').on(table.dayKey, table.startedAt),
+    // With all that says whether a run is kept, so that seasons are listed and runs numbered without reading the rows.
+    index('runs_by_day').on(table.dayKey, table.startedAt, table.accountId, table.deleted, table.standing, table.gRank),
     index('runs_by_start').on(table.startedAt),
     index('runs_by_g_rank').on(desc(table.gRank), table.startedAt),
   ],
@@ -205,7 +206,10 @@ export const runDigests = sqliteTable(
     /** What the rider chose to work on after this run. It alone is not derived. */
     chosenFocus: text('chosen_focus').$type<Focus>(),
   },
-  (table) => [index('run_digests_by_place').on(table.lat, table.lon)],
+  (table) => [
+    index('run_digests_by_place').on(table.lat, table.lon),
+    index('run_digests_by_version').on(table.version, table.runId),
+  ],
 );
 
 /** Resorts that the server has named. Those with a boundary are recognised offline. */

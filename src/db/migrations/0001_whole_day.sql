@@ -150,3 +150,7 @@ CREATE TABLE `unconfirmed_codes` (
 --> statement-breakpoint
 ALTER TABLE `accounts` ADD `profile` text;--> statement-breakpoint
 ALTER TABLE `runs` DROP COLUMN `rename_pending`;
+--> statement-breakpoint
+DROP INDEX `runs_by_day`;--> statement-breakpoint
+CREATE INDEX `runs_by_day` ON `runs` (`day_key`,`started_at`,`account_id`,`deleted`,`standing`,`g_rank`);--> statement-breakpoint
+CREATE INDEX `run_digests_by_version` ON `run_digests` (`version`,`run_id`);
