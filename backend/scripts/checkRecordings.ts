@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { runUploadSchema } from '@ski/contract';
-import { deriveDay, type ScoredRun } from '@ski/engine';
+import { analyzeRide, type ScoredRun } from '@ski/engine';
 import { readRideFile, RideFileError } from '@ski/ride-files';
 import { fromCallersFolder } from '../src/paths';
 import { newUpload } from '../src/services/newUpload';
@@ -16,7 +16,7 @@ const files: string[] = process.argv
 
 function runsIn(file: string): ScoredRun[] {
   try {
-    return deriveDay(readRideFile(readFileSync(file, 'utf8'))).runs;
+    return analyzeRide(readRideFile(readFileSync(file, 'utf8'))).runs;
   } catch (error) {
     if (!(error instanceof RideFileError)) throw error;
     console.log(`${file} is skipped: ${error.message}`);

@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { deriveDay } from '@ski/engine';
+import { analyzeRide } from '@ski/engine';
 import { simulateDay } from '@ski/engine/simulator';
 import manifest from '../package.json' with { type: 'json' };
 import { newUpload } from '../src/services/newUpload';
@@ -23,7 +23,7 @@ const profiles = [
 const riders = [];
 for (const [seed, profile] of profiles.entries()) {
   const rider = await signUpRider(server.url, profile);
-  const [renamed, deleted] = deriveDay(simulateDay({ seed, runs: 2 }).samples).runs.map(newUpload);
+  const [renamed, deleted] = analyzeRide(simulateDay({ seed, runs: 2 }).samples).runs.map(newUpload);
   for (const run of [renamed, deleted]) await rider.upload(run);
   await rider.ok(`PATCH /runs/${renamed.id}`, { name: "Rider's first" });
   await rider.ok(`DELETE /runs/${deleted.id}`);

@@ -1,5 +1,5 @@
 import { runUploadSchema, type RunUpload } from '@ski/contract';
-import { ALGORITHM_VERSION, deriveDay, type Turn } from '@ski/engine';
+import { ALGORITHM_VERSION, analyzeRide, type Turn } from '@ski/engine';
 import { simulateDay, simulateRide, type RideOptions } from '@ski/engine/simulator';
 import { describe, expect, test } from 'vitest';
 import { newUpload } from '../src/services/newUpload';
@@ -31,11 +31,11 @@ describe('an honest run', () => {
     runs.map((run) => checkRun(runUploadSchema.parse(JSON.parse(JSON.stringify(newUpload(run)))), NOW_T));
 
   test.each(Object.entries(rides))('is accepted with %s', (_, ride) => {
-    expect(new Set(rejections(deriveDay(simulateRide(ride).samples).runs))).toEqual(new Set([null]));
+    expect(new Set(rejections(analyzeRide(simulateRide(ride).samples).runs))).toEqual(new Set([null]));
   });
 
   test('is accepted on every lap of a day', () => {
-    expect(rejections(deriveDay(simulateDay({ runs: 3 }).samples).runs)).toEqual([null, null, null]);
+    expect(rejections(analyzeRide(simulateDay({ runs: 3 }).samples).runs)).toEqual([null, null, null]);
   });
 
   test('keeps its local day in any time zone', () => {

@@ -1,12 +1,12 @@
-import { deriveDay, MOTION_STRIDE } from '@ski/engine';
+import { analyzeRide, MOTION_STRIDE } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { expect, it } from 'vitest';
 import { atRate, movedTo } from './movedSamples';
 
 it('moves a ride in time without changing its score or the original', () => {
   const { samples, truth } = simulateRide({ segments: [{ kind: 'descent' }] });
-  const [moved] = deriveDay(movedTo(samples, truth.startT + 86_399_533)).runs;
-  const [original] = deriveDay(samples).runs;
+  const [moved] = analyzeRide(movedTo(samples, truth.startT + 86_399_533)).runs;
+  const [original] = analyzeRide(samples).runs;
   expect(original.gRank).toBeGreaterThan(0);
   expect(moved).toMatchObject({ gRank: original.gRank, startedAt: original.startedAt + 86_400_000 });
   expect(moved.turns.map((turn) => turn.score)).toEqual(original.turns.map((turn) => turn.score));

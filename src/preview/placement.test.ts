@@ -1,5 +1,5 @@
 import { dayKeyAt } from '@ski/contract';
-import { deriveDay } from '@ski/engine';
+import { analyzeRide } from '@ski/engine';
 import { simulateDay } from '@ski/engine/simulator';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../../tests/support/units';
 import { insertRun } from '../db/runs';
 import { findFreeStart } from './placement';
 
-const [run] = deriveDay(simulateDay({ runs: 1, sensors: { hasMotion: false } }).samples).runs;
+const [run] = analyzeRide(simulateDay({ runs: 1, sensors: { hasMotion: false } }).samples).runs;
 const at = (day: number, hour: number, minute = 0) => new Date(2026, 0, day, hour, minute).getTime();
 
 /** Places rides one after another, and stores each as a run. */

@@ -61,7 +61,7 @@ describe('when the process is killed', () => {
   });
 
   test('and the lost seconds come again, the journal rebuilds the same runs', async () => {
-    const expected = engine.deriveDay(ride.samples).runs;
+    const expected = engine.analyzeRide(ride.samples).runs;
     const runs = await recordedWithKills(ride, 40, true);
     expect(runs).toHaveLength(3);
     runs.forEach((run, i) => {
@@ -207,7 +207,7 @@ describe('when the disk is full', () => {
     await phone.deliver(deliveriesOf(ride.samples, phone.now));
     expect([phone.shown(), phone.recorder.status().session?.warnings]).toEqual([[], []]);
     await phone.recorder.stop();
-    expect((await phone.runs()).map(figuresOf)).toEqual(engine.deriveDay(ride.samples).runs.map(figuresOf));
+    expect((await phone.runs()).map(figuresOf)).toEqual(engine.analyzeRide(ride.samples).runs.map(figuresOf));
   });
 
   /** SQLite's own limit, at the size that the file has. */

@@ -1,4 +1,4 @@
-import { deriveDay, groundDistanceM, sliceSamples } from '@ski/engine';
+import { analyzeRide, groundDistanceM, sliceSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { pairs, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
@@ -103,7 +103,7 @@ test.each([
   const phone = await startedPhone(ride);
   await phone.deliver(deliveries.sort((a, b) => a.at - b.at));
   await phone.recorder.stop();
-  expect((await phone.runs()).map(figuresOf)).toEqual(deriveDay(ride.samples).runs.map(figuresOf));
+  expect((await phone.runs()).map(figuresOf)).toEqual(analyzeRide(ride.samples).runs.map(figuresOf));
 });
 
 test('a launch with a session recording and location denied pauses it at its last sample, with a warning', async () => {

@@ -1,5 +1,5 @@
 // A whole recording that arrives at once: from a file, or from the preview's simulator.
-import { deriveDay, type DerivedDay, type RideSamples } from '@ski/engine';
+import { analyzeRide, type DerivedDay, type RideSamples } from '@ski/engine';
 import type { Db } from '../db/database';
 import { packRecording, type RecordingPart } from '../db/packing/recordingParts';
 import { insertParts } from '../db/recordings';
@@ -19,7 +19,7 @@ export interface FinishedSession extends Omit<SessionFacts, 'id' | 'startedAt'> 
 export async function addFinishedSession(db: Db, finished: FinishedSession, newId: () => string): Promise<string> {
   const {
     samples,
-    derived = deriveDay(samples, { mountain: await mountainOver(db, samples.fixes) }),
+    derived = analyzeRide(samples, { mountain: await mountainOver(db, samples.fixes) }),
     ...facts
   } = finished;
   const { firstT, lastT } = spanOf(samples);

@@ -1,5 +1,5 @@
 import { dayKeyAt } from '@ski/contract';
-import { deriveDay, joinSamples, sliceSamples } from '@ski/engine';
+import { analyzeRide, joinSamples, sliceSamples } from '@ski/engine';
 import { SIMULATED_RESORT, simulateRide } from '@ski/engine/simulator';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -36,7 +36,7 @@ describe('a recording', () => {
     await phone.recorder.stop();
     const runs = await phone.runs();
     expect(runs).toHaveLength(2);
-    expect(runs.map(figuresOf)).toEqual(deriveDay(ride.samples).runs.map(figuresOf));
+    expect(runs.map(figuresOf)).toEqual(analyzeRide(ride.samples).runs.map(figuresOf));
   });
 
   test('keeps a descent that missed a rule as practice', async () => {

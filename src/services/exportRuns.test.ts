@@ -1,4 +1,4 @@
-import { deriveDay } from '@ski/engine';
+import { analyzeRide } from '@ski/engine';
 import { readRideFile, writeGpx } from '@ski/ride-files';
 import { describe, expect, test } from 'vitest';
 import { deliveriesOf, type FakePhone } from '../../tests/support/fakePhone';
@@ -15,7 +15,7 @@ const subjectOf = ([first, ...others]: RunWithDetail[]) =>
   others.length > 0 ? { dayKey: first.dayKey } : { runId: first.id };
 
 async function expectSameRunsFromRideLog(phone: FakePhone, runs: RunWithDetail[]) {
-  const again = deriveDay(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
+  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
   expect(again).toHaveLength(runs.length);
   again.forEach((run, i) => {
     expect(runs[i].gRank).not.toBeNull();
@@ -56,7 +56,7 @@ describe('analysing a ride log gives the same runs, with G-Rank within 0.5', () 
 
     phone.sqlite.exec('delete from recording_parts');
     const tracks = readRideFile(await exportRideLog(phone.database, subjectOf(runs)));
-    expect(deriveDay(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
+    expect(analyzeRide(tracks).runs.map((run) => run.startedAt)).toEqual(runs.map((run) => run.startedAt));
   });
 });
 
@@ -64,7 +64,7 @@ test('a straight, steady descent, known from a gondola only by its shaking, is s
   const straight = { kind: 'descent', turns: 0, durationS: 100, speedMs: 8, grade: 0.15 } as const;
   const phone = await recorded(laps(1, { segments: [straight] }));
   const runs = await phone.runs();
-  const again = deriveDay(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
+  const again = analyzeRide(readRideFile(await exportRideLog(phone.database, subjectOf(runs)))).runs;
   expect([runs.length, again.length]).toEqual([1, 1]);
 });
 

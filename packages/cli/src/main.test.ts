@@ -4,7 +4,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSy
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { deriveDay } from '@ski/engine';
+import { analyzeRide } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { writeRideLog } from '@ski/ride-files';
 import { XMLValidator } from 'fast-xml-parser';
@@ -16,7 +16,7 @@ const descent = { kind: 'descent', durationS: 60 } as const;
 const rest = { kind: 'rest', durationS: 60 } as const;
 const day = simulateRide({ segments: [rest, descent, rest, descent, rest], sensors: { rateHz: 25 } }).samples;
 const clip = simulateRide({ segments: [{ kind: 'descent', turns: 4 }] }).samples;
-const { runs } = deriveDay(day);
+const { runs } = analyzeRide(day);
 let bin: string;
 
 const write = (name: string, text: string) => writeFileSync(join(folder, name), text);

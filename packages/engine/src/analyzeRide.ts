@@ -26,7 +26,7 @@ function bufferOf({ motion }: RideSamples): MotionBuffer {
 }
 
 /** The segments and runs of a whole recording, found by the engine that the phone runs. */
-export function deriveDay(samples: RideSamples, options?: DeriveOptions): DerivedDay {
+export function analyzeRide(samples: RideSamples, options?: DeriveOptions): DerivedDay {
   const engine = createRideEngine(options);
   const [early, last] = [engine.add(samples), engine.finish()];
   return {

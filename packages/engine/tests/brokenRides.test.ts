@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { deriveDay, type RideSamples } from '../src';
+import { analyzeRide, type RideSamples } from '../src';
 import { simulateRide } from '../src/simulator';
 import { expectWithin, kinds, rest, ride } from './rides';
 
@@ -18,13 +18,13 @@ describe('a blackout that hides a station', () => {
     ['the top', startT - 5000, startT + 95_000],
     ['the foot', endT - 95_000, endT + 5000],
   ])('keeps the drop next to %s in the run', (_, fromT, toT) => {
-    const { runs } = deriveDay(withoutFixes(samples, fromT, toT));
+    const { runs } = analyzeRide(withoutFixes(samples, fromT, toT));
     expect(runs).toHaveLength(1);
     expectWithin(runs[0].verticalM, verticalM, 0.1);
   });
 
   it('leaves out a silence that was mostly lift', () => {
-    const { runs } = deriveDay(withoutFixes(samples, startT - 90_000, startT + 10_000));
+    const { runs } = analyzeRide(withoutFixes(samples, startT - 90_000, startT + 10_000));
     expect(runs).toHaveLength(1);
     expect(runs[0].startedAt).toBeGreaterThanOrEqual(startT);
   });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { deriveDay, type RideSamples } from '../src';
+import { analyzeRide, type RideSamples } from '../src';
 import { simulateDay } from '../src/simulator';
 import { changeFixes, expectWithin, feed, inBatches } from './rides';
 
@@ -15,7 +15,7 @@ const cold: RideSamples = {
     pressureHpa: footHpa * (pressureHpa / footHpa) ** DENSER,
   })),
 };
-const verticalsM = (samples: RideSamples) => deriveDay(samples).runs.map(({ verticalM }) => verticalM);
+const verticalsM = (samples: RideSamples) => analyzeRide(samples).runs.map(({ verticalM }) => verticalM);
 
 it('in cold air, GPS corrects the vertical after a few laps', () => {
   const found = verticalsM(cold);
@@ -24,7 +24,7 @@ it('in cold air, GPS corrects the vertical after a few laps', () => {
 });
 
 it('the correction does not depend on the batching', () => {
-  expect(feed(inBatches({ ...day, samples: cold }, 7000))).toEqual(deriveDay(cold));
+  expect(feed(inBatches({ ...day, samples: cold }, 7000))).toEqual(analyzeRide(cold));
 });
 
 it.each([1, 2, 3, 4])('in standard air, GPS noise stays out of the vertical (seed %i)', (seed) => {

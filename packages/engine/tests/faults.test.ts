@@ -1,6 +1,6 @@
 // A simulated twin of each kind of fault that real recordings have.
 import { describe, expect, it } from 'vitest';
-import { deriveDay, type Fix, type RideSamples } from '../src';
+import { analyzeRide, type Fix, type RideSamples } from '../src';
 import type { Segment } from '../src/simulator';
 import { METRES_PER_DEG } from '../src/track/geo';
 import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
@@ -16,7 +16,7 @@ describe('bad readings', () => {
   const { samples, runs } = ride([rest(30), descent(140), rest(60)], gpsAlone);
   const [clean] = runs;
   const onlyRun = (changed: RideSamples) => {
-    const day = deriveDay(changed);
+    const day = analyzeRide(changed);
     expect(kinds(day)).toEqual(['run']);
     return day.runs[0];
   };
@@ -69,7 +69,7 @@ describe('bad readings', () => {
   it('a position that leaps by 1.3 km is a gap, and adds no distance', () => {
     const { samples: slow, truth } = ride([descent(150, 4)], gpsAlone);
     const leapt = changeFixes(slow, 70, Infinity, ({ lat }) => ({ lat: lat - 1300 / METRES_PER_DEG }));
-    const day = deriveDay(leapt);
+    const day = analyzeRide(leapt);
     expect(kinds(day)).toContain('gap');
     expect(day.segments.reduce((sumM, { distanceM }) => sumM + distanceM, 0)).toBeLessThan(truth.descents[0].distanceM);
   });
@@ -88,7 +88,7 @@ describe('slow skiing', () => {
   it.each([1, 2, 3])('that is nearly straight and steady is a run, by positions alone (seed %i)', (seed) => {
     const { samples } = ride([rest(20), plough(3.5), plough(4.2), plough(5), rest(20)], { ...gpsAlone, seed });
     const meandering = everyFix(asGpx(samples), ({ t, lon }) => ({ lon: lon + 0.00012 * Math.sin(t / 20_000) }));
-    expect(kinds(deriveDay(meandering))).toEqual(['run']);
+    expect(kinds(analyzeRide(meandering))).toEqual(['run']);
   });
 
   it('in pieces too small to be runs is practice, with its figures', () => {
@@ -114,7 +114,7 @@ describe('lifts', () => {
     const settling = everyFix(samples, ({ t, altM }) => ({
       altM: altM! + Math.max(0, 250 - (t - truth.startT) / 200),
     }));
-    expect(kinds(deriveDay({ ...settling, fixes: settling.fixes.slice(8) }))).toEqual(['lift']);
+    expect(kinds(analyzeRide({ ...settling, fixes: settling.fixes.slice(8) }))).toEqual(['lift']);
   });
 
   it.each([

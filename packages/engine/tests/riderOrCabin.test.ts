@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { deriveDay, MOTION_ACC, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
+import { analyzeRide, MOTION_ACC, MOTION_STRIDE, sliceSamples, type RideSamples } from '../src';
 import type { Descent, Segment } from '../src/simulator';
 import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
 
@@ -14,7 +14,7 @@ function expectOneWholeRun(day: ReturnType<typeof ride>) {
 }
 
 function expectOnlyRides(samples: RideSamples) {
-  expect(kinds(deriveDay(samples)).filter((kind) => kind !== 'gap')).toEqual(['lift']);
+  expect(kinds(analyzeRide(samples)).filter((kind) => kind !== 'gap')).toEqual(['lift']);
 }
 
 describe.each(['thigh', 'chest'] as const)('the snow shakes a %s pocket enough to keep', (pocket) => {
@@ -44,7 +44,7 @@ describe('with no motion, a dead straight and steady descent is a run', () => {
 
   it('when the air alone could hold the rider at that speed', () => {
     const { samples, truth } = ride([straight({ speedMs: 12, grade: 0.17, durationS: 120 })], noMotion);
-    expect(deriveDay(sliceSamples(samples, truth.startT + 20_000, truth.endT - 20_000)).runs).toHaveLength(1);
+    expect(analyzeRide(sliceSamples(samples, truth.startT + 20_000, truth.endT - 20_000)).runs).toHaveLength(1);
   });
 });
 

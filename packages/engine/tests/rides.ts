@@ -1,7 +1,7 @@
 // Shared by the tests of run detection.
 import { expect } from 'vitest';
 import {
-  deriveDay,
+  analyzeRide,
   createRideEngine,
   sliceSamples,
   type DerivedDay,
@@ -16,7 +16,7 @@ export const rest = (durationS: number): Segment => ({ kind: 'rest', durationS }
 
 export function ride(segments: Segment[], options: Omit<RideOptions, 'segments'> = {}): SimulatedRide & DerivedDay {
   const simulated = simulateRide({ segments, ...options });
-  return { ...simulated, ...deriveDay(simulated.samples) };
+  return { ...simulated, ...analyzeRide(simulated.samples) };
 }
 
 /** What happened, in order and without the rests. */

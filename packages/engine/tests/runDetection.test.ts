@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { deriveDay, analyzeSingleRun, sliceSamples } from '../src';
+import { analyzeRide, analyzeSingleRun, sliceSamples } from '../src';
 import { simulateDay, type Segment } from '../src/simulator';
 import { changeFixes, expectWithin, kinds, rest, ride } from './rides';
 
@@ -14,7 +14,7 @@ describe.each([
 
   it('dates each run of a day from pushing off to stopping', () => {
     const { samples, truth } = simulateDay({ runs: 4, ...noMotion });
-    const day = deriveDay(samples);
+    const day = analyzeRide(samples);
     const { runs } = day;
     expect(runs).toHaveLength(4);
     expect(kinds(day).filter((kind) => kind !== 'lift')).toEqual(['run', 'run', 'run', 'run']);
@@ -99,14 +99,14 @@ describe.each([
     [71, 0.755],
     [89, 0.895],
   ])('cuts no ride out of gentle turns (seed %i)', (seed, form) => {
-    const found = deriveDay(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
+    const found = analyzeRide(simulateDay({ runs: 4, seed, form, ...noMotion }).samples);
     expect(found.segments.filter(({ isDescent }) => isDescent).map(({ kind }) => kind)).toEqual(Array(4).fill('run'));
   });
 
   it('tells linked turns down the fall line from a gondola by positions alone', () => {
     const { samples } = ride([descent(120)], noMotion);
     const fixes = samples.fixes.map((fix) => ({ ...fix, speedMs: null, courseDeg: null }));
-    expect(deriveDay({ ...samples, fixes }).runs).toHaveLength(1);
+    expect(analyzeRide({ ...samples, fixes }).runs).toHaveLength(1);
   });
 
   it.each<[string, Segment]>([
@@ -158,7 +158,7 @@ describe.each([
 
 it('ends a run at a marked break in the recording, though the fix after it is unusable', () => {
   const { samples, truth } = ride([descent(120)], { sensors: { hasMotion: false } });
-  const { runs } = deriveDay(changeFixes(samples, 60, 1, () => ({ resumed: true, hAccM: 80 })));
+  const { runs } = analyzeRide(changeFixes(samples, 60, 1, () => ({ resumed: true, hAccM: 80 })));
   expect(runs).toMatchObject([{ endedAt: truth.startT + 59_000 }, { startedAt: truth.startT + 61_000 }]);
 });
 
@@ -168,7 +168,7 @@ describe('a clip from the middle of a descent', () => {
   const clip = sliceSamples(samples, fromT, toT + 1);
 
   it('is one run from end to end', () => {
-    expect(deriveDay(clip).runs).toMatchObject([{ startedAt: fromT, endedAt: toT }]);
+    expect(analyzeRide(clip).runs).toMatchObject([{ startedAt: fromT, endedAt: toT }]);
   });
 
   it('is taken whole as a single run, also without fixes', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { deriveDay, measureTrack, unbrokenParts, type Fix, type RideSamples } from '../src';
+import { analyzeRide, measureTrack, unbrokenParts, type Fix, type RideSamples } from '../src';
 import type { Segment } from '../src/simulator';
 import { METRES_PER_DEG } from '../src/track/geo';
 import { changeFixes, expectWithin, rest, ride } from './rides';
@@ -9,7 +9,7 @@ const positionsOnly = (samples: RideSamples) => changeFixes(samples, 0, Infinity
 const moved = (northM: number) => (fix: Fix) => ({ lat: fix.lat + northM / METRES_PER_DEG });
 
 function onlyRun(samples: RideSamples) {
-  const { runs } = deriveDay(samples);
+  const { runs } = analyzeRide(samples);
   expect(runs).toHaveLength(1);
   return runs[0];
 }
@@ -137,7 +137,7 @@ describe('altitude', () => {
       pressure: samples.pressure.map((p, i) => (i === 50 || i === 51 ? { ...p, pressureHpa: p.pressureHpa + 3 } : p)),
     });
     const skating = ride([{ kind: 'skate', durationS: 120 }], { sensors: noMotion });
-    expect(deriveDay(satOn(skating.samples)).segments.filter(({ isDescent }) => isDescent)).toEqual([]);
+    expect(analyzeRide(satOn(skating.samples)).segments.filter(({ isDescent }) => isDescent)).toEqual([]);
     const skiing = ride(withFlat, { sensors: noMotion });
     expect(onlyRun(satOn(skiing.samples)).verticalM).toBeCloseTo(skiing.runs[0].verticalM, 0);
   });

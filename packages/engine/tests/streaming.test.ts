@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  deriveDay,
+  analyzeRide,
   createRideEngine,
   joinSamples,
   MOTION_STRIDE,
@@ -69,7 +69,7 @@ describe('the same runs come out', () => {
 });
 
 it('20 s without fixes leave the turns and the G-Rank as they were', () => {
-  const [run] = deriveDay({ ...samples, fixes: samples.fixes.filter((_, i) => i < 40 || i >= 60) }).runs;
+  const [run] = analyzeRide({ ...samples, fixes: samples.fixes.filter((_, i) => i < 40 || i >= 60) }).runs;
   // The speed has a small say in how the signals are weighed, and so in the last milliseconds of an edge.
   expect(run.turns.map(({ startT }) => startT)).toEqual(
     inOrder.runs[0].turns.map(({ startT }) => expect.closeTo(startT, -1)),
@@ -119,7 +119,7 @@ describe('as time passes', () => {
       const resumeAtT = returned.segments.at(-1)?.endedAt;
       const track = sliceSamples(samples, (resumeAtT ?? 0) - 300_000, Infinity);
       const { motion } = sliceSamples(samples, engine.replayFromT(), Infinity);
-      expect(deriveDay({ ...track, motion }, { resumeAtT })).toEqual({
+      expect(analyzeRide({ ...track, motion }, { resumeAtT })).toEqual({
         segments: inOrder.segments.slice(returned.segments.length),
         runs: inOrder.runs.slice(returned.runs.length),
       });

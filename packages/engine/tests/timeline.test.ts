@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
 import { describe, expect, it } from 'vitest';
-import { deriveDay, indexMountain, joinSamples, sliceSamples, thinMotion } from '../src';
+import { analyzeRide, indexMountain, joinSamples, sliceSamples, thinMotion } from '../src';
 import type { Correction, DerivedDay, Fix, Lift, RideSamples, TimeSpan } from '../src';
 import type { Segment } from '../src/simulator';
 import { changeFixes, expectWithin, feed, inBatches, kinds, rest, ride } from './rides';
@@ -52,7 +52,7 @@ describe('a day', () => {
       .map(({ startedAt, endedAt }) => ({
         motion: thinMotion(sliceSamples(samples, startedAt - 15_000, endedAt + 15_000).motion),
       }));
-    expect(deriveDay({ ...samples, motion: joinSamples(kept).motion }).segments).toEqual(day.segments);
+    expect(analyzeRide({ ...samples, motion: joinSamples(kept).motion }).segments).toEqual(day.segments);
   });
 
   it('has a gap for a pause, and nothing is counted across it', () => {
@@ -61,7 +61,7 @@ describe('a day', () => {
       sliceSamples(samples, 0, startedAt + 35_001),
       sliceSamples(samples, startedAt + 50_000, Infinity),
     ];
-    const paused = deriveDay(joinSamples([before, changeFixes(after, 0, 1, () => ({ resumed: true }))]));
+    const paused = analyzeRide(joinSamples([before, changeFixes(after, 0, 1, () => ({ resumed: true }))]));
     expectUnbroken(paused);
     expect(paused.runs[0].endedAt).toBe(startedAt + 35_000);
     expect(paused.segments.filter(({ kind }) => kind === 'gap')).toMatchObject([
@@ -85,7 +85,7 @@ describe("the rider's word", () => {
     endedAt,
   });
   function correct(...corrections: Correction[]) {
-    const corrected = deriveDay(samples, { corrections });
+    const corrected = analyzeRide(samples, { corrections });
     expectUnbroken(corrected);
     expect(feed(inBatches(day, 7000), undefined, { corrections })).toEqual(corrected);
     return corrected;
@@ -130,7 +130,7 @@ describe('the map', () => {
   const along = ({ fixes }: RideSamples, kind?: string, eastDeg?: number) =>
     liftFrom(fixes[0], fixes.at(-1)!, 'Peak', kind, eastDeg);
   const withLifts = (given: RideSamples, ...lifts: Lift[]) =>
-    deriveDay(given, { mountain: indexMountain({ pistes: [], lifts }) });
+    analyzeRide(given, { mountain: indexMountain({ pistes: [], lifts }) });
 
   it('names each of two lifts that lead straight on, and not the one beside them', () => {
     const { samples: up } = ride([{ kind: 'lift', durationS: 240 }], noMotion);
@@ -154,7 +154,7 @@ describe('the map', () => {
       noMotion,
     );
     expect(kinds(withLifts(steady, along(steady, 'gondola', 0.006)))).toEqual(['run']);
-    expect(withLifts(steady, along(steady, 'gondola', 1)).segments).toEqual(deriveDay(steady).segments);
+    expect(withLifts(steady, along(steady, 'gondola', 1)).segments).toEqual(analyzeRide(steady).segments);
   });
 
   it.each(['chair_lift', 'gondola'])('keeps skiing under a %s a run', (kind) => {

@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { max, median, range } from 'd3-array';
 import type { vec3 } from 'gl-matrix';
-import { analyzeSingleRun, deriveDay, type RideSamples } from '../src';
+import { analyzeSingleRun, analyzeRide, type RideSamples } from '../src';
 import { simulateRide } from '../src/simulator';
 import { HAND_MOVEMENTS, withHandMovement, type HandMovement } from './handMovements';
 import { readIndexed } from './recordedDays';
@@ -72,7 +72,7 @@ if (folder) {
   const gRanks = Object.values(HAND_MOVEMENTS).flatMap((movementAt) =>
     RATES_HZ.map((rateHz) => {
       const swung = withHandMovement(gondola, { ...movementAt(rateHz), rateHz, axes: 'ground', along: [1, 0, 0] });
-      return max(deriveDay(swung).runs, ({ gRank }) => gRank);
+      return max(analyzeRide(swung).runs, ({ gRank }) => gRank);
     }),
   );
   console.log(

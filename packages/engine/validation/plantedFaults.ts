@@ -1,4 +1,4 @@
-import { deriveDay, readHabits, type Focus, type RunHabits } from '../src';
+import { analyzeRide, readHabits, type Focus, type RunHabits } from '../src';
 import { FAULTS, simulateRide, type Fault, type Level } from '../src/simulator';
 
 export const FOCUS_OF_FAULT: Record<Fault, Focus> = {
@@ -26,5 +26,5 @@ export function habitsWith(fault: Fault | null, seed: number): RunHabits {
       { kind: 'rest', durationS: 5 },
     ],
   });
-  return readHabits(deriveDay(samples).runs[0]);
+  return readHabits(analyzeRide(samples).runs[0]);
 }

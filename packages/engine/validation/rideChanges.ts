@@ -1,5 +1,5 @@
 // Changes to one simulated ride that should leave its turns and G-Rank as they were.
-import { deriveDay, type ScoredRun } from '../src';
+import { analyzeRide, type ScoredRun } from '../src';
 import { simulateRide, type RideOptions, type TrueTurn } from '../src/simulator';
 import { matchTurns, type TurnMatch } from './matchTurns';
 
@@ -31,7 +31,7 @@ export function matchedRun(options: RideChange): ScoredRun & { match: TurnMatch<
     ],
     ...options,
   });
-  const { runs } = deriveDay(samples);
+  const { runs } = analyzeRide(samples);
   if (runs.length !== 1) throw new Error(`One descent gave ${runs.length} runs.`);
   return { ...runs[0], match: matchTurns(truth.descents[0].turns, runs[0].turns) };
 }

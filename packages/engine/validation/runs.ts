@@ -1,7 +1,7 @@
 // Measures run detection on real recordings: npm run validate:runs -- DATA_FOLDER
 import { join } from 'node:path';
 import { cross, least, sum } from 'd3-array';
-import { deriveDay, analyzeSingleRun, type RideSamples } from '../src';
+import { analyzeRide, analyzeSingleRun, type RideSamples } from '../src';
 import { MIN_RUN_MS, MIN_VERTICAL_M } from '../src/runs/runRules';
 import type { Tuning } from '../src/track/tuning';
 import { cost, dayErrors, holdsRide, percent, sharedMs, summary } from './dayErrors';
@@ -29,7 +29,7 @@ function show(title: string, rows: [string, object][]): void {
 /** How many of the days' lifts become runs when they are ridden downhill. */
 function liftsTakenForRuns(degrade: (samples: RideSamples) => RideSamples): string {
   const taken = sum(days, ({ samples, rides }) => {
-    const { runs } = deriveDay(backwards(degrade(samples), BACKWARDS_PIVOT_T));
+    const { runs } = analyzeRide(backwards(degrade(samples), BACKWARDS_PIVOT_T));
     const reversed = rides.map(({ start, end }) => ({
       start: BACKWARDS_PIVOT_T - end,
       end: BACKWARDS_PIVOT_T - start,
@@ -42,12 +42,14 @@ function liftsTakenForRuns(degrade: (samples: RideSamples) => RideSamples): stri
 /** How many of the labelled lifts are lifts in the timeline for half of their time. */
 function liftsFound(degrade: (samples: RideSamples) => RideSamples): number {
   return sum(days, ({ samples, rides }) => {
-    const lifts = deriveDay(degrade(samples)).segments.filter(({ kind }) => kind === 'lift');
+    const lifts = analyzeRide(degrade(samples)).segments.filter(({ kind }) => kind === 'lift');
     return rides.filter((ride) => 2 * sum(lifts, (lift) => sharedMs(lift, ride)) >= ride.end - ride.start).length;
   });
 }
 
-const errorsByTuning = GRID.map((tuning) => days.map((day) => dayErrors(day, deriveDay(day.samples, { tuning }).runs)));
+const errorsByTuning = GRID.map((tuning) =>
+  days.map((day) => dayErrors(day, analyzeRide(day.samples, { tuning }).runs)),
+);
 const leftOut = days.map((day, out) => {
   const best = least(errorsByTuning, (errors) => cost(errors.filter((_, i) => i !== out))) ?? [];
   return { day, tuning: GRID[errorsByTuning.indexOf(best)], errors: best[out] };
@@ -56,7 +58,7 @@ const leftOut = days.map((day, out) => {
 show(
   'Each day: with the shipped parameters, and with those chosen on the other days',
   leftOut.map(({ day, tuning, errors }) => {
-    const plain = dayErrors(day, deriveDay(day.samples).runs);
+    const plain = dayErrors(day, analyzeRide(day.samples).runs);
     return [
       day.file,
       {
@@ -75,7 +77,7 @@ show('All days', [
   ...Object.entries(DEGRADED).map(([name, degrade]): [string, object] => [
     name,
     {
-      ...summary(days.map((day) => dayErrors(day, deriveDay(degrade(day.samples)).runs))),
+      ...summary(days.map((day) => dayErrors(day, analyzeRide(degrade(day.samples)).runs))),
       'lifts found': liftsFound(degrade),
       'lifts reversed': liftsTakenForRuns(degrade),
     },
@@ -91,7 +93,7 @@ show(
   'Clips of 30 s and 30 m or more',
   [true, false].map((hasMotion) => {
     const outputs = clips.map(({ samples }) =>
-      deriveDay(hasMotion ? samples : { ...samples, motion: new Float64Array() }),
+      analyzeRide(hasMotion ? samples : { ...samples, motion: new Float64Array() }),
     );
     return [
       hasMotion ? 'with motion' : 'without motion',

@@ -1,4 +1,4 @@
-import { deriveDay, type Fix, type RideSamples } from '@ski/engine';
+import { analyzeRide, type Fix, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { gzipSync, strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
@@ -14,7 +14,7 @@ const ride = simulateRide({
 }).samples;
 const { fixes } = ride;
 const gpsOnly = { fixes, motion: new Float64Array(0), pressure: [] };
-const [expected] = deriveDay(gpsOnly).runs;
+const [expected] = analyzeRide(gpsOnly).runs;
 
 const time = ({ t }: Fix) => `<time>${new Date(t).toISOString()}</time>`;
 const withSpeed = (unit: number) => (fix: Fix) =>
@@ -22,7 +22,7 @@ const withSpeed = (unit: number) => (fix: Fix) =>
 const gpx = (point: (fix: Fix, index: number) => string) => gpxFile([fixes], { point });
 
 function expectTheRun(samples: RideSamples) {
-  const { runs } = deriveDay(samples);
+  const { runs } = analyzeRide(samples);
   expect(runs).toHaveLength(1);
   expect(runs[0].verticalM / expected.verticalM).toBeCloseTo(1, 1);
   expect(runs[0].distanceM / expected.distanceM).toBeCloseTo(1, 1);

@@ -1,4 +1,4 @@
-import { deriveDay, thinMotion, type RideSamples } from '@ski/engine';
+import { analyzeRide, thinMotion, type RideSamples } from '@ski/engine';
 import { simulateRide } from '@ski/engine/simulator';
 import { mean } from 'd3-array';
 import { deflateSync } from 'fflate';
@@ -63,7 +63,7 @@ test.each([
   const [before, after] = [
     ridden,
     unpackCompactly(packCompactly({ ...ridden, motion: thinMotion(ridden.motion) })),
-  ].map((each) => deriveDay(each).runs[0]);
+  ].map((each) => analyzeRide(each).runs[0]);
   const change = (figure: 'peakLatG' | 'startT') =>
     mean(before.turns, (turn, i) => Math.abs(turn[figure] - after.turns[i][figure]));
   expect(after.turnCount).toBe(before.turnCount);

@@ -1,5 +1,5 @@
 import { packMap } from '@ski/contract';
-import { deriveDay } from '@ski/engine';
+import { analyzeRide } from '@ski/engine';
 import { SIMULATED_RESORT, simulateRide } from '@ski/engine/simulator';
 import { expect, test } from 'vitest';
 import { storedDay } from '../../../tests/support/storedDay';
@@ -16,7 +16,7 @@ async function mistakenRide({ hasMotion = false, name = '' }) {
   });
   const ends = [samples.fixes[0], samples.fixes.at(-1)!];
   const corrections = [{ startedAt: ends[0].t + 10_000, endedAt: ends[1].t - 10_000, verdict: 'run' as const }];
-  const day = await storedDay({ samples, derived: deriveDay(samples, { corrections }) });
+  const day = await storedDay({ samples, derived: analyzeRide(samples, { corrections }) });
   await rederiveSession(day, day.sessionId);
   const [{ id }] = await day.keptRuns();
   const lift = { id: 'lift', name: 'Valley', kind: 'gondola', line: ends.map(({ lon, lat }) => [lon, lat]).reverse() };

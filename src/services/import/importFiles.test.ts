@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deriveDay, type Fix } from '@ski/engine';
+import { analyzeRide, type Fix } from '@ski/engine';
 import { simulateDay, simulateRide } from '@ski/engine/simulator';
 import { writeRideLog } from '@ski/ride-files';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -11,7 +11,7 @@ import { runs, segments, sessions } from '../../db/schema';
 import { addFinishedSession } from '../../recorder/finishedSession';
 
 const day = simulateDay({ runs: 2, sensors: { hasMotion: false, hasBarometer: false } }).samples;
-const dayRuns = deriveDay(day).runs;
+const dayRuns = analyzeRide(day).runs;
 const moved = (time: string, lonDeg = 0, fixes = day.fixes): Fix[] =>
   fixes.map((fix) => ({ ...fix, t: fix.t - fixes[0].t + Date.parse(time), lon: fix.lon + lonDeg }));
 let database: Database;
@@ -52,7 +52,7 @@ describe('importing files', () => {
       sensors: { rateHz: 25 },
     });
     await importAll(database, [writeRideLog(samples)]);
-    expect(await stored()).toMatchObject([{ gRank: deriveDay(samples).runs[0].gRank }]);
+    expect(await stored()).toMatchObject([{ gRank: analyzeRide(samples).runs[0].gRank }]);
   });
 
   it('splits a file of many days', async () => {

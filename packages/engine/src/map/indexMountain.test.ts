@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { deriveDay, type TrackPoint } from '../index';
+import { analyzeRide, type TrackPoint } from '../index';
 import { SIMULATED_MAP, simulateDay } from '../simulator';
 import { METRES_PER_DEG } from '../track/geo';
 import { indexMountain } from './indexMountain';
@@ -85,7 +85,7 @@ describe('the pistes of a run', () => {
 
   test.each(['beginner', 'expert'] as const)("are one of Demo Mountain's for each run of a simulated %s", (level) => {
     const { samples } = simulateDay({ runs: 3, rider: { level }, sensors: { rateHz: 10 } });
-    const { runs } = deriveDay(samples, { mountain: indexMountain(SIMULATED_MAP) });
+    const { runs } = analyzeRide(samples, { mountain: indexMountain(SIMULATED_MAP) });
     expect(runs.map((run) => run.pistes?.length)).toEqual([1, 1, 1]);
     for (const run of runs) expect(run.pistes![0].distanceM).toBeGreaterThan(0.75 * run.distanceM);
   });

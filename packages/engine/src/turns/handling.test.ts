@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { analyzeSingleRun, deriveDay } from '..';
+import { analyzeSingleRun, analyzeRide } from '..';
 import { withHandMovement } from '../../validation/handMovements';
 import { simulateRide } from '../simulator';
 
@@ -94,5 +94,5 @@ test.each([
 test('a swing that mimics turns in a gondola going down earns no G-Rank', () => {
   const { samples } = simulateRide({ segments: [{ kind: 'lift', type: 'gondola', verticalM: -200 }] });
   const swing = { rateHz: 0.65, swayG: 0.8, tiltRad: 0.35, twistRad: 0.2, axes: 'ground', along: [1, 0, 0] };
-  expect(deriveDay(withHandMovement(samples, swing)).runs.filter((run) => run.gRank !== null)).toEqual([]);
+  expect(analyzeRide(withHandMovement(samples, swing)).runs.filter((run) => run.gRank !== null)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { deriveDay, analyzeSingleRun } from '..';
+import { analyzeRide, analyzeSingleRun } from '..';
 import { simulateRide } from '../simulator';
 
 const STRAIGHT = { kind: 'descent', turns: 0, durationS: 40 };
@@ -22,12 +22,12 @@ describe.each([50, 10])('at %i Hz', (rateHz) => {
 
   test('pushing off into a straight descent, and stopping, give no turns', () => {
     const turnsOf = (seed) =>
-      deriveDay(simulateRide({ seed, segments: [STRAIGHT], sensors: { rateHz } }).samples).runs[0].turns;
+      analyzeRide(simulateRide({ seed, segments: [STRAIGHT], sensors: { rateHz } }).samples).runs[0].turns;
     expect([1, 2, 3, 4, 5, 6].flatMap(turnsOf)).toEqual([]);
   });
 
   test.each(HANDLINGS)('a $kind at $rateHz Hz during a straight descent gives no turns and no G-Rank', (handling) => {
-    const { runs } = deriveDay(simulate([{ ...STRAIGHT, durationS: 60, handling }]).samples);
+    const { runs } = analyzeRide(simulate([{ ...STRAIGHT, durationS: 60, handling }]).samples);
     expect(runs).toMatchObject([{ turns: [], gRank: null }]);
   });
 

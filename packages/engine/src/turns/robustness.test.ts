@@ -1,6 +1,6 @@
 import { median } from 'd3-array';
 import { describe, expect, test } from 'vitest';
-import { deriveDay } from '..';
+import { analyzeRide } from '..';
 import { f1Of } from '../../validation/matchTurns';
 import { LEVELS, matchedRun as ride, RIDE_CHANGES } from '../../validation/rideChanges';
 import { simulateRide } from '../simulator';
@@ -107,7 +107,7 @@ describe('poor GPS leaves the turns and the G-Rank', () => {
     rider: { level: 'beginner' },
     segments: [straight, { kind: 'descent', turns: 30 }, straight],
   });
-  const [usual] = deriveDay(samples).runs;
+  const [usual] = analyzeRide(samples).runs;
 
   test.each([
     ['when its fixes are stamped 10 s late', (fix) => ({ t: fix.t + 10_000 })],
@@ -116,7 +116,7 @@ describe('poor GPS leaves the turns and the G-Rank', () => {
       (fix) => ({ speedMs: null, lat: fix.lat - (fix.t > truth.startT + 60_000 ? 0.0003 : 0) }),
     ],
   ])('%s', (_, change) => {
-    const [run] = deriveDay({ ...samples, fixes: samples.fixes.map((fix) => ({ ...fix, ...change(fix) })) }).runs;
+    const [run] = analyzeRide({ ...samples, fixes: samples.fixes.map((fix) => ({ ...fix, ...change(fix) })) }).runs;
     expect(directions(run)).toEqual(directions(usual));
     expect(Math.abs(run.gRank - usual.gRank)).toBeLessThanOrEqual(1);
   });

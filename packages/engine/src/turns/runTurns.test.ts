@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { deriveDay, bestWindow, bestWindowTurns, MOTION_STRIDE, turnScores } from '..';
+import { analyzeRide, bestWindow, bestWindowTurns, MOTION_STRIDE, turnScores } from '..';
 import { simulateRide } from '../simulator';
 
 const simulate = (descent = {}, sensors = {}) =>
   simulateRide({ seed: 31, sensors, segments: [{ kind: 'descent', turns: 30, ...descent }] }).samples;
-const runOf = (samples) => deriveDay(samples).runs[0];
+const runOf = (samples) => analyzeRide(samples).runs[0];
 const scripted = (count, durationMs, peakLatG) => Array(count).fill({ durationMs, peakLatG });
 
 test('the scores and G-Rank can be recomputed exactly from the stored turns', () => {
