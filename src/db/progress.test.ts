@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { madeUpRun } from '../../tests/support/madeUpRun';
 import { databaseWith, runOn } from '../../tests/support/storedRuns';
-import { getProgress } from './progress';
+import { getPartTrend, getProgress } from './progress';
 import { deleteRun } from './runs';
 
 test('progress marks each day’s best, and carries the personal best over from earlier seasons only', async () => {
@@ -31,7 +31,11 @@ test('progress marks each day’s best, and carries the personal best over from 
 test('the trends follow each day’s middle run, and a rise in g-force is not one in rhythm', async () => {
   const day = (date, typicalG) => [9, 10, 11].map((hour) => madeUpRun(Date.UTC(2025, 1, date, hour), {}, typicalG));
   const database = await databaseWith([1, 2, 3, 4, 5, 6].flatMap((date) => day(date, date <= 3 ? 0.4 : 0.8)));
-  const { trends } = await database.read((db) => getProgress(db, '2024/25'));
+  const trends = await database.read(async (db) => ({
+    typical: (await getProgress(db, '2024/25')).typicalTrend,
+    gForce: await getPartTrend(db, '2024/25', 'gForce'),
+    rhythm: await getPartTrend(db, '2024/25', 'rhythm'),
+  }));
   expect([trends.typical.verdict, trends.gForce.verdict, trends.rhythm.verdict]).toEqual([
     'better',
     'better',

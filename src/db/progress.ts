@@ -1,5 +1,5 @@
 import { seasonDays } from '@ski/contract';
-import { focusTrend, followFocus, pointsTrend, type DatedValue, type FocusSubject, type Trend } from '@ski/engine';
+import { focusTrend, followFocus, pointsTrend, type FocusSubject, type Trend } from '@ski/engine';
 import { greatest, groups } from 'd3-array';
 import { and, between, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { listCoachedRuns } from './coaching';
@@ -26,10 +26,10 @@ export interface Progress {
   /** The season's scored runs, in the order ridden. */
   runs: ProgressRun[];
   sinceLastSeason: SeasonComparison;
-  trends: Record<'typical' | 'gForce' | 'rhythm', Trend>;
+  typicalTrend: Trend;
 }
 
-/** Of the focus held after the season's last scored run, if any. It reads every run's habits, so it is a query of its own. */
+/** Of the focus held after the season's last scored run, if any. */
 export async function getFocusProgress(db: Db, seasonKey: string): Promise<FocusProgress | null> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   const { dayKey, startedAt, gRank, equipment, stance } = runs;
@@ -45,14 +45,26 @@ export async function getFocusProgress(db: Db, seasonKey: string): Promise<Focus
   return held && { subject: held, trend: focusTrend(held, season), equipment: last.equipment, stance: last.stance };
 }
 
+const PARTS = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
+export type ScorePart = keyof typeof PARTS;
+
+export async function getPartTrend(db: Db, seasonKey: string, part: ScorePart): Promise<Trend> {
+  const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
+  const points = await db
+    .select({ dayKey: runs.dayKey, value: sql<number>`${PARTS[part]}` })
+    .from(runs)
+    .innerJoin(runDigests, eq(runDigests.runId, runs.id))
+    .where(and(isKept, isNotNull(PARTS[part]), between(runs.dayKey, firstDayKey, lastDayKey)))
+    .orderBy(runs.dayKey, runs.startedAt);
+  return pointsTrend(points);
+}
+
 export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   const { id, name, pistes, distanceM, dayKey, startedAt, gRank } = runs;
-  const parts = { gForce: runDigests.gForcePoints, rhythm: runDigests.rhythmPoints };
   const scored = await db
-    .select({ id, name, pistes, distanceM, dayKey, numberInDay, gRank: sql<number>`${gRank}`, ...parts })
+    .select({ id, name, pistes, distanceM, dayKey, numberInDay, gRank: sql<number>`${gRank}` })
     .from(runs)
-    .leftJoin(runDigests, eq(runDigests.runId, id))
     .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
     .orderBy(dayKey, startedAt);
   const [before] = await db
@@ -60,10 +72,6 @@ export async function getProgress(db: Db, seasonKey: string): Promise<Progress> 
     .from(runs)
     .where(and(isKept, lt(dayKey, firstDayKey)));
 
-  const trendOf = (field: 'gRank' | keyof typeof parts): Trend =>
-    pointsTrend(
-      scored.flatMap(({ dayKey, [field]: value }): DatedValue[] => (value === null ? [] : [{ dayKey, value }])),
-    );
   const days = groups(scored, (run) => run.dayKey);
   const dayBests = new Set(days.map(([, dayRuns]) => greatest(dayRuns, (run) => run.gRank)));
   let personalBest = before.best;
@@ -73,6 +81,6 @@ export async function getProgress(db: Db, seasonKey: string): Promise<Progress> 
       return { ...run, personalBest, isDayBest: dayBests.has(run) };
     }),
     sinceLastSeason: await compareSeasons(db, seasonKey),
-    trends: { typical: trendOf('gRank'), gForce: trendOf('gForce'), rhythm: trendOf('rhythm') },
+    typicalTrend: pointsTrend(scored.map((run) => ({ dayKey: run.dayKey, value: run.gRank }))),
   };
 }

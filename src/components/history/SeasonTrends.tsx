@@ -2,17 +2,15 @@ import type { Trend } from '@ski/engine';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getFocusProgress, type FocusProgress, type Progress } from '../../db/progress';
+import { getFocusProgress, getPartTrend, type FocusProgress, type ScorePart } from '../../db/progress';
 import { useCoachWords } from '../../hooks/useCoachWords';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
-import { Card, Segmented, Text } from '../common';
+import { Card, Loaded, Segmented, Text } from '../common';
 import { TrendChart } from './TrendChart';
 
-const POINT_TRENDS = ['typical', 'gForce', 'rhythm'] as const;
+const TRENDS = ['typical', 'gForce', 'rhythm', 'focus'] as const;
 const TONES = { better: 'good', worse: 'caution', unclear: 'ink' } as const;
-
-type TrendName = (typeof POINT_TRENDS)[number] | 'focus';
 
 interface TrendViewProps {
   trend: Trend;
@@ -47,29 +45,46 @@ function FocusTrendView({ focus }: { focus: FocusProgress }): ReactElement {
   return <TrendView trend={trend} about={about} format={(value) => words.value(subject.focus, value)} />;
 }
 
-/** The typical score, its two parts and the current focus through a season. */
-export function SeasonTrends({ seasonKey, trends }: Pick<Progress, 'trends'> & { seasonKey: string }): ReactElement {
+function FocusTrend({ seasonKey }: { seasonKey: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useDbQuery(['focusProgress', seasonKey], (db) => getFocusProgress(db, seasonKey));
+  return (
+    <Loaded query={query}>
+      {(focus) => (focus ? <FocusTrendView focus={focus} /> : <Text tone="inkSoft">{t('coach.trends.noFocus')}</Text>)}
+    </Loaded>
+  );
+}
+
+function PartTrend({ seasonKey, part }: { seasonKey: string; part: ScorePart }): ReactElement {
   const { t } = useTranslation();
   const { gRank } = useFormats();
-  const focus = useDbQuery(['focusProgress', seasonKey], (db) => getFocusProgress(db, seasonKey)).data;
-  const [chosen, setChosen] = useState<TrendName>('typical');
-  const names: readonly TrendName[] = focus ? [...POINT_TRENDS, 'focus'] : POINT_TRENDS;
-  const pointTrend = chosen === 'focus' ? 'typical' : chosen;
-  const shownFocus = chosen === 'focus' ? focus : null;
+  const query = useDbQuery(['partTrend', seasonKey, part], (db) => getPartTrend(db, seasonKey, part));
+  return (
+    <Loaded query={query}>
+      {(trend) => <TrendView trend={trend} about={t(`coach.trends.about.${part}`)} format={gRank} />}
+    </Loaded>
+  );
+}
+
+/** The typical score through a season. Its two parts and the current focus are read only when they are chosen. */
+export function SeasonTrends({ seasonKey, typicalTrend }: { seasonKey: string; typicalTrend: Trend }): ReactElement {
+  const { t } = useTranslation();
+  const { gRank } = useFormats();
+  const [chosen, setChosen] = useState<(typeof TRENDS)[number]>('typical');
   return (
     <>
       <Segmented
         label={t('coach.trends.choose')}
-        choices={names.map((value) => ({ value, label: t(`coach.trends.${value}`) }))}
-        value={shownFocus ? 'focus' : pointTrend}
+        choices={TRENDS.map((value) => ({ value, label: t(`coach.trends.${value}`) }))}
+        value={chosen}
         onChange={setChosen}
       />
       <Card>
-        {shownFocus ? (
-          <FocusTrendView focus={shownFocus} />
-        ) : (
-          <TrendView trend={trends[pointTrend]} about={t(`coach.trends.about.${pointTrend}`)} format={gRank} />
+        {chosen === 'typical' && (
+          <TrendView trend={typicalTrend} about={t('coach.trends.about.typical')} format={gRank} />
         )}
+        {(chosen === 'gForce' || chosen === 'rhythm') && <PartTrend seasonKey={seasonKey} part={chosen} />}
+        {chosen === 'focus' && <FocusTrend seasonKey={seasonKey} />}
       </Card>
     </>
   );

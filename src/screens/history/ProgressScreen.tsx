@@ -26,7 +26,7 @@ export function ProgressScreen({ route, navigation }: ScreenProps<'Progress'>): 
           ) : (
             <>
               <SeasonChange comparison={progress.sinceLastSeason} />
-              <SeasonTrends seasonKey={seasonKey} trends={progress.trends} />
+              <SeasonTrends seasonKey={seasonKey} typicalTrend={progress.typicalTrend} />
               <SeasonProgress progress={progress} onOpenRun={(runId) => navigation.navigate('RunDetail', { runId })} />
             </>
           )
