@@ -114,7 +114,9 @@ test('a row opens its rider’s best track, and the map shows whose the others a
   const endT = subYears(Date.now(), 2).getTime();
   const adult = newRider('Adult', { country, birthYear: 1980 });
   const minor = newRider('Minor', { country, birthYear: new Date().getFullYear() - 14 });
-  const adultRun = await registerWithRun(adult, { peakLatG: 0.7 }, endT);
+  // On one line, the two labels would share a cluster at any zoom.
+  const eastOfSummit = { lat: 46.53, lon: 8.075, altM: 2650 };
+  const adultRun = await registerWithRun(adult, { peakLatG: 0.7 }, endT, eastOfSummit);
   const minorRun = await registerWithRun(minor, { peakLatG: 0.4, traverseMs: 1500 }, endT);
   await openAndSignIn(page, adult);
   await openBoard(page, country);
@@ -123,16 +125,15 @@ test('a row opens its rider’s best track, and the map shows whose the others a
   await rowOf(page, minor).click();
   const selected = page.getByTestId('selected-track');
   await expect(selected).toContainText(`${minor.profile.displayName}Date not shown${minorRun.gRank!.toFixed(1)}G-Rank`);
-  // The two labels stand close enough to share a cluster until the map is zoomed in.
-  await button(page, 'Zoom in').click();
+
+  await button(page, 'Back').click();
+  await chooseResort(page, 'mountain', 'Demo Mountain');
+  await button(page, 'Best Tracks').click();
   await button(page, `${adult.profile.displayName}, G-Rank ${adultRun.gRank!.toFixed(1)}`).click({ force: true });
   await expect(selected).toContainText(
     `${adult.profile.displayName}${format(parseISO(adultRun.dayKey), 'EEE d MMM yyyy')}`,
   );
 
-  await button(page, 'Back').click();
-  await chooseResort(page, 'mountain', 'Demo Mountain');
-  await button(page, 'Best Tracks').click();
   for (let step = 0; step < 5; step++) await button(page, 'Zoom out').click();
   await page.getByRole('button', { name: /^\d+ riders, best G-Rank/ }).click({ force: true });
   await page.getByTestId('listed-track').filter({ hasText: minor.profile.displayName }).click();

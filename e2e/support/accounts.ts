@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { ProfileFields, RidersApi } from '@ski/contract';
 import { analyzeSingleRun } from '@ski/engine';
-import { simulateRide, type Descent } from '@ski/engine/simulator';
+import { simulateRide, type Descent, type RideOptions } from '@ski/engine/simulator';
 import { newUpload } from '../../backend/src/services/newUpload';
 import { API_URL } from '../../src/config/api';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
@@ -28,8 +28,14 @@ export async function register(rider: Rider): Promise<RidersApi> {
 }
 
 /** Creates the rider's account with one run that has just been ridden in the simulated resort, and returns the run. */
-export async function registerWithRun(rider: Rider, descent: Partial<Descent> = {}, endT = Date.now()) {
+export async function registerWithRun(
+  rider: Rider,
+  descent: Partial<Descent> = {},
+  endT = Date.now(),
+  origin?: RideOptions['origin'],
+) {
   const ride = {
+    origin,
     startT: endT - 90_000,
     segments: [{ kind: 'descent' as const, turns: 12, durationS: 60, ...descent }],
   };
