@@ -57,14 +57,12 @@ export function evidenceAbove(estimate: Estimate, level: number): number {
  * A t-test of two groups, neither of them empty. `usualSpread` is the standard deviation that such values have when
  * nothing changes. The groups are never taken to be steadier than that.
  */
-export function compareGroups(
-  earlier: readonly number[],
-  later: readonly number[],
-  usualSpread: number,
-): Change {
+export function compareGroups(earlier: readonly number[], later: readonly number[], usualSpread: number): Change {
   const [before, after] = [mean(earlier) ?? NaN, mean(later) ?? NaN];
   const freedom = earlier.length + later.length - 2 + USUAL_SPREAD_WEIGHT;
   const squares = squaresAround(before, earlier) + squaresAround(after, later) + USUAL_SPREAD_WEIGHT * usualSpread ** 2;
-  const standardError = Math.sqrt(Math.max(squares / freedom, usualSpread ** 2) * (1 / earlier.length + 1 / later.length));
+  const standardError = Math.sqrt(
+    Math.max(squares / freedom, usualSpread ** 2) * (1 / earlier.length + 1 / later.length),
+  );
   return { before, after, verdict: verdictOf(evidenceOf(after - before, standardError, freedom)) };
 }
