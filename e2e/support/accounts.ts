@@ -57,10 +57,12 @@ export const test = base.extend<Fixtures>({
     await waitOutMidnight();
     const riders: Rider[] = [];
     await provide((name, fields) => {
-      const tag = randomUUID().slice(0, 6);
+      const id = randomUUID();
+      // With no vowel or digit, a tag cannot spell a word that the name rules refuse.
+      const tag = id.slice(0, 6).replace(/./g, (digit) => 'hjmnqrvwz'[parseInt(digit, 16) % 9]);
       const defaults = { birthYear: null, country: null, units: 'metric', publicOnBoards: true } as const;
       const profile = { displayName: `${name} ${tag}`, ...defaults, ...fields };
-      riders.push({ email: `rider-${tag}@example.com`, password: 'fresh corduroy', profile });
+      riders.push({ email: `rider-${id.slice(0, 8)}@example.com`, password: 'fresh corduroy', profile });
       return riders[riders.length - 1];
     });
     await Promise.allSettled(riders.map(async (rider) => (await apiOf(rider)).deleteAccount()));

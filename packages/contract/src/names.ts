@@ -40,6 +40,8 @@ function isObscene(plainText: string): boolean {
   if (GERMAN_AND_FRENCH_OBSCENITIES.test(plainText)) return true;
   matcher ??= new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
   return matcher.getAllMatches(plainText).some(({ startIndex, endIndex }) => {
+    // The library reads digits as letters, but a bib number such as 717 is only a number.
+    if (/^\d+$/.test(plainText.slice(startIndex, endIndex + 1))) return false;
     // A capital after a small letter begins the next word.
     const [restOfWord] = /^([A-Z]*$|[A-Z]{2,}|[a-z]*)/.exec(plainText.slice(endIndex + 1)) ?? [''];
     return !BEGINS_NAMES.test(plainText.slice(startIndex, endIndex + 1)) || OBSCENE_ENDING.test(restOfWord);
