@@ -96,6 +96,8 @@ test.describe('with a finger', () => {
 
   test('a sideways drag on the chart selects turns, and an upward one only scrolls', async ({ page }) => {
     await openRun(page, [rideOf('2025-01-15', 0.6)]);
+    // The piste's line comes a moment later, and moves the chart down.
+    await expect(page.getByTestId('best-piste')).toBeVisible();
     const chart = page.getByTestId('turn-chart');
     const browser = await page.context().newCDPSession(page);
     const box = await chart.boundingBox();

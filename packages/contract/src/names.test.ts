@@ -24,7 +24,7 @@ test.each([
 test('real names pass, in any script', () => {
   const names = `Annalena, Analía, Anusha, Cummings, Dickson, FUKUDA, Fagerli, Hancock, Kinoshita, Semenov, Assmann,
     Dick, Dick Durrance, Trần Thị Bích, Harshit, Siriporn, Supaporn, Fu Kang, Salopek, Slutskaya, J.De Vries, J.P.,
-    Scunthorpe, St. Moritz, Pornchai, Nazim, Fickert, Titouan, Sexten, J.Smith, St.Anton, Demo Day, Nguyễn Thị Huệ, ကျော်မြို့, कृष्णा, น้ำผึ้ง, 김민준, 🏂⛷️`;
+    Max 717, Scunthorpe, St. Moritz, Pornchai, Nazim, Fickert, Titouan, Sexten, J.Smith, St.Anton, Demo Day, Nguyễn Thị Huệ, ကျော်မြို့, कृष्णा, น้ำผึ้ง, 김민준, 🏂⛷️`;
   expect(names.split(/,\s+/).filter((name) => faultsOf(name).length > 0)).toEqual([]);
 });
 
