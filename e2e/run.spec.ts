@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { SeededRide } from '../src/preview/seedRuns';
 import { button, openApp, openTab, watchAlerts } from './support/app';
 import { descentOf, recordRide, seedRuns } from './support/rides';
@@ -24,6 +24,13 @@ async function openRun(page: Page, rides = [rideOf('2025-01-15', 0.6)]) {
   await expect(page.getByTestId(/^best-turn-bar-/)).toHaveCount(8);
   await expect(page.getByTestId('route-map').getByTestId('map-marker-start')).toBeVisible();
   return runs;
+}
+
+/** The turn panel scrolls the page as it opens, and a click made meanwhile lands on whatever has slid under it. */
+async function untilStill(part: Locator) {
+  let lastY = NaN;
+  const hasMoved = async () => lastY !== (lastY = (await part.boundingBox()).y);
+  await expect.poll(hasMoved, { intervals: [700] }).toBe(false);
 }
 
 const figure = async (page: Page, testId: string) =>
@@ -72,6 +79,7 @@ test('a turn picked on the chart, the map or the profile is marked on all three,
 
   await page.getByTestId('turn-overview').click({ position: { x: 10, y: 20 } });
   const top = await marks();
+  await untilStill(map);
   await map.click({ position: { x: 250, y: 150 } });
   const middle = await marks();
   await page.getByTestId('profile-altM').click({ position: { x: 290, y: 40 } });
@@ -96,8 +104,9 @@ test.describe('with a finger', () => {
 
   test('a sideways drag on the chart selects turns, and an upward one only scrolls', async ({ page }) => {
     await openRun(page, [rideOf('2025-01-15', 0.6)]);
-    // The piste's line comes a moment later, and moves the chart down.
-    await expect(page.getByTestId('best-piste')).toBeVisible();
+    // The score shows how far the page has scrolled. The chart also moves when a map arrives and the piste is named anew.
+    const scoreY = async () => (await page.getByTestId('run-g-rank').boundingBox()).y;
+    const unscrolledY = await scoreY();
     const chart = page.getByTestId('turn-chart');
     const browser = await page.context().newCDPSession(page);
     const box = await chart.boundingBox();
@@ -114,10 +123,10 @@ test.describe('with a finger', () => {
     const first = await selectedTurn(page);
     await swipe((box.width * 10) / 14, -30);
     await expect.poll(() => selectedTurn(page)).toBe(first + 10);
-    expect((await chart.boundingBox()).y).toBe(box.y);
+    expect(await scoreY()).toBe(unscrolledY);
 
     await swipe(20, -150);
-    await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(box.y - 100);
+    await expect.poll(scoreY).toBeLessThan(unscrolledY - 100);
     expect(await selectedTurn(page)).toBe(first + 10);
   });
 });
