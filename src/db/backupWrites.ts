@@ -11,10 +11,10 @@ import type { Focus } from '@ski/engine';
 import { eq, inArray } from 'drizzle-orm';
 import { listWholeRuns } from './backupReads';
 import type { Db } from './database';
+import { mergeCopies, type MergedCopies } from './mergeCopies';
 import type { RecordingPart } from './packing/recordingParts';
 import { eraseRunRecording } from './segments';
 import { insertParts } from './recordings';
-import { listRiddenSpans } from './riddenSpans';
 import { insertRun } from './runs';
 import { purgedRuns, resorts, runDigests, runs, segments, sessions } from './schema';
 import type { Run, Session, StoredSegment } from './schema';
@@ -50,26 +50,26 @@ async function addRun(db: Db, { chosenFocus, polyline, ...run }: RestoredRun): P
   if (chosenFocus) await db.update(runDigests).set({ chosenFocus }).where(eq(runDigests.runId, run.id));
 }
 
-/** Returns the runs that it added. Call it in a transaction. */
+/** Call it in a transaction. */
 export async function restoreSession(
   db: Db,
   { id, recording, runs: restored }: RestoredSession,
-): Promise<RestoredRun[]> {
+): Promise<MergedCopies & { addedIds: string[] }> {
   const own = new Map((await listWholeRuns(db, id)).map((run) => [run.id, run]));
   const barredIds = await findBarredIds(
     db,
     restored.map((run) => run.id),
     new Set(own.keys()),
   );
-  const whole = spanning(recording ? [recording.session, ...restored] : restored);
   const stored = await getSession(db, id);
   // A run that the phone's own copy of this session lacks was deleted from it.
-  const ridden = (await listRiddenSpans(db, whole)).filter((span) => stored !== null || span.sessionId !== id);
-  const isFree = (span: typeof whole): boolean => !ridden.some((each) => overlaps(each, span));
-  const added = restored.filter((run) => !own.has(run.id) && !barredIds.has(run.id) && isFree(run));
+  const wasDeleted = (run: RestoredRun): boolean =>
+    stored !== null && overlaps(run, { startedAt: stored.startedAt, endedAt: stored.endedAt ?? Infinity });
+  const added = restored.filter((run) => !own.has(run.id) && !barredIds.has(run.id) && !wasDeleted(run));
   const isAllBarred = restored.length > 0 && barredIds.size === restored.length;
 
-  if (recording && !stored && !isAllBarred && isFree(whole)) {
+  const isRecordingNew = recording !== null && !stored && !isAllBarred;
+  if (isRecordingNew) {
     await insertSession(db, recording.session);
     await insertParts(db, id, recording.parts);
     for (const segment of recording.segments) await db.insert(segments).values(segment);
@@ -83,5 +83,10 @@ export async function restoreSession(
     if (!kept || !hasNewerPart(partRevisionsOf(offered), kept.revisedIn)) continue;
     await storeMergedRun(db, kept, mergeRevisions(offered, runUploadSchema.parse(kept)));
   }
-  return added;
+  const addedIds = added.map((run) => run.id);
+  const arrived = isRecordingNew ? [recording.session, ...added] : added;
+  if (arrived.length === 0) return { addedIds, replacedCount: 0, corrections: [] };
+  const merged = await mergeCopies(db, id, spanning(arrived));
+  const remaining = await db.select({ id: runs.id }).from(runs).where(inArray(runs.id, addedIds));
+  return { ...merged, addedIds: remaining.map((run) => run.id) };
 }

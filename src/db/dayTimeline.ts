@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 import type { Db } from './database';
 import { isRidersRun, isRidersSession } from './riderScope';
 import { runs, segments, sessions, type Run, type Session, type StoredSegment } from './schema';
+import { interleave } from './segmentOverlay';
 import { overlaps, spanning } from './timeSpans';
 
 export interface Practice {
@@ -40,7 +41,7 @@ export interface DayTimeline extends Pick<Session, 'equipment' | 'stance' | 'utc
 
 const ON_THE_MOUNTAIN = ['run', 'practice', 'lift'];
 
-function isOnTheMountain({ kind }: StoredSegment): boolean {
+export function isOnTheMountain({ kind }: StoredSegment): boolean {
   return ON_THE_MOUNTAIN.includes(kind);
 }
 
@@ -94,7 +95,7 @@ export async function getDayTimeline(db: Db, dayKey: string): Promise<DayTimelin
   const dismissed = dayRuns.filter(({ standing }) => standing === 'dismissed');
   const unclaimed = all.filter((segment) => segment.kind !== 'run' && !dismissed.some((run) => overlaps(run, segment)));
   const onTheMountain = spanning(all.filter(isOnTheMountain));
-  const timeline = all.filter((segment) => overlaps(segment, onTheMountain));
+  const timeline = interleave(all).filter((segment) => overlaps(segment, onTheMountain));
   const { equipment = null, stance = null, utcOffsetMin = null } = dayRuns.at(0) ?? rows.at(0)?.session ?? {};
   return {
     hasRecording: all.length > 0,

@@ -1,9 +1,11 @@
 import type { TimeSpan } from '@ski/engine';
-import { and, eq, inArray, max, min } from 'drizzle-orm';
+import { pairs, sort } from 'd3-array';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from './database';
+import { getDayTimeline, isOnTheMountain } from './dayTimeline';
 import { listPartSpans } from './recordings';
-import { isKept, isRidersSession } from './riderScope';
-import { runDetails, runs, segments, sessions } from './schema';
+import { isKept } from './riderScope';
+import { runDetails, runs, type StoredSegment } from './schema';
 import { listAllSessionRuns } from './sessions';
 import { overlaps } from './timeSpans';
 
@@ -33,19 +35,29 @@ async function withMargin(db: Db, { sessionId, startedAt, endedAt }: RecordedSpa
   };
 }
 
-/** From the first lift or descent to the last. The way from home and back stays out of a file that may be passed on. */
-function listSpansOnSnow(db: Db, dayKey: string): Promise<(RecordedSpan & { mostTurns: number | null })[]> {
-  return db
-    .select({
-      sessionId: segments.sessionId,
-      startedAt: min(segments.startedAt).mapWith(Number),
-      endedAt: max(segments.endedAt).mapWith(Number),
-      mostTurns: max(segments.turnCount),
-    })
-    .from(segments)
-    .innerJoin(sessions, eq(sessions.id, segments.sessionId))
-    .where(and(isRidersSession, eq(segments.dayKey, dayKey), inArray(segments.kind, ['run', 'practice', 'lift'])))
-    .groupBy(segments.sessionId);
+/**
+ * Each session from its first lift or descent to its last, and in parts where another fills a pause in it.
+ * The way from home and back stays out of a file that may be passed on.
+ */
+function spansOnSnow(onSnow: readonly StoredSegment[]): RecordedSpan[] {
+  const spans: RecordedSpan[] = [];
+  for (const { sessionId, startedAt, endedAt } of onSnow) {
+    const last = spans.at(-1);
+    if (last?.sessionId === sessionId) last.endedAt = endedAt;
+    else spans.push({ sessionId, startedAt, endedAt });
+  }
+  return spans;
+}
+
+/** Two sessions can have samples of the same minutes, so the margins of two spans meet halfway. */
+async function withMargins(db: Db, spans: readonly RecordedSpan[]): Promise<RecordedSpan[]> {
+  const widened = await Promise.all(spans.map((span) => withMargin(db, span)));
+  const halfwayTs = pairs(spans, (earlier, later) => (earlier.endedAt + later.startedAt + 1) / 2);
+  return widened.map((span, index) => ({
+    ...span,
+    startedAt: Math.max(span.startedAt, halfwayTs[index - 1] ?? -Infinity),
+    endedAt: Math.min(span.endedAt, halfwayTs[index] ?? Infinity),
+  }));
 }
 
 export async function getExportSources(db: Db, subject: ExportSubject): Promise<ExportSources> {
@@ -58,13 +70,18 @@ export async function getExportSources(db: Db, subject: ExportSubject): Promise<
     .orderBy(startedAt);
   const withSamples: typeof kept = [];
   for (const run of kept) if ((await listPartSpans(db, run.sessionId, run)).length > 0) withSamples.push(run);
-  const onSnow = 'dayKey' in subject ? await listSpansOnSnow(db, subject.dayKey) : [];
+  const timeline = 'dayKey' in subject ? (await getDayTimeline(db, subject.dayKey)).segments : [];
+  const onSnow = spansOnSnow(timeline.filter(isOnTheMountain));
   const outside = withSamples.filter((run) => !onSnow.some((span) => overlaps(span, run)));
   // A day of practice alone has no run to ask, but its turns were counted if it has motion.
-  const hasPracticeMotion = kept.length === 0 && onSnow.some(({ mostTurns }) => mostTurns !== null);
+  const hasPracticeMotion =
+    kept.length === 0 && timeline.some((each) => isOnTheMountain(each) && each.turnCount !== null);
   return {
     runs: kept.map((run) => ({ id: run.id, isRecorded: withSamples.includes(run) })),
-    recorded: await Promise.all([...onSnow, ...outside].map((span) => withMargin(db, span))),
+    recorded: await withMargins(
+      db,
+      sort([...onSnow, ...outside], (span) => span.startedAt),
+    ),
     hasMotion: hasPracticeMotion || withSamples.some(({ quality }) => quality.motionRateHz !== null),
   };
 }

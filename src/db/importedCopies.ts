@@ -1,15 +1,10 @@
-// An import skips what the phone has. But the account may have had the ride already, or get it from another phone.
+// An import merges with what the phone has. But the account may have had the ride already, or get it from another phone.
 import { and, eq, gt, lt } from 'drizzle-orm';
 import type { Db } from './database';
+import { worthOfRun } from './rideCopies';
 import { isKept } from './riderScope';
 import { deleteRun, renameRun } from './runs';
-import { runs, type Run } from './schema';
-
-/** A recorded run is worth more than an imported one, and of two imported ones, that with a G-Rank is. */
-function worthOf({ source, gRank }: Run): number {
-  if (source !== 'imported') return 2;
-  return gRank === null ? 0 : 1;
-}
+import { runs } from './schema';
 
 /** Where the server has rejected a run for overlapping another, deletes the one that is only an imported copy. */
 export async function deleteImportedCopies(db: Db, accountId: string): Promise<void> {
@@ -24,7 +19,7 @@ export async function deleteImportedCopies(db: Db, accountId: string): Promise<v
       .select()
       .from(runs)
       .where(and(isAtSameTime, eq(runs.syncState, 'synced'), isOwn));
-    const rival = accepted.find((run) => worthOf(run) >= worthOf(rejected));
+    const rival = accepted.find((run) => worthOfRun(run) >= worthOfRun(rejected));
     const [kept, copies] = rival ? [rival, [rejected]] : [rejected, accepted];
     for (const copy of copies.filter(({ source }) => source === 'imported')) {
       if (copy.name !== null && kept.name === null) await renameRun(db, kept.id, copy.name);

@@ -1,5 +1,6 @@
-import type { Segment, TimeSpan } from '@ski/engine';
-import { spanning } from './timeSpans';
+import type { Segment, SegmentKind, TimeSpan } from '@ski/engine';
+import { sort } from 'd3-array';
+import { overlaps, spanning } from './timeSpans';
 
 export function gapOver({ startedAt, endedAt }: TimeSpan): Segment {
   const nothingKnown = { verticalM: 0, distanceM: 0, turnCount: null, isDescent: false, lift: null, outline: [] };
@@ -7,7 +8,7 @@ export function gapOver({ startedAt, endedAt }: TimeSpan): Segment {
 }
 
 /** The part of a segment between two times, if it has one, with its share of the figures. */
-function cutTo(segment: Segment, fromT: number, toT: number): Segment[] {
+function cutTo<Cut extends Segment>(segment: Cut, fromT: number, toT: number): Cut[] {
   const [startedAt, endedAt] = [Math.max(segment.startedAt, fromT), Math.min(segment.endedAt, toT)];
   if (startedAt >= endedAt) return [];
   const share = (endedAt - startedAt) / (segment.endedAt - segment.startedAt);
@@ -42,4 +43,20 @@ export function overlay(under: readonly Segment[], over: readonly Segment[]): Se
   const before = under.flatMap((segment) => cutTo(segment, -Infinity, startedAt));
   const after = under.flatMap((segment) => cutTo(segment, endedAt, Infinity));
   return joined(joined(before, [...over]), after);
+}
+
+const HOW_TELLING: Record<SegmentKind, number> = { gap: 0, rest: 1, vehicle: 2, lift: 3, practice: 4, run: 5 };
+
+/** One timeline of several sessions, as where a file fills a pause. Where two overlap, the more telling segment shows. */
+export function interleave<Laid extends Segment>(segments: readonly Laid[]): Laid[] {
+  let timeline: Laid[] = [];
+  for (const over of sort(segments, ({ kind }) => HOW_TELLING[kind])) {
+    timeline = timeline.flatMap((under) =>
+      overlaps(under, over)
+        ? [...cutTo(under, -Infinity, over.startedAt), ...cutTo(under, over.endedAt, Infinity)]
+        : under,
+    );
+    timeline.push(over);
+  }
+  return sort(timeline, ({ startedAt }) => startedAt);
 }

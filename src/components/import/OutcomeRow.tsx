@@ -18,24 +18,24 @@ const MARKS = {
   refused: { name: 'alert-circle', tone: 'bad' },
 } as const;
 
+function describeAdded({ runCount, isPart }: Outcome & { kind: 'added' }, t: TFunction): string {
+  if (runCount === 0) return t('files.added.practice');
+  return t(isPart ? 'files.added.moreRuns' : 'files.added.runs', { count: runCount });
+}
+
 function describe(outcome: Outcome, t: TFunction): string {
-  switch (outcome.kind) {
-    case 'added':
-      if (outcome.runCount === 0) return t('files.added.practice');
-      return t(outcome.isPart ? 'files.added.moreRuns' : 'files.added.runs', { count: outcome.runCount });
-    case 'restored':
-      return [
-        t('files.added.restored', { count: outcome.runCount }),
-        outcome.keptRunCount > 0 && t('files.added.kept', { count: outcome.keptRunCount }),
-        outcome.damagedCount > 0 && t('files.added.damaged', { count: outcome.damagedCount }),
-      ]
-        .filter(Boolean)
-        .join(' ');
-    case 'skipped':
-      return t(`files.skipped.${outcome.cause}`);
-    case 'refused':
-      return refusalText(t, outcome.cause, outcome.line);
-  }
+  if (outcome.kind === 'skipped') return t(`files.skipped.${outcome.cause}`);
+  if (outcome.kind === 'refused') return refusalText(t, outcome.cause, outcome.line);
+  const replaced = outcome.replacedCount > 0 && t('files.added.replaced', { count: outcome.replacedCount });
+  if (outcome.kind === 'added') return [describeAdded(outcome, t), replaced].filter(Boolean).join('\n');
+  return [
+    t('files.added.restored', { count: outcome.runCount }),
+    replaced,
+    outcome.keptRunCount > 0 && t('files.added.kept', { count: outcome.keptRunCount }),
+    outcome.damagedCount > 0 && t('files.added.damaged', { count: outcome.damagedCount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** What became of one day or file. An added day opens when it is tapped. */

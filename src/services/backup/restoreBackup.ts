@@ -6,6 +6,7 @@ import { restoreResorts, restoreSession, type RestoredSession } from '../../db/b
 import { newSession } from '../../db/sessions';
 import type { ImportParts } from '../import/importOuting';
 import type { Verdict } from '../import/outcomes';
+import { makeCorrections } from '../import/passedCorrections';
 import { BACKUP_FORMAT, MAX_ENTRY_BYTES, SESSION_PATH, formatSchema, manifestSchema } from './backupFormat';
 import { samplesPath, sessionSchema, type BackedUpSession, type Manifest } from './backupFormat';
 
@@ -70,7 +71,7 @@ export async function* restoreBackup(parts: RestoreParts, entries: readonly ZipE
   if ((await database.read(listRidersSessionIds)).length === 0) parts.applySettings(manifest.settings);
   await database.write((db) => restoreResorts(db, manifest.resorts));
 
-  const counts = { runCount: 0, keptRunCount: 0, damagedCount: 0 };
+  const counts = { runCount: 0, replacedCount: 0, keptRunCount: 0, damagedCount: 0 };
   for (const entry of entries.filter(({ path }) => SESSION_PATH.test(path))) {
     try {
       const session = await readJson(entry, sessionSchema);
@@ -83,10 +84,12 @@ export async function* restoreBackup(parts: RestoreParts, entries: readonly ZipE
         source: unranked(run.source),
         polyline: toPolyline(run.points),
       }));
-      const added = await database.write((db) => restoreSession(db, { id, recording, runs }));
+      const merged = await database.write((db) => restoreSession(db, { id, recording, runs }));
+      await makeCorrections(parts, merged.corrections);
       const counting = runs.filter(({ standing }) => isCounting(standing));
-      const addedCount = counting.filter((run) => added.includes(run)).length;
+      const addedCount = counting.filter((run) => merged.addedIds.includes(run.id)).length;
       counts.runCount += addedCount;
+      counts.replacedCount += merged.replacedCount;
       counts.keptRunCount += counting.length - addedCount;
     } catch (error) {
       if (!(error instanceof RideFileError)) throw error;

@@ -15,9 +15,8 @@ export interface ImportOptions {
   insistOn?: Pick<Outcome, 'fileIndex' | 'path'> & { dayKey: string | null };
 }
 
-export interface Importer extends RestoreParts {
-  reportError(error: unknown): void;
-}
+/** All that an import of any file needs, a backup included. */
+export type Importer = RestoreParts;
 
 interface Job extends Importer, ImportOptions {
   pace: Pacer;
