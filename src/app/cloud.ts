@@ -48,6 +48,11 @@ export function editProfile(edits: ProfileEdits): void {
   });
 }
 
+/** If this cannot be stored, the rider is only asked again. */
+export function confirmRecoveryCode(): Promise<void> {
+  return cloud.confirmCode().catch(reportError);
+}
+
 /** Release 1.0.0 kept the gear on the phone alone. A snowboard was the rider's choice, whereas skis may be the default. */
 async function moveGearToAccount(): Promise<void> {
   const account = await appDatabase.read(getCurrentAccount);

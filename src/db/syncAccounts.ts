@@ -93,6 +93,6 @@ export async function markCodeUnconfirmed(db: Db, email: string): Promise<void> 
   await db.insert(unconfirmedCodes).values({ email }).onConflictDoNothing();
 }
 
-export async function confirmCode(db: Db, email: string): Promise<void> {
+export async function markCodeConfirmed(db: Db, email: string): Promise<void> {
   await db.delete(unconfirmedCodes).where(eq(unconfirmedCodes.email, email));
 }

@@ -4,7 +4,7 @@ import type { Db } from './database';
 import { forgetResorts } from './resorts';
 import { isKept } from './riderScope';
 import { accounts, runs, segments, sessions } from './schema';
-import { confirmCode } from './syncAccounts';
+import { markCodeConfirmed } from './syncAccounts';
 import { isUnsent } from './syncRuns';
 
 /** What was recorded while nobody was signed in, or belonged to an account that has been deleted. */
@@ -38,7 +38,7 @@ export async function releaseAccount(db: Db, accountId: string): Promise<void> {
   const [forgotten] = await db.delete(accounts).where(eq(accounts.id, accountId)).returning({ email: accounts.email });
   // A new account may have taken the email since, and its code is not confirmed by this.
   if (forgotten && (await db.$count(accounts, eq(accounts.email, forgotten.email))) === 0) {
-    await confirmCode(db, forgotten.email);
+    await markCodeConfirmed(db, forgotten.email);
   }
 }
 

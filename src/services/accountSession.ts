@@ -1,12 +1,12 @@
 import type { PasswordCheck, PasswordReset, RidersApi, SignedIn, SignIn, SignUp } from '@ski/contract';
 import type { Database } from '../db/database';
 import {
-  confirmCode,
   getCurrentAccount,
   getLastAccount,
   getSignedInAccount,
   isCodeUnconfirmed,
   listEarlierAccountIds,
+  markCodeConfirmed,
   markCodeUnconfirmed,
   markEnded,
   markSignedIn,
@@ -35,6 +35,8 @@ export interface AccountSession {
   signIn(request: SignIn): Promise<void>;
   resetPassword(request: PasswordReset): Promise<string>;
   replaceRecoveryCode(accountId: string, request: PasswordCheck): Promise<string>;
+  /** The rider has saved the newest code of the account that is signed in. */
+  confirmCode(): Promise<void>;
   /** Works offline. The rides that stay on the phone stay the account's own. Its profile goes. */
   signOut(options?: { removesSyncedRides: boolean }): Promise<void>;
   /** Safe to repeat. The account stays on the phone as `deleted` until the rider has kept or cleared its rides. */
@@ -94,7 +96,7 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
         'rateLimited',
         'unauthorized',
       );
-      if (isRefused && !wasUnconfirmed) await database.write((db) => confirmCode(db, email));
+      if (isRefused && !wasUnconfirmed) await database.write((db) => markCodeConfirmed(db, email));
       throw error;
     }
   }
@@ -150,6 +152,11 @@ export function createAccountSession({ database, tokens, apiFor }: AccountSessio
       if (!account) throw new RidersApiError('unauthorized');
       return askForCode(account.email, () => callAs(accountId, (api) => api.replaceRecoveryCode(request)));
     },
+    confirmCode: () =>
+      database.write(async (db) => {
+        const account = await getCurrentAccount(db);
+        if (account) await markCodeConfirmed(db, account.email);
+      }),
     signOut,
     callAs,
     noticeDeletion,

@@ -9,8 +9,9 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { appDatabase } from '../../src/db/appDatabase';
 import { getRunWithDetail, insertRun } from '../../src/db/runs';
+import { isCodeUnconfirmed } from '../../src/db/syncAccounts';
 import { setCrashAccount } from '../../src/device/crashReports';
-import { cloud, editProfile, startSync } from '../../src/app/cloud';
+import { cloud, confirmRecoveryCode, editProfile, startSync } from '../../src/app/cloud';
 import { useAccount } from '../../src/stores/account';
 import { useSettings } from '../../src/stores/settings';
 import { madeUpRun } from '../support/madeUpRun';
@@ -123,4 +124,13 @@ test('an edit that cannot be stored is taken back, so the switch does not show a
   editProfile({ publicOnBoards: false });
   expect(useSettings.getState().publicOnBoards).toBe(false);
   await waitFor(() => expect(useSettings.getState().publicOnBoards).toBe(true));
+});
+
+test('a recovery code that is saved before the screens know of the account is not asked for again', async () => {
+  const { email } = useAccount.getState().account;
+  const isOwed = () => appDatabase.read((db) => isCodeUnconfirmed(db, email));
+  expect(await isOwed()).toBe(true);
+  useAccount.setState({ account: null, lastAccount: null });
+  await confirmRecoveryCode();
+  expect(await isOwed()).toBe(false);
 });

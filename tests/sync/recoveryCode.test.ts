@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { confirmCode, isCodeUnconfirmed } from '../../src/db/syncAccounts';
+import { isCodeUnconfirmed } from '../../src/db/syncAccounts';
 import { createMemoryRidersApi } from '../../src/services/ridersApiMemory';
 import { createPhone, holdAnswer, signedInPhone, type Phone } from './phone';
 
@@ -20,7 +20,7 @@ test('a code whose answer died with the app is still owed after the retry is ref
 
 test('a confirmed code stays confirmed when a request for another is refused', async () => {
   const { phone } = await signedInPhone();
-  await phone.database.write((db) => confirmCode(db, ADA));
+  await phone.cloud.confirmCode();
   const refused = phone.cloud.replaceRecoveryCode((await phone.account())!.id, { password: 'wrong' });
   await expect(refused).rejects.toMatchObject({ code: 'wrongCredentials' });
   expect(await needsCode(phone)).toBe(false);

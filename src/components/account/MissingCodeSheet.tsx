@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmCode } from '../../hooks/useConfirmCode';
+import { confirmRecoveryCode } from '../../app/cloud';
 import { Button, Sheet, Text } from '../common';
 
 interface MissingCodeSheetProps {
@@ -11,12 +11,11 @@ interface MissingCodeSheetProps {
 /** For a recovery code that the server may have issued, and that the rider never confirmed. */
 export function MissingCodeSheet({ onMakeCode, onClose }: MissingCodeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const confirmCode = useConfirmCode();
   return (
     <Sheet title={t('account.missingCode.title')} onClose={onClose}>
       <Text tone="inkSoft">{t('account.missingCode.body')}</Text>
       <Button label={t('account.newCode.action')} onPress={onMakeCode} />
-      <Button label={t('account.missingCode.haveIt')} kind="secondary" onPress={() => void confirmCode()} />
+      <Button label={t('account.missingCode.haveIt')} kind="secondary" onPress={() => void confirmRecoveryCode()} />
       <Button label={t('account.missingCode.later')} kind="bare" onPress={onClose} />
     </Sheet>
   );

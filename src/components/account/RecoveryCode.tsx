@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmCode } from '../../hooks/useConfirmCode';
+import { confirmRecoveryCode } from '../../app/cloud';
 import { showToast } from '../../stores/toasts';
 import { Button, Card, Text } from '../common';
 
@@ -9,10 +9,9 @@ import { Button, Card, Text } from '../common';
 export function RecoveryCode({ code, onSaved }: { code: string; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);
-  const confirmCode = useConfirmCode();
   usePreventRemove(!isSaved, () => showToast(t('account.recovery.saveFirst')));
   // Only once the guard above has been lifted, since `onSaved` may leave the screen.
-  const goOn = useEffectEvent(() => void confirmCode().then(onSaved));
+  const goOn = useEffectEvent(() => void confirmRecoveryCode().then(onSaved));
   useEffect(() => {
     if (isSaved) goOn();
   }, [isSaved]);
