@@ -17,20 +17,25 @@ test('11. Boards offline', async ({ page, context, newRider }) => {
   await button(page, 'Retry').click();
   await expect(button(page, 'Retry')).toBeVisible();
 
-  // One bar of signal: connected, but nothing gets through.
-  await page.route('**/api/v1/**', (route) => route.abort());
+  // One bar of signal: connected, but nothing gets through until Retry is pressed.
+  // A sync and a return to the tab fetch the board too, and must not be what brings it back.
+  const signal = await page.evaluateHandle(() => {
+    const signal = { isBack: false };
+    const onPress = ({ target }) => (signal.isBack ||= target.textContent === 'Retry');
+    document.addEventListener('pointerup', onPress, { capture: true });
+    return signal;
+  });
+  await page.route('**/api/v1/**', async (route) =>
+    (await signal.evaluate(({ isBack }) => isBack)) ? route.continue() : route.abort(),
+  );
   await openTab(page, 'settings');
   await context.setOffline(false);
-  // The end of a sync fetches the board too, so it is waited out to leave that to Retry.
   await expect(page.getByTestId('sync-status')).toContainText('Trying again');
-  await Promise.all([
-    page.waitForEvent('requestfailed', (request) => request.url().includes('/leaderboard')),
-    openTab(page, 'boards'),
-  ]);
+  await openTab(page, 'boards');
   await expect(page.getByText('The server could not be reached')).toBeVisible();
 
-  await page.unroute('**/api/v1/**');
   await button(page, 'Retry').click();
   await expect(page.getByTestId('own-row')).toContainText(ada.profile.displayName);
   expect(crashes).toEqual([]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
