@@ -3,7 +3,7 @@ import { boundsOfPositions, widenBounds, type Bounds, type MountainIndex } from 
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { prepared } from './prepared';
-import { unnameDaysNear } from './runPlaces';
+import { markDaysDueNear } from './runPlaces';
 import { resortMaps, resorts } from './schema';
 
 /** About as far as a day on linked lifts leads from where it began. */
@@ -28,7 +28,7 @@ export async function saveResortMap(db: Db, resortId: string, { version, map }: 
   await removeResortMap(db, resortId);
   await db.insert(resortMaps).values({ resortId, version, west, south, east, north, ...counts, map });
   await db.update(resorts).set({ mapVersion: version, isMapRemoved: false }).where(eq(resorts.id, resortId));
-  await unnameDaysNear(db, map.bounds);
+  await markDaysDueNear(db, map.bounds);
 }
 
 /** A piste is many features, which share its name. */
@@ -62,10 +62,16 @@ export async function listStoredMaps(db: Db): Promise<StoredMap[]> {
   }));
 }
 
-export async function listMapBounds(db: Db): Promise<Bounds[]> {
-  const { west, south, east, north } = resortMaps;
-  const rows = await db.select({ west, south, east, north }).from(resortMaps);
-  return rows.map((row) => [row.west, row.south, row.east, row.north]);
+export type MapCover = Pick<typeof resortMaps.$inferSelect, 'version' | 'areRunsMatched'> & { bounds: Bounds };
+
+export async function listMapCovers(db: Db): Promise<MapCover[]> {
+  const { version, areRunsMatched, west, south, east, north } = resortMaps;
+  const rows = await db.select({ version, areRunsMatched, west, south, east, north }).from(resortMaps);
+  return rows.map((row) => ({ ...row, bounds: [row.west, row.south, row.east, row.north] }));
+}
+
+export async function markRunsMatched(db: Db, mapVersion: string): Promise<void> {
+  await db.update(resortMaps).set({ areRunsMatched: true }).where(eq(resortMaps.version, mapVersion));
 }
 
 const selectVersionsOver = prepared((db) =>

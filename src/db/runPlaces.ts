@@ -3,7 +3,7 @@ import { fromPolyline, type LatLon } from '@ski/contract';
 import { boundsAround, boundsOverlap, type Bounds, type RunPiste, type TrackPoint } from '@ski/engine';
 import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database, Db } from './database';
-import { runDetails, runs, sessions } from './schema';
+import { runDetails, runs, sessions, type Run } from './schema';
 
 /** Enough of a polyline to hold its first position. */
 const START_CHARACTERS = 12;
@@ -65,11 +65,13 @@ export function surroundingsOf(start: LatLon): Bounds {
   return boundsAround(start, MAP_REACH_M);
 }
 
-/** The runs there are then matched again, and their sessions derived again, which names their lifts. */
-export async function unnameDaysNear(db: Db, bounds: Bounds): Promise<void> {
-  const near = (await listPlaces(db)).filter(({ start }) => boundsOverlap(bounds, surroundingsOf(start)));
-  const isNear = isAnyOf(near.map(({ id }) => id));
-  await db.update(runs).set({ pistes: null }).where(isNear);
+export async function listRunsNear(db: Db, bounds: Bounds): Promise<RunPlace[]> {
+  return (await listPlaces(db)).filter(({ start }) => boundsOverlap(bounds, surroundingsOf(start)));
+}
+
+/** Deriving those sessions again names their lifts. */
+export async function markDaysDueNear(db: Db, bounds: Bounds): Promise<void> {
+  const isNear = isAnyOf((await listRunsNear(db, bounds)).map(({ id }) => id));
   const sessionIds = db.select({ id: runs.sessionId }).from(runs).where(isNear);
   await db.update(sessions).set({ derivedVersion: 0 }).where(inArray(sessions.id, sessionIds));
 }
@@ -81,14 +83,20 @@ export async function setResortOfRuns(db: Db, runIds: readonly string[], resortI
     .where(and(isAnyOf(runIds), isNull(runs.resortId)));
 }
 
-export function getRunTracks(db: Db, runIds: string[]): Promise<{ runId: string; points: TrackPoint[] }[]> {
-  const { runId, points } = runDetails;
-  return db.select({ runId, points }).from(runDetails).where(inArray(runId, runIds));
+export type RunTrack = Pick<Run, 'id' | 'startedAt' | 'endedAt'> & { points: TrackPoint[] };
+
+export function getRunTracks(db: Db, runIds: string[]): Promise<RunTrack[]> {
+  return db
+    .select({ id: runs.id, startedAt: runs.startedAt, endedAt: runs.endedAt, points: runDetails.points })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .where(inArray(runs.id, runIds));
 }
 
-export async function setRunPistes(db: Db, runId: string, pistes: RunPiste[]): Promise<void> {
+/** A run that was trimmed since `track` was read has been matched by the trim, and is left alone. */
+export async function setRunPistes(db: Db, track: RunTrack, pistes: RunPiste[]): Promise<void> {
   await db
     .update(runs)
     .set({ pistes })
-    .where(and(eq(runs.id, runId), lacksPistes));
+    .where(and(eq(runs.id, track.id), eq(runs.startedAt, track.startedAt), eq(runs.endedAt, track.endedAt)));
 }

@@ -246,6 +246,8 @@ export const resortMaps = sqliteTable('resort_maps', {
   pisteCount: integer('piste_count').notNull(),
   liftCount: integer('lift_count').notNull(),
   sizeBytes: integer('size_bytes').notNull(),
+  /** Until the earlier runs have been matched to this map, they keep the pistes that they had. */
+  areRunsMatched: integer('are_runs_matched', { mode: 'boolean' }).notNull().default(false),
   map: text('map', { mode: 'json' }).$type<ResortMap>().notNull(),
 });
 

@@ -136,6 +136,7 @@ CREATE TABLE `resort_maps` (
 	`piste_count` integer NOT NULL,
 	`lift_count` integer NOT NULL,
 	`size_bytes` integer NOT NULL,
+	`are_runs_matched` integer DEFAULT false NOT NULL,
 	`map` text NOT NULL,
 	FOREIGN KEY (`resort_id`) REFERENCES `resorts`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -2,10 +2,11 @@ import { cellAt, resortAt } from '@ski/contract';
 import { boundsOverlap } from '@ski/engine';
 import { group } from 'd3-array';
 import type { Database } from '../../db/database';
-import { listMapBounds, mountainOver } from '../../db/resortMaps';
+import { listMapCovers, markRunsMatched, mountainOver } from '../../db/resortMaps';
 import { countBoundaries, listResortsInCell } from '../../db/resorts';
 import {
   getRunTracks,
+  listRunsNear,
   readUnnamedRuns,
   setResortOfRuns,
   setRunPistes,
@@ -41,22 +42,27 @@ async function namePistes(database: Database, runs: RunPlace[]): Promise<void> {
       ),
     );
     const matched = tracks
-      .map(({ runId, points }) => ({ runId, pistes: mountain?.pistesAlong(points) ?? [] }))
+      .map((track) => ({ track, pistes: mountain?.pistesAlong(track.points) ?? [] }))
       .filter(({ pistes }) => pistes.length > 0);
     if (matched.length === 0) continue;
     await database.write(async (db) => {
-      for (const { runId, pistes } of matched) await setRunPistes(db, runId, pistes);
+      for (const { track, pistes } of matched) await setRunPistes(db, track, pistes);
     });
   }
 }
 
 /** Gives earlier runs their resort and pistes, from what the phone has stored. */
 export async function nameRuns(database: Database): Promise<void> {
-  const mapBounds = await database.read(listMapBounds);
-  if (mapBounds.length === 0 && (await database.read(countBoundaries)) === 0) return;
+  const maps = await database.read(listMapCovers);
+  if (maps.length === 0 && (await database.read(countBoundaries)) === 0) return;
+  for (const { version, bounds } of maps.filter((map) => !map.areRunsMatched)) {
+    await namePistes(database, await database.read((db) => listRunsNear(db, bounds)));
+    await database.write((db) => markRunsMatched(db, version));
+  }
+
   const unnamed = await readUnnamedRuns(database);
   const isOnMap = ({ start }: RunPlace): boolean =>
-    mapBounds.some((bounds) => boundsOverlap(bounds, surroundingsOf(start)));
+    maps.some(({ bounds }) => boundsOverlap(bounds, surroundingsOf(start)));
   for (const [cell, runs] of group(unnamed, ({ start }) => cellAt(start))) {
     await nameResorts(
       database,

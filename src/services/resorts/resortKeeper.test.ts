@@ -4,7 +4,7 @@ import { memoryDatabase } from '../../../tests/support/memoryDatabase';
 import { METRES_PER_DEG } from '../../../tests/support/units';
 import { paperRun, paperTurns } from '../../../tests/support/paperRuns';
 import { resortAround } from '../../../tests/sync/resorts';
-import { listStoredMaps, removeResortMap } from '../../db/resortMaps';
+import { listStoredMaps, removeResortMap, saveResortMap } from '../../db/resortMaps';
 import { findKnownResort, forgetResorts } from '../../db/resorts';
 import { getRunWithDetail, insertRun } from '../../db/runs';
 import { insertSession, listDueSessionIds, newSession } from '../../db/sessions';
@@ -108,6 +108,17 @@ test('a newer map renames earlier runs, and a resort that the server dropped is 
   vi.advanceTimersByTime(DAY_MS);
   await keeper.visit(CENTRE);
   expect(await database.read((db) => findKnownResort(db, CENTRE))).toBeNull();
+  expect(await namesOf('run')).toEqual(['Test Valley', ['Basin']]);
+});
+
+test('a run keeps its pistes until a newer map has been matched, which goes on after a kill', async () => {
+  const { keeper, server, database, saveRun, namesOf } = setUp();
+  await saveRun('run');
+  await keeper.catchUp();
+  await database.write((db) => saveResortMap(db, VALLEY.id, mapOf('Basin')));
+  expect(await namesOf('run')).toEqual(['Test Valley', ['Bowl']]);
+
+  await createResortKeeper({ database, api: server.apiFor(null), isOnline: () => false }).catchUp();
   expect(await namesOf('run')).toEqual(['Test Valley', ['Basin']]);
 });
 
