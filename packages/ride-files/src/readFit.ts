@@ -6,6 +6,8 @@ import { createTrackCollector } from './tracks/trackCollector';
 
 const QUARTER_HOUR_MS = 900_000;
 const MAX_OFFSET_MS = 14 * 3_600_000;
+/** The format keeps the times before this for a clock that counts from when the device was switched on. */
+const FIRST_DATE_T = Date.UTC(1998, 6, 3);
 
 const timeOf = (date: Date | undefined): number => (date instanceof Date ? date.getTime() : NaN);
 
@@ -32,6 +34,10 @@ export async function readFit(bytes: Uint8Array<ArrayBuffer>): Promise<WholeRide
   }
   const collector = createTrackCollector('FIT file');
   for (const record of files.flatMap(({ records = [] }) => records)) {
+    if (timeOf(record.timestamp) < FIRST_DATE_T) {
+      if (record.position_lat) collector.addBad("the device's clock was not set, so it has no date");
+      continue;
+    }
     collector.add({
       t: timeOf(record.timestamp),
       lat: record.position_lat ?? NaN,

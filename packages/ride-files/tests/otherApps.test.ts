@@ -40,6 +40,10 @@ describe("other apps' files", () => {
         fixes: fixes.map((fix) => ({ ...fix, speedMs: fix.speedMs! * 3.6 })),
       }),
       TCX: tcxFile(fixes),
+      "TCX with each position apart from its height and speed, as in Suunto's files": tcxFile(fixes).replace(
+        /(<Time>[^<]*<\/Time>)(<Position>.*<\/Position>)(.*)/g,
+        '$1$3<Trackpoint>$1$2</Trackpoint>',
+      ),
       FIT: fitFile(fixes),
       'gzipped FIT': gzipSync(fitFile(fixes)),
       'zipped GPX': zipFile({ 'day.gpx': gpx(withSpeed(1)) }),
@@ -106,6 +110,11 @@ describe("other apps' files", () => {
       'noTimes',
     ],
     ['a truncated FIT', fitFile(fixes).slice(0, 2000), 'damaged'],
+    [
+      'a FIT from a camera whose clock counts from switching on',
+      fitFile(fixes.map((fix) => ({ ...fix, t: fix.t - fixes[0].t + Date.UTC(1990, 0, 1) }))),
+      'badPoints',
+    ],
     ['"<gpx " 100,000 times', '<gpx '.repeat(100_000), 'damaged'],
     ['"<gpx>" 100,000 times', '<gpx>'.repeat(100_000), 'damaged'],
     ['two GPX files end to end', gpx(plainPoint).repeat(2), 'damaged'],

@@ -13,7 +13,6 @@ export interface FilePoint {
   resumed?: boolean;
 }
 
-const ROW_VALUES = 10;
 const BLOCK_ROWS = 4096;
 
 /** A file's points by their number. As objects, a season of them would take three times the memory. */
@@ -24,34 +23,55 @@ export interface PointTable {
   timeAt(index: number): number;
 }
 
+interface Column {
+  set(index: number, value: number): void;
+  at(index: number): number;
+}
+
+/** Takes no room where the file has no values, as most files have none of accuracy or course. */
+function createColumn(): Column {
+  const blocks: (Float64Array | undefined)[] = [];
+  return {
+    set(index, value) {
+      if (Number.isNaN(value)) return;
+      const block = (blocks[Math.floor(index / BLOCK_ROWS)] ??= new Float64Array(BLOCK_ROWS).fill(NaN));
+      block[index % BLOCK_ROWS] = value;
+    },
+    at: (index) => blocks[Math.floor(index / BLOCK_ROWS)]?.[index % BLOCK_ROWS] ?? NaN,
+  };
+}
+
 export function createPointTable(): PointTable {
-  const blocks: Float64Array[] = [];
+  const [t, lat, lon, altM, hAccM, vAccM, speed, courseDeg, geoidM] = Array.from({ length: 9 }, createColumn);
+  const resumedIndexes = new Set<number>();
   let count = 0;
-  const blockOf = (index: number): Float64Array => blocks[Math.floor(index / BLOCK_ROWS)];
-  const offsetOf = (index: number): number => (index % BLOCK_ROWS) * ROW_VALUES;
 
   return {
-    push({ t, lat, lon, altM, hAccM, vAccM, speed, courseDeg, geoidM = NaN, resumed = false }) {
-      if (count % BLOCK_ROWS === 0) blocks.push(new Float64Array(BLOCK_ROWS * ROW_VALUES));
-      blockOf(count).set([t, lat, lon, altM, hAccM, vAccM, speed, courseDeg, geoidM, Number(resumed)], offsetOf(count));
+    push(point) {
+      t.set(count, point.t);
+      lat.set(count, point.lat);
+      lon.set(count, point.lon);
+      altM.set(count, point.altM);
+      hAccM.set(count, point.hAccM);
+      vAccM.set(count, point.vAccM);
+      speed.set(count, point.speed);
+      courseDeg.set(count, point.courseDeg);
+      geoidM.set(count, point.geoidM ?? NaN);
+      if (point.resumed) resumedIndexes.add(count);
       return count++;
     },
-    at(index) {
-      const block = blockOf(index);
-      const at = offsetOf(index);
-      return {
-        t: block[at],
-        lat: block[at + 1],
-        lon: block[at + 2],
-        altM: block[at + 3],
-        hAccM: block[at + 4],
-        vAccM: block[at + 5],
-        speed: block[at + 6],
-        courseDeg: block[at + 7],
-        geoidM: block[at + 8],
-        resumed: block[at + 9] === 1,
-      };
-    },
-    timeAt: (index) => blockOf(index)[offsetOf(index)],
+    at: (index) => ({
+      t: t.at(index),
+      lat: lat.at(index),
+      lon: lon.at(index),
+      altM: altM.at(index),
+      hAccM: hAccM.at(index),
+      vAccM: vAccM.at(index),
+      speed: speed.at(index),
+      courseDeg: courseDeg.at(index),
+      geoidM: geoidM.at(index),
+      resumed: resumedIndexes.has(index),
+    }),
+    timeAt: t.at,
   };
 }

@@ -12,6 +12,8 @@ const MAX_BAD_SHARE = 0.05;
 const MAX_STEP_BACK_MS = 60_000;
 /** The true geoid changes by less over a ski area. A `geoidheight` that changes more is the rider's, as in SkiApp PRO. */
 const MAX_GEOID_RANGE_M = 10;
+/** Suunto writes heights and positions as points of their own. A height belongs to a position this soon after it. */
+const MAX_HEIGHT_AGE_MS = 3000;
 
 export interface TrackCollector {
   startTrack(): void;
@@ -39,6 +41,7 @@ export function createTrackCollector(format: string): TrackCollector {
   let lastT = Infinity;
   const counts = { all: 0, timeless: 0, bad: 0 };
   let firstFault = '';
+  let lastPlaceless: FilePoint | null = null;
   // Some apps write 0 for what they do not measure.
   const measured = { altitude: false, speed: false, course: false };
   const geoid = { lowestM: Infinity, highestM: -Infinity };
@@ -46,6 +49,13 @@ export function createTrackCollector(format: string): TrackCollector {
   function addBad(fault: string): void {
     counts.all++;
     if (counts.bad++ === 0) firstFault = `track point ${counts.all}: ${fault}`;
+  }
+
+  function withHeight(point: FilePoint): FilePoint {
+    if (!lastPlaceless || !Number.isNaN(point.altM)) return point;
+    const { t, altM, speed } = lastPlaceless;
+    if (Math.abs(point.t - t) > MAX_HEIGHT_AGE_MS) return point;
+    return { ...point, altM, speed: Number.isNaN(point.speed) ? speed : point.speed };
   }
 
   function keep(point: FilePoint): void {
@@ -63,13 +73,16 @@ export function createTrackCollector(format: string): TrackCollector {
   function add(point: FilePoint): boolean {
     const { t, lat, lon } = point;
     // Before its first fix, and indoors, a receiver gives no position or writes 0, 0.
-    if ((Number.isNaN(lat) && Number.isNaN(lon)) || (lat === 0 && lon === 0)) return false;
+    if ((Number.isNaN(lat) && Number.isNaN(lon)) || (lat === 0 && lon === 0)) {
+      if (!Number.isNaN(t + point.altM)) lastPlaceless = point;
+      return false;
+    }
     const fault = Number.isNaN(t) ? null : pointFault(point);
     if (fault) addBad(fault);
     else counts.all++;
     if (Number.isNaN(t)) counts.timeless++;
     if (fault || Number.isNaN(t)) return false;
-    keep(point);
+    keep(withHeight(point));
     return true;
   }
 
