@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/tests/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/{test,tests}/**', 'e2e/**'];
 const UI = ['react', 'react-native', 'react-native-*', '@react-navigation/*', '**/screens/**', '**/components/**'];
 const SIMULATOR = ['@ski/engine/simulator', '**/simulator', '**/simulator/**'];
 

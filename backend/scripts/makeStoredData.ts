@@ -7,9 +7,9 @@ import { analyzeRide } from '@ski/engine';
 import { simulateDay } from '@ski/engine/simulator';
 import manifest from '../package.json' with { type: 'json' };
 import { newUpload } from '../src/services/newUpload';
-import { signUpRider } from '../tests/client';
-import { answersFor, FIXTURES_DIR, type StoredRider } from '../tests/storedData';
-import { startTestServer } from '../tests/support';
+import { signUpRider } from '../test/client';
+import { answersFor, FIXTURES_DIR, type StoredRider } from '../test/storedData';
+import { startTestServer } from '../test/support';
 
 if (!process.env.TEST_DATABASE_URL) throw new Error('Run this under scripts/withPostgres.sh.');
 const NEW_ONLY = { flag: 'wx' };

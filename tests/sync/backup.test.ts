@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { startTestServer } from '../../backend/tests/support';
+import { startTestServer } from '../../backend/test/support';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
 import { createPhone, syncAll, type Phone } from './phone';
 

@@ -3,7 +3,7 @@ import type { RidersApi, RunUpload } from '@ski/contract';
 import { shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../backend/tests/support';
+import { startTestServer } from '../../backend/test/support';
 import type { Fetch } from '../../src/services/ridersApiClient';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
 import { createPhone, PASSWORD, syncAll, type Phone } from './phone';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../backend/tests/support';
+import { startTestServer } from '../../backend/test/support';
 import { insertRun, type NewRun } from '../../src/db/runs';
 import { createHttpRidersApi } from '../../src/services/ridersApiHttp';
 import { madeUpRun } from '../support/madeUpRun';

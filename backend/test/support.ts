@@ -8,7 +8,6 @@ import type { LogStream } from '../src/api/app';
 import type { Database } from '../src/core/database';
 import { readSettings } from '../src/core/settings';
 import { startServer } from '../src/server';
-import { copyEmptyFolder } from './emptyFolder';
 
 async function administer(url: string, statement: string) {
   const client = new pg.Client(url);
@@ -32,7 +31,6 @@ export async function createTestDatabase(): Promise<{ env: Record<string, string
 /** The real server in this process, on a free loopback port and an empty database. `env` overrides settings. */
 export async function startTestServer(env: Record<string, string> = {}, logStream?: LogStream) {
   const database = await createTestDatabase();
-  if (database.env.DATA_DIR) await copyEmptyFolder(database.env.DATA_DIR);
   const settings = readSettings({ PORT: '0', LOG_LEVEL: 'silent', DEMO_MODE: 'true', ...database.env, ...env });
   let server = await startServer(settings, logStream);
   return {

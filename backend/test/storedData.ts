@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { asRider } from './client';
 
-export const FIXTURES_DIR = fileURLToPath(new URL('../test/fixtures', import.meta.url));
+export const FIXTURES_DIR = fileURLToPath(new URL('./fixtures', import.meta.url));
 
 export interface StoredRider {
   email: string;

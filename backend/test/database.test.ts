@@ -4,11 +4,11 @@ import { gunzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { openDatabase } from '../src/core/database';
+import { embeddedFolderIn, openDatabase } from '../src/core/database';
+import { unpackEmptyDatabase } from '../src/core/emptyDatabase';
 import { readSettings } from '../src/core/settings';
 import { startServer } from '../src/server';
 import { asRider, call, PASSWORD, signUpRider } from './client';
-import { copyEmptyFolder } from './emptyFolder';
 import { exactRun } from './exactRun';
 import { spawnServer } from './serverProcess';
 import { answersFor, FIXTURES_DIR, type StoredRider } from './storedData';
@@ -24,7 +24,7 @@ let database: Awaited<ReturnType<typeof createTestDatabase>>;
 /** Runs SQL past the server's own checks, and returns the rows of its last statement. */
 async function runSql(statements: string, { DATABASE_URL, DATA_DIR } = database.env) {
   if (!DATABASE_URL) {
-    const embedded = new PGlite(join(DATA_DIR, 'postgres'));
+    const embedded = new PGlite(embeddedFolderIn(DATA_DIR));
     return (await embedded.exec(statements).finally(() => embedded.close())).at(-1)!.rows;
   }
   const client = new pg.Client(DATABASE_URL);
@@ -34,7 +34,7 @@ async function runSql(statements: string, { DATABASE_URL, DATA_DIR } = database.
 
 async function databaseOf(release: string) {
   const stored = await createTestDatabase();
-  if (!onPostgres) await copyEmptyFolder(stored.env.DATA_DIR);
+  if (!onPostgres) await unpackEmptyDatabase(embeddedFolderIn(stored.env.DATA_DIR));
   await runSql(fixture(`${release}.sql.gz`), stored.env);
   return stored;
 }
