@@ -52,6 +52,24 @@ describe('bad readings', () => {
     expectWithin(onlyRun({ ...sensed, pressure }).verticalM, unpressed.verticalM, 0.01);
   });
 
+  it('a barometer that hangs on one value gives way to GPS', () => {
+    const pressure = samples.fixes.map(({ t }) => ({ t, pressureHpa: 800 }));
+    const run = onlyRun({ ...samples, pressure });
+    expectWithin(run.verticalM, clean.verticalM, 0.1);
+    expect(run.quality.altitudeSource).toBe('gps');
+  });
+
+  it('a speed that is always 0 is unknown', () => {
+    const run = onlyRun(everyFix(samples, () => ({ speedMs: 0 })));
+    expectWithin(run.verticalM, clean.verticalM, 0.1);
+    expectWithin(run.maxSpeedMs, clean.maxSpeedMs, 0.15);
+  });
+
+  it('a course that is always 0 does not turn a gondola going down into a run', () => {
+    const gondola = ride([rest(30), { kind: 'lift', type: 'gondola', verticalM: -300 }, rest(60)], gpsAlone).samples;
+    expect(kinds(analyzeRide(everyFix(gondola, () => ({ courseDeg: 0 }))))).toEqual(['lift']);
+  });
+
   it('a position that catches up by 30 m in two steps is not the max speed', () => {
     const ahead = (shiftM: number) => (fix: Fix) => ({ lat: fix.lat - shiftM / METRES_PER_DEG });
     const sparse = asGpx({ ...samples, fixes: samples.fixes.filter((_, i) => i % 2 === 0) });

@@ -4,6 +4,7 @@ import { Barometer } from './barometer';
 import { HeldAltitude } from './heldAltitude';
 import { createJumpGate } from './jumps';
 import { Smoother } from './smoother';
+import { StuckReading } from './stuckReading';
 import { insertByTime, isTime, StreamClock } from './timeOrder';
 import type { TrackSample } from './trackSample';
 import type { Tuning } from './tuning';
@@ -53,6 +54,8 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   const smoother = new Smoother(tuning, listener.onSample);
   const faults = new AltitudeFaults(tuning.gpsNoiseM, (sample) => smoother.add(sample));
   const repeats = new HeldAltitude((sample) => faults.add(sample));
+  const stuckBarometer = new StuckReading();
+  const stuckSpeed = new StuckReading();
   const held: TrackSample[] = [];
   const fixClock = new StreamClock();
   const motionClock = new StreamClock();
@@ -70,7 +73,11 @@ export function createTrackStream(tuning: Tuning, listener: TrackListener): Trac
   const gate = createJumpGate<TrackSample>((sample) => {
     breakIfSilentUntil(sample.t);
     keptT = sample.t;
-    sample.barometerAltM = barometer.altAtM(sample.t);
+    const altM = barometer.altAtM(sample.t);
+    sample.barometerAltM = altM === null || stuckBarometer.isStuck(altM, sample) ? null : altM;
+    // Any other speed may well be steady, as on a lift.
+    if (sample.speedMs !== null && stuckSpeed.isStuck(sample.speedMs, sample) && sample.speedMs === 0)
+      sample.speedMs = null;
     sample.resumed = isPaused;
     repeats.add(sample);
     isPaused = false;

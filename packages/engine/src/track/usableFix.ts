@@ -29,7 +29,8 @@ export function usableFix({ t, lat, lon, altM, hAccM, speedMs, courseDeg, mocked
     hAccM: hAccM !== null && hAccM > 0 ? round(hAccM, 10) : null,
     vAccM: null,
     speedMs: speedMs !== null && speedMs >= 0 && speedMs <= FASTEST_MPS ? round(speedMs, 100) : null,
-    courseDeg: courseDeg !== null && courseDeg >= 0 && courseDeg <= 360 ? courseDeg : null,
+    // Android's unknown course is 0 too. Where it was true north, the positions show that.
+    courseDeg: courseDeg !== null && courseDeg > 0 && courseDeg <= 360 ? courseDeg : null,
     mocked: mocked === true,
     resumed: false,
     barometerAltM: null,
