@@ -1,7 +1,9 @@
 // The tests that a verdict must pass. Evidence is in standard deviations of a normal distribution.
 import { mean, sum } from 'd3-array';
 
-/** Chance passes this once in 20, counting both directions. */
+/** Chance passes this once in 12, counting both directions. */
+export const FAIR_EVIDENCE = 1.75;
+/** Chance passes this once in 20. */
 export const CLEAR_EVIDENCE = 1.96;
 /** Chance passes this once in 100. */
 export const STRONG_EVIDENCE = 2.58;
@@ -35,8 +37,8 @@ function evidenceOf(difference: number, standardError: number, freedom: number):
   return (Math.sign(difference) * size * (8 * freedom + 1)) / (8 * freedom + 3);
 }
 
-function verdictOf(evidence: number): Verdict {
-  if (Math.abs(evidence) < CLEAR_EVIDENCE) return 'unclear';
+export function verdictOf(evidence: number, leastEvidence: number): Verdict {
+  if (!(Math.abs(evidence) >= leastEvidence)) return 'unclear';
   return evidence > 0 ? 'higher' : 'lower';
 }
 
@@ -54,15 +56,26 @@ export function evidenceAbove(estimate: Estimate, level: number): number {
 }
 
 /**
- * A t-test of two groups, neither of them empty. `usualSpread` is the standard deviation that such values have when
- * nothing changes. The groups are never taken to be steadier than that.
+ * A t-test of whether `values` rise with `places`, which must not all be the same. `usualSpread` is the standard
+ * deviation that such values have when nothing changes. They are never taken to be steadier than that.
  */
-export function compareGroups(earlier: readonly number[], later: readonly number[], usualSpread: number): Change {
-  const [before, after] = [mean(earlier) ?? NaN, mean(later) ?? NaN];
-  const freedom = earlier.length + later.length - 2 + USUAL_SPREAD_WEIGHT;
-  const squares = squaresAround(before, earlier) + squaresAround(after, later) + USUAL_SPREAD_WEIGHT * usualSpread ** 2;
-  const standardError = Math.sqrt(
-    Math.max(squares / freedom, usualSpread ** 2) * (1 / earlier.length + 1 / later.length),
-  );
-  return { before, after, verdict: verdictOf(evidenceOf(after - before, standardError, freedom)) };
+export function evidenceOfRise(places: readonly number[], values: readonly number[], usualSpread: number): number {
+  const [middle, level] = [mean(places) ?? NaN, mean(values) ?? NaN];
+  const placeSquares = squaresAround(middle, places);
+  const slope = sum(values, (value, i) => (value - level) * (places[i] - middle)) / placeSquares;
+  const freedom = values.length - 2 + USUAL_SPREAD_WEIGHT;
+  const squares = squaresAround(level, values) - slope ** 2 * placeSquares + USUAL_SPREAD_WEIGHT * usualSpread ** 2;
+  return evidenceOf(slope, Math.sqrt(Math.max(squares / freedom, usualSpread ** 2) / placeSquares), freedom);
+}
+
+/** The same test of two groups, neither of them empty. */
+export function compareGroups(
+  earlier: readonly number[],
+  later: readonly number[],
+  usualSpread: number,
+  leastEvidence: number,
+): Change {
+  const places = [...earlier.map(() => 0), ...later.map(() => 1)];
+  const evidence = evidenceOfRise(places, [...earlier, ...later], usualSpread);
+  return { before: mean(earlier) ?? NaN, after: mean(later) ?? NaN, verdict: verdictOf(evidence, leastEvidence) };
 }

@@ -35,8 +35,21 @@ test('two runs prove nothing, however far apart', () => {
   expect(verdictOn(season(20, 1, 2), season(90, 5, 5))).toBe('unclear');
 });
 
-test('a level season has a trend at most 1 time in 10', () => {
-  expect(shareOf(() => pointsTrend(season(60, 9, 6)).verdict !== 'unclear')).toBeLessThanOrEqual(0.1);
+test.each([4, 9, 12])('a level season of %d days has a trend at most 1 time in 10', (days) => {
+  expect(shareOf(() => pointsTrend(season(60, days, 6)).verdict !== 'unclear')).toBeLessThanOrEqual(0.1);
+});
+
+test('a steady rise of 12 points over 10 days of 3 runs is a trend', () => {
+  const runs = season(60, 10, 3, 0, 0).map((run) => ({ ...run, value: run.value + (12 * Number(run.dayKey)) / 9 }));
+  expect(pointsTrend(runs).verdict).toBe('better');
+});
+
+test('a trend is not claimed against the two figures on show', () => {
+  // Each half rises, and the second is a little lower than the first.
+  const days = range(60).map((day) => 45 + (day % 30) - (day < 30 ? 0 : 1));
+  const { change, verdict } = pointsTrend(days.map((value, day) => ({ dayKey: String(day), value })));
+  expect(change.after).toBeLessThan(change.before);
+  expect(verdict).toBe('unclear');
 });
 
 test.each([3, 10])(

@@ -1,5 +1,5 @@
 // Verdicts over many runs. The runs of one day share their snow and their legs, so a day counts as one observation.
-import { groups, mean, sum } from 'd3-array';
+import { groups, mean, range, sum } from 'd3-array';
 
 import type { TurnSide } from '../results';
 import { toGRank } from '../score';
@@ -7,13 +7,28 @@ import { median } from '../track/numbers';
 import { FOCUS_RULES, inRidersTerms } from './coach/focusRules';
 import { focusValue, type FocusSubject } from './coach/followFocus';
 import { sideAhead, type RunHabits } from './coach/readHabits';
-import { CLEAR_EVIDENCE, compareGroups, estimateMean, evidenceAbove, type Change } from './noise';
+import {
+  CLEAR_EVIDENCE,
+  compareGroups,
+  estimateMean,
+  evidenceAbove,
+  evidenceOfRise,
+  FAIR_EVIDENCE,
+  verdictOf,
+  type Change,
+} from './noise';
 
-/** How much an unchanged rider's typical G-Rank differs from day to day, and from run to run within a day. */
-const DAY_SPREAD_POINTS = 4;
-const RUN_SPREAD_POINTS = 7;
+/** How much a value of an unchanged rider differs from day to day, and from run to run within a day. */
+interface Spreads {
+  day: number;
+  run: number;
+}
+
+const POINT_SPREADS: Spreads = { day: 4, run: 7 };
 /** With fewer runs on either side, nothing is claimed. */
 const MIN_COMPARED_RUNS = 3;
+/** With fewer days on either side, a rider who varies more than most may not show it yet, so more evidence is asked. */
+const OWN_SPREAD_DAYS = 5;
 /** What is usual follows the rider as they improve. */
 const USUAL_RUNS = 10;
 const MIN_SIDE_DAYS = 3;
@@ -43,28 +58,41 @@ export function typicalDays(runs: readonly DatedValue[]): TypicalDay[] {
   }));
 }
 
-/** How the typical value, the mean of the days' medians, changed between two sets of days. The spreads are those of G-Rank unless given. */
-function compareDays(
-  earlier: readonly TypicalDay[],
-  later: readonly TypicalDay[],
-  daySpread: number = DAY_SPREAD_POINTS,
-  runSpread: number = RUN_SPREAD_POINTS,
-): Change | null {
-  if (earlier.length === 0 || later.length === 0) return null;
-  const sides = [earlier, later];
-  const [before, after] = sides.map((days) => days.map((day) => day.value));
-  // A day of one run is noisier than a day of twenty, and the side with the fewer days decides the error.
-  const fewerDays = earlier.length < later.length ? earlier : later;
-  const usualSpread = Math.sqrt(daySpread ** 2 + (mean(fewerDays, (day) => runSpread ** 2 / day.runCount) ?? 0));
-  const change = compareGroups(before, after, usualSpread);
-  const hasEnough = sides.every((days) => sum(days, (day) => day.runCount) >= MIN_COMPARED_RUNS);
-  return hasEnough ? change : { ...change, verdict: 'unclear' };
+/** A day of one run is noisier than a day of twenty. */
+function usualSpreadOf(days: readonly TypicalDay[], spreads: Spreads): number {
+  return Math.sqrt(spreads.day ** 2 + (mean(days, (day) => spreads.run ** 2 / day.runCount) ?? 0));
 }
 
-/** The change in typical G-Rank, rounded so that the difference on show is that of the figures on show. */
+function hasEnoughRuns(days: readonly TypicalDay[]): boolean {
+  return sum(days, (day) => day.runCount) >= MIN_COMPARED_RUNS;
+}
+
+function evidenceNeeded(sides: readonly (readonly TypicalDay[])[]): number {
+  return sides.every((days) => days.length >= OWN_SPREAD_DAYS) ? FAIR_EVIDENCE : CLEAR_EVIDENCE;
+}
+
+const valuesOf = (days: readonly TypicalDay[]): number[] => days.map((day) => day.value);
+
+/**
+ * The change in typical G-Rank, the mean of the days' medians. It is rounded so that the difference on show is that of
+ * the figures on show.
+ */
 export function compareGRanks(earlier: readonly TypicalDay[], later: readonly TypicalDay[]): Change | null {
-  const change = compareDays(earlier, later);
-  return change && { ...change, before: toGRank(change.before), after: toGRank(change.after) };
+  if (earlier.length === 0 || later.length === 0) return null;
+  const sides = [earlier, later];
+  // The side with the fewer days decides the error.
+  const usualSpread = usualSpreadOf(earlier.length < later.length ? earlier : later, POINT_SPREADS);
+  const { before, after, verdict } = compareGroups(
+    valuesOf(earlier),
+    valuesOf(later),
+    usualSpread,
+    evidenceNeeded(sides),
+  );
+  return {
+    before: toGRank(before),
+    after: toGRank(after),
+    verdict: sides.every(hasEnoughRuns) ? verdict : 'unclear',
+  };
 }
 
 /** A value through a season. */
@@ -76,16 +104,27 @@ export interface Trend {
   verdict: 'better' | 'worse' | 'unclear';
 }
 
-function trendOver(runs: readonly DatedValue[], worse: 1 | -1, daySpread?: number, runSpread?: number): Trend {
-  const days = typicalDays(runs);
+/** The verdict rests on a line through all the days, which sees a steady rise sooner than two halves do. */
+function changeOver(days: readonly TypicalDay[], spreads: Spreads): Change | null {
+  if (days.length < 2) return null;
   const half = Math.floor(days.length / 2);
-  const change = compareDays(days.slice(0, half), days.slice(half), daySpread, runSpread);
+  const halves = [days.slice(0, half), days.slice(half)];
+  const [before, after] = halves.map((part) => sum(valuesOf(part)) / part.length);
+  const evidence = evidenceOfRise(range(days.length), valuesOf(days), usualSpreadOf(days, spreads));
+  // The two figures on show must agree with the verdict.
+  const canTell = halves.every(hasEnoughRuns) && evidence * (after - before) > 0;
+  return { before, after, verdict: canTell ? verdictOf(evidence, evidenceNeeded(halves)) : 'unclear' };
+}
+
+function trendOver(runs: readonly DatedValue[], worse: 1 | -1, spreads: Spreads): Trend {
+  const days = typicalDays(runs);
+  const change = changeOver(days, spreads);
   return { days, change, verdict: inRidersTerms(change?.verdict ?? 'unclear', worse) };
 }
 
 /** The trend of G-Rank, or of one of its parts. `runs` are in the order ridden. */
 export function pointsTrend(runs: readonly DatedValue[]): Trend {
-  return trendOver(runs, -1);
+  return trendOver(runs, -1, POINT_SPREADS);
 }
 
 export function focusTrend(subject: FocusSubject, runs: readonly { dayKey: string; habits: RunHabits }[]): Trend {
@@ -96,7 +135,7 @@ export function focusTrend(subject: FocusSubject, runs: readonly { dayKey: strin
   const { worse, runSpread } = FOCUS_RULES[subject.focus];
   const spread = runSpread(mean(values, (run) => run.value) ?? 0);
   // Days are taken to differ less than runs do, by as much as for G-Rank.
-  return trendOver(values, worse, (spread * DAY_SPREAD_POINTS) / RUN_SPREAD_POINTS, spread);
+  return trendOver(values, worse, { day: (spread * POINT_SPREADS.day) / POINT_SPREADS.run, run: spread });
 }
 
 /** `gap` is how much the loads of the sides differ, as a share. */
