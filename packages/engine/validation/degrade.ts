@@ -1,12 +1,21 @@
 // Recordings as a worse phone would have made them.
+import { range } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 import { MOTION_QUAT, MOTION_STRIDE, type Fix, type RideSamples } from '../src';
 import { METRES_PER_DEG, RAD_PER_DEG } from '../src/track/geo';
 
-type Degrade = (samples: RideSamples) => RideSamples;
+export type Degrade = (samples: RideSamples) => RideSamples;
 
 export function withoutAttitude(samples: RideSamples): RideSamples {
   return { ...samples, motion: samples.motion.map((value, i) => (i % MOTION_STRIDE < MOTION_QUAT ? value : NaN)) };
+}
+
+export function later({ fixes, motion, pressure }: RideSamples, byMs: number): RideSamples {
+  return {
+    fixes: fixes.map((fix) => ({ ...fix, t: fix.t + byMs })),
+    motion: motion.map((value, i) => (i % MOTION_STRIDE === 0 ? value + byMs : value)),
+    pressure: pressure.map((reading) => ({ ...reading, t: reading.t + byMs })),
+  };
 }
 
 function thinned(stepMs: number): Degrade {
@@ -16,8 +25,14 @@ function thinned(stepMs: number): Degrade {
   };
 }
 
-function blackedOut(lostMs: number, everyMs: number): Degrade {
-  return (samples) => ({ ...samples, fixes: samples.fixes.filter(({ t }) => t % everyMs >= lostMs) });
+/** What a blackout costs depends much on where it falls, so each is tried in this many places. */
+const BLACKOUT_PLACES = 8;
+
+function blackedOut(lostMs: number, everyMs: number): Degrade[] {
+  return range(0, everyMs, everyMs / BLACKOUT_PLACES).map((shiftMs) => (samples) => ({
+    ...samples,
+    fixes: samples.fixes.filter(({ t }) => (t + shiftMs) % everyMs >= lostMs),
+  }));
 }
 
 function noisier(positionM: number, altM: number): Degrade {
@@ -48,7 +63,7 @@ function bare(fix: Fix): Fix {
   return { ...fix, hAccM: null, vAccM: null, speedMs: null, courseDeg: null };
 }
 
-export const DEGRADED: Record<string, Degrade> = {
+export const DEGRADED: Record<string, Degrade | Degrade[]> = {
   'as recorded': (samples) => samples,
   'no barometer': (samples) => ({ ...samples, pressure: [] }),
   'positions only': (samples) => ({ ...samples, fixes: samples.fixes.map(bare), pressure: [] }),

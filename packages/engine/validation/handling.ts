@@ -4,6 +4,7 @@ import { max, median, range } from 'd3-array';
 import type { vec3 } from 'gl-matrix';
 import { analyzeSingleRun, analyzeRide, type RideSamples } from '../src';
 import { simulateRide } from '../src/simulator';
+import { later } from './degrade';
 import { HAND_MOVEMENTS, withHandMovement, type HandMovement } from './handMovements';
 import { readIndexed } from './recordedDays';
 import { LEVELS } from './rideChanges';
@@ -18,6 +19,8 @@ const LINES: [HandMovement['axes'], vec3][] = [
   ['phone', [0, 0, 1]],
 ];
 const GAIN_POINTS = 5;
+/** The clips' samples lie on the clock's tenths, and a phone's lie anywhere. So each clip is this much later than the last. */
+const SHIFT_MS = 37;
 
 function percent(count: number, of: number): string {
   return `${((100 * count) / of).toFixed(1)} %`;
@@ -57,7 +60,7 @@ if (folder) {
   const clips = readIndexed<{ file: string; style: string }>(join(folder, 'turns'));
   report(
     'Phone clips',
-    clips.filter(({ style }) => !style.startsWith('chest')).map(({ samples }) => samples),
+    clips.filter(({ style }) => !style.startsWith('chest')).map(({ samples }, i) => later(samples, i * SHIFT_MS)),
   );
 } else {
   const rides = LEVELS.flatMap((level) =>

@@ -1,11 +1,11 @@
 // Measures run detection on real recordings: npm run validate:runs -- DATA_FOLDER
 import { join } from 'node:path';
 import { cross, least, sum } from 'd3-array';
-import { analyzeRide, analyzeSingleRun, type RideSamples } from '../src';
+import { analyzeRide, analyzeSingleRun } from '../src';
 import { MIN_RUN_MS, MIN_VERTICAL_M } from '../src/runs/runRules';
 import type { Tuning } from '../src/track/tuning';
 import { cost, dayErrors, holdsRide, percent, sharedMs, summary } from './dayErrors';
-import { backwards, DEGRADED } from './degrade';
+import { backwards, DEGRADED, type Degrade } from './degrade';
 import { readIndexed, type Reference } from './recordedDays';
 
 const GRID: Tuning[] = cross([2, 4, 6], [5, 10, 15]).map(([smoothingFixes, gpsNoiseM]) => ({
@@ -27,8 +27,8 @@ function show(title: string, rows: [string, object][]): void {
 }
 
 /** How many of the days' lifts become runs when they are ridden downhill. */
-function liftsTakenForRuns(degrade: (samples: RideSamples) => RideSamples): string {
-  const taken = sum(days, ({ samples, rides }) => {
+function liftsTakenForRuns(degrade: Degrade): number {
+  return sum(days, ({ samples, rides }) => {
     const { runs } = analyzeRide(backwards(degrade(samples), BACKWARDS_PIVOT_T));
     const reversed = rides.map(({ start, end }) => ({
       start: BACKWARDS_PIVOT_T - end,
@@ -36,15 +36,23 @@ function liftsTakenForRuns(degrade: (samples: RideSamples) => RideSamples): stri
     }));
     return reversed.filter((ride) => runs.some((run) => holdsRide(run, [ride]))).length;
   });
-  return `${taken}/${sum(days, ({ rides }) => rides.length)}`;
 }
 
 /** How many of the labelled lifts are lifts in the timeline for half of their time. */
-function liftsFound(degrade: (samples: RideSamples) => RideSamples): number {
+function liftsFound(degrade: Degrade): number {
   return sum(days, ({ samples, rides }) => {
     const lifts = analyzeRide(degrade(samples)).segments.filter(({ kind }) => kind === 'lift');
     return rides.filter((ride) => 2 * sum(lifts, (lift) => sharedMs(lift, ride)) >= ride.end - ride.start).length;
   });
+}
+
+function figuresWith(ways: Degrade[]): object {
+  const liftCount = ways.length * sum(days, ({ rides }) => rides.length);
+  return {
+    ...summary(cross(ways, days, (degrade, day) => dayErrors(day, analyzeRide(degrade(day.samples)).runs))),
+    'lifts found': `${sum(ways, liftsFound)}/${liftCount}`,
+    'lifts reversed': `${sum(ways, liftsTakenForRuns)}/${liftCount}`,
+  };
 }
 
 const errorsByTuning = GRID.map((tuning) =>
@@ -74,14 +82,7 @@ show(
 
 show('All days', [
   ['leaving one day out', summary(leftOut.map(({ errors }) => errors))],
-  ...Object.entries(DEGRADED).map(([name, degrade]): [string, object] => [
-    name,
-    {
-      ...summary(days.map((day) => dayErrors(day, analyzeRide(degrade(day.samples)).runs))),
-      'lifts found': liftsFound(degrade),
-      'lifts reversed': liftsTakenForRuns(degrade),
-    },
-  ]),
+  ...Object.entries(DEGRADED).map(([name, ways]): [string, object] => [name, figuresWith([ways].flat())]),
 ]);
 
 // A clip counts when it passes the minimums as a whole. Without its motion it is as a GPX file would have it.

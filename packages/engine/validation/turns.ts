@@ -4,7 +4,7 @@ import { greatest, median, min, rollup, sum } from 'd3-array';
 import { analyzeSingleRun, type RideSamples, type ScoredRun, type TurnSide } from '../src';
 import { findRunTurns } from '../src/turns/runTurns';
 import { TURN_SETTINGS, type TurnSettings } from '../src/turns/settings';
-import { withoutAttitude } from './degrade';
+import { later, withoutAttitude } from './degrade';
 import { f1Of, matchTurns, type KnownTurn, type TurnMatch } from './matchTurns';
 import { readIndexed, type Span } from './recordedDays';
 import { reliability, SHAPE_MEASURES } from './reliability';
@@ -25,6 +25,9 @@ const CHOICES: { [Name in keyof TurnSettings]?: TurnSettings[Name][] } = {
   wobbleS: [0, 0.15, 0.3],
   shakeS: [0.1, 0.2, 0.3],
 };
+
+/** Half of the time between the clips' samples. */
+const HALF_STEP_MS = 50;
 
 const folder = process.argv[2];
 if (!folder) {
@@ -47,7 +50,7 @@ function matchAll(settings: TurnSettings): Match[] {
   );
 }
 
-function matchWithout(change: (samples: RideSamples) => Partial<RideSamples>): Match[] {
+function matchChanged(change: (samples: RideSamples) => Partial<RideSamples>): Match[] {
   return clips.map(({ samples, labels }) =>
     matchTurns(labels, analyzeSingleRun({ ...samples, ...change(samples) })?.turns ?? []),
   );
@@ -86,8 +89,9 @@ console.table(
 console.table({
   'shipped settings': figures(shipped),
   'leaving one day out': figures(days.flatMap(({ leftOut }) => leftOut)),
-  'no GPS': figures(matchWithout(() => ({ fixes: [] }))),
-  'no attitude': figures(matchWithout(withoutAttitude)),
+  'samples between the tenths': figures(matchChanged((samples) => later(samples, HALF_STEP_MS))),
+  'no GPS': figures(matchChanged(() => ({ fixes: [] }))),
+  'no attitude': figures(matchChanged(withoutAttitude)),
 });
 const byStyle = rollup(
   allClips,

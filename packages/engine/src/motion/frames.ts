@@ -31,8 +31,10 @@ function mostHaveAttitude(rows: MotionBatch): boolean {
   let seen = 0;
   let count = 0;
   for (let i = MOTION_QUAT, step = 7 * MOTION_STRIDE, end = rows.length; i < end; i += step, seen++) {
-    // False for NaN, which stands for no attitude, and for a value too large to be part of one.
-    if (rows[i] <= 2) count++;
+    const squared =
+      rows[i] * rows[i] + rows[i + 1] * rows[i + 1] + rows[i + 2] * rows[i + 2] + rows[i + 3] * rows[i + 3];
+    // False for NaN, which stands for no attitude, and for the zeros that some loggers write instead.
+    if (squared > 1 - MAX_ATTITUDE_ERROR && squared < 1 + MAX_ATTITUDE_ERROR) count++;
   }
   return count > ATTITUDE_SHARE * seen;
 }
@@ -142,15 +144,21 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
     let leftMs = stepMs;
     for (; frameEndT <= t; frameEndT += frameMs) {
       const partMs = leftMs - (t - frameEndT);
+      // The force runs straight from sample to sample. One mean for the whole step would blur samples that fall between
+      // the tenths, and blurred shaking passes for a hand.
+      const partShare = partMs / leftMs;
+      const endX = lastForceX + partShare * (forceX - lastForceX);
+      const endY = lastForceY + partShare * (forceY - lastForceY);
+      const endZ = lastForceZ + partShare * (forceZ - lastForceZ);
       leftMs -= partMs;
       const share = 1 - leftMs / stepMs;
       // An attitude and its negative are the same, hence the sign.
       const rest = w * lastW + x * lastX + y * lastY + z * lastZ < 0 ? share - 1 : 1 - share;
       logBoundary(
         log,
-        (sumX + partMs * (forceX + lastForceX)) / frameMs,
-        (sumY + partMs * (forceY + lastForceY)) / frameMs,
-        (sumZ + partMs * (forceZ + lastForceZ)) / frameMs,
+        (sumX + partMs * (endX + lastForceX)) / frameMs,
+        (sumY + partMs * (endY + lastForceY)) / frameMs,
+        (sumZ + partMs * (endZ + lastForceZ)) / frameMs,
         row,
         share * w + rest * lastW,
         share * x + rest * lastX,
@@ -158,6 +166,9 @@ function readPiece(rows: MotionBatch, from: number, isLevel: boolean): { frames:
         share * z + rest * lastZ,
       );
       sumX = sumY = sumZ = 0;
+      lastForceX = endX;
+      lastForceY = endY;
+      lastForceZ = endZ;
     }
     sumX += leftMs * (forceX + lastForceX);
     sumY += leftMs * (forceY + lastForceY);

@@ -26,6 +26,8 @@ export interface RiderMotion {
   headingRateRadS: Float64Array;
   /** The force as the phone felt it, in its own axes: x, y, z of each frame in turn. */
   feltMps2: Float64Array;
+  /** The mean time between the phone's samples. */
+  sampleStepMs: number;
 }
 
 function withoutSpins(rateRadS: Float64Array): Float64Array {
@@ -109,5 +111,6 @@ export function riderMotion(frames: Frames, settings: MotionSettings): RiderMoti
     lean: lowPass(lean, cutoff),
     headingRateRadS,
     feltMps2: view.feltMps2,
+    sampleStepMs,
   };
 }

@@ -73,7 +73,7 @@ export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settin
   const moments = localMoments(blocks, nearMean);
   const wide = localMoments(blocks, localMean(blocks, settings.leanScaleWindowS));
   const wideFrames = Math.min(count, (BELL_BREADTH * settings.leanScaleWindowS) / FRAME_S);
-  const handling = findHandling(blocks, moments, nearMean, speedsMps);
+  const handling = findHandling(blocks, moments, nearMean, speedsMps, motion.sampleStepMs);
   const nearby = localMean(
     blocks,
     HANDLED_NEARBY.windowS,

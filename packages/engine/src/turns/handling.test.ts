@@ -1,5 +1,7 @@
+import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { analyzeSingleRun, analyzeRide } from '..';
+import { later } from '../../validation/degrade';
 import { withHandMovement } from '../../validation/handMovements';
 import { simulateRide } from '../simulator';
 
@@ -34,6 +36,25 @@ describe.each([
     expect(run.gRank).toBeLessThanOrEqual(honest.gRank + 1);
     expect(run.gRank).toBeGreaterThan(honest.gRank - 15);
     expect(run.quality.handledMs).toBeGreaterThan(10_000);
+  });
+});
+
+describe.each([41, 42, 43])('an honest ride in a loose pocket (seed %d)', (seed) => {
+  const looseRide = (sensors) => ride({}, { seed, sensors, phone: { vibration: 4 } });
+
+  test.each([25, 50, 75])('scores the same at 10 Hz with its samples %d ms off the tenths of the clock', (offMs) => {
+    const samples = looseRide({ rateHz: 10 });
+    const run = analyzeSingleRun(later(samples, offMs));
+    expect(run.quality.handledMs).toBe(0);
+    expect(Math.abs(run.gRank - analyzeSingleRun(samples).gRank)).toBeLessThanOrEqual(1.5);
+  });
+
+  test.each([
+    ['at 6 Hz', { rateHz: 6 }],
+    ['with a fifth of 10 Hz lost', { rateHz: 10, lostShare: 0.2 }],
+    ['with a gap every 5 s', { rateHz: 10, motionGaps: range(5, 60, 5).map((fromS) => ({ fromS, toS: fromS + 1 })) }],
+  ])('is not said to be handled %s', (_, sensors) => {
+    expect(analyzeSingleRun(looseRide(sensors)).quality.handledMs).toBe(0);
   });
 });
 

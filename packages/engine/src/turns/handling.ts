@@ -1,4 +1,5 @@
 // In a turn the acceleration, the lean and the heading move together. A hand moves one or two of them alone.
+import { FRAME_MS } from '../motion/frames';
 import { REST_SPEED_MPS } from '../track/smoother';
 import type { Blocks } from './blocks';
 import { sharedByBlocks, type LocalMean, type Moments } from './moments';
@@ -19,6 +20,12 @@ const POWER_PER_SQUARED_SIZE = 1.25;
 const SURPRISE = { snow: 0.3, tone: 0.15 };
 /** How like the shaking is to itself a frame later: a third at most on snow, and more for a tone near the cutoff. */
 const LIKENESS = { snow: 0.35, tone: 0.6 };
+/** Shaking with this little likeness flips from frame to frame. It lies far above the cutoff, so less of it passes. */
+const FLICKER = { from: 0.12, to: -0.1, discount: 0.4 };
+/** Fewer samples than frames make any shaking smooth, so from these steps between them on it shows no tone. */
+const SPARSE_STEP_MS = { from: 105, to: 120 };
+/** Telling a hand from a rider takes a few turns. A piece of motion between two gaps may hold too few blocks for that. */
+const ENOUGH_BLOCKS = { from: 8, to: 14 };
 /** The g that follows the heading, for each g of its path: about 1 or less on the legs, and more on the chest. */
 const G_PER_PATH_G = { legs: 1.1, chest: 1.4 };
 /** A rider's lean is never brisker than the heading of their legs, and little more than their chest's. The floor is in 1/s². */
@@ -80,8 +87,13 @@ export function findHandling(
   moments: Moments[],
   mean: LocalMean,
   speedsMps: Float64Array | null,
+  sampleStepMs: number,
 ): Handling[] {
   const count = moments.length;
+  const sureness = ramp(count, ENOUGH_BLOCKS.from, ENOUGH_BLOCKS.to);
+  const toneSureness = ramp(sampleStepMs, SPARSE_STEP_MS.to, SPARSE_STEP_MS.from);
+  // Sparse samples fold more of the snow's shaking under the cutoff, and leave less of it above to be measured.
+  const folding = Math.max(1, sampleStepMs / FRAME_MS) ** 2;
   // Sizes are averaged, not powers, so that one bump does not pass for a hand. At rest a hand can earn nothing.
   const steadyPower = (powers: Float64Array): Float64Array => {
     const sizes = new Float64Array(count);
@@ -107,13 +119,13 @@ export function findHandling(
     // A hand that is quicker than the low-pass shows in the shaking, as one tone.
     const likeness = lagOne[i] / shakePower;
     const surprise = 1 + lagTwo[i] / shakePower - 2 * likeness * likeness;
-    const toneShare = Math.max(
-      ramp(surprise, SURPRISE.snow, SURPRISE.tone),
-      ramp(likeness, LIKENESS.snow, LIKENESS.tone),
-    );
+    const toneShare =
+      toneSureness *
+      Math.max(ramp(surprise, SURPRISE.snow, SURPRISE.tone), ramp(likeness, LIKENESS.snow, LIKENESS.tone));
     // Shaking changes many times within a block, so the square of its size is its power as it is.
     const tonePower = (toneShare * shaking[i]) / POWER_PER_SQUARED_SIZE;
-    const snowPower = shaking[i] / POWER_PER_SQUARED_SIZE - tonePower;
+    const passing = 1 - FLICKER.discount * ramp(likeness, FLICKER.from, FLICKER.to);
+    const snowPower = folding * passing * (shaking[i] / POWER_PER_SQUARED_SIZE - tonePower);
     const forceSway = Math.max(
       swayOf(sideways[i] + tonePower, Math.max(0, accPower - sideways[i]), snowPower, SIDEWAYS),
       swayOf(forwards[i], accPower, snowPower, FORWARDS),
@@ -125,13 +137,13 @@ export function findHandling(
     const headingHz = Math.sqrt(headingChange[i] / heading[i]) / (2 * Math.PI);
     const slack = onChest * TILT.chestSlack + ramp(headingHz, QUICK_HZ.from, QUICK_HZ.to) * TILT.quickSlack;
     // In quick turns a chest's heading and lean agree poorly anyway, so these two signs hold only on the legs.
-    const looseLean = (1 - onChest) * looseLeanOf(moments[i], briskness - slack, agreement);
-    const tilt = Math.max(ramp(briskness - slack, TILT.from, TILT.to), LOOSE_LEAN.tilt * looseLean);
+    const looseLean = sureness * (1 - onChest) * looseLeanOf(moments[i], briskness - slack, agreement);
+    const tilt = Math.max(sureness * ramp(briskness - slack, TILT.from, TILT.to), LOOSE_LEAN.tilt * looseLean);
     const flutter =
       ramp(headingHz, FLUTTER.fromHz, FLUTTER.toHz) * ramp(agreement, FLUTTER.agreement, FLUTTER.poorAgreement);
-    const sway = Math.max(forceSway, FLUTTER.sway * flutter * (1 - onChest));
+    const sway = sureness * Math.max(forceSway, FLUTTER.sway * flutter * (1 - onChest));
     const strayShare = (pathPower * (1 - agreement)) / (TWIST.floor + agreement * pathPower + leanPower);
-    const twist = speedsMps ? ramp(strayShare, TWIST.from, TWIST.to) : 0;
+    const twist = speedsMps ? sureness * ramp(strayShare, TWIST.from, TWIST.to) : 0;
     return { sway, tilt, twist, any: Math.max(sway, tilt, twist), looseLean };
   });
 }

@@ -1,6 +1,6 @@
 import { median } from 'd3-array';
 import { describe, expect, test } from 'vitest';
-import { analyzeRide } from '..';
+import { analyzeRide, analyzeSingleRun, MOTION_QUAT, MOTION_STRIDE } from '..';
 import { f1Of } from '../../validation/matchTurns';
 import { LEVELS, matchedRun as ride, RIDE_CHANGES } from '../../validation/rideChanges';
 import { simulateRide } from '../simulator';
@@ -162,4 +162,10 @@ test('10 Hz in a loose pocket moves an expert’s G-Rank by at most 3', () => {
       ride({ seed, rider: { level: 'expert' }, phone: { vibration: 3 }, sensors: { rateHz } }).gRank;
     expect(Math.abs(gRankAt(10) - gRankAt(50))).toBeLessThanOrEqual(3);
   }
+});
+
+test('an attitude that is all zeros counts as none, and the gyroscope finds the turns', () => {
+  const { samples } = simulateRide({ segments: [{ kind: 'descent', turns: 12 }] });
+  const motion = samples.motion.map((value, i) => (i % MOTION_STRIDE < MOTION_QUAT ? value : 0));
+  expect(analyzeSingleRun({ ...samples, motion }).turnCount).toBe(12);
 });
