@@ -11,22 +11,16 @@ import { overlaps, sharedMs, spanning } from '../../db/timeSpans';
 import { correctionsOf, counts, type RunWord } from './corrections';
 import { areRunsAsBefore, deriveStored, type RederiveParts } from './deriveStored';
 
-export interface Edit {
-  runId: string;
-  /** Puts back the run as it was, with the very same figures. */
-  undo(): Promise<void>;
-}
-
 /** Each rejects, and changes nothing, if the run is gone or the span cannot be a run. */
 export interface RunEditor {
-  /** A run that counted only at the rider's word goes back to what the engine made of it. */
-  dismiss(runId: string): Promise<Edit>;
+  /** A run that counted only at the rider's word goes back to what the engine made of it, which needs its recording. */
+  dismiss(runId: string): Promise<void>;
   /** Makes a run of a segment, or of any span between runs. A dismissed or lapsed run there comes back, with its name. */
-  count(sessionId: string, span: TimeSpan): Promise<Edit>;
-  /** Brings back a dismissed or lapsed run. It is `found` if the engine finds it, and otherwise `counted`. */
-  restore(runId: string): Promise<Edit>;
+  count(sessionId: string, span: TimeSpan): Promise<void>;
+  /** Brings back a dismissed run. It is `found`, unless the engine no longer finds it in its recording. */
+  restore(runId: string): Promise<void>;
   /** `trim` lies within the run, and null gives back the ends that were cut. It needs the run's recording. */
-  trim(runId: string, trim: TimeSpan | null): Promise<Edit>;
+  trim(runId: string, trim: TimeSpan | null): Promise<void>;
 }
 
 /** A run as it is to be. */
@@ -35,6 +29,13 @@ interface Wanted extends RunWord, Pick<Run, 'id' | 'sessionId'> {
   isUnpinned?: boolean;
   /** Saved in place of what deriving gives, unless null. */
   figures?: ScoredRun | null;
+}
+
+const NO_RECORDING = 'The run has no recording on this phone.';
+
+/** Without its recording, a run that the rider counted would leave no descent behind to count again. */
+export function canDismiss({ standing }: Pick<Run, 'standing'>, hasRecording: boolean): boolean {
+  return hasRecording || standing !== 'counted';
 }
 
 export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
@@ -78,10 +79,9 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
     await save(wanted);
   }
 
-  async function edit(run: Run, changes: Partial<Wanted>): Promise<Edit> {
+  async function edit(run: Run, changes: Partial<Wanted>): Promise<void> {
     const figures = await database.read((db) => getScoredRun(db, run.id));
     await save({ ...run, figures, ...changes });
-    return { runId: run.id, undo: () => read(run.id).then(() => save({ ...run, figures })) };
   }
 
   async function refuseOverlap(sessionId: string, span: TimeSpan): Promise<Run[]> {
@@ -91,23 +91,25 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
     return there;
   }
 
-  async function restore(runId: string): Promise<Edit> {
+  async function restore(runId: string): Promise<void> {
     const run = await read(runId);
+    if (run.standing !== 'dismissed') throw new Error('The run was not dismissed.');
     await refuseOverlap(run.sessionId, run);
-    // Only the engine can say `found`, or counting, dismissing and restoring a span would put it on the boards.
+    // Only a found run is ever dismissed, so with no recording to say otherwise it is found again.
+    if (!(await hasRecording(run))) return edit(run, { standing: 'found' });
     const { run: found } = await deriveWith({ ...run, standing: 'found', trim: null, isUnpinned: true });
     const isFound = found !== null && sharedMs(found, run) > (run.endedAt - run.startedAt) / 2;
     const standing = isFound ? 'found' : 'counted';
     // Re-scoring passes over a run that does not count.
-    const isOutdated = run.algorithmVersion < ALGORITHM_VERSION && (await hasRecording(run));
+    const isOutdated = run.algorithmVersion < ALGORITHM_VERSION;
     return edit(run, isOutdated ? { standing, figures: null } : { standing });
   }
 
   return {
     async dismiss(runId) {
       const run = await read(runId);
-      const isTakenBack = run.standing === 'counted' && (await hasRecording(run));
-      return edit(run, { standing: isTakenBack ? 'lapsed' : 'dismissed' });
+      if (!canDismiss(run, await hasRecording(run))) throw new Error(NO_RECORDING);
+      return edit(run, { standing: run.standing === 'counted' ? 'lapsed' : 'dismissed' });
     },
     restore,
     async count(sessionId, { startedAt, endedAt }) {
@@ -115,15 +117,11 @@ export function createRunEditor({ database, newId }: RederiveParts): RunEditor {
       const earlier = greatest(await refuseOverlap(sessionId, span), (run) => sharedMs(run, span));
       if (earlier?.standing === 'dismissed') return restore(earlier.id);
       if (earlier) return edit(earlier, { ...span, standing: 'counted', trim: null, figures: null });
-      const runId = newId();
-      await save({ ...span, id: runId, sessionId, standing: 'counted', trim: null, deleted: false });
-      return { runId, undo: async () => save({ ...(await read(runId)), standing: 'lapsed' }) };
+      await save({ ...span, id: newId(), sessionId, standing: 'counted', trim: null, deleted: false });
     },
     async trim(runId, trim) {
       const run = await read(runId);
-      if (!(await hasRecording(run))) {
-        throw new Error('The run has no recording on this phone.');
-      }
+      if (!(await hasRecording(run))) throw new Error(NO_RECORDING);
       if (!trim) {
         const whole = await database.read((db) => getUntrimmedSpan(db, run));
         return edit(run, { ...whole, trim: null, isUnpinned: true, figures: null });

@@ -8,6 +8,7 @@ import { listPartSpans } from '../../db/recordings';
 import { getRunWithDetail, type RunWithDetail } from '../../db/runs';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useRunName } from '../../hooks/useRunName';
+import { canDismiss } from '../../recorder/rederive/runEditor';
 import type { ScreenProps } from '../../app/routes';
 
 export function CorrectRunScreen({ route, navigation }: ScreenProps<'CorrectRun'>): ReactElement {
@@ -27,6 +28,7 @@ export function CorrectRunScreen({ route, navigation }: ScreenProps<'CorrectRun'
 
   function content(run: (RunWithDetail & { hasRecording: boolean }) | null): ReactElement {
     if (!run) return <StateMessage icon="snow-outline" title={t('corrections.run.gone')} />;
+    const isDismissible = canDismiss(run, run.hasRecording);
     return (
       <>
         <Section title={t('corrections.trim.title')}>
@@ -39,9 +41,11 @@ export function CorrectRunScreen({ route, navigation }: ScreenProps<'CorrectRun'
             <Button kind="secondary" label={t('corrections.trim.undo')} {...untrimming} />
           )}
         </Section>
-        <Button kind="secondary" icon="close-circle-outline" label={t('corrections.run.dismiss')} {...dismissing} />
+        {isDismissible && (
+          <Button kind="secondary" icon="close-circle-outline" label={t('corrections.run.dismiss')} {...dismissing} />
+        )}
         <Text variant="caption" tone="inkSoft">
-          {t('corrections.run.dismissHint')}
+          {t(isDismissible ? 'corrections.run.dismissHint' : 'corrections.run.countedElsewhere')}
         </Text>
       </>
     );
