@@ -21,12 +21,12 @@ test('Run Detail shares its own run, under any name, and another run can be pick
   await page.getByTestId('run-share').click();
 
   await expect(onCard(page, 'title')).toHaveText(name);
-  await expect(onCard(page, 'g-rank')).toHaveText('—');
+  await expect(onCard(page, 'g-rank')).toHaveCount(0);
   await expect(onCard(page, 'vertical')).toHaveText(`${Math.round(runs[1].verticalM)} m`);
   expect(await downloadCard(page)).toMatchObject({ fileName: `run-${DAY}.png`, header: { width: 1080 } });
 
   const picker = page.getByRole('combobox', { name: 'Run', exact: true });
-  await expect(picker).toContainText(`${name} · G-Rank —`);
+  await expect(picker).toContainText(`${name} · ${Math.round(runs[1].verticalM)} m`);
   await picker.selectOption(runs[0].id);
   await expect(onCard(page, 'g-rank')).toHaveText(runs[0].gRank!.toFixed(1));
 });

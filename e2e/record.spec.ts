@@ -29,7 +29,7 @@ test('a day is recorded through a pause and a reload, and its totals reach Home'
   await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByTestId('today-runs')).toHaveText('2');
-  await expect(page.getByTestId('today-g-rank')).toHaveText(/\d+\.\d/);
+  await expect(page.getByTestId('today-best-g-rank')).toHaveText(/\d+\.\d/);
 });
 
 test('the tabs, the last run and the day stay within reach while recording', async ({ page }) => {

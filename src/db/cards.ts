@@ -12,7 +12,7 @@ export interface CardSubject {
   kind: (typeof CARD_KINDS)[number];
   /** The day, or any day of the season. */
   dayKey: string;
-  /** By default, or once it is deleted, the day's best. */
+  /** By default, or once it is deleted, the day's best, or else the one with the most vertical. */
   runId?: string;
 }
 
@@ -44,7 +44,7 @@ async function getDayCard(db: Db, profileId: string, dayKey: string): Promise<Ca
 
 async function getRunCard(db: Db, profileId: string, { dayKey, runId }: CardSubject): Promise<CardContent | null> {
   const { runs: dayRuns, bestRun } = await getDay(db, dayKey);
-  const leadRun = dayRuns.find((run) => run.id === runId) ?? bestRun ?? dayRuns.at(0);
+  const leadRun = dayRuns.find((run) => run.id === runId) ?? bestRun ?? greatest(dayRuns, (run) => run.verticalM);
   if (!leadRun) return null;
   const { id, resortId, distanceM, verticalM, maxSpeedMs, gRank, polyline } = leadRun;
   const resortName = resortId && (await getResortName(db, resortId));

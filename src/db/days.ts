@@ -1,5 +1,5 @@
 import { fromPolyline, type LatLon } from '@ski/contract';
-import { unbrokenParts, type TrackPoint } from '@ski/engine';
+import { unbrokenParts, type RunQuality, type TrackPoint } from '@ski/engine';
 import { greatest } from 'd3-array';
 import { and, between, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
@@ -32,6 +32,10 @@ export interface Day {
   bestRun: DayRun | null;
 }
 
+export function hasMotion({ noGRankReason }: RunQuality): boolean {
+  return noGRankReason !== 'noMotion' && noGRankReason !== 'noGyroscope';
+}
+
 /** The days that have a run, newest first. Both ends are included. */
 export async function listDays(db: Db, firstDayKey: string, lastDayKey: string): Promise<DayTotals[]> {
   const resortNames = sql`json_group_array(distinct ${resorts.name}) filter (where ${resorts.name} is not null)`;
@@ -54,15 +58,11 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
     sql`case when json_extract(${runDetails.quality}, '$.fixGapMs') > 0 then ${runDetails.points} end`.mapWith(
       runDetails.points,
     ) as SQL<TrackPoint[] | null>;
-  const hasMotion =
-    sql`coalesce(json_extract(${runDetails.quality}, '$.noGRankReason'), '') not in ('noMotion', 'noGyroscope')`.mapWith(
-      Boolean,
-    );
   const rows = await db
     .select({
       ...getTableColumns(runs),
       numberInDay,
-      hasMotion,
+      quality: runDetails.quality,
       polyline: runDetails.polyline,
       points: pointsAroundGaps,
     })
@@ -70,8 +70,9 @@ async function listDayRuns(db: Db, dayKey: string): Promise<DayRun[]> {
     .innerJoin(runDetails, eq(runDetails.runId, runs.id))
     .where(and(isKept, eq(runs.dayKey, dayKey)))
     .orderBy(runs.startedAt);
-  return rows.map(({ points, ...run }) => ({
+  return rows.map(({ points, quality, ...run }) => ({
     ...run,
+    hasMotion: hasMotion(quality),
     routeParts: points ? unbrokenParts(points) : [fromPolyline(run.polyline)],
   }));
 }

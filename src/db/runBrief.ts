@@ -4,7 +4,7 @@ import { getRunReport } from './runComparisons';
 import type { Run } from './schema';
 
 /** What a rider is told of a run on the way back up. */
-export interface RunBrief extends Pick<Run, 'gRank' | 'equipment' | 'stance'> {
+export interface RunBrief extends Pick<Run, 'gRank' | 'verticalM' | 'equipment' | 'stance'> {
   isNewBest: boolean;
   /** Against the usual G-Rank on this slope where there is one, and otherwise against the previous run. */
   change: { against: 'usual' | 'previous'; points: number } | null;
@@ -19,6 +19,7 @@ export async function getRunBrief(db: Db, runId: string): Promise<RunBrief | nul
   const points = slope.againstUsual ?? deltas.previous;
   return {
     gRank: run.gRank,
+    verticalM: run.verticalM,
     equipment: run.equipment,
     stance: run.stance,
     isNewBest: deltas.bestBefore !== null && deltas.bestBefore > 0,

@@ -24,7 +24,7 @@ export interface Formats {
   goal(kind: Length, goalM: number): Measure;
   /** A total that missed a badge, and so is never rounded up to the badge's figure. */
   shortOf(kind: Length, totalM: number, goalM: number): Measure;
-  /** A share from 0 to 1. */
+  /** Of a share, where 1 is the whole. */
   percent(share: number): string;
   /** "—" for a run that has none. */
   gRank(gRank: number | null): string;
@@ -87,7 +87,10 @@ export function createFormats(units: Units, { language, tag }: Locale, t: TFunct
     speed: (speedMps) => measure('speed', speedMps),
     goal: (kind, goalM) => measure(kind, goalM, Number.isInteger(goalM / UNIT_SIZES[units][kind]) ? 0 : undefined),
     shortOf: (kind, totalM, goalM) => measure(kind, Math.min(totalM, goalM - stepM(kind))),
-    percent: (share) => t('common.percent', { value: number(100 * share) }),
+    percent(share) {
+      const percent = Math.round(100 * share);
+      return t('common.percent', { value: `${percent < 0 ? '−' : ''}${number(Math.abs(percent))}` });
+    },
     gRank: (gRank) => (gRank === null ? NO_VALUE : number(gRank, 1)),
     delta(value, decimals = 1) {
       // Hermes on iOS has no signDisplay.

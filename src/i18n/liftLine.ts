@@ -29,13 +29,16 @@ export function liftLineOf(t: TFunction, formats: Formats, brief: RunBrief): Lif
   }
 
   return {
-    result: gRank === null ? t('coach.lift.noGRank') : t('coach.lift.gRank', { gRank: formats.gRank(gRank) }),
+    result:
+      gRank === null
+        ? t('coach.lift.noGRank', { vertical: formats.vertical(brief.verticalM).text })
+        : t('coach.lift.gRank', { gRank: formats.gRank(gRank) }),
     change: joinSentences(isNewBest && t('coach.lift.newBest'), change && describeChange(change)),
     focus: joinSentences(
       ended?.trend === 'better' && t('coach.lift.met', { focus: words.title(ended) }),
       held && t('coach.lift.focus', { focus: words.title(held) }),
       held?.trend === 'better' && t('coach.trend.better'),
-      !held && reason && t('coach.lift.noFocus', { reason: words.noFocus(reason).title }),
+      !held && reason && reason !== 'noMotion' && t('coach.lift.noFocus', { reason: words.noFocus(reason).title }),
     ),
     figures: (held && words.figures(held)) ?? '',
   };

@@ -23,7 +23,6 @@ export interface TurnFormats {
   g(latG: number, decimals?: number): string;
   seconds(durationMs: number, decimals?: number): string;
   degrees(angleDeg: number): string;
-  percent(share: number): string;
   /** Turns are numbered from 1. */
   turnNumber(index: number): string;
   /** Heelside or toeside on a snowboard whose stance is known, and otherwise left or right. */
@@ -35,8 +34,6 @@ export function createTurnFormats(t: TFunction, { number }: Formats, gear: RunGe
     g: (latG, decimals = 2) => t('run.g', { value: number(latG, decimals) }),
     seconds: (durationMs, decimals = 1) => t('run.seconds', { value: number(durationMs / 1000, decimals) }),
     degrees: (angleDeg) => t('run.degrees', { value: number(angleDeg) }),
-    // Rounded here, so that a small negative share does not show as "-0".
-    percent: (share) => t('run.percent', { value: number(Math.round(100 * share) + 0) }),
     turnNumber: (index) => number(index + 1),
     side: (direction, form = 'side') => t(`run.${form}.${sideOn(gear, direction)}`),
   };

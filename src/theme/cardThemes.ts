@@ -1,3 +1,5 @@
+import { MAP_GROUND, type MountainColors } from './mapColors';
+
 /** A card is drawn on this grid and scaled. Feeds show 4:5 uncropped. */
 export const CARD_GRID = { width: 360, height: 450 } as const;
 
@@ -15,6 +17,7 @@ export interface CardTheme {
   masthead: string;
   gRank: string;
   route: string;
+  mountain: MountainColors;
   badge: string;
   onBadge: string;
 }
@@ -28,6 +31,7 @@ export const CARD_THEMES: Record<CardThemeName, CardTheme> = {
     masthead: '#FF7A33',
     gRank: '#F5F5F5',
     route: '#FF7A33',
+    mountain: MAP_GROUND.dark,
     badge: '#FF7A33',
     onBadge: '#111111',
   },
@@ -39,6 +43,18 @@ export const CARD_THEMES: Record<CardThemeName, CardTheme> = {
     masthead: '#FFD3A6',
     gRank: '#FFFFFF',
     route: '#FFE9B8',
+    // Paler than on a map, to show on a purple sky.
+    mountain: {
+      lift: '#C9B3E8',
+      pistes: {
+        green: '#7FE0A0',
+        blue: '#8FC0FF',
+        red: '#FF9C9C',
+        black: '#0A0620',
+        amber: '#F0C860',
+        grey: '#C4C9D4',
+      },
+    },
     badge: '#FFE9B8',
     onBadge: '#2A1450',
   },
@@ -50,6 +66,7 @@ export const CARD_THEMES: Record<CardThemeName, CardTheme> = {
     masthead: '#FFFFFF',
     gRank: '#C9271E',
     route: '#1763C6',
+    mountain: MAP_GROUND.light,
     badge: '#12284B',
     onBadge: '#F8F4EA',
   },

@@ -1,3 +1,5 @@
+import type { PisteColor } from '../services/map/pisteColors';
+
 /** Drawn over map tiles, which may be snow or forest in either theme, so these never change. */
 export const MAP_INK = {
   route: '#FFD600',
@@ -8,6 +10,11 @@ export const MAP_INK = {
   ring: '#FFFFFF',
   start: '#34D399',
 } as const;
+
+export interface MountainColors {
+  lift: string;
+  pistes: Record<PisteColor, string>;
+}
 
 /** What stands in for tiles, and the mountain under the routes. On a dark ground a black piste is drawn pale. */
 export const MAP_GROUND = {

@@ -66,7 +66,11 @@ export function CardEditor({ content, themeName, onChooseTheme, onChooseRun }: C
           label={t('cards.kinds.run')}
           choices={content.dayRuns.map((run) => ({
             value: run.id,
-            label: t('cards.runChoice', { name: runName(run), gRank: formats.gRank(run.gRank) }),
+            label: t(run.gRank === null ? 'cards.unscoredRunChoice' : 'cards.runChoice', {
+              name: runName(run),
+              gRank: formats.gRank(run.gRank),
+              vertical: formats.vertical(run.verticalM).text,
+            }),
           }))}
           value={content.leadRun.id}
           onChange={onChooseRun}

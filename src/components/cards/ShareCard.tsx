@@ -1,11 +1,14 @@
-import { memo, useState, type ReactElement } from 'react';
+import { fromPolyline } from '@ski/contract';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View, type LayoutRectangle, type TextProps } from 'react-native';
 import type { CardContent } from '../../db/cards';
+import { useMountainShapes } from '../../hooks/useMountainShapes';
+import { mainAreaBounds } from '../../services/map/areas';
 import { CARD_GRID, CARD_THEMES, type CardThemeName } from '../../theme/cardThemes';
-import { RouteThumbnail } from '../map';
 import { Badges } from './Badges';
 import { CardBackdrop } from './CardBackdrop';
+import { CardRoute } from './CardRoute';
 import { cardStyles } from './cardStyles';
 import { useCardWords } from './useCardWords';
 
@@ -26,7 +29,18 @@ export const ShareCard = memo(function ShareCard({ content, themeName, width }: 
   const [routeBox, setRouteBox] = useState<LayoutRectangle | null>(null);
   const theme = CARD_THEMES[themeName];
   const scale = width / CARD_GRID.width;
-  const styles = cardStyles(theme, scale, words.title);
+  const styles = cardStyles(theme, scale, words.title, words.lead.value);
+  const lines = useMemo(() => {
+    const width = (content.polylines.length > 1 ? 2 : 3) * scale;
+    return content.polylines.map((polyline, index) => ({
+      id: String(index),
+      coordinates: fromPolyline(polyline),
+      color: theme.route,
+      width,
+    }));
+  }, [content.polylines, theme, scale]);
+  const bounds = useMemo(() => mainAreaBounds(lines), [lines]);
+  const mountain = useMountainShapes(bounds);
   return (
     <View style={styles.card} testID="card-face">
       <CardBackdrop themeName={themeName} scale={scale} />
@@ -44,25 +58,16 @@ export const ShareCard = memo(function ShareCard({ content, themeName, width }: 
       </View>
       <View style={styles.middle}>
         <View style={styles.score} accessible>
-          <Print style={styles.label}>{words.gRankLabel}</Print>
-          <Print style={styles.gRank} testID="card-g-rank">
-            {words.gRank}
+          <Print style={styles.label}>{words.lead.label}</Print>
+          <Print style={styles.lead} testID={words.lead.testID}>
+            {words.lead.value}
+            {words.lead.unit ? <Print style={styles.leadUnit}>{` ${words.lead.unit}`}</Print> : null}
           </Print>
-          <Print style={styles.note}>{words.gRankSource}</Print>
+          {words.gRankSource && <Print style={styles.note}>{words.gRankSource}</Print>}
         </View>
         <View style={styles.route} onLayout={({ nativeEvent }) => setRouteBox(nativeEvent.layout)}>
           <View style={StyleSheet.absoluteFill} testID="card-route">
-            {routeBox && (
-              <RouteThumbnail
-                polylines={content.polylines}
-                width={routeBox.width}
-                height={routeBox.height}
-                color={theme.route}
-                // A casing keeps its width at any scale, so the PNG would differ from the preview.
-                casingColor="none"
-                lineWidth={(content.polylines.length > 1 ? 2 : 3) * scale}
-              />
-            )}
+            {routeBox && <CardRoute {...{ lines, bounds, mountain, theme, scale }} size={routeBox} />}
           </View>
         </View>
       </View>
@@ -85,6 +90,7 @@ export const ShareCard = memo(function ShareCard({ content, themeName, width }: 
           </View>
         ))}
       </View>
+      {mountain.length > 0 && <Print style={styles.credit}>{t('mountain.credit')}</Print>}
     </View>
   );
 });

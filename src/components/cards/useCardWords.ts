@@ -1,6 +1,7 @@
 import { seasonKeyOf } from '@ski/contract';
 import { useTranslation } from 'react-i18next';
 import type { CardContent } from '../../db/cards';
+import { durationMs } from '../../db/dayTimeline';
 import { useFormats } from '../../hooks/useFormats';
 import { useRunName } from '../../hooks/useRunName';
 import type { Stat } from '../common';
@@ -11,9 +12,9 @@ interface CardWords {
   kind: string;
   title: string;
   subtitle: string;
-  gRankLabel: string;
-  gRank: string;
-  gRankSource: string;
+  /** The G-Rank, or the vertical where there is none. */
+  lead: Stat;
+  gRankSource: string | null;
   stats: Stat[];
 }
 
@@ -25,8 +26,10 @@ export function useCardWords({ kind, leadRun, totals, resortNames }: CardContent
   const nameResorts = useResortNames();
   const stats = useTotalsStats(totals, 'card');
   const day = formats.day(leadRun.dayKey);
+  const isScored = totals.bestGRank !== null;
+  const duration = { label: t('common.duration'), value: formats.elapsed(durationMs(leadRun)) };
   const { title, detail, lastStat } = {
-    run: { title: runName(leadRun), detail: day, lastStat: stats.maxSpeed },
+    run: { title: runName(leadRun), detail: day, lastStat: isScored ? stats.maxSpeed : duration },
     day: { title: day, detail: null, lastStat: stats.runs },
     season: {
       title: t('cards.seasonTitle', { seasonKey: seasonKeyOf(leadRun.dayKey) }),
@@ -40,9 +43,10 @@ export function useCardWords({ kind, leadRun, totals, resortNames }: CardContent
     kind: t(`cards.kinds.${kind}`),
     title,
     subtitle: [place, detail].filter(Boolean).join(' · '),
-    gRankLabel: t(kind === 'run' ? 'common.gRank' : 'common.bestGRank'),
-    gRank: formats.gRank(totals.bestGRank),
-    gRankSource: totals.bestGRank === null ? t('cards.notScored') : t(`cards.gRankSource.${kind}`, source),
-    stats: [stats.distance, stats.vertical, lastStat],
+    lead: isScored
+      ? { ...stats.lead, label: t(kind === 'run' ? 'common.gRank' : 'common.bestGRank'), testID: 'card-g-rank' }
+      : stats.lead,
+    gRankSource: isScored ? t(`cards.gRankSource.${kind}`, source) : null,
+    stats: [stats.distance, stats.afterDistance, lastStat],
   };
 }

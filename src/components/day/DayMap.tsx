@@ -48,7 +48,7 @@ export function DayMap({ runs, resortNames, onOpen }: DayMapProps): ReactElement
 }
 
 const useStyles = themedStyles((palette) => ({
-  map: { height: 260 },
+  map: { height: 320 },
   open: {
     position: 'absolute',
     top: SPACE.sm,

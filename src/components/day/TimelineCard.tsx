@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import type { WholeDay } from '../../hooks/useWholeDay';
+import { SPACE } from '../../theme';
 import { Card, Section, StatGrid, Text } from '../common';
 import { TimelineChart } from './TimelineChart';
 
@@ -20,7 +22,10 @@ export function TimelineCard({ day, onSelect }: { day: WholeDay; onSelect?: (run
   const lifts = t('day.timeline.onLifts', { count: timeSpent.liftCount });
   return (
     <Section title={t('day.timeline.title')}>
-      <Card>
+      <Card style={styles.card}>
+        <Text variant="caption" tone="inkSoft">
+          {t('run.profile.altM', { unit: formats.vertical(0).unit })}
+        </Text>
         <TimelineChart day={day} height={150} onSelect={onSelect} />
         {isFragmentary ? (
           <Text variant="caption" tone="inkSoft">
@@ -39,3 +44,5 @@ export function TimelineCard({ day, onSelect }: { day: WholeDay; onSelect?: (run
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

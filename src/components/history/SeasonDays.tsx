@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Season } from '../../db/seasons';
 import { EarnedBadges } from '../cards/EarnedBadges';
 import { Button, Card, Section, StateMessage, StatGrid } from '../common';
-import { BestGRank } from '../day/BestGRank';
 import { LeadFigure } from '../day/LeadFigure';
 import { listStyles, SHOWS_NEW_ROWS } from '../day/listStyles';
 import { useTotalsStats } from '../day/useTotalsStats';
@@ -24,7 +23,6 @@ export function SeasonDays({ season: { totals, days }, onOpenDay, onImport }: Se
   const { t } = useTranslation();
   const stats = useTotalsStats(totals, 'season');
   const newestWithRun = days.find((day) => 'runCount' in day);
-  const leadsWithVertical = totals.runCount > 0 && totals.bestGRank === null;
   return (
     <FlashList
       data={days}
@@ -35,15 +33,8 @@ export function SeasonDays({ season: { totals, days }, onOpenDay, onImport }: Se
       ListHeaderComponent={
         <View style={listStyles.header}>
           <Card>
-            {leadsWithVertical ? (
-              <LeadFigure {...stats.vertical} />
-            ) : (
-              <BestGRank gRank={totals.bestGRank} testID="season-best-g-rank" />
-            )}
-            <StatGrid
-              columns={2}
-              stats={[stats.days, stats.runs, stats.distance, leadsWithVertical ? stats.maxSpeed : stats.vertical]}
-            />
+            <LeadFigure {...stats.lead} />
+            <StatGrid columns={2} stats={[stats.days, stats.runs, stats.distance, stats.afterDistance]} />
             <EarnedBadges {...seasonDays(totals.seasonKey)} testID="season-badges" />
           </Card>
           {newestWithRun && <SeasonLinks seasonKey={totals.seasonKey} dayKey={newestWithRun.dayKey} />}

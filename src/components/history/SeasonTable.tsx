@@ -11,14 +11,16 @@ import { SeasonPicker } from './SeasonPicker';
 function useSeasonStats(totals: SeasonTotals, scope: string): Stat[] {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { days, runs, ...measures } = useTotalsStats(totals, scope);
+  const { days, runs, distance, vertical, maxSpeed } = useTotalsStats(totals, scope);
   return [
     { label: t('common.bestGRank'), value: formats.gRank(totals.bestGRank), testID: `${scope}-best` },
     { label: t('history.compare.averageGRank'), value: formats.gRank(totals.averageGRank), testID: `${scope}-average` },
     // One label stands over both seasons, so it is never singular.
     { ...days, label: t('common.days') },
     { ...runs, label: t('common.runs') },
-    ...Object.values(measures),
+    distance,
+    vertical,
+    maxSpeed,
   ];
 }
 

@@ -1,40 +1,38 @@
 import { fromPolyline } from '@ski/contract';
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
-import { MAP_INK } from '../../theme/mapColors';
 import { mainAreaBounds } from '../../services/map/areas';
 import { cameraFitting, type Size } from '../../services/map/camera';
 import { SvgLines } from './SvgLines';
+
+const LINE_WIDTH = 2;
+const PADDING = 6;
 
 interface RouteThumbnailProps extends Size {
   /** Encoded, as runs store them. Memoise the array. */
   polylines: readonly string[];
   /** One for all, or one for each polyline. */
-  color?: string | readonly string[];
-  casingColor?: string;
-  lineWidth?: number;
+  color: string | readonly string[];
 }
 
-/** The shape of some routes, on no ground. It needs no network, and can be captured in a picture. */
+/** The shape of some routes, on no ground. */
 export const RouteThumbnail = memo(function RouteThumbnail({
   polylines,
   width,
   height,
-  color = MAP_INK.route,
-  casingColor,
-  lineWidth = 2,
+  color,
 }: RouteThumbnailProps): ReactElement {
   const size = { width, height };
   const lines = polylines.map((polyline, index) => ({
     id: String(index),
     coordinates: fromPolyline(polyline),
     color: typeof color === 'string' ? color : color[index],
-    width: lineWidth,
+    width: LINE_WIDTH,
   }));
-  const camera = cameraFitting(mainAreaBounds(lines), size, lineWidth + 4);
+  const camera = cameraFitting(mainAreaBounds(lines), size, PADDING);
   return (
     <Svg {...size} aria-hidden>
-      <SvgLines camera={camera} size={size} lines={lines} casingColor={casingColor} />
+      <SvgLines camera={camera} size={size} lines={lines} />
     </Svg>
   );
 });

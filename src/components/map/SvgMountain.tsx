@@ -1,13 +1,12 @@
-import { group } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg, { G, Text } from 'react-native-svg';
 import { offsetFrom } from '../../services/map/camera';
-import { svgPath } from '../../services/map/lines';
 import { NAME_FONT_SIZE, placeNames } from '../../services/map/mountainNames';
-import { shapesInView, type MapView, type MountainShape } from '../../services/map/mountainShapes';
+import type { MapView, MountainShape } from '../../services/map/mountainShapes';
 import { FONT } from '../../theme';
-import { nameColorOf, SHAPE_LAYERS, styleOf } from './mountainStyle';
+import { nameColorOf } from './mountainStyle';
+import { SvgShapes } from './SvgShapes';
 import type { SurfaceProps } from './types';
 import { useMapGround } from './useMapGround';
 import { useMountainView } from './useMountainView';
@@ -16,33 +15,12 @@ const MAX_NAMES = 40;
 /** A browser then keeps the picture, and does not paint it again for each step of a drag. */
 const KEPT_AS_PICTURE = Platform.select({ web: { willChange: 'transform' } as ViewStyle });
 
-interface DrawingProps {
+interface NamesProps {
   view: MapView;
   mountain: readonly MountainShape[];
 }
 
-/** All the shapes of one kind and colour are one path, so the largest resort is a dozen elements. */
-const Shapes = memo(function Shapes({ view, mountain }: DrawingProps): ReactElement[] {
-  const ground = useMapGround();
-  const layers = group(
-    shapesInView(mountain, view),
-    ({ kind }) => kind,
-    ({ color }) => color,
-  );
-  return SHAPE_LAYERS.flatMap((kind) =>
-    [...(layers.get(kind) ?? [])].map(([colorName, shapes]) => {
-      const { color, width, dashes } = styleOf(shapes[0], ground);
-      const path = shapes.flatMap(({ lines }) => lines.map((line) => svgPath(view.camera, view.size, line))).join('');
-      const paint =
-        kind === 'area'
-          ? { fill: color }
-          : { fill: 'none', stroke: color, strokeWidth: width, strokeDasharray: dashes };
-      return <Path key={`${kind} ${colorName}`} testID={`mountain-${kind}`} d={path} {...paint} />;
-    }),
-  );
-});
-
-const Names = memo(function Names({ view, mountain }: DrawingProps): ReactElement[] {
+const Names = memo(function Names({ view, mountain }: NamesProps): ReactElement[] {
   const ground = useMapGround();
   const font = {
     fontFamily: FONT.bold,
@@ -68,6 +46,7 @@ export function SvgMountain(
 ): ReactElement | null {
   const { camera, size, mountain, isInteractive } = props;
   const view = useMountainView(camera, size, isInteractive);
+  const ground = useMapGround();
   if (mountain.length === 0) return null;
   const { x, y } = offsetFrom(camera, view.camera);
   const transform = [
@@ -78,7 +57,7 @@ export function SvgMountain(
   return (
     <View style={[styles.picture, view.size, { transform }, isInteractive && KEPT_AS_PICTURE]} aria-hidden>
       <Svg {...view.size}>
-        <Shapes view={view} mountain={mountain} />
+        <SvgShapes view={view} mountain={mountain} ground={ground} />
         <Names view={view} mountain={mountain} />
       </Svg>
     </View>

@@ -1,4 +1,5 @@
 import type { MountainShape } from '../../services/map/mountainShapes';
+import type { MountainColors } from '../../theme/mapColors';
 import type { GroundColors } from './useMapGround';
 
 /** Thinner and paler than any route. `alpha` is two hexadecimal digits. */
@@ -13,7 +14,7 @@ export const SHAPE_LAYERS = ['area', 'piste', 'lift'] as const;
 
 export function styleOf(
   { kind, color }: MountainShape,
-  ground: GroundColors,
+  ground: MountainColors,
 ): { color: string; width: number; dashes?: number[] } {
   const { alpha, ...stroke } = STYLES[kind];
   return { ...stroke, color: (color ? ground.pistes[color] : ground.lift) + alpha };

@@ -14,21 +14,17 @@ export function BestPisteLine(view: RunViewProps): ReactElement | null {
   const pisteName = usePisteName();
   const piste = bestPisteOf(view);
   if (!piste) return null;
-  const words = {
-    piste: pisteName(piste.name),
-    difficulty: t(`mountain.difficulty.${piste.difficulty ?? 'ungraded'}`),
-  };
   return (
     <View style={styles.line}>
       <PisteMark piste={piste} />
       <Text variant="label" style={styles.words} testID="best-piste">
-        {t('mountain.bestOn', words)}
+        {`${pisteName(piste.name)} · ${t(`mountain.difficulty.${piste.difficulty ?? 'ungraded'}`)}`}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: -SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { joinSentences, liftLineOf } from '../../i18n/liftLine';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Icon, Text, Touchable } from '../common';
+import { HeroFigure } from '../day/LeadFigure';
 
 /** Springs in as a run is saved, and stays, since the rider only looks once on the lift. Key it by the run. */
 export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
@@ -20,10 +21,9 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
   const brief = useDbQuery(['runBrief', run.id], (db) => getRunBrief(db, run.id)).data;
   const line = brief && liftLineOf(t, formats, brief);
   const label = line && joinSentences(line.result, line.change, line.focus);
-  const size = t('record.lastRunFigures', {
-    distance: formats.distance(run.distanceM).text,
-    vertical: formats.vertical(run.verticalM).text,
-  });
+  const vertical = formats.vertical(run.verticalM);
+  const isScored = run.gRank !== null;
+  const size = t('record.lastRunFigures', { distance: formats.distance(run.distanceM).text, vertical: vertical.text });
   useEffect(() => Animated.spring(scale, { toValue: 1, useNativeDriver: Platform.OS !== 'web' }).start(), [scale]);
   useEffect(() => {
     if (label) AccessibilityInfo.announceForAccessibility(label);
@@ -37,15 +37,17 @@ export function LastRunToast({ run }: { run: SessionRun }): ReactElement {
         onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       >
         <View style={styles.head}>
-          <Text variant="hero" tone="brandInk" testID="last-run-g-rank">
-            {formats.gRank(run.gRank)}
-          </Text>
+          {isScored ? (
+            <HeroFigure value={formats.gRank(run.gRank)} tone="brandInk" testID="last-run-g-rank" />
+          ) : (
+            <HeroFigure {...vertical} tone="brandInk" testID="last-run-vertical" />
+          )}
           <Text variant="caption" tone="inkSoft" style={styles.words}>
-            {t('record.lastRun')}
+            {isScored && t('record.lastRun')}
           </Text>
           <Icon name="chevron-forward" size={20} tone="inkSoft" />
         </View>
-        <Text variant="label">{line?.change || size}</Text>
+        <Text variant="label">{isScored ? line?.change || size : t('record.lastRunUnscored')}</Text>
         {line?.focus ? <Text variant="label">{line.focus}</Text> : null}
         {line?.figures ? (
           <Text variant="caption" tone="inkSoft">

@@ -2,27 +2,29 @@ import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DayRun } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
+import type { WholeDay } from '../../hooks/useWholeDay';
 import { NO_VALUE } from '../../i18n/formats';
 import type { SessionStatus } from '../../recorder/types';
 import { SPACE } from '../../theme';
 import { Card, Icon, StatGrid, Text } from '../common';
+import { PracticeLine } from './PracticeLine';
 
 interface LiveFiguresProps {
   session: SessionStatus;
-  todaysRuns: readonly DayRun[];
+  /** Undefined until it has loaded. */
+  today: WholeDay | undefined;
 }
 
 /** The elapsed time, under the session's state and over the day's figures. */
-export function LiveFigures({ session, todaysRuns }: LiveFiguresProps): ReactElement {
+export function LiveFigures({ session, today }: LiveFiguresProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const isPaused = session.state !== 'recording';
   const tone = isPaused ? 'caution' : 'brandInk';
   const elapsed = formats.elapsed(session.elapsedMs);
   const speed = session.speedMps === null ? { value: NO_VALUE } : formats.speed(session.speedMps);
-  const earlier = todaysRuns.filter(({ sessionId }) => sessionId !== session.id);
+  const earlier = (today?.runs ?? []).filter(({ sessionId }) => sessionId !== session.id);
   const runCount = earlier.length + session.runCount;
   const distanceM = sum(earlier, (run) => run.distanceM) + session.distanceM;
   const verticalM = sum(earlier, (run) => run.verticalM) + session.verticalM;
@@ -55,6 +57,7 @@ export function LiveFigures({ session, todaysRuns }: LiveFiguresProps): ReactEle
           { label: t('common.vertical'), ...formats.vertical(verticalM), testID: 'live-vertical' },
         ]}
       />
+      {today?.timeline.practice && <PracticeLine practice={today.timeline.practice} />}
     </Card>
   );
 }

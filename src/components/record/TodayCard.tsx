@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Totals } from '../../db/totals';
 import type { WholeDay } from '../../hooks/useWholeDay';
-import { MAP_INK, runColor } from '../../theme/mapColors';
+import { runColor } from '../../theme/mapColors';
 import { Card, Icon, StatGrid, Text, Touchable } from '../common';
-import { BestGRank } from '../day/BestGRank';
+import { LeadFigure } from '../day/LeadFigure';
 import { useTotalsStats } from '../day/useTotalsStats';
 import { RouteThumbnail } from '../map';
+import { PracticeLine } from './PracticeLine';
 
 const THUMBNAIL = { width: 96, height: 64 };
 const NO_TOTALS: Totals = {
@@ -42,16 +43,12 @@ export function TodayCard({ day }: { day: WholeDay }): ReactElement {
       </View>
       <View style={styles.row}>
         <View style={styles.lead}>
-          <BestGRank gRank={totals?.bestGRank ?? null} testID="today-g-rank" />
+          <LeadFigure {...stats.lead} />
         </View>
-        {totals && <RouteThumbnail {...routes} {...THUMBNAIL} casingColor={MAP_INK.casing} />}
+        {totals && totals.bestGRank !== null && <RouteThumbnail {...routes} {...THUMBNAIL} />}
       </View>
-      <StatGrid stats={[stats.runs, stats.distance, stats.vertical]} />
-      {timeline.practice && (
-        <Text variant="caption" tone="inkSoft">
-          {t('day.practice.count', { count: timeline.practice.descentCount })}
-        </Text>
-      )}
+      <StatGrid stats={[stats.runs, stats.distance, stats.afterDistance]} />
+      {timeline.practice && <PracticeLine practice={timeline.practice} />}
     </Card>
   );
   if (!canOpen) return card;

@@ -1,9 +1,10 @@
-import { focusWorth, type FocusReport, type NoFocusReason } from '@ski/engine';
+import { focusWorth, type FocusReport, type RunHabits } from '@ski/engine';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCoachWords } from '../../hooks/useCoachWords';
 import { useFormats } from '../../hooks/useFormats';
+import { joinSentences } from '../../i18n/liftLine';
 import { SPACE, themedStyles } from '../../theme';
 import { Card, Icon, Text } from '../common';
 import { CardHeader } from './CardHeader';
@@ -33,44 +34,51 @@ function EndedFocus({ run, report }: RunProp & { report: FocusReport }): ReactEl
   );
 }
 
-function HeldFocus({
-  run,
-  report,
-  reason,
-}: RunProp & { report: FocusReport; reason: NoFocusReason | null }): ReactElement {
+/** The focus's measure, with the way to move it, whether it has moved and what it is worth. */
+function FocusMeasure({ run, report }: RunProp & { report: FocusReport }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { delta } = useFormats();
   const words = useCoachWords(run);
-  const { focus, trend, isChosen } = report;
-  const figures = words.figures(report);
+  const worth = focusWorth(run.turns, report);
+  const remarks = joinSentences(words.verdict(report), worth !== null && t('coach.worth', { points: delta(worth) }));
+  return (
+    <View style={styles.measure}>
+      <View style={styles.figures} accessible testID="focus-figures">
+        <View style={styles.measureName}>
+          <Text variant="caption">{t(`coach.focus.${report.focus}.measure`)}</Text>
+          <Text variant="caption" tone="inkSoft">
+            {t(`coach.focus.${report.focus}.aim`)}
+          </Text>
+        </View>
+        <Text variant="figureSmall" tone={report.trend === 'better' ? 'good' : 'ink'}>
+          {words.values(report)}
+        </Text>
+      </View>
+      {remarks ? (
+        <Text variant="caption" tone="inkSoft">
+          {remarks}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function HeldFocus({ run, report, habits }: RunProp & { report: FocusReport; habits: RunHabits }): ReactElement {
+  const { t } = useTranslation();
+  const words = useCoachWords(run);
+  const observation = words.observation(report, habits);
   const advice = words.advice(report);
-  const worth = figures === null ? null : focusWorth(run.turns, report);
-  const remarks = [
-    figures === null && reason && words.noFocus(reason).body,
-    figures !== null && trend !== 'new' && t(`coach.trend.${trend}`),
-    trend === 'new' && !isChosen && t(`coach.focus.${focus}.seen`),
-    worth !== null && t('coach.worth', { points: delta(worth) }),
-  ].filter(Boolean);
   return (
     <>
-      <View>
-        {figures !== null && (
-          <Text variant="label" tone={trend === 'better' ? 'good' : 'ink'} testID="focus-figures">
-            {figures}
-          </Text>
-        )}
-        {remarks.length > 0 && (
-          <Text variant="caption" tone="inkSoft">
-            {remarks.join(' ')}
-          </Text>
-        )}
-      </View>
+      {observation && <Text tone="inkSoft">{observation}</Text>}
       {(['cue', 'drill'] as const).map((part) => (
         <Text key={part}>
           <Text variant="label" tone="brandInk">{`${t(`coach.${part}`)} `}</Text>
           {advice[part]}
         </Text>
       ))}
+      {report.now !== null && <FocusMeasure run={run} report={report} />}
     </>
   );
 }
@@ -81,8 +89,7 @@ export function CoachCard({ run }: RunProp): ReactElement | null {
   const { t } = useTranslation();
   const words = useCoachWords(run);
   const coaching = useCoaching(run);
-  // The card that explains the missing G-Rank has already said that there was no motion.
-  if (!coaching || coaching.habits.noFocusReason === 'noMotion') return null;
+  if (!coaching) return null;
   const { held, ended, habits, isLatest } = coaching;
   const noFocus = words.noFocus(habits.noFocusReason ?? 'unclear');
   return (
@@ -91,11 +98,7 @@ export function CoachCard({ run }: RunProp): ReactElement | null {
       <CardHeader title={held ? t('coach.title', { focus: words.title(held) }) : noFocus.title}>
         {isLatest && <FocusPicker run={run} habits={habits} held={held?.focus ?? null} />}
       </CardHeader>
-      {held ? (
-        <HeldFocus run={run} report={held} reason={habits.noFocusReason} />
-      ) : (
-        <Text tone="inkSoft">{noFocus.body}</Text>
-      )}
+      {held ? <HeldFocus run={run} report={held} habits={habits} /> : <Text tone="inkSoft">{noFocus.body}</Text>}
     </Card>
   );
 }
@@ -111,4 +114,13 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
   },
   words: { flex: 1 },
+  measure: {
+    gap: SPACE.xs,
+    marginTop: SPACE.xs,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: palette.outline,
+  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  measureName: { flexGrow: 1, flexBasis: '50%' },
 }));

@@ -8,11 +8,10 @@ import { HowGRankWorks } from './HowGRankWorks';
 import type { RunViewProps } from './types';
 import { useSkippedTurnsText } from './useSkippedTurnsText';
 
-/** Why the G-Rank is a dash. */
-export function NoGRankCard({ run: { quality, turnCount, source } }: RunViewProps): ReactElement {
+/** Why the G-Rank of a run with motion is a dash. */
+export function NoGRankCard({ run: { quality, turnCount } }: RunViewProps): ReactElement {
   const { t } = useTranslation();
-  const isBareImport = source === 'imported' && quality.noGRankReason === 'noMotion';
-  const reason = isBareImport ? 'imported' : (quality.noGRankReason ?? 'tooFewTurns');
+  const reason = quality.noGRankReason === 'motionGaps' ? 'motionGaps' : 'tooFewTurns';
   const values = { count: turnCount, needed: WINDOW_TURNS, longest: useTurnFormats().seconds(MAX_TURN_MS, 0) };
   const sentences = [...useSkippedTurnsText(quality.skippedTurns), t(`run.noGRank.${reason}.body`, values)];
   return (

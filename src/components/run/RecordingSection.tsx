@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasMotion } from '../../db/days';
 import { useFormats } from '../../hooks/useFormats';
 import { SPACE } from '../../theme';
 import { SyncBadge } from '../account/SyncBadge';
@@ -15,7 +16,7 @@ export function RecordingSection({ run }: RunViewProps): ReactElement {
   const { number } = useFormats();
   const { motionRateHz, altitudeSource, skippedTurns } = run.quality;
   const sentences = [
-    t('run.recording.counted', { count: run.turnCount }),
+    ...(hasMotion(run.quality) ? [t('run.recording.counted', { count: run.turnCount })] : []),
     ...useSkippedTurnsText(skippedTurns),
     ...(motionRateHz === null ? [] : [t('run.recording.motion', { rate: number(motionRateHz) })]),
     t(`run.recording.${altitudeSource}`),

@@ -8,12 +8,20 @@ import { Button } from '../common';
 import { ExportSheet } from '../export/ExportSheet';
 import { DeleteRun } from './DeleteRun';
 
-export function RunActions({ run }: Pick<RunReport, 'run'>): ReactElement {
+export function RunActions({ run, canCompare }: Pick<RunReport, 'run'> & { canCompare: boolean }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [isExporting, setIsExporting] = useState(false);
   return (
     <View style={styles.actions}>
+      {canCompare && (
+        <Button
+          kind="secondary"
+          icon="git-compare-outline"
+          label={t('run.actions.compare')}
+          onPress={() => navigate('CompareRuns', { runId: run.id })}
+        />
+      )}
       <Button
         kind="secondary"
         icon="create-outline"

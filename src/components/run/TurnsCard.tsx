@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { SPACE } from '../../theme';
 import { Card, IconButton } from '../common';
+import { BestPisteLine } from '../pistes/BestPisteLine';
 import { CardHeader } from './CardHeader';
 import { TurnOverview } from './TurnOverview';
 import { TurnStrip } from './TurnStrip';
@@ -28,6 +29,7 @@ export function TurnsCard({ onLayout, ...view }: RunViewProps & Pick<ViewProps, 
       </CardHeader>
       <TurnStrip {...view} />
       {run.turns.length > selection.stripTurns && <TurnOverview {...view} />}
+      <BestPisteLine {...view} />
       {analysis.window && <WindowContext best={analysis.window} />}
     </Card>
   );

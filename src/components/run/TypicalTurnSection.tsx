@@ -18,7 +18,8 @@ function bestCurveOf(run: ScoredRun, name: string): BestCurve | null {
 
 function SidesVerdict({ run }: Pick<RunViewProps, 'run'>): ReactElement | null {
   const { t } = useTranslation();
-  const { side, percent } = useTurnFormats(run);
+  const { side } = useTurnFormats(run);
+  const { percent } = useFormats();
   const sides = useCoaching(run)?.sides;
   if (!sides) return null;
   const lead = sides.kind === 'stronger' ? { side: side(sides.side, 'sideInSentence'), gap: percent(sides.gap) } : {};
@@ -37,7 +38,7 @@ export function TypicalTurnSection({
 }: RunViewProps & { rival: Rival | null }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { side, seconds, degrees, percent } = useTurnFormats(run);
+  const { side, seconds, degrees } = useTurnFormats(run);
   const averageRows = useAverageRows();
   const names = [side('left'), side('right')] as const;
   const personalBest = rival?.standing === 'personalBest' ? bestCurveOf(rival.run, t('run.personalBest')) : null;
@@ -46,7 +47,7 @@ export function TypicalTurnSection({
     { label: t('run.shape.radius'), read: (turn) => turn.radiusM, format: (radiusM) => formats.vertical(radiusM).text },
     { label: t('run.panel.angle'), read: (turn) => turn.angleDeg, format: degrees },
     { label: t('run.shape.build'), read: (turn) => turn.buildMs, format: seconds },
-    { label: t('run.shape.hold'), read: (turn) => turn.hold, format: percent },
+    { label: t('run.shape.hold'), read: (turn) => turn.hold, format: formats.percent },
     { label: t('run.shape.dead'), read: (turn) => turn.deadMs, format: seconds },
     { label: t('common.turns'), read: (turn) => turn.count, format: formats.number },
   ];

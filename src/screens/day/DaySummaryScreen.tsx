@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Loaded, Screen, StateMessage } from '../../components/common';
+import { DeleteDay } from '../../components/corrections/DeleteDay';
 import { DayActions } from '../../components/day/DayActions';
 import { DayLinks } from '../../components/day/DayLinks';
 import { DayRuns } from '../../components/day/DayRuns';
@@ -19,7 +20,8 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
 
   function content(day: WholeDay): ReactElement {
     if (day.totals) return <DayRuns day={day} totals={day.totals} actions={<DayActions day={day} />} />;
-    const { practice, segments, hasRecording, dismissed } = day.timeline;
+    const { practice, segments, hasRecording, uncounted, dismissed } = day.timeline;
+    const hasDescent = practice !== null || uncounted.length + dismissed.length > 0;
     return (
       <>
         {practice ? (
@@ -29,7 +31,7 @@ export function DaySummaryScreen({ route, navigation }: ScreenProps<'DaySummary'
         )}
         <DayLinks day={day} />
         {segments.length > 0 && <TimelineCard day={day} />}
-        {(hasRecording || dismissed.length > 0) && <DayActions day={day} />}
+        {hasDescent ? <DayActions day={day} /> : hasRecording && <DeleteDay day={day} />}
       </>
     );
   }

@@ -36,7 +36,7 @@ export function RecordingView(props: HomeViewProps & { session: SessionStatus })
         {session.warnings.map((warning) => warning !== 'permission' && <WarningCard key={warning} warning={warning} />)}
         {session.lastRun && <LastRunToast key={session.lastRun.id} run={session.lastRun} />}
         {!isPaused && health}
-        <LiveFigures session={session} todaysRuns={runs ?? []} />
+        <LiveFigures session={session} today={today.data} />
         {runs?.length ? (
           <TodayMap dayKey={dayKey} runs={runs} />
         ) : (

@@ -1,9 +1,10 @@
-import { configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 import { gFor, paperRun, paperTurns, withShape } from '../../../tests/support/paperRuns';
 import { PHONE_LAYOUT, RunDetailAlone, setTextScale } from '../../../tests/support/RunDetailAlone';
 import * as plot from '../../components/charts/plot';
 import * as mapLines from '../../services/map/lines';
+import { queryClient } from '../../app/queryClient';
 import { appDatabase } from '../../db/appDatabase';
 import { insertRun } from '../../db/runs';
 import { useSettings } from '../../stores/settings';
@@ -18,6 +19,8 @@ async function show(run) {
   render(<RunDetailAlone runId={id} />);
   const map = await screen.findByTestId('route-map');
   for (const view of [...screen.getAllByRole('img'), map]) fireEvent(view, 'layout', PHONE_LAYOUT);
+  // The coach and the map's pistes load after the result.
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 const runOf = (points) => paperRun(paperTurns(points.map(gFor)));
@@ -84,8 +87,6 @@ test.each([
 test.each([
   ['tooFewTurns', /6 turns counted, 8 needed4 turns lasted over 6.s, too long to count\./],
   ['motionGaps', /Motion data broke off: 6 turns counted/],
-  ['noMotion', /No motion was recorded/],
-  ['noGyroscope', /No gyroscope was found/],
 ])('a dash comes with its reason: %s', async (noGRankReason, words) => {
   const run = runOf(Array(6).fill(30));
   const skippedTurns = { tooLong: 4, tooShort: 0, tooGentle: 0 };
@@ -94,12 +95,22 @@ test.each([
   expect(screen.getByTestId('no-g-rank-reason')).toHaveTextContent(words);
 });
 
-test('a run ridden abroad keeps its own time of day, and one without motion shows no count of turns', async () => {
+test.each([
+  ['recorded', 'noMotion', /motion sensors sent nothing/],
+  ['recorded', 'noGyroscope', /has no gyroscope/],
+  ['imported', 'noMotion', /this file had no motion data/],
+])('a run %s with %s leads with its vertical, and shows no dash', async (source, noGRankReason, words) => {
   const run = runOf(Array(6).fill(30));
-  const quality = { ...run.quality, noGRankReason: 'noMotion' };
-  await show({ ...run, quality, startedAt: Date.UTC(2025, 0, 15, 16, 5), utcOffsetMin: -420 });
+  await show({ ...run, source, verticalM: 312, quality: { ...run.quality, noGRankReason } });
+  expect(screen.getByTestId('run-vertical')).toHaveTextContent('312 m');
+  expect(screen.getByText(words)).toBeTruthy();
+  expect(screen.queryByText('—')).toBeNull();
+  expect(screen.queryByTestId('run-turn-count')).toBeNull();
+});
+
+test('a run ridden abroad keeps its own time of day', async () => {
+  await show({ ...runOf(Array(6).fill(30)), startedAt: Date.UTC(2025, 0, 15, 16, 5), utcOffsetMin: -420 });
   expect(screen.getAllByText(/\b0?9:05/)).toHaveLength(2);
-  expect(screen.getByTestId('run-turn-count')).toHaveTextContent('—');
 });
 
 test('a handled phone and a near-straight best 8 are pointed out', async () => {

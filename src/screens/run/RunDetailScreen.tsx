@@ -2,8 +2,7 @@ import { explainRun } from '@ski/engine';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutRectangle } from 'react-native';
-import { Button, IconButton, Screen } from '../../components/common';
-import { BestPisteLine } from '../../components/pistes/BestPisteLine';
+import { IconButton, Screen } from '../../components/common';
 import { CoachCard } from '../../components/run/CoachCard';
 import { GRankHero } from '../../components/run/GRankHero';
 import { MoreAnalysis } from '../../components/run/MoreAnalysis';
@@ -17,7 +16,9 @@ import { SlopeLine } from '../../components/run/SlopeLine';
 import { TurnPanel } from '../../components/run/TurnPanel';
 import { TurnsCard } from '../../components/run/TurnsCard';
 import { createTurnSelection } from '../../components/run/turnSelection';
+import { UnmeasuredHero } from '../../components/run/UnmeasuredHero';
 import { WhyCard } from '../../components/run/WhyCard';
+import { hasMotion } from '../../db/days';
 import { getRunReport, type RunReport } from '../../db/runComparisons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useFormats } from '../../hooks/useFormats';
@@ -25,9 +26,9 @@ import { useRunName } from '../../hooks/useRunName';
 import type { ScreenProps } from '../../app/routes';
 import { useChartTextScale } from '../../theme';
 
-type RunDetailProps = RunReport & { onShare: () => void; onCompare: () => void };
+type RunDetailProps = RunReport & { onShare: () => void };
 
-function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailProps): ReactElement {
+function RunDetail({ run, deltas, slope, rival, onShare }: RunDetailProps): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
   const formats = useFormats();
@@ -41,6 +42,7 @@ function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailP
   const turnsLayout = useRef<LayoutRectangle>(null);
   const view = { run, analysis, selection };
   const best = analysis.window;
+  const isMeasured = hasMotion(run.quality);
   return (
     <Screen
       title={runName(run)}
@@ -57,22 +59,18 @@ function RunDetail({ run, deltas, slope, rival, onShare, onCompare }: RunDetailP
       footer={<TurnPanel {...view} />}
       keptInView={() => (selection.store.getState().turnIndex === null ? null : turnsLayout.current)}
     >
-      <GRankHero run={run} deltas={deltas} />
+      {isMeasured ? <GRankHero run={run} deltas={deltas} /> : <UnmeasuredHero run={run} />}
       <SlopeLine slope={slope} />
-      <BestPisteLine {...view} />
-      {!best && <NoGRankCard {...view} />}
+      {isMeasured && !best && <NoGRankCard {...view} />}
       {turnCount > 0 && (
         <TurnsCard {...view} onLayout={({ nativeEvent }) => (turnsLayout.current = nativeEvent.layout)} />
       )}
       {best && <WhyCard {...view} best={best} />}
       <RunNotes {...view} />
-      <CoachCard run={run} />
+      {isMeasured && <CoachCard run={run} />}
       <RouteSection {...view} />
       <MoreAnalysis {...view} rival={rival} />
-      {best && rival && (
-        <Button kind="secondary" icon="git-compare-outline" label={t('run.actions.compare')} onPress={onCompare} />
-      )}
-      <RunActions run={run} />
+      <RunActions run={run} canCompare={best !== null && rival !== null} />
     </Screen>
   );
 }
@@ -84,6 +82,5 @@ export function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>)
   const report = query.data;
   if (!report) return <RunPlaceholder title={t('run.title')} query={query} />;
   const share = (): void => navigation.navigate('CardBuilder', { kind: 'run', dayKey: report.run.dayKey, runId });
-  const compare = (): void => navigation.navigate('CompareRuns', { runId });
-  return <RunDetail key={runId} {...report} onShare={share} onCompare={compare} />;
+  return <RunDetail key={runId} {...report} onShare={share} />;
 }

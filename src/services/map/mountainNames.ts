@@ -18,6 +18,10 @@ const STEP = 12;
 /** The ends of a name's part of the line must be this share of its length apart, or it bends too much. */
 const MIN_STRAIGHTNESS = 0.85;
 
+/** Kept free for the scale bar and the credit along the bottom, and for the north mark at the top left. */
+const BOTTOM_STRIP = 36;
+const NORTH_CORNER = 48;
+
 export interface PlacedName extends Point {
   shape: MountainShape;
   text: string;
@@ -97,7 +101,11 @@ export function placeNames(
   const names: PlacedName[] = [];
   const taken: Point[] = [];
   const isInView = ({ x, y }: Point): boolean =>
-    x > NAME_FONT_SIZE && y > NAME_FONT_SIZE && x < size.width - NAME_FONT_SIZE && y < size.height - NAME_FONT_SIZE;
+    x > NAME_FONT_SIZE &&
+    y > NAME_FONT_SIZE &&
+    x < size.width - NAME_FONT_SIZE &&
+    y < size.height - BOTTOM_STRIP &&
+    Math.max(x, y) > NORTH_CORNER;
   const isFree = (point: Point): boolean =>
     isInView(point) && taken.every((other) => distance(point, other) > NAME_GAP);
 
