@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
+import { sliceSamples } from '@ski/engine';
 import { simulateDay } from '@ski/engine/simulator';
+import { writeRideLog } from '@ski/ride-files';
 import { gpxFile, slopesFiles, tcxFile, zipFile } from '../packages/ride-files/tests/madeUpFiles';
+import { laps } from '../tests/support/recordedRides';
 import { button, openApp, openTab } from './support/app';
 import { descentOf, seedRuns } from './support/rides';
 
@@ -36,6 +39,19 @@ test('an import lists what was added, skipped and refused, and an added day open
   await expect(page.getByTestId('import-added-count')).toHaveText('2');
   await page.getByTestId('import-added').filter({ hasText: '16 Jan' }).click();
   await expect(page.getByTestId('run-row')).toHaveCount(2);
+});
+
+test('a ride log takes the place of the run that a GPX had brought, and the other stays', async ({ page }) => {
+  const { samples } = laps(2, { sensors: { rateHz: 10 } });
+  const firstLap = sliceSamples(samples, 0, samples.fixes[0].t + 120_000);
+  await openApp(page);
+  await openTab(page, 'history');
+  await button(page, 'Import past seasons').click();
+  await importFiles(page, { 'day.gpx': gpxFile([samples.fixes]), 'first.csv': writeRideLog(firstLap) });
+  const replacing = page.getByTestId('import-added').filter({ hasText: 'first.csv' });
+  await expect(replacing).toContainText('1 run from an earlier import was replaced');
+  await replacing.click();
+  await expect(page.getByTestId('run-row')).toHaveText([/\d+ turns/, /turns not measured/]);
 });
 
 test('a backup gives an empty phone the same History, settings and exports', async ({ page, browser }) => {

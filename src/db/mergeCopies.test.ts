@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { analyzeRide, sliceSamples } from '@ski/engine';
 import { readRideFile, writeRideLog } from '@ski/ride-files';
 import { pairs } from 'd3-array';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { gpxFile } from '../../packages/ride-files/tests/madeUpFiles';
 import { deliveriesOf, inBulk, readRuns } from '../../tests/support/fakePhone';
@@ -150,6 +151,24 @@ describe('a file of a day that was recorded here', () => {
     ]);
     expect(await scored(database)).toEqual([true, false, true]);
     await expectOneWholeDay(database);
+  });
+
+  it('fills a pause that began long after the last fix, as a phone at rest gives none', async () => {
+    const database = await pausedPhone();
+    await database.write((db) => db.update(sessions).set({ recordedMs: sql`recorded_ms + 100000` }));
+    expect(await importAll(database, [gpx])).toMatchObject([{ runCount: 1 }]);
+  });
+
+  it('fills the time for which the app was dead', async () => {
+    const phone = await startedPhone(ride);
+    await phone.deliver(inBulk(deliveriesOf(samples, ride.truth.startT, first.endedAt + 60_000)));
+    phone.kill();
+    phone.now = second.endedAt + 60_000;
+    await phone.launch();
+    await phone.deliver(inBulk(deliveriesOf(samples, phone.now)));
+    await phone.recorder.stop();
+    expect(await importAll(phone.database, [gpx])).toMatchObject([{ runCount: 1 }]);
+    await expectOneWholeDay(phone.database);
   });
 
   it('fills a recording that never had a fix, or that lay in a locker', async () => {

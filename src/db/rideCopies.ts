@@ -10,8 +10,8 @@ import { listSessionSegments } from './segments';
 import { coveredShare, overlaps } from './timeSpans';
 
 const DAY_MS = 24 * 3_600_000;
-/** Samples stop and start this long from a press of Pause or Resume. */
-const PAUSE_SLACK_MS = 20_000;
+/** No run fits into a shorter pause, and the sensors take a moment to start. */
+const MIN_PAUSE_MS = 20_000;
 
 /** What a copy has that another may lack. Each outweighs all that follow it. */
 const WORTH = { madeInApp: 4, turns: 2, ridersEdits: 1 };
@@ -43,7 +43,7 @@ function worthOfCopy(session: Session | null, copyRuns: readonly Run[]): number 
 export const isRidden = ({ kind }: Segment): boolean => kind === 'run' || kind === 'practice';
 const isMove = ({ kind, isDescent }: Segment): boolean => isDescent || (kind !== 'gap' && kind !== 'rest');
 
-/** Pausing and deleting both leave a hole in the samples. One that is longer than all pauses together was deleted. */
+/** Pausing and deleting both leave a hole in the samples. Only where there was no pause is it sure to be a deletion. */
 async function listBarredSpans(db: Db, session: Session): Promise<TimeSpan[]> {
   const { id, state, startedAt, endedAt, resumedAt, recordedMs, derivedUntilT } = session;
   const pausedMs = (endedAt ?? resumedAt ?? Infinity) - startedAt - recordedMs;
@@ -52,7 +52,7 @@ async function listBarredSpans(db: Db, session: Session): Promise<TimeSpan[]> {
     startedAt: index > 0 ? parts[index - 1].endedAt : startedAt,
     endedAt: part.startedAt,
   }));
-  const deleted = holes.filter((hole) => hole.endedAt - hole.startedAt > pausedMs + PAUSE_SLACK_MS);
+  const deleted = pausedMs < MIN_PAUSE_MS ? holes : [];
   if (state === 'finished') return deleted;
   return [...deleted, { startedAt: Math.max(startedAt, derivedUntilT), endedAt: Infinity }];
 }

@@ -17,6 +17,21 @@ function cutTo<Cut extends Segment>(segment: Cut, fromT: number, toT: number): C
   return [{ ...segment, startedAt, endedAt, outline, verticalM: share * verticalM, distanceM: share * distanceM }];
 }
 
+function isCutInTwo(earlier: Segment, later: Segment): boolean {
+  const isAlike = earlier.kind === later.kind && earlier.lift?.id === later.lift?.id;
+  return isAlike && !earlier.isDescent && !later.isDescent;
+}
+
+function asOne<Whole extends Segment>(earlier: Whole, later: Segment): Whole {
+  return {
+    ...earlier,
+    endedAt: later.endedAt,
+    verticalM: earlier.verticalM + later.verticalM,
+    distanceM: earlier.distanceM + later.distanceM,
+    outline: [...earlier.outline, ...later.outline],
+  };
+}
+
 /** Puts two rows of segments end to end. Time between them is a gap, and a lift or rest that was cut in two is one again. */
 function joined(before: Segment[], after: Segment[]): Segment[] {
   const [last, [first, ...others]] = [before[before.length - 1], after];
@@ -24,17 +39,7 @@ function joined(before: Segment[], after: Segment[]): Segment[] {
   if (last.endedAt < first.startedAt) {
     return joined(joined(before, [gapOver({ startedAt: last.endedAt, endedAt: first.startedAt })]), after);
   }
-  if (last.kind !== first.kind || last.isDescent || first.isDescent || last.lift?.id !== first.lift?.id) {
-    return [...before, ...after];
-  }
-  const whole: Segment = {
-    ...last,
-    endedAt: first.endedAt,
-    verticalM: last.verticalM + first.verticalM,
-    distanceM: last.distanceM + first.distanceM,
-    outline: [...last.outline, ...first.outline],
-  };
-  return [...before.slice(0, -1), whole, ...others];
+  return isCutInTwo(last, first) ? [...before.slice(0, -1), asOne(last, first), ...others] : [...before, ...after];
 }
 
 /** A timeline in which `over` takes the place of whatever `under` has at those times. Both are in time order. */
@@ -47,16 +52,26 @@ export function overlay(under: readonly Segment[], over: readonly Segment[]): Se
 
 const HOW_TELLING: Record<SegmentKind, number> = { gap: 0, rest: 1, vehicle: 2, lift: 3, practice: 4, run: 5 };
 
-/** One timeline of several sessions, as where a file fills a pause. Where two overlap, the more telling segment shows. */
+/**
+ * One timeline of several sessions, as where a file fills a pause. Where two overlap, the more telling segment shows,
+ * or else the longer. A lift that both saw is one lift.
+ */
 export function interleave<Laid extends Segment>(segments: readonly Laid[]): Laid[] {
-  let timeline: Laid[] = [];
-  for (const over of sort(segments, ({ kind }) => HOW_TELLING[kind])) {
-    timeline = timeline.flatMap((under) =>
+  let laid: Laid[] = [];
+  const byKind = ({ kind }: Laid): number => HOW_TELLING[kind];
+  for (const over of sort(segments, byKind, ({ startedAt, endedAt }) => endedAt - startedAt)) {
+    laid = laid.flatMap((under) =>
       overlaps(under, over)
         ? [...cutTo(under, -Infinity, over.startedAt), ...cutTo(under, over.endedAt, Infinity)]
         : under,
     );
-    timeline.push(over);
+    laid.push(over);
   }
-  return sort(timeline, ({ startedAt }) => startedAt);
+  const timeline: Laid[] = [];
+  for (const segment of sort(laid, ({ startedAt }) => startedAt)) {
+    const last = timeline.at(-1);
+    if (last?.endedAt !== segment.startedAt || !isCutInTwo(last, segment)) timeline.push(segment);
+    else timeline[timeline.length - 1] = asOne(last, segment);
+  }
+  return timeline;
 }
