@@ -51,7 +51,7 @@ test('a ride log takes the place of the run that a GPX had brought, and the othe
   const replacing = page.getByTestId('import-added').filter({ hasText: 'first.csv' });
   await expect(replacing).toContainText('1 run from an earlier import was replaced');
   await replacing.click();
-  await expect(page.getByTestId('run-row')).toHaveText([/\d+ turns/, /turns not measured/]);
+  await expect(page.getByTestId('run-row')).toHaveText([/\d+\sturns/, /not\smeasured/]);
 });
 
 test('a backup gives an empty phone the same History, settings and exports', async ({ page, browser }) => {
