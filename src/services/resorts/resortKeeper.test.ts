@@ -153,3 +153,13 @@ test('a damaged download changes nothing, is told to a rider who asked, and is t
   await keeper.visit(CENTRE);
   expect(await namesOf('run')).toEqual(['Test Valley', ['Basin']]);
 });
+
+test('a request that the signal cut off is sent again as soon as the signal is back', async () => {
+  const { keeper, server, network, saveRun, namesOf } = setUp();
+  await saveRun('run');
+  server.script.fail = () => 'unreachable';
+  await keeper.catchUp();
+  server.script.fail = undefined;
+  for (network.isOnline of [false, true]) await keeper.catchUp();
+  expect(await namesOf('run')).toEqual(['Test Valley', ['Bowl']]);
+});

@@ -68,9 +68,10 @@ export function createResortKeeper({ database, api, isOnline }: KeeperParts): Re
     }
   }
 
-  /** A failed request is normal on a mountain. A later call asks again. */
+  /** A failed request is normal on a mountain. A later call asks again, and at once on a new connection. */
   function fetchIfPossible(work: () => Promise<void>): Promise<void> {
     return fetchInTurn(async () => {
+      if (!isOnline()) failedAt = -Infinity;
       if (!isOnline() || isWithin(RETRY_AFTER_MS, failedAt)) return;
       await work().catch((error: unknown) => {
         if (!(error instanceof RidersApiError)) throw error;
