@@ -110,11 +110,13 @@ test('what 1.0.0 stored is scored again under its ids and names, and the rider i
   const KEPT = 'select id, name from runs where not deleted order by started_at';
   const stored = await openSqlJs(await readFile('tests/fixtures/1.0.0/rides.db'));
   const before = rowsOf(stored, KEPT);
+  // The server does not know the stored account, and its refusal would open Sign in.
+  await page.route('**/api/v1/**', (route) => route.abort());
   await reopenWith(page, stored);
   await expect(page.getByTestId('recording-state')).toHaveText('Recording');
   await holdStop(page);
   await expect(page.getByRole('heading', { name: 'Day Summary' })).toBeVisible();
-  await page.reload();
+  await button(page, 'Back').click();
   await expect(page.getByTestId('rescored')).toContainText('5 earlier runs were scored again');
   await button(page, 'Got it').click();
   await page.reload();

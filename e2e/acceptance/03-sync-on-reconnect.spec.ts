@@ -35,5 +35,6 @@ test('3. Sync on reconnect', async ({ page, context, newRider, newPhone }) => {
   await expect(adasNewPhone.getByTestId('day-row')).toContainText('Demo Mountain');
   await adasNewPhone.getByTestId('day-row').click();
   await openTab(page, 'home');
+  await expect(run).toContainText('Ibex');
   await expect(adasNewPhone.getByTestId('run-row')).toHaveText((await run.textContent())!);
 });
