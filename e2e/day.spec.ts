@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { button, openApp, openTab } from './support/app';
+import { button, openApp, openTab, tapChart } from './support/app';
 import { descentOf, recordRide, seedRuns, startRide } from './support/rides';
 
 const carpetLap = [
@@ -45,7 +45,7 @@ test('the full map, the timeline and the numbers select the same run', async ({ 
   await page.getByTestId('run-chip').nth(1).click();
   await expect(page.getByTestId('full-day-map').getByText('2', { exact: true })).toBeVisible();
   const timeline = page.getByRole('img', { name: /^Altitude from/ });
-  await timeline.click({ position: { x: (await timeline.boundingBox())!.width - 8, y: 50 } });
+  await tapChart(timeline, { x: (await timeline.boundingBox())!.width - 8, y: 50 });
   await expect(page.getByTestId('run-chip').nth(2)).toHaveAttribute('aria-selected', 'true');
   await button(page, 'Zoom in').click();
   const gRank = await selected.getByTestId('selected-run-g-rank').innerText();
@@ -68,7 +68,7 @@ test('a trim and a dismissal outlive a reload, and each can be undone', async ({
   };
 
   await correctFirstRun();
-  await page.getByTestId('trim-profile').click({ position: { x: 100, y: 40 } });
+  await tapChart(page.getByTestId('trim-profile'), { x: 100, y: 40 });
   await button(page, 'Save the trim').click();
   await expect(button(page, 'Undo the trim')).toBeVisible();
   await reopenDay();

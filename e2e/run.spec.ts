@@ -1,6 +1,6 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { SeededRide } from '../src/preview/seedRuns';
-import { button, openApp, openTab, watchAlerts } from './support/app';
+import { button, openApp, openTab, tapChart, watchAlerts } from './support/app';
 import { descentOf, recordRide, seedRuns } from './support/rides';
 
 const rideOf = (dayKey: string, peakLatG: number, turns = 30): SeededRide => ({
@@ -77,12 +77,12 @@ test('a turn picked on the chart, the map or the profile is marked on all three,
     onProfile: (await page.getByTestId('selected-moment').first().boundingBox()).x,
   });
 
-  await page.getByTestId('turn-overview').click({ position: { x: 10, y: 20 } });
+  await tapChart(page.getByTestId('turn-overview'), { x: 10, y: 20 });
   const top = await marks();
   await untilStill(map);
   await map.click({ position: { x: 250, y: 150 } });
   const middle = await marks();
-  await page.getByTestId('profile-altM').click({ position: { x: 290, y: 40 } });
+  await tapChart(page.getByTestId('profile-altM'), { x: 290, y: 40 });
   const bottom = await marks();
 
   // The descent heads south, which is down the map.

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Settings } from '../../src/stores/settings';
 import { waitOutMidnight } from './midnight';
 
@@ -8,6 +8,12 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export async function enter(page: Page, name: string, text: string) {
   await field(page, name).fill(text);
   await field(page, name).press('Enter');
+}
+
+/** A chart is drawn, and takes taps, only once it has been measured. */
+export async function tapChart(chart: Locator, position: { x: number; y: number }) {
+  await expect(chart.locator('svg').first()).toBeVisible();
+  await chart.click({ position });
 }
 
 /** Opens the preview as a rider who has been through onboarding. */
