@@ -34,6 +34,7 @@ export function taperedSums(vectors: Float64Array): BlockVectors {
 export function bodySums(
   { feltMps2, ups }: PhoneView,
   headingRateRadS: Float64Array,
+  turningWeights: Float64Array | null,
 ): Record<'felt' | 'turning', BlockVectors> {
   const felt = blockVectors(headingRateRadS.length);
   const turning = blockVectors(headingRateRadS.length);
@@ -64,9 +65,10 @@ export function bodySums(
     felt[0][block] = weight * sumX;
     felt[1][block] = weight * sumY;
     felt[2][block] = weight * sumZ;
-    turning[0][block] = turningX;
-    turning[1][block] = turningY;
-    turning[2][block] = turningZ;
+    const turningWeight = turningWeights ? turningWeights[block] : 1;
+    turning[0][block] = turningWeight * turningX;
+    turning[1][block] = turningWeight * turningY;
+    turning[2][block] = turningWeight * turningZ;
   }
   return { felt, turning };
 }

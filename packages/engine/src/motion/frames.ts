@@ -1,9 +1,11 @@
 import { MOTION_ACC, MOTION_GYRO, MOTION_QUAT, MOTION_STRIDE, type MotionBatch } from '../samples';
+import { BLOCK_FRAMES } from './filters';
 import { addBoundary, arraysOf, emptyLog, type FrameArrays } from './frameLog';
 
 /** Turns are found at 10 Hz, whatever the phone's rate. Averaging down to it removes most of the shaking. */
 export const FRAME_MS = 100;
 export const FRAME_S = FRAME_MS / 1000;
+export const BLOCK_MS = BLOCK_FRAMES * FRAME_MS;
 /** A longer silence is a gap: the shortest turn could hide in it. */
 export const MAX_STEP_MS = 600;
 
@@ -31,10 +33,8 @@ function mostHaveAttitude(rows: MotionBatch): boolean {
   let seen = 0;
   let count = 0;
   for (let i = MOTION_QUAT, step = 7 * MOTION_STRIDE, end = rows.length; i < end; i += step, seen++) {
-    const squared =
-      rows[i] * rows[i] + rows[i + 1] * rows[i + 1] + rows[i + 2] * rows[i + 2] + rows[i + 3] * rows[i + 3];
-    // False for NaN, which stands for no attitude, and for the zeros that some loggers write instead.
-    if (squared > 1 - MAX_ATTITUDE_ERROR && squared < 1 + MAX_ATTITUDE_ERROR) count++;
+    // False for NaN, which stands for no attitude, for too large a value, and for the zeros that some loggers write.
+    if (rows[i] <= 2 && (rows[i] !== 0 || rows[i + 1] !== 0 || rows[i + 2] !== 0 || rows[i + 3] !== 0)) count++;
   }
   return count > ATTITUDE_SHARE * seen;
 }

@@ -83,7 +83,8 @@ function towardsLeft(
   return { leftG, forwardG, lean };
 }
 
-export function riderMotion(frames: Frames, settings: MotionSettings): RiderMotion {
+/** `ridingShares` says how much each block counts in finding the rider's left. Null counts all in full. */
+export function riderMotion(frames: Frames, ridingShares: Float64Array | null, settings: MotionSettings): RiderMotion {
   const { isLevel, firstSampleT, lastSampleT, sampleCount, forcesMps2 } = frames;
   const cutoff = settings.cutoffHz * FRAME_S;
 
@@ -96,7 +97,7 @@ export function riderMotion(frames: Frames, settings: MotionSettings): RiderMoti
   const leadFrames = Math.round(settings.headingLeadS / FRAME_S);
   const headingRateRadS = delay(lowPass(withoutSpins(view.twistRadS), cutoff), leadFrames);
 
-  const { felt, turning } = bodySums(view, headingRateRadS);
+  const { felt, turning } = bodySums(view, headingRateRadS, ridingShares);
   // Left is where the acceleration points while the heading turns anticlockwise. It is fixed to the body, so it is
   // averaged in the phone's axes. That holds for a sideways stance too, and needs no GPS course.
   const lefts = meanDirections(turning, ...settings.leftWindowsS);

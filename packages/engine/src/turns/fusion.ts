@@ -9,6 +9,7 @@ import { leanScale } from './leanScale';
 import { localMean, localMoments, sharedByBlocks, type Moments } from './moments';
 import { USUAL_SPEED_MPS } from './pace';
 import { ramp } from './ramp';
+import { keepRiding } from './riding';
 import type { TurnSettings } from './settings';
 
 /** A bell averages about as many frames as a plain mean this many times its width. */
@@ -62,13 +63,19 @@ function offsets(
  * The accelerometer gives the size of a turn but carries the shaking, most of all at low rates, and whatever a hand does.
  * The lean and the heading are smooth but have no fixed scale: a chest hardly turns, and a snowplough hardly leans. So
  * each is scaled to the acceleration, and takes over as far as that cannot be trusted.
- * `speedsMps` has a speed for each block, or is null where the run has no track.
+ * `speedsMps` and `ridingShares` have a value for each block, or are null where the run has no track.
  */
-export function fuse(motion: RiderMotion, speedsMps: Float64Array | null, settings: TurnSettings): Fused {
+export function fuse(
+  motion: RiderMotion,
+  speedsMps: Float64Array | null,
+  ridingShares: Float64Array | null,
+  settings: TurnSettings,
+): Fused {
   const { lateralG, lean: leans, headingRateRadS } = motion;
   const count = lateralG.length;
   const takenSpeedsMps = speedsMps ?? new Float64Array(blockCount(count)).fill(USUAL_SPEED_MPS);
   const blocks = toBlocks(motion, takenSpeedsMps);
+  if (speedsMps && ridingShares) keepRiding(blocks, ridingShares, speedsMps);
   const nearMean = localMean(blocks, settings.fusionWindowS);
   const moments = localMoments(blocks, nearMean);
   const wide = localMoments(blocks, localMean(blocks, settings.leanScaleWindowS));

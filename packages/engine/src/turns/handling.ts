@@ -20,8 +20,11 @@ const POWER_PER_SQUARED_SIZE = 1.25;
 const SURPRISE = { snow: 0.3, tone: 0.15 };
 /** How like the shaking is to itself a frame later: a third at most on snow, and more for a tone near the cutoff. */
 const LIKENESS = { snow: 0.35, tone: 0.6 };
-/** Shaking with this little likeness flips from frame to frame. It lies far above the cutoff, so less of it passes. */
-const FLICKER = { from: 0.12, to: -0.1, discount: 0.4 };
+/**
+ * With about one sample in a frame, one in its middle keeps more of the fast shaking than two at its ends. That shaking
+ * has little likeness, and less of it passes the low-pass.
+ */
+const FLICKER = { from: 0.12, to: -0.1, discount: 0.3, fromStepMs: 60 };
 /** Fewer samples than frames make any shaking smooth, so from these steps between them on it shows no tone. */
 const SPARSE_STEP_MS = { from: 105, to: 120 };
 /** Telling a hand from a rider takes a few turns. A piece of motion between two gaps may hold too few blocks for that. */
@@ -92,6 +95,7 @@ export function findHandling(
   const count = moments.length;
   const sureness = ramp(count, ENOUGH_BLOCKS.from, ENOUGH_BLOCKS.to);
   const toneSureness = ramp(sampleStepMs, SPARSE_STEP_MS.to, SPARSE_STEP_MS.from);
+  const flickerDiscount = sampleStepMs > FLICKER.fromStepMs ? FLICKER.discount : 0;
   // Sparse samples fold more of the snow's shaking under the cutoff, and leave less of it above to be measured.
   const folding = Math.max(1, sampleStepMs / FRAME_MS) ** 2;
   // Sizes are averaged, not powers, so that one bump does not pass for a hand. At rest a hand can earn nothing.
@@ -124,7 +128,7 @@ export function findHandling(
       Math.max(ramp(surprise, SURPRISE.snow, SURPRISE.tone), ramp(likeness, LIKENESS.snow, LIKENESS.tone));
     // Shaking changes many times within a block, so the square of its size is its power as it is.
     const tonePower = (toneShare * shaking[i]) / POWER_PER_SQUARED_SIZE;
-    const passing = 1 - FLICKER.discount * ramp(likeness, FLICKER.from, FLICKER.to);
+    const passing = 1 - flickerDiscount * ramp(likeness, FLICKER.from, FLICKER.to);
     const snowPower = folding * passing * (shaking[i] / POWER_PER_SQUARED_SIZE - tonePower);
     const forceSway = Math.max(
       swayOf(sideways[i] + tonePower, Math.max(0, accPower - sideways[i]), snowPower, SIDEWAYS),

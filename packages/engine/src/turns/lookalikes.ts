@@ -25,7 +25,7 @@ const MIN_LEAN_SHARE = 0.1;
 const MIN_HEADING_CORRELATION = 0.5;
 
 /** Skating is slow and gentle, on ground too flat to keep up quick turns. Its strides are quick, except at a crawl. */
-const SKATING = { belowMps: 5, belowG: 0.4, strideMs: 1700, crawlMps: 2, belowGrade: 0.08, gradeSpanMs: 20_000 };
+export const SKATING = { belowMps: 5, belowG: 0.4, strideMs: 1700, crawlMps: 2, belowGrade: 0.08, gradeSpanMs: 20_000 };
 
 /** After a fall the rider is at rest, and lies at a large angle to how they stood. */
 const FALL = { tiltRad: (55 * Math.PI) / 180, spanFrames: 1 / FRAME_S };
@@ -90,12 +90,16 @@ export function isSkating(
 ): boolean {
   if (!pace || pace.highestMps >= SKATING.belowMps || peakG >= SKATING.belowG) return false;
   if (endT - startT >= SKATING.strideMs && pace.middleMps >= SKATING.crawlMps) return false;
-  // Around the stride, or only on one side of it: a flat begins and ends at a slope.
+  return sinksSlowerThan(SKATING.belowGrade * pace.highestMps, points, startT, endT);
+}
+
+/** Around a time, or only on one side of it: a flat begins and ends at a slope. */
+export function sinksSlowerThan(sinkMps: number, points: readonly TrackPoint[], startT: number, endT: number): boolean {
   return [0, 0.5, 1].some((shareBefore) => {
     const fromT = Math.max(points[0].t, startT - shareBefore * SKATING.gradeSpanMs);
     const toT = Math.min(points[points.length - 1].t, endT + (1 - shareBefore) * SKATING.gradeSpanMs);
     const dropM = positionAt(points, fromT).altM - positionAt(points, toT).altM;
-    return dropM < (SKATING.belowGrade * pace.highestMps * (toT - fromT)) / 1000;
+    return dropM < (sinkMps * (toT - fromT)) / 1000;
   });
 }
 

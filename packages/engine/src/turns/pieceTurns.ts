@@ -1,5 +1,5 @@
-import { BLOCK_FRAMES, blockCount } from '../motion/filters';
-import { FRAME_MS, type Frames } from '../motion/frames';
+import { blockCount } from '../motion/filters';
+import { BLOCK_MS, FRAME_MS, type Frames } from '../motion/frames';
 import { riderMotion } from '../motion/riderMotion';
 import type { TrackPoint } from '../results';
 import { STANDARD_GRAVITY_MPS2 } from '../samples';
@@ -9,6 +9,7 @@ import { coreIn, edgeOf, findArcs, peakOver, type Arc } from './arcs';
 import { fuse } from './fusion';
 import { isFall, isSkating, lacksBody, withoutBraking } from './lookalikes';
 import { paceAround, speedsMpsFrom } from './pace';
+import { ridingShares } from './riding';
 import type { TurnSettings } from './settings';
 import { loadTiming, type MeasuredTurn } from './shape';
 
@@ -38,10 +39,11 @@ export function findPieceTurns(
   run: RunSpan,
   settings: TurnSettings,
 ): { turns: MeasuredTurn[]; signals: PieceSignals; handledMs: number } {
-  const motion = riderMotion(frames, settings);
-  const blockMs = BLOCK_FRAMES * FRAME_MS;
-  const speedsMps = speedsMpsFrom(run.points, frames.startT + blockMs / 2, blockMs, blockCount(motion.lean.length));
-  const fused = fuse(motion, speedsMps, settings);
+  const firstT = frames.startT + BLOCK_MS / 2;
+  const speedsMps = speedsMpsFrom(run.points, firstT, BLOCK_MS, blockCount(frames.forcesMps2.length / 3));
+  const shares = speedsMps && ridingShares(run.points, speedsMps, firstT);
+  const motion = riderMotion(frames, shares, settings);
+  const fused = fuse(motion, speedsMps, shares, settings);
   const { latG, turningG, timingG } = fused;
   const turns: MeasuredTurn[] = [];
   let lastEndT = run.startT;
