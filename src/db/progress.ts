@@ -6,8 +6,7 @@ import { listCoachedRuns } from './coaching';
 import type { Db } from './database';
 import { isKept } from './riderScope';
 import { runDigests, runs, type Run } from './schema';
-import { compareSeasons, type SeasonComparison } from './seasons';
-import { numberInDay } from './runs';
+import { compareWithLast, type SeasonComparison } from './seasons';
 
 export interface ProgressRun extends Pick<Run, 'id' | 'name' | 'pistes' | 'distanceM' | 'dayKey'> {
   numberInDay: number;
@@ -62,25 +61,26 @@ export async function getPartTrend(db: Db, seasonKey: string, part: ScorePart): 
 export async function getProgress(db: Db, seasonKey: string): Promise<Progress> {
   const { firstDayKey, lastDayKey } = seasonDays(seasonKey);
   const { id, name, pistes, distanceM, dayKey, startedAt, gRank } = runs;
-  const scored = await db
-    .select({ id, name, pistes, distanceM, dayKey, numberInDay, gRank: sql<number>`${gRank}` })
+  const ridden = await db
+    .select({ id, name, pistes, distanceM, dayKey, gRank })
     .from(runs)
-    .where(and(isKept, isNotNull(gRank), between(dayKey, firstDayKey, lastDayKey)))
+    .where(and(isKept, between(dayKey, firstDayKey, lastDayKey)))
     .orderBy(dayKey, startedAt);
   const [before] = await db
     .select({ best: sql<number>`coalesce(max(${gRank}), 0)` })
     .from(runs)
     .where(and(isKept, lt(dayKey, firstDayKey)));
 
-  const days = groups(scored, (run) => run.dayKey);
-  const dayBests = new Set(days.map(([, dayRuns]) => greatest(dayRuns, (run) => run.gRank)));
+  const scored: ProgressRun[] = [];
   let personalBest = before.best;
-  return {
-    runs: scored.map((run) => {
+  for (const [, dayRuns] of groups(ridden, (run) => run.dayKey)) {
+    const dayBest = greatest(dayRuns, (run) => run.gRank ?? -Infinity);
+    dayRuns.forEach((run, place) => {
+      if (run.gRank === null) return;
       personalBest = Math.max(personalBest, run.gRank);
-      return { ...run, personalBest, isDayBest: dayBests.has(run) };
-    }),
-    sinceLastSeason: await compareSeasons(db, seasonKey),
-    typicalTrend: pointsTrend(scored.map((run) => ({ dayKey: run.dayKey, value: run.gRank }))),
-  };
+      scored.push({ ...run, gRank: run.gRank, numberInDay: place + 1, personalBest, isDayBest: run === dayBest });
+    });
+  }
+  const typicalTrend = pointsTrend(scored.map((run) => ({ dayKey: run.dayKey, value: run.gRank })));
+  return { runs: scored, sinceLastSeason: await compareWithLast(db, seasonKey, typicalTrend.days), typicalTrend };
 }

@@ -1,6 +1,6 @@
 import { getCoaching, type RunCoaching } from './coaching';
 import type { Db } from './database';
-import { getRunReport } from './runComparisons';
+import { getRunReport, getSlopeStanding } from './runComparisons';
 import type { Run } from './schema';
 
 /** What a rider is told of a run on the way back up. */
@@ -15,7 +15,8 @@ export interface RunBrief extends Pick<Run, 'gRank' | 'verticalM' | 'equipment' 
 export async function getRunBrief(db: Db, runId: string): Promise<RunBrief | null> {
   const report = await getRunReport(db, runId);
   if (!report) return null;
-  const { run, deltas, slope } = report;
+  const { run, deltas } = report;
+  const slope = await getSlopeStanding(db, run);
   const points = slope.againstUsual ?? deltas.previous;
   return {
     gRank: run.gRank,

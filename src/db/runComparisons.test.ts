@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { memoryDatabase } from '../../tests/support/memoryDatabase';
 import { paperRun, paperTrack } from '../../tests/support/paperRuns';
-import { getRunPair, getRunReport, listRunChoices } from './runComparisons';
-import { deleteRun, insertRun } from './runs';
+import { getRunPair, getRunReport, getSlopeStanding, listRunChoices } from './runComparisons';
+import { deleteRun, getRunWithDetail, insertRun } from './runs';
 
 const NEXT_PISTE = { lat: 46, lon: 7.002, altM: 2500, speedMps: 10, sinkMps: 2 };
 
@@ -18,6 +18,7 @@ async function ride(gRanks, deletedIds = [], elsewhereIds = []) {
     for (const id of deletedIds) await deleteRun(db, id);
   });
   return {
+    slopeOf: (id) => database.read(async (db) => getSlopeStanding(db, await getRunWithDetail(db, id))),
     report: (id) => database.read((db) => getRunReport(db, id)),
     pair: (id, otherId?) => database.read((db) => getRunPair(db, id, otherId)),
     choices: async (...args) => (await database.read((db) => listRunChoices(db, ...args))).map((run) => run.id),
@@ -66,9 +67,9 @@ test('choices are the other scored runs, best or newest first', async () => {
 });
 
 test('a run is set against the earlier kept runs down the same slope, scored or not', async () => {
-  const { report } = await ride([50, 99, null, 90, 54, 60, 57, 80], ['1'], ['3']);
-  expect((await report('6')).slope).toEqual({ visit: 5, isVisitExact: true, againstUsual: 3 });
-  expect((await report('3')).slope).toEqual({ visit: 1, isVisitExact: true, againstUsual: null });
+  const { slopeOf } = await ride([50, 99, null, 90, 54, 60, 57, 80], ['1'], ['3']);
+  expect(await slopeOf('6')).toEqual({ visit: 5, isVisitExact: true, againstUsual: 3 });
+  expect(await slopeOf('3')).toEqual({ visit: 1, isVisitExact: true, againstUsual: null });
 });
 
 test('runs down the same slope are compared and offered before a personal best elsewhere', async () => {

@@ -35,7 +35,6 @@ export interface SlopeStanding {
 export interface RunReport {
   run: RunWithDetail;
   deltas: Deltas;
-  slope: SlopeStanding;
   rival: Rival | null;
 }
 
@@ -79,7 +78,7 @@ async function getDeltas(db: Db, { gRank, startedAt }: Run, rival: Rival | null)
   };
 }
 
-async function getSlopeStanding(db: Db, { id, startedAt, gRank }: Run): Promise<SlopeStanding> {
+export async function getSlopeStanding(db: Db, { id, startedAt, gRank }: Run): Promise<SlopeStanding> {
   const twins = await findTwins(db, id);
   const earlier = twins.runs.filter((twin) => twin.startedAt < startedAt);
   const usual = usualGRank(earlier.flatMap((twin) => twin.gRank ?? []));
@@ -105,7 +104,7 @@ export async function getRunReport(db: Db, runId: string): Promise<RunReport | n
   const run = await getRunWithDetail(db, runId);
   if (!run) return null;
   const rival = await getRival(db, runId);
-  return { run, rival, deltas: await getDeltas(db, run, rival), slope: await getSlopeStanding(db, run) };
+  return { run, rival, deltas: await getDeltas(db, run, rival) };
 }
 
 export interface RunPair {

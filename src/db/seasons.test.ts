@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { databaseWith, runOn } from '../../tests/support/storedRuns';
 import { deleteRun } from './runs';
-import { compareSeasons, compareWithNearest, getHistory } from './seasons';
+import { compareSeasons, getHistory } from './seasons';
 
 describe('history', () => {
   test('with no rides it shows the current season, at zero', async () => {
@@ -80,6 +80,6 @@ describe('comparing seasons', () => {
 
 test('opened from the older of two seasons, the comparison is of those two', async () => {
   const database = await databaseWith([runOn('2023-01-15', 9), runOn('2025-01-15', 9)]);
-  const { earlier, later } = await database.read((db) => compareWithNearest(db, '2022/23'));
+  const { earlier, later } = await database.read((db) => compareSeasons(db, '2022/23'));
   expect([earlier.seasonKey, later.seasonKey]).toEqual(['2022/23', '2024/25']);
 });

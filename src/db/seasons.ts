@@ -70,24 +70,28 @@ export async function getHistory(db: Db, chosenKey: string | null, currentKey: s
   };
 }
 
-/** Takes two seasons in either order. The other is by default the last one ridden before, over any winters off. */
-export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey?: string): Promise<SeasonComparison> {
-  const seasonKeys = await listSeasonKeys(db);
-  const otherKey = otherSeasonKey ?? seasonKeys.find((key) => key < seasonKey) ?? previousSeasonKey(seasonKey);
-  const [earlierKey, laterKey] = [seasonKey, otherKey].sort();
+async function compare(
+  db: Db,
+  [earlierKey, laterKey]: string[],
+  seasonKeys: string[],
+  laterDays: TypicalDay[],
+): Promise<SeasonComparison> {
   const earlier = await getSeasonTotals(db, earlierKey);
   const later = await getSeasonTotals(db, laterKey);
-  const change = compareGRanks(await listTypicalDays(db, earlierKey), await listTypicalDays(db, laterKey));
-  return { later, earlier, change, seasonKeys };
+  return { later, earlier, seasonKeys, change: compareGRanks(await listTypicalDays(db, earlierKey), laterDays) };
 }
 
-/** As `compareSeasons`, but the first season ridden is set against the next, since there is nothing before it. */
-export async function compareWithNearest(
-  db: Db,
-  seasonKey: string,
-  otherSeasonKey?: string,
-): Promise<SeasonComparison> {
+/** A season, whose `days` have been read already, against the last one ridden before it, over any winters off. */
+export async function compareWithLast(db: Db, seasonKey: string, days: TypicalDay[]): Promise<SeasonComparison> {
+  const seasonKeys = await listSeasonKeys(db);
+  const lastKey = seasonKeys.find((key) => key < seasonKey) ?? previousSeasonKey(seasonKey);
+  return compare(db, [lastKey, seasonKey], seasonKeys, days);
+}
+
+/** Takes two seasons in either order. The other is by default the last one ridden before, or else the next one after. */
+export async function compareSeasons(db: Db, seasonKey: string, otherSeasonKey?: string): Promise<SeasonComparison> {
   const seasonKeys = await listSeasonKeys(db);
   const nearestKey = seasonKeys.find((key) => key < seasonKey) ?? seasonKeys.findLast((key) => key > seasonKey);
-  return compareSeasons(db, seasonKey, otherSeasonKey ?? nearestKey);
+  const pair = [seasonKey, otherSeasonKey ?? nearestKey ?? previousSeasonKey(seasonKey)].sort();
+  return compare(db, pair, seasonKeys, await listTypicalDays(db, pair[1]));
 }

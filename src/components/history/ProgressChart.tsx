@@ -6,20 +6,13 @@ import type { ProgressRun } from '../../db/progress';
 import { useFormats } from '../../hooks/useFormats';
 import { TAP_SLOP, TOUCH_SIZE, usePalette } from '../../theme';
 import { Chart, DASHES, XAxis, YAxis, type Plot } from '../charts';
-import { dotNear, gRankDomain, paddedDomain } from './gRankPlot';
+import { discs, dotNear, gRankDomain, paddedDomain } from './gRankPlot';
 
 /** With more runs than this, their dots shrink so that the day's bests still stand out. */
 const CROWDED_RUNS = 150;
 
 /** A run at its place in the season. Runs are evenly spaced, since on a calendar a day's runs would share one spot. */
 export type ProgressDot = ProgressRun & { x: number };
-
-/** Any number of discs as one path, since a thousand SVG elements are slow on a phone. */
-function discs(plot: Plot, dots: readonly ProgressDot[], radius: number): string {
-  const half = `a${radius} ${radius} 0 1 0`;
-  const disc = `m${-radius} 0${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
-  return dots.map((dot) => `M${plot.x(dot.x).toFixed(1)} ${plot.y(dot.gRank).toFixed(1)}${disc}`).join('');
-}
 
 interface MarksProps {
   plot: Plot;
@@ -33,11 +26,10 @@ const Marks = memo(
     const palette = usePalette();
     const isCrowded = dots.length > CROWDED_RUNS;
     const [first, last] = [dots[0], dots[dots.length - 1]];
+    const centreOf = (dot: ProgressDot): [number, number] => [plot.x(dot.x), plot.y(dot.gRank)];
     const personalBest = line().curve(curveStepAfter)([
       [plot.left, plot.y(first.personalBest)],
-      ...dots
-        .filter((dot) => dot.gRank === dot.personalBest)
-        .map((dot): [number, number] => [plot.x(dot.x), plot.y(dot.gRank)]),
+      ...dots.filter((dot) => dot.gRank === dot.personalBest).map(centreOf),
       [plot.right, plot.y(last.personalBest)],
     ]);
     const ticks = [...new Map([first, dots[Math.floor(last.x / 2)], last].map((dot) => [dot.dayKey, dot.x])).values()];
@@ -45,7 +37,7 @@ const Marks = memo(
       <>
         <YAxis plot={plot} ticks={plot.y.ticks(4)} format={(gRank) => formats.number(gRank)} />
         <XAxis plot={plot} ticks={ticks} format={(x) => formats.shortDay(dots[x].dayKey)} />
-        <Path d={discs(plot, dots, isCrowded ? 1.1 : 2.5)} fill={palette.inkSoft} opacity={0.75} />
+        <Path d={discs(dots, centreOf, isCrowded ? 1.1 : 2.5)} fill={palette.inkSoft} opacity={0.75} />
         {lastSeasonBest !== null && (
           <Line
             x1={plot.left}
@@ -60,8 +52,8 @@ const Marks = memo(
         <Path d={personalBest ?? ''} fill="none" stroke={palette.ink} strokeWidth={2} strokeLinejoin="round" />
         <Path
           d={discs(
-            plot,
             dots.filter((dot) => dot.isDayBest),
+            centreOf,
             isCrowded ? 3.5 : 5,
           )}
           fill={palette.brandInk}

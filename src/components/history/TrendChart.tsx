@@ -2,11 +2,11 @@ import type { TypicalDay } from '@ski/engine';
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { useFormats } from '../../hooks/useFormats';
 import { usePalette } from '../../theme';
 import { Chart, roundDomain, XAxis, YAxis, type Plot } from '../charts';
-import { paddedDomain } from './gRankPlot';
+import { discs, paddedDomain } from './gRankPlot';
 
 /** The chart spans at least this share of the values' size, so that noise does not fill it. */
 const MIN_SPAN_SHARE = 0.2;
@@ -33,9 +33,7 @@ export function TrendChart({ days, format }: TrendChartProps): ReactElement {
         <YAxis plot={plot} format={format} />
         <XAxis plot={plot} ticks={ticks} format={(place) => shortDay(days[place].dayKey)} />
         <Path d={path ?? ''} fill="none" stroke={palette.ink} strokeWidth={2} strokeLinejoin="round" />
-        {days.map(({ dayKey, value }, place) => (
-          <Circle key={dayKey} cx={plot.x(place)} cy={plot.y(value)} r={3} fill={palette.ink} />
-        ))}
+        <Path d={discs(values, (value, place) => [plot.x(place), plot.y(value)], 3)} fill={palette.ink} />
       </>
     );
   }

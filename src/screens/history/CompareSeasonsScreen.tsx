@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen } from '../../components/common';
 import { SeasonChange } from '../../components/history/SeasonChange';
 import { SeasonTable } from '../../components/history/SeasonTable';
-import { compareWithNearest } from '../../db/seasons';
+import { compareSeasons } from '../../db/seasons';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
 import type { ScreenProps } from '../../app/routes';
@@ -12,9 +12,7 @@ export function CompareSeasonsScreen({ route }: ScreenProps<'CompareSeasons'>): 
   const { t } = useTranslation();
   const [[seasonKey, otherSeasonKey], setChosen] = useState<[string, string?]>([route.params.seasonKey]);
   const query = useLastLoaded(
-    useDbQuery(['compareSeasons', seasonKey, otherSeasonKey], (db) =>
-      compareWithNearest(db, seasonKey, otherSeasonKey),
-    ),
+    useDbQuery(['compareSeasons', seasonKey, otherSeasonKey], (db) => compareSeasons(db, seasonKey, otherSeasonKey)),
   );
   return (
     <Screen title={t('history.compare.title')}>

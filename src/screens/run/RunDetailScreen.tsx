@@ -28,7 +28,7 @@ import { useChartTextScale } from '../../theme';
 
 type RunDetailProps = RunReport & { onShare: () => void };
 
-function RunDetail({ run, deltas, slope, rival, onShare }: RunDetailProps): ReactElement {
+function RunDetail({ run, deltas, rival, onShare }: RunDetailProps): ReactElement {
   const { t } = useTranslation();
   const runName = useRunName();
   const formats = useFormats();
@@ -60,7 +60,7 @@ function RunDetail({ run, deltas, slope, rival, onShare }: RunDetailProps): Reac
       keptInView={() => (selection.store.getState().turnIndex === null ? null : turnsLayout.current)}
     >
       {isMeasured ? <GRankHero run={run} deltas={deltas} /> : <UnmeasuredHero run={run} />}
-      <SlopeLine slope={slope} />
+      <SlopeLine run={run} />
       {isMeasured && !best && <NoGRankCard {...view} />}
       {turnCount > 0 && (
         <TurnsCard {...view} onLayout={({ nativeEvent }) => (turnsLayout.current = nativeEvent.layout)} />
