@@ -42,7 +42,7 @@ export function useCardWords({ kind, leadRun, totals, resortNames }: CardContent
   return {
     kind: t(`cards.kinds.${kind}`),
     title,
-    subtitle: [place, detail].filter(Boolean).join(' · '),
+    subtitle: [place, detail?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · '),
     lead: isScored
       ? { ...stats.lead, label: t(kind === 'run' ? 'common.gRank' : 'common.bestGRank'), testID: 'card-g-rank' }
       : stats.lead,

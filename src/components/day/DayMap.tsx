@@ -48,7 +48,7 @@ export function DayMap({ runs, resortNames, onOpen }: DayMapProps): ReactElement
 }
 
 const useStyles = themedStyles((palette) => ({
-  map: { height: 320 },
+  map: { aspectRatio: 1.1, maxHeight: 360, width: '100%' },
   open: {
     position: 'absolute',
     top: SPACE.sm,

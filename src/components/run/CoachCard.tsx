@@ -41,25 +41,24 @@ function FocusMeasure({ run, report }: RunProp & { report: FocusReport }): React
   const { delta } = useFormats();
   const words = useCoachWords(run);
   const worth = focusWorth(run.turns, report);
-  const remarks = joinSentences(words.verdict(report), worth !== null && t('coach.worth', { points: delta(worth) }));
+  const remarks = joinSentences(
+    t(`coach.focus.${report.focus}.aim`),
+    words.verdict(report),
+    worth !== null && t('coach.worth', { points: delta(worth) }),
+  );
   return (
     <View style={styles.measure}>
       <View style={styles.figures} accessible testID="focus-figures">
-        <View style={styles.measureName}>
-          <Text variant="caption">{t(`coach.focus.${report.focus}.measure`)}</Text>
-          <Text variant="caption" tone="inkSoft">
-            {t(`coach.focus.${report.focus}.aim`)}
-          </Text>
-        </View>
+        <Text variant="label" style={styles.measureName}>
+          {t(`coach.focus.${report.focus}.measure`)}
+        </Text>
         <Text variant="figureSmall" tone={report.trend === 'better' ? 'good' : 'ink'}>
           {words.values(report)}
         </Text>
       </View>
-      {remarks ? (
-        <Text variant="caption" tone="inkSoft">
-          {remarks}
-        </Text>
-      ) : null}
+      <Text variant="caption" tone="inkSoft">
+        {remarks}
+      </Text>
     </View>
   );
 }
