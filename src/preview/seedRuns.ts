@@ -43,8 +43,8 @@ export async function seedRuns(rides: readonly SeededRide[]): Promise<SeededRun[
 const DAYS_AGO = [44, 37, 36, 29, 22, 15, 14, 8, 7, 1];
 const LAST_YEAR_DAYS_AGO = [30, 16, 9, 2];
 /** How hard the rider turns on the first day, and how much harder on each after it. */
-const FIRST_FORM = 0.72;
-const FORM_PER_DAY = 0.035;
+const FIRST_FORM = 0.56;
+const FORM_PER_DAY = 0.047;
 
 /** The last weeks of an improving rider, and a few days of the year before to compare them with. */
 export function simulatedSeason(): SeededRide[] {

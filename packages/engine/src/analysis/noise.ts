@@ -1,9 +1,7 @@
 // The tests that a verdict must pass. Evidence is in standard deviations of a normal distribution.
 import { mean, sum } from 'd3-array';
 
-/** Chance passes this once in 12, counting both directions. */
-export const FAIR_EVIDENCE = 1.75;
-/** Chance passes this once in 20. */
+/** Chance passes this once in 20, counting both directions. */
 export const CLEAR_EVIDENCE = 1.96;
 /** Chance passes this once in 100. */
 export const STRONG_EVIDENCE = 2.58;
@@ -37,8 +35,8 @@ function evidenceOf(difference: number, standardError: number, freedom: number):
   return (Math.sign(difference) * size * (8 * freedom + 1)) / (8 * freedom + 3);
 }
 
-export function verdictOf(evidence: number, leastEvidence: number): Verdict {
-  if (!(Math.abs(evidence) >= leastEvidence)) return 'unclear';
+export function verdictOf(evidence: number): Verdict {
+  if (!(Math.abs(evidence) >= CLEAR_EVIDENCE)) return 'unclear';
   return evidence > 0 ? 'higher' : 'lower';
 }
 
@@ -69,13 +67,8 @@ export function evidenceOfRise(places: readonly number[], values: readonly numbe
 }
 
 /** The same test of two groups, neither of them empty. */
-export function compareGroups(
-  earlier: readonly number[],
-  later: readonly number[],
-  usualSpread: number,
-  leastEvidence: number,
-): Change {
+export function compareGroups(earlier: readonly number[], later: readonly number[], usualSpread: number): Change {
   const places = [...earlier.map(() => 0), ...later.map(() => 1)];
   const evidence = evidenceOfRise(places, [...earlier, ...later], usualSpread);
-  return { before: mean(earlier) ?? NaN, after: mean(later) ?? NaN, verdict: verdictOf(evidence, leastEvidence) };
+  return { before: mean(earlier) ?? NaN, after: mean(later) ?? NaN, verdict: verdictOf(evidence) };
 }

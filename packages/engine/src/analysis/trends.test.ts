@@ -39,8 +39,12 @@ test.each([4, 9, 12])('a level season of %d days has a trend at most 1 time in 1
   expect(shareOf(() => pointsTrend(season(60, days, 6)).verdict !== 'unclear')).toBeLessThanOrEqual(0.1);
 });
 
-test('a steady rise of 12 points over 10 days of 3 runs is a trend', () => {
-  const runs = season(60, 10, 3, 0, 0).map((run) => ({ ...run, value: run.value + (12 * Number(run.dayKey)) / 9 }));
+test('a rider who varies half as much again is not given a trend more often than that', () => {
+  expect(shareOf(() => pointsTrend(season(60, 10, 6, 7.5, 9)).verdict !== 'unclear')).toBeLessThanOrEqual(0.1);
+});
+
+test('a steady rise of 13 points over 10 days of 3 runs is a trend', () => {
+  const runs = season(60, 10, 3, 0, 0).map((run) => ({ ...run, value: run.value + (13 * Number(run.dayKey)) / 9 }));
   expect(pointsTrend(runs).verdict).toBe('better');
 });
 

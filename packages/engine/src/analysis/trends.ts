@@ -13,7 +13,6 @@ import {
   estimateMean,
   evidenceAbove,
   evidenceOfRise,
-  FAIR_EVIDENCE,
   verdictOf,
   type Change,
 } from './noise';
@@ -27,8 +26,6 @@ interface Spreads {
 const POINT_SPREADS: Spreads = { day: 4, run: 7 };
 /** With fewer runs on either side, nothing is claimed. */
 const MIN_COMPARED_RUNS = 3;
-/** With fewer days on either side, a rider who varies more than most may not show it yet, so more evidence is asked. */
-const OWN_SPREAD_DAYS = 5;
 /** What is usual follows the rider as they improve. */
 const USUAL_RUNS = 10;
 const MIN_SIDE_DAYS = 3;
@@ -67,10 +64,6 @@ function hasEnoughRuns(days: readonly TypicalDay[]): boolean {
   return sum(days, (day) => day.runCount) >= MIN_COMPARED_RUNS;
 }
 
-function evidenceNeeded(sides: readonly (readonly TypicalDay[])[]): number {
-  return sides.every((days) => days.length >= OWN_SPREAD_DAYS) ? FAIR_EVIDENCE : CLEAR_EVIDENCE;
-}
-
 const valuesOf = (days: readonly TypicalDay[]): number[] => days.map((day) => day.value);
 
 /**
@@ -82,12 +75,7 @@ export function compareGRanks(earlier: readonly TypicalDay[], later: readonly Ty
   const sides = [earlier, later];
   // The side with the fewer days decides the error.
   const usualSpread = usualSpreadOf(earlier.length < later.length ? earlier : later, POINT_SPREADS);
-  const { before, after, verdict } = compareGroups(
-    valuesOf(earlier),
-    valuesOf(later),
-    usualSpread,
-    evidenceNeeded(sides),
-  );
+  const { before, after, verdict } = compareGroups(valuesOf(earlier), valuesOf(later), usualSpread);
   return {
     before: toGRank(before),
     after: toGRank(after),
@@ -113,7 +101,7 @@ function changeOver(days: readonly TypicalDay[], spreads: Spreads): Change | nul
   const evidence = evidenceOfRise(range(days.length), valuesOf(days), usualSpreadOf(days, spreads));
   // The two figures on show must agree with the verdict.
   const canTell = halves.every(hasEnoughRuns) && evidence * (after - before) > 0;
-  return { before, after, verdict: canTell ? verdictOf(evidence, evidenceNeeded(halves)) : 'unclear' };
+  return { before, after, verdict: canTell ? verdictOf(evidence) : 'unclear' };
 }
 
 function trendOver(runs: readonly DatedValue[], worse: 1 | -1, spreads: Spreads): Trend {

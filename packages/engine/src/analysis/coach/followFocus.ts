@@ -2,7 +2,7 @@
 import { mean } from 'd3-array';
 
 import type { TurnSide } from '../../results';
-import { CLEAR_EVIDENCE, compareGroups } from '../noise';
+import { compareGroups } from '../noise';
 import { FOCUS_RULES, inRidersTerms, type Focus } from './focusRules';
 import { sideAhead, type Habit, type RunHabits } from './readHabits';
 
@@ -78,7 +78,7 @@ function trendOf(held: HeldFocus, now: number): FocusReport['trend'] {
   const [earlier, later] = [held.baseline, held.recent].map((habits) => habits.map((habit) => focusValue(held, habit)));
   const turnNoise = mean([...held.baseline, ...held.recent], (habit) => habit.standardError) ?? 0;
   const usualSpread = Math.hypot(turnNoise, runSpread(mean([...earlier, ...later]) ?? 0));
-  const { verdict, before } = compareGroups(earlier, later, usualSpread, CLEAR_EVIDENCE);
+  const { verdict, before } = compareGroups(earlier, later, usualSpread);
   // The two figures on show must agree with the verdict.
   const shown = now > (held.from ?? before) ? 'higher' : 'lower';
   return verdict === shown ? inRidersTerms(verdict, worse) : 'unclear';
