@@ -4,6 +4,8 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url));
+/** How the log begins an error, which is passed on so that a 500 can be traced. */
+const ERROR_LINE = '{"level":50';
 
 /** The server as an operator runs it, in a process of its own on a free loopback port. */
 export async function spawnServer(env: Record<string, string>) {
@@ -17,8 +19,7 @@ export async function spawnServer(env: Record<string, string>) {
     once(lines, 'line'),
     exited.then((code) => Promise.reject(new Error(`The server exited with ${code}.`))),
   ]);
-  lines.close();
-  child.stdout.resume();
+  lines.on('line', (line) => line.startsWith(ERROR_LINE) && console.error(line));
   return {
     url: /http:[^"]+/.exec(firstLine)![0],
     /** Resolves to the exit code. */
