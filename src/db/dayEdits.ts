@@ -2,12 +2,11 @@ import type { Gear } from '@ski/contract';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { raiseRevision } from './raiseRevision';
-import { eraseSamples } from './recordings';
 import { isRidersRun, isRidersSession } from './riderScope';
 import { deleteRun } from './runs';
 import { runs, segments, sessions, type Session } from './schema';
 import { listAllSessionRuns } from './sessions';
-import { listSessionSegments } from './segments';
+import { deleteSpan, listSessionSegments } from './segments';
 
 function isRunOfDay(dayKey: string): SQL | undefined {
   return and(isRidersRun, eq(runs.dayKey, dayKey));
@@ -44,7 +43,7 @@ async function deleteDayOfSession(db: Db, session: Session, dayKey: string): Pro
   const earlierEnds = remaining.filter((each) => each.dayKey < dayKey).map((each) => each.endedAt + 1);
   const laterStarts = remaining.filter((each) => each.dayKey > dayKey).map((each) => each.startedAt - 1);
   const span = { startedAt: Math.max(0, ...earlierEnds), endedAt: Math.min(session.keptUntilT, ...laterStarts) };
-  await eraseSamples(db, session.id, span);
+  await deleteSpan(db, session, span);
   await db.delete(segments).where(and(eq(segments.sessionId, session.id), eq(segments.dayKey, dayKey)));
 }
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { analyzeRide, sliceSamples } from '@ski/engine';
 import { readRideFile, writeRideLog } from '@ski/ride-files';
 import { pairs } from 'd3-array';
-import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { gpxFile } from '../../packages/ride-files/tests/madeUpFiles';
 import { deliveriesOf, inBulk, readRuns } from '../../tests/support/fakePhone';
@@ -153,10 +152,14 @@ describe('a file of a day that was recorded here', () => {
     await expectOneWholeDay(database);
   });
 
-  it('fills a pause that began long after the last fix, as a phone at rest gives none', async () => {
+  it('fills a pause, but not the run that the rider deleted, also after a backup', async () => {
     const database = await pausedPhone();
-    await database.write((db) => db.update(sessions).set({ recordedMs: sql`recorded_ms + 100000` }));
-    expect(await importAll(database, [gpx])).toMatchObject([{ runCount: 1 }]);
+    const [{ id }] = await readRuns(database);
+    await database.write((db) => deleteRun(db, id));
+    for (const phone of [await phoneWith(await backUp(database)), database]) {
+      expect(await importAll(phone, [gpx])).toMatchObject([{ runCount: 1 }]);
+      expect(await scored(phone)).toEqual([false, true]);
+    }
   });
 
   it('fills the time for which the app was dead', async () => {

@@ -3,15 +3,12 @@ import type { Segment, TimeSpan } from '@ski/engine';
 import { max } from 'd3-array';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { listPartSpans } from './recordings';
 import { isRidersRun, isRidersSession } from './riderScope';
 import { runs, sessions, type Run, type Session } from './schema';
 import { listSessionSegments } from './segments';
 import { coveredShare, overlaps } from './timeSpans';
 
 const DAY_MS = 24 * 3_600_000;
-/** No run fits into a shorter pause, and the sensors take a moment to start. */
-const MIN_PAUSE_MS = 20_000;
 
 /** What a copy has that another may lack. Each outweighs all that follow it. */
 const WORTH = { madeInApp: 4, turns: 2, ridersEdits: 1 };
@@ -43,18 +40,9 @@ function worthOfCopy(session: Session | null, copyRuns: readonly Run[]): number 
 export const isRidden = ({ kind }: Segment): boolean => kind === 'run' || kind === 'practice';
 const isMove = ({ kind, isDescent }: Segment): boolean => isDescent || (kind !== 'gap' && kind !== 'rest');
 
-/** Pausing and deleting both leave a hole in the samples. Only where there was no pause is it sure to be a deletion. */
-async function listBarredSpans(db: Db, session: Session): Promise<TimeSpan[]> {
-  const { id, state, startedAt, endedAt, resumedAt, recordedMs, derivedUntilT } = session;
-  const pausedMs = (endedAt ?? resumedAt ?? Infinity) - startedAt - recordedMs;
-  const parts = await listPartSpans(db, id);
-  const holes = parts.map((part, index) => ({
-    startedAt: index > 0 ? parts[index - 1].endedAt : startedAt,
-    endedAt: part.startedAt,
-  }));
-  const deleted = pausedMs < MIN_PAUSE_MS ? holes : [];
-  if (state === 'finished') return deleted;
-  return [...deleted, { startedAt: Math.max(startedAt, derivedUntilT), endedAt: Infinity }];
+function barredSpansOf({ state, startedAt, derivedUntilT, deletedSpans }: Session): TimeSpan[] {
+  if (state === 'finished') return deletedSpans;
+  return [...deletedSpans, { startedAt: Math.max(startedAt, derivedUntilT), endedAt: Infinity }];
 }
 
 export async function getRideCopy(db: Db, sessionId: string): Promise<RideCopy> {
@@ -72,7 +60,7 @@ export async function getRideCopy(db: Db, sessionId: string): Promise<RideCopy> 
     worth: worthOfCopy(session, copyRuns),
     runs: copyRuns,
     moves: session ? (await listSessionSegments(db, sessionId)).filter(isMove) : copyRuns,
-    barred: session ? await listBarredSpans(db, session) : [],
+    barred: session ? barredSpansOf(session) : [],
   };
 }
 

@@ -67,6 +67,8 @@ export const sessions = sqliteTable(
     derivedUntilT: integer('derived_until_t').notNull().default(0),
     /** The samples before this are in `recording_parts`, or have been erased. */
     keptUntilT: integer('kept_until_t').notNull().default(0),
+    /** What was deleted from it. A pause leaves the same hole, but a file may fill that. */
+    deletedSpans: text('deleted_spans', { mode: 'json' }).$type<TimeSpan[]>().notNull().default([]),
     hasWarnedOfBattery: integer('has_warned_of_battery', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('sessions_by_day').on(table.dayKey)],

@@ -69,6 +69,13 @@ export async function getUntrimmedSpan(db: Db, run: PlacedRun): Promise<TimeSpan
   return span;
 }
 
+/** Erases the samples of a time, and notes it so that importing the same day does not bring it back. */
+export async function deleteSpan(db: Db, session: Session, span: TimeSpan): Promise<void> {
+  await eraseSamples(db, session.id, span);
+  const deletedSpans = [...session.deletedSpans, span];
+  await db.update(sessions).set({ deletedSpans }).where(eq(sessions.id, session.id));
+}
+
 /**
  * Erases a run's samples, so that it cannot be derived again, and leaves a gap in the timeline.
  * A finished session goes whole with its last descent, since what is left would only tell where the rider was.
@@ -84,6 +91,6 @@ export async function eraseRunRecording(db: Db, run: PlacedRun): Promise<void> {
     await db.delete(sessions).where(eq(sessions.id, session.id));
     return;
   }
-  await eraseSamples(db, session.id, span);
+  await deleteSpan(db, session, span);
   if (timeline.some((segment) => overlaps(segment, span))) await placeSegments(db, session, [gapOver(span)]);
 }

@@ -59,6 +59,7 @@ export function newSession(facts: SessionFacts): Session {
     replayFromT: startedAt,
     derivedUntilT: 0,
     keptUntilT: 0,
+    deletedSpans: [],
     hasWarnedOfBattery: false,
   };
 }

@@ -155,3 +155,5 @@ ALTER TABLE `runs` DROP COLUMN `rename_pending`;
 DROP INDEX `runs_by_day`;--> statement-breakpoint
 CREATE INDEX `runs_by_day` ON `runs` (`day_key`,`started_at`,`account_id`,`deleted`,`standing`,`g_rank`);--> statement-breakpoint
 CREATE INDEX `run_digests_by_version` ON `run_digests` (`version`,`run_id`);
+--> statement-breakpoint
+ALTER TABLE `sessions` ADD `deleted_spans` text DEFAULT '[]' NOT NULL;

@@ -89,6 +89,7 @@ const recordingSchema = spanSchema.extend({
   resortId: z.string().nullable(),
   recordedMs: z.number(),
   derivedVersion: z.int(),
+  deletedSpans: z.array(z.object({ startedAt: z.number(), endedAt: z.number() })).default([]),
   segments: z.array(segmentSchema),
   /** They lie end to end in the session's samples file. */
   parts: z.array(spanSchema.extend({ sizeBytes: z.int().nonnegative() })),

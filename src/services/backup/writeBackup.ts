@@ -38,6 +38,7 @@ function toWrittenRecording({ session, segments, parts }: WholeSession): Written
     ...{ source, equipment, stance, utcOffsetMin, dayKey, resortId, recordedMs, derivedVersion, startedAt },
     // A session that is still open goes as far as it has been saved.
     endedAt: session.endedAt ?? Math.max(startedAt, session.derivedUntilT),
+    deletedSpans: session.deletedSpans,
     segments: segments.map(({ sessionId, ...segment }) => segment),
     parts: parts.map(({ firstT, lastT, samples }) => ({
       startedAt: firstT,
