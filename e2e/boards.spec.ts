@@ -20,6 +20,12 @@ import { descentOf, seedRuns } from './support/rides';
 
 const values = (page: Page) => page.getByTestId('board-row').getByTestId('rider-value');
 
+/** The end of a sync fetches the board again. */
+async function waitOutSync(page: Page) {
+  await openTab(page, 'settings');
+  await expect(page.getByTestId('sync-status')).toContainText(/Up to date.*Last synced/);
+}
+
 test('signed out, Top Riders offers to sign in and asks the server for no board', async ({ page }) => {
   const boardRequests: string[] = [];
   page.on('request', (request) => request.url().includes('/leaderboard') && boardRequests.push(request.url()));
@@ -81,9 +87,7 @@ test('a long board loads page by page, with the true rank pinned from the start'
     await (await register(newRider('Tied', { country }))).uploadRun(newUpload(betterRun));
   }
   await openAndSignIn(page, last);
-  // The end of a sync refreshes the board, so it is waited out to leave that to this test.
-  await openTab(page, 'settings');
-  await expect(page.getByTestId('sync-status')).toContainText(/Up to date.*Last synced/);
+  await waitOutSync(page);
   await openBoard(page, country);
   await chooseFilter(page, 'Period', seasonKeyOf(dayKey));
   await expect(page.getByTestId('own-row').getByTestId('rider-rank')).toHaveText('56');
@@ -151,7 +155,7 @@ test('a rider who may be under 18 is told why they are on no day board', async (
   await expect(page.getByText('Choose a season to see this age group.')).toBeVisible();
 });
 
-test('a short board tells close distances apart, shows the own row once, and offers Retry when the server hangs', async ({
+test('a short board tells close distances apart, shows the own row once, and moves on overnight', async ({
   page,
   newRider,
 }) => {
@@ -160,6 +164,7 @@ test('a short board tells close distances apart, shows the own row once, and off
   const runs = [await registerWithRun(ada, { durationS: 62 }), await registerWithRun(bob, { durationS: 60 })];
   await page.clock.install();
   await openAndSignIn(page, ada);
+  await waitOutSync(page);
   await openBoard(page, country);
   await page.getByRole('tab', { name: 'Distance' }).click();
   await expect(values(page)).toHaveText(runs.map((run) => `${Math.round(run.distanceM)} m`));
@@ -170,12 +175,16 @@ test('a short board tells close distances apart, shows the own row once, and off
   // The day on which summer time ends has 25 hours.
   await page.clock.fastForward('25:00:00');
   await expect(page.getByText('Nobody is on this board yet')).toBeVisible();
+});
 
-  const unanswered = new Promise((onAsked) => void page.route(/leaderboard/, onAsked));
+// tests/sync/http.test.ts holds how soon, on a clock that stands still.
+test('a board offers Retry when the server hangs', async ({ page, newRider }) => {
+  const ada = newRider('Ada');
+  await register(ada);
+  await openAndSignIn(page, ada);
+  await page.route(/leaderboard/, () => undefined);
   await page.getByRole('tab', { name: 'Vertical' }).click();
-  await unanswered;
-  await page.clock.runFor(10_000);
-  await expect(button(page, 'Retry')).toBeVisible({ timeout: 2000 });
+  await expect(button(page, 'Retry')).toBeVisible();
 });
 
 test('Best Tracks drops a rider who has hidden when its tab is opened again', async ({ page, newRider }) => {
