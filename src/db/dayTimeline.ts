@@ -1,4 +1,4 @@
-import type { TimeSpan } from '@ski/engine';
+import type { TimeSpan, Segment, SegmentKind } from '@ski/engine';
 import { sum } from 'd3-array';
 import { and, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 import type { Db } from './database';
@@ -39,7 +39,12 @@ export interface DayTimeline extends Pick<Session, 'equipment' | 'stance' | 'utc
   linkedDayKeys: string[];
 }
 
-const ON_THE_MOUNTAIN = ['run', 'practice', 'lift'];
+const RIDDEN: SegmentKind[] = ['run', 'practice'];
+const ON_THE_MOUNTAIN: SegmentKind[] = [...RIDDEN, 'lift'];
+
+export function isRidden({ kind }: Segment): boolean {
+  return RIDDEN.includes(kind);
+}
 
 export function isOnTheMountain({ kind }: StoredSegment): boolean {
   return ON_THE_MOUNTAIN.includes(kind);
@@ -52,7 +57,7 @@ export function durationMs({ startedAt, endedAt }: TimeSpan): number {
 function timeSpentIn(timeline: readonly StoredSegment[]): TimeSpent {
   const ofKind = (...kinds: string[]): StoredSegment[] => timeline.filter(({ kind }) => kinds.includes(kind));
   return {
-    ridingMs: sum(ofKind('run', 'practice'), durationMs),
+    ridingMs: sum(ofKind(...RIDDEN), durationMs),
     liftMs: sum(ofKind('lift'), durationMs),
     liftCount: ofKind('lift').length,
     restMs: sum(ofKind('rest'), durationMs),
@@ -70,11 +75,10 @@ function practiceIn(descents: readonly StoredSegment[]): Practice | null {
 }
 
 async function listLinkedDayKeys(db: Db, dayKey: string, sessionIds: string[]): Promise<string[]> {
-  const isRidden = inArray(segments.kind, ['run', 'practice']);
   const days = await db
     .selectDistinct({ dayKey: segments.dayKey })
     .from(segments)
-    .where(and(inArray(segments.sessionId, sessionIds), ne(segments.dayKey, dayKey), isRidden));
+    .where(and(inArray(segments.sessionId, sessionIds), ne(segments.dayKey, dayKey), inArray(segments.kind, RIDDEN)));
   return days.map((day) => day.dayKey).sort();
 }
 

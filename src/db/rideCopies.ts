@@ -37,7 +37,6 @@ function worthOfCopy(session: Session | null, copyRuns: readonly Run[]): number 
   return measured + (isEdited ? WORTH.ridersEdits : 0);
 }
 
-export const isRidden = ({ kind }: Segment): boolean => kind === 'run' || kind === 'practice';
 const isMove = ({ kind, isDescent }: Segment): boolean => isDescent || (kind !== 'gap' && kind !== 'rest');
 
 function barredSpansOf({ state, startedAt, derivedUntilT, deletedSpans }: Session): TimeSpan[] {

@@ -7,6 +7,7 @@ import { placeholdersFor, prepared } from './prepared';
 import { eraseSamples } from './recordings';
 import { runs, segments, sessions, type Run, type Session, type StoredSegment } from './schema';
 import { gapOver, overlay } from './segmentOverlay';
+import { getSession } from './sessions';
 import { overlaps, spanning } from './timeSpans';
 
 type PlacedRun = Pick<Run, 'id' | 'sessionId' | 'startedAt' | 'endedAt' | 'trim'>;
@@ -81,7 +82,7 @@ export async function deleteSpan(db: Db, session: Session, span: TimeSpan): Prom
  * A finished session goes whole with its last descent, since what is left would only tell where the rider was.
  */
 export async function eraseRunRecording(db: Db, run: PlacedRun): Promise<void> {
-  const [session] = await db.select().from(sessions).where(eq(sessions.id, run.sessionId));
+  const session = await getSession(db, run.sessionId);
   if (!session) return;
   const span = await getUntrimmedSpan(db, run);
   const timeline = await listSessionSegments(db, session.id);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addAnyway, canBeAddedAnyway } from '../../app/importStore';
 import { useFormats } from '../../hooks/useFormats';
+import { joinSentences } from '../../i18n/liftLine';
 import { refusalText } from '../../i18n/refusalText';
 import { reportError } from '../../device/crashReports';
 import type { Outcome } from '../../services/import/outcomes';
@@ -28,14 +29,12 @@ function describe(outcome: Outcome, t: TFunction): string {
   if (outcome.kind === 'refused') return refusalText(t, outcome.cause, outcome.line);
   const replaced = outcome.replacedCount > 0 && t('files.added.replaced', { count: outcome.replacedCount });
   if (outcome.kind === 'added') return [describeAdded(outcome, t), replaced].filter(Boolean).join('\n');
-  return [
+  return joinSentences(
     t('files.added.restored', { count: outcome.runCount }),
     replaced,
     outcome.keptRunCount > 0 && t('files.added.kept', { count: outcome.keptRunCount }),
     outcome.damagedCount > 0 && t('files.added.damaged', { count: outcome.damagedCount }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 /** What became of one day or file. An added day opens when it is tapped. */

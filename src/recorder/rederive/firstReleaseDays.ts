@@ -1,5 +1,6 @@
 // Release 1.0.0 kept samples only around its runs, so deriving its days again does not see the whole of them.
 import type { DerivedDay, Segment, TimeSpan } from '@ski/engine';
+import { isRidden } from '../../db/dayTimeline';
 import { gapOver, overlay } from '../../db/segmentOverlay';
 import { overlaps } from '../../db/timeSpans';
 
@@ -15,7 +16,7 @@ export function withUnrecorded(derived: Segment[], stored: readonly Segment[]): 
 /** The samples around a run can reach into one that the rider deleted, which must not come back as a shorter one. */
 export function withoutRemnants({ segments, runs }: DerivedDay, knownDescents: readonly TimeSpan[]): DerivedDay {
   const isKnown = (span: TimeSpan): boolean => knownDescents.some((known) => overlaps(known, span));
-  const remnants = segments.filter((each) => (each.kind === 'run' || each.kind === 'practice') && !isKnown(each));
+  const remnants = segments.filter((each) => isRidden(each) && !isKnown(each));
   return {
     segments: remnants.reduce((timeline, remnant) => overlay(timeline, [gapOver(remnant)]), segments),
     runs: runs.filter(isKnown),

@@ -1,8 +1,7 @@
 // Many files do not name their sport, and a bike that rolls downhill makes runs as a skier does.
 import type { DerivedDay, Segment } from '@ski/engine';
 import { sum } from 'd3-array';
-import { durationMs } from '../../db/dayTimeline';
-import { isRidden } from '../../db/rideCopies';
+import { durationMs, isRidden } from '../../db/dayTimeline';
 
 /** North of the equator, counted from 0: June to October. In the south it is the other half of the year. */
 const SUMMER_MONTHS = { first: 5, last: 9 };
